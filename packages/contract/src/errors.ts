@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+/** Every error code, with the HTTP status that carries it. */
+export const ERROR_STATUS = {
+  invalid_input: 400,
+  link_expired: 400,
+  wrong_code: 400,
+  code_needed: 400,
+  not_signed_in: 401,
+  wrong_credentials: 401,
+  forbidden: 403,
+  not_invited: 403,
+  not_found: 404,
+  conflict: 409,
+  stale: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorReply = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional().describe('A message for each field at fault'),
+});
+export type ErrorReply = z.infer<typeof errorReply>;

@@ -1,0 +1,61 @@
+import { addDays, addMonths, type CalendarDate, formatDate } from '../dates';
+import { filesAtCompaniesHouse } from '../entities';
+import type { DeadlineRule } from '../obligations';
+import { nextAccounts, YEAR_END_LEEWAY_DAYS } from './accounts';
+import { DAYS_TO_CONFIRM, nextConfirmation } from './confirmation';
+import type { Deadline, FilingFacts } from './facts';
+import { monthsAfter } from './periods';
+
+interface RuleDefinition {
+  /** The fact that records the last filing. */
+  lastFiling: 'lastAccountsTo' | 'lastConfirmationOn';
+  next(facts: FilingFacts, today: CalendarDate): Deadline | null;
+  /** The period that a due date implies, for when only the register's date is known. */
+  periodEndFor(dueDate: CalendarDate): CalendarDate;
+  /** Whether a filing made up to a date is the one for this period. */
+  settles(madeUpTo: CalendarDate, periodEnd: CalendarDate): boolean;
+  label(periodEnd: CalendarDate): string;
+}
+
+export const RULES: Record<DeadlineRule, RuleDefinition> = {
+  annual_accounts: {
+    lastFiling: 'lastAccountsTo',
+    next: nextAccounts,
+    periodEndFor: (dueDate) => monthsAfter(dueDate, -9),
+    settles: (madeUpTo, periodEnd) =>
+      madeUpTo >= addDays(periodEnd, -YEAR_END_LEEWAY_DAYS) && madeUpTo <= addMonths(periodEnd, 12),
+    label: (periodEnd) => `Year to ${formatDate(periodEnd)}`,
+  },
+  confirmation_statement: {
+    lastFiling: 'lastConfirmationOn',
+    next: nextConfirmation,
+    periodEndFor: (dueDate) => addDays(dueDate, -DAYS_TO_CONFIRM),
+    // A date in the period's first month is far likelier to correct the last filing than to be a new one.
+    settles: (madeUpTo, periodEnd) =>
+      madeUpTo > addMonths(periodEnd, -11) && madeUpTo <= addMonths(periodEnd, 12),
+    label: (periodEnd) => `Review period to ${formatDate(periodEnd)}`,
+  },
+};
+
+function hasCeased(facts: FilingFacts): boolean {
+  return /^(dissolved|converted|closed|removed)/i.test(facts.registerStatus ?? '');
+}
+
+/** A series' next deadline by the rule alone. Null where no rule applies: no date is invented. */
+export function nextDeadline(rule: DeadlineRule, facts: FilingFacts, today: CalendarDate): Deadline | null {
+  if (!filesAtCompaniesHouse(facts.kind) || hasCeased(facts)) return null;
+  return RULES[rule].next(facts, today);
+}
+
+/** The register's own due date, with the period that the register's facts put it in. */
+export function registerDeadline(
+  rule: DeadlineRule,
+  facts: FilingFacts,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): Deadline {
+  return {
+    periodEnd: nextDeadline(rule, facts, today)?.periodEnd ?? RULES[rule].periodEndFor(dueDate),
+    dueDate,
+  };
+}

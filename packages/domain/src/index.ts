@@ -1,0 +1,12 @@
+export * from './dates';
+export { yearEndAfter } from './deadlines/accounts';
+export { usualConfirmationDate } from './deadlines/confirmation';
+export * from './deadlines/facts';
+export { latest } from './deadlines/periods';
+export * from './deadlines/rules';
+export * from './deadlines/series';
+export * from './entities';
+export * from './identifiers';
+export * from './obligations';
+export * from './people';
+export * from './tasks';
