@@ -1,8 +1,12 @@
 /** A reference in its stored form, or the reason it cannot be one, in words fit to show. */
 export type Tidied = { value: string; problem?: undefined } | { value?: undefined; problem: string };
 
+/** A spreadsheet may write a reference as the number 5171480.0, whose last zero is not one of its digits. */
 function compact(text: string): string {
-  return text.replace(/[\s.-]/g, '').toUpperCase();
+  return text
+    .replace(/\.0+\s*$/, '')
+    .replace(/[\s-]/g, '')
+    .toUpperCase();
 }
 
 function weightedSum(digits: string, weights: readonly number[]): number {
@@ -22,8 +26,8 @@ export function tidyCompanyNumber(text: string): Tidied {
 
 /** The first digit checks the other nine (hmrc/reference-checker). */
 export function tidyUtr(text: string): Tidied {
-  // Letters from HMRC may put a three-digit tax office in front, or a K behind.
-  const value = /^(?:\d{3})?(\d{10})K?$/.exec(compact(text))?.[1];
+  // Letters from HMRC may put a three-digit tax office in front, or a K at either end.
+  const value = /^(?:\d{3}|K)?(\d{10})K?$/.exec(compact(text).replaceAll('.', ''))?.[1];
   if (!value) return { problem: 'A UTR has 10 digits.' };
   const remainder = weightedSum(value.slice(1), [6, 7, 8, 9, 10, 5, 4, 3, 2]) % 11;
   if ('21987654321'[remainder] !== value[0]) {
@@ -34,7 +38,7 @@ export function tidyUtr(text: string): Tidied {
 
 /** The last two digits check the first seven, by either of HMRC's two schemes (hmrc/reference-checker). */
 export function tidyVatNumber(text: string): Tidied {
-  const digits = /^(?:GB|XI)?(\d{7,9}|\d{12})$/.exec(compact(text))?.[1];
+  const digits = /^(?:GB|XI)?(\d{7,9}|\d{12})$/.exec(compact(text).replaceAll('.', ''))?.[1];
   if (!digits) return { problem: 'A VAT number has 9 digits, with or without GB in front.' };
   const value = digits.padStart(9, '0');
   const sum = weightedSum(value, [8, 7, 6, 5, 4, 3, 2]);

@@ -1,6 +1,6 @@
 import { addDays, addMonths, type CalendarDate, dateFromParts, dateParts, endOfMonth } from '../dates';
 import type { Deadline, FilingFacts } from './facts';
-import { lastDayOfMonthsFrom, monthsAfter } from './periods';
+import { lastDayOfMonthsFrom, laterOf, monthsAfter } from './periods';
 
 /** Accounts may be made up to this many days either side of the year end (Companies Act 2006, s.390). */
 export const YEAR_END_LEEWAY_DAYS = 7;
@@ -28,7 +28,7 @@ function firstAccounts(facts: FilingFacts, incorporatedOn: CalendarDate): Deadli
   // Two steps, as Companies House does it: 28 February 2020 gives 30 November 2021.
   const fromAnniversary = monthsAfter(monthsAfter(incorporatedOn, 12), monthsAllowed(facts));
   const fromPeriodEnd = monthsAfter(periodEnd, 3);
-  return { periodEnd, dueDate: fromAnniversary > fromPeriodEnd ? fromAnniversary : fromPeriodEnd };
+  return { periodEnd, dueDate: laterOf(fromAnniversary, fromPeriodEnd) };
 }
 
 function accountsAfter(facts: FilingFacts, madeUpTo: CalendarDate): Deadline {
@@ -47,4 +47,14 @@ export function nextAccounts(facts: FilingFacts, today: CalendarDate): Deadline 
   let deadline = accountsAfter(facts, first?.periodEnd ?? addMonths(today, -24));
   while (deadline.dueDate < today) deadline = accountsAfter(facts, deadline.periodEnd);
   return deadline;
+}
+
+/**
+ * A new year end either shortens a period or extends it, to at most 18 months (s.392), and the facts
+ * do not say which. `nextAccounts` gives the shorter period. This is the longer one, where it is lawful.
+ */
+export function extendedAccounts(facts: FilingFacts): Deadline | null {
+  if (!facts.lastAccountsTo) return null;
+  const extended = accountsAfter(facts, accountsAfter(facts, facts.lastAccountsTo).periodEnd);
+  return extended.periodEnd <= monthsAfter(facts.lastAccountsTo, 18) ? extended : null;
 }

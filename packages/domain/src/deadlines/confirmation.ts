@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '../dates';
 import type { Deadline, FilingFacts } from './facts';
-import { lastDayOfMonthsFrom } from './periods';
+import { earlierOf, lastDayOfMonthsFrom } from './periods';
 
 /** Companies Act 2006, s.853A. */
 export const DAYS_TO_CONFIRM = 14;
@@ -25,5 +25,5 @@ export function nextConfirmation(facts: FilingFacts, today: CalendarDate): Deadl
 
 /** A statement is never dated in the future, so one filed early is taken to be made up to today. */
 export function usualConfirmationDate(periodEnd: CalendarDate, today: CalendarDate): CalendarDate {
-  return today < periodEnd ? today : periodEnd;
+  return earlierOf(today, periodEnd);
 }

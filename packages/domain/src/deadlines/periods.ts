@@ -13,6 +13,14 @@ export function lastDayOfMonthsFrom(start: CalendarDate, months: number): Calend
   return hasSameDayNumber ? addDays(later, -1) : later;
 }
 
+export function earlierOf(one: CalendarDate, other: CalendarDate): CalendarDate {
+  return one.localeCompare(other) < 0 ? one : other;
+}
+
+export function laterOf(one: CalendarDate, other: CalendarDate): CalendarDate {
+  return one.localeCompare(other) > 0 ? one : other;
+}
+
 /** The latest of the dates that are known. */
 export function latest(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
   return dates.reduce((best, date) => (date && (!best || date > best) ? date : best), null);

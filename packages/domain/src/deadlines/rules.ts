@@ -1,7 +1,7 @@
 import { addDays, addMonths, type CalendarDate, formatDate } from '../dates';
 import { filesAtCompaniesHouse } from '../entities';
 import type { DeadlineRule } from '../obligations';
-import { nextAccounts, YEAR_END_LEEWAY_DAYS } from './accounts';
+import { extendedAccounts, nextAccounts, YEAR_END_LEEWAY_DAYS } from './accounts';
 import { DAYS_TO_CONFIRM, nextConfirmation } from './confirmation';
 import type { Deadline, FilingFacts } from './facts';
 import { monthsAfter } from './periods';
@@ -10,9 +10,11 @@ interface RuleDefinition {
   /** The fact that records the last filing. */
   lastFiling: 'lastAccountsTo' | 'lastConfirmationOn';
   next(facts: FilingFacts, today: CalendarDate): Deadline | null;
+  /** The longer period that the same facts allow, if any. */
+  extended(facts: FilingFacts): Deadline | null;
   /** The period that a due date implies, for when only the register's date is known. */
   periodEndFor(dueDate: CalendarDate): CalendarDate;
-  /** Whether a filing made up to a date is the one for this period. */
+  /** Whether a filing made up to a date shows that this period has been dealt with. */
   settles(madeUpTo: CalendarDate, periodEnd: CalendarDate): boolean;
   label(periodEnd: CalendarDate): string;
 }
@@ -21,18 +23,18 @@ export const RULES: Record<DeadlineRule, RuleDefinition> = {
   annual_accounts: {
     lastFiling: 'lastAccountsTo',
     next: nextAccounts,
+    extended: extendedAccounts,
     periodEndFor: (dueDate) => monthsAfter(dueDate, -9),
-    settles: (madeUpTo, periodEnd) =>
-      madeUpTo >= addDays(periodEnd, -YEAR_END_LEEWAY_DAYS) && madeUpTo <= addMonths(periodEnd, 12),
+    settles: (madeUpTo, periodEnd) => madeUpTo >= addDays(periodEnd, -YEAR_END_LEEWAY_DAYS),
     label: (periodEnd) => `Year to ${formatDate(periodEnd)}`,
   },
   confirmation_statement: {
     lastFiling: 'lastConfirmationOn',
     next: nextConfirmation,
+    extended: () => null,
     periodEndFor: (dueDate) => addDays(dueDate, -DAYS_TO_CONFIRM),
     // A date in the period's first month is far likelier to correct the last filing than to be a new one.
-    settles: (madeUpTo, periodEnd) =>
-      madeUpTo > addMonths(periodEnd, -11) && madeUpTo <= addMonths(periodEnd, 12),
+    settles: (madeUpTo, periodEnd) => madeUpTo > addMonths(periodEnd, -11),
     label: (periodEnd) => `Review period to ${formatDate(periodEnd)}`,
   },
 };
@@ -54,8 +56,9 @@ export function registerDeadline(
   dueDate: CalendarDate,
   today: CalendarDate,
 ): Deadline {
-  return {
-    periodEnd: nextDeadline(rule, facts, today)?.periodEnd ?? RULES[rule].periodEndFor(dueDate),
-    dueDate,
-  };
+  const usual = nextDeadline(rule, facts, today);
+  if (!usual) return { periodEnd: RULES[rule].periodEndFor(dueDate), dueDate };
+  const extended = dueDate > usual.dueDate ? RULES[rule].extended(facts) : null;
+  const { periodEnd } = extended && dueDate >= extended.dueDate ? extended : usual;
+  return { periodEnd, dueDate };
 }

@@ -1,7 +1,7 @@
-import type { CalendarDate } from '../dates';
+import { addMonths, type CalendarDate } from '../dates';
 import type { DateSource, DeadlineRule } from '../obligations';
 import type { Deadline, FilingFacts } from './facts';
-import { latest } from './periods';
+import { earlierOf, latest } from './periods';
 import { nextDeadline, RULES } from './rules';
 
 export interface PlannedDeadline extends Deadline {
@@ -42,25 +42,56 @@ export function lastFiling({
   facts,
   rows,
 }: Pick<Series, 'rule' | 'facts' | 'rows'>): CalendarDate | null {
-  const done = rows.filter((row) => row.state === 'done').map((row) => row.madeUpTo ?? row.periodEnd);
-  return latest([facts[RULES[rule].lastFiling], ...done]);
+  const recorded = facts[RULES[rule].lastFiling];
+  const madeUpTo = (row: SeriesRow): CalendarDate => row.madeUpTo ?? row.periodEnd;
+  // Dates for one period that lie within a month are one filing, and the recorded date is the exact one.
+  const isRecorded = (row: SeriesRow): boolean =>
+    recorded !== null &&
+    RULES[rule].settles(recorded, row.periodEnd) &&
+    madeUpTo(row) <= addMonths(recorded, 1);
+  return latest([recorded, ...rows.filter((row) => row.state === 'done' && !isRecorded(row)).map(madeUpTo)]);
+}
+
+/** The deadline that follows the last filing, passing over periods that are done or deleted. */
+function deadlineByRule(series: Series, isClosed: (deadline: Deadline) => boolean): Deadline | null {
+  const { rule, rows, register } = series;
+  const factsAfter = (filing: CalendarDate | null): FilingFacts => ({
+    ...series.facts,
+    [RULES[rule].lastFiling]: filing,
+  });
+  // "The first deadline not yet passed" is judged when the series began, or lateness would skip a year.
+  const beganOn = rows.map((row) => row.createdOn).reduce(earlierOf, series.today);
+  const after = (filing: CalendarDate | null): Deadline | null =>
+    nextDeadline(rule, factsAfter(filing), beganOn);
+  const hasRow = ({ periodEnd }: Deadline): boolean => rows.some((row) => row.periodEnd === periodEnd);
+
+  const filing = lastFiling(series);
+  const deleted = rows.filter((row) => row.state === 'deleted').map((row) => row.periodEnd);
+  let deadline = after(filing) ?? after(latest(deleted));
+
+  // Only the register knows that a period was extended. Once it has said so, the stored row remembers.
+  if (deadline && (register ? register.periodEnd > deadline.periodEnd : !hasRow(deadline))) {
+    const extended = RULES[rule].extended(factsAfter(filing));
+    if (extended && (register ? register.periodEnd === extended.periodEnd : hasRow(extended)))
+      deadline = extended;
+  }
+
+  while (deadline && isClosed(deadline)) deadline = after(deadline.periodEnd);
+  return deadline;
 }
 
 /** The one deadline that should be open. */
 function wantedDeadline(series: Series): PlannedDeadline | null {
-  const { rule, facts, rows, register } = series;
+  const { rows, register } = series;
   const isClosed = ({ periodEnd }: Deadline): boolean =>
     rows.some((row) => row.state !== 'open' && row.periodEnd === periodEnd);
-  // "The first deadline not yet passed" is judged when the series began, or lateness would skip a year.
-  const beganOn = rows.reduce((day, row) => (row.createdOn < day ? row.createdOn : day), series.today);
-  const after = (filing: CalendarDate | null): Deadline | null =>
-    nextDeadline(rule, { ...facts, [RULES[rule].lastFiling]: filing }, beganOn);
+  const deadline = deadlineByRule(series, isClosed);
 
-  let deadline = after(lastFiling(series));
-  while (deadline && isClosed(deadline)) deadline = after(deadline.periodEnd);
-
-  if (register && !isClosed(register) && (!deadline || deadline.periodEnd === register.periodEnd)) {
-    return { ...register, dateSource: 'register' };
+  if (register && !isClosed(register)) {
+    const isCurrent = deadline
+      ? deadline.periodEnd === register.periodEnd
+      : register.periodEnd > (lastFiling(series) ?? '');
+    if (isCurrent) return { ...register, dateSource: 'register' };
   }
   return deadline && { ...deadline, dateSource: 'rule' };
 }
@@ -78,23 +109,31 @@ function moveTo(row: SeriesRow, wanted: PlannedDeadline): SeriesChange[] {
 
 /** The changes that leave a series with one open deadline, following its last filing. */
 export function planSeries(series: Series): SeriesChange[] {
+  const { rule, rows, haveFactsChanged } = series;
   const wanted = wantedDeadline(series);
-  const filing = series.facts[RULES[series.rule].lastFiling];
+  const filing = series.facts[RULES[rule].lastFiling];
   const changes: SeriesChange[] = [];
-  const open = series.rows.filter((row) => row.state === 'open');
-  let current = open.find((row) => row.periodEnd === wanted?.periodEnd);
 
-  for (const row of open.filter((other) => other !== current)) {
-    const isLater = wanted !== null && row.periodEnd > wanted.periodEnd;
-    if (!series.haveFactsChanged) {
-      if (isLater && !row.isTouched) changes.push({ change: 'withdraw', id: row.id });
-    } else if (filing && !isLater && RULES[series.rule].settles(filing, row.periodEnd)) {
-      changes.push({ change: 'settle', id: row.id, madeUpTo: filing });
-    } else if (wanted && !current) {
-      current = row;
-    } else if (!row.isTouched && (wanted || row.dateSource === 'rule')) {
-      changes.push({ change: 'withdraw', id: row.id });
+  // A row that lies behind a known filing is never reused: it is settled, or staff have reopened it.
+  const ahead: SeriesRow[] = [];
+  const open = rows.filter((row) => row.state === 'open');
+  for (const row of open.sort((one, other) => one.periodEnd.localeCompare(other.periodEnd))) {
+    if (row.periodEnd === wanted?.periodEnd) {
+      ahead.push(row);
+    } else if (filing && RULES[rule].settles(filing, row.periodEnd)) {
+      // A filing dated in the future is a slip, which must stay easy to put right.
+      if (haveFactsChanged && filing <= series.today)
+        changes.push({ change: 'settle', id: row.id, madeUpTo: filing });
+    } else if (!rows.some((other) => other.state === 'done' && other.periodEnd > row.periodEnd)) {
+      ahead.push(row);
     }
+  }
+
+  const current = ahead.find((row) => row.periodEnd === wanted?.periodEnd) ?? ahead[0];
+  for (const row of ahead.filter(({ isTouched }) => !isTouched)) {
+    const isLater = current !== undefined && row.periodEnd > current.periodEnd;
+    const isSpare = wanted ? isLater : row.dateSource === 'rule' && (isLater || haveFactsChanged);
+    if (isSpare) changes.push({ change: 'withdraw', id: row.id });
   }
 
   if (!wanted) return changes;
