@@ -1,0 +1,26 @@
+import { Command, CommanderError } from 'commander';
+import { CommandError } from '../core/errors';
+import type { CliContext } from './context';
+import { serveCommand } from './serve';
+
+/** Runs `portal` with the arguments after its name, and resolves to the exit code. */
+export async function runPortal(argv: readonly string[], context: CliContext): Promise<number> {
+  const program = new Command('portal').description('A client portal for a UK accounting practice');
+  program.addCommand(serveCommand(context));
+
+  for (const command of [program, ...program.commands]) {
+    command.exitOverride().configureOutput({
+      writeOut: (text) => context.stdout.write(text),
+      writeErr: (text) => context.stderr.write(text),
+    });
+  }
+  try {
+    await program.parseAsync(argv, { from: 'user' });
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    if (!(error instanceof CommandError)) throw error;
+    context.stderr.write(`error: ${error.message}\n`);
+    return 1;
+  }
+}

@@ -1,0 +1,114 @@
+import { LIVE_SIGNED_OUT, type LiveEvent, TOPICS } from '@portal/contract';
+import { isStaff } from '@portal/domain';
+import { LRUCache } from 'lru-cache';
+import type { WebSocket } from 'ws';
+import type { Database } from '../db/schema';
+import { type Caller, findCaller } from './access';
+import { randomToken } from './cipher';
+import { type Clock, SECOND_MS } from './clock';
+
+const TICKET_LIFE_MS = 30 * SECOND_MS;
+const MAX_SOCKETS_PER_SESSION = 20;
+const TRY_AGAIN_LATER = 1013;
+
+/** What a transaction tells open sockets. With an `entityId`, the entity's clients hear it too. */
+export interface Notice {
+  /** Null only has the audience's sessions checked, which closes the sockets of those that ended. */
+  event: LiveEvent | null;
+  /** Every member of staff of this firm hears it. */
+  staffOf?: string;
+  userIds?: readonly string[];
+  isForEveryone?: boolean;
+}
+
+interface Listener {
+  caller: Caller;
+  socket: WebSocket;
+  hasAnsweredPing: boolean;
+}
+
+/** The open sockets of this process. */
+export class LiveHub {
+  readonly #listeners = new Set<Listener>();
+  readonly #tickets = new LRUCache<string, { sessionId: string; expiresAtMs: number }>({ max: 20_000 });
+  #outsideWrites: number | undefined;
+
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  issueTicket({ sessionId }: Caller): string {
+    const ticket = randomToken();
+    this.#tickets.set(ticket, { sessionId, expiresAtMs: this.clock.now().getTime() + TICKET_LIFE_MS });
+    return ticket;
+  }
+
+  async redeemTicket(ticket: string): Promise<Caller | undefined> {
+    const found = this.#tickets.get(ticket);
+    this.#tickets.delete(ticket);
+    if (!found || found.expiresAtMs <= this.clock.now().getTime()) return undefined;
+    return findCaller(this.db, found.sessionId);
+  }
+
+  add(caller: Caller, socket: WebSocket): void {
+    const siblings = [...this.#listeners].filter((other) => other.caller.sessionId === caller.sessionId);
+    if (siblings.length >= MAX_SOCKETS_PER_SESSION) {
+      socket.close(TRY_AGAIN_LATER);
+      return;
+    }
+    const listener = { caller, socket, hasAnsweredPing: true };
+    this.#listeners.add(listener);
+    socket.on('close', () => this.#listeners.delete(listener));
+    socket.on('pong', () => {
+      listener.hasAnsweredPing = true;
+    });
+  }
+
+  async deliver(notices: readonly Notice[]): Promise<void> {
+    if (this.#listeners.size === 0) return;
+    const distinct = new Map(notices.map((notice) => [JSON.stringify(notice), notice]));
+    for (const notice of distinct.values()) {
+      const mayHear = await this.#audienceOf(notice);
+      for (const listener of [...this.#listeners].filter(({ caller }) => mayHear(caller))) {
+        const caller = await findCaller(this.db, listener.caller.sessionId);
+        if (!caller) {
+          listener.socket.close(LIVE_SIGNED_OUT);
+          continue;
+        }
+        listener.caller = caller;
+        if (notice.event && mayHear(caller)) listener.socket.send(JSON.stringify(notice.event));
+      }
+    }
+  }
+
+  /** A command such as `portal import` cannot reach the sockets, so everyone is told to look again. */
+  async relayOutsideWrites(): Promise<void> {
+    const { outsideWrites } = await this.db
+      .selectFrom('installation')
+      .select('outsideWrites')
+      .executeTakeFirstOrThrow();
+    const hasChanged = outsideWrites !== (this.#outsideWrites ?? outsideWrites);
+    this.#outsideWrites = outsideWrites;
+    if (hasChanged) await this.deliver(TOPICS.map((topic) => ({ event: { topic }, isForEveryone: true })));
+  }
+
+  /** Keeps proxies from closing quiet sockets, and drops those that did not answer last time. */
+  ping(): void {
+    for (const listener of this.#listeners) {
+      if (listener.hasAnsweredPing) listener.socket.ping();
+      else listener.socket.terminate();
+      listener.hasAnsweredPing = false;
+    }
+  }
+
+  async #audienceOf(notice: Notice): Promise<(caller: Caller) => boolean> {
+    const entityId = notice.event?.entityId;
+    const links = entityId
+      ? await this.db.selectFrom('entityClients').select('userId').where('entityId', '=', entityId).execute()
+      : [];
+    const userIds = new Set([...(notice.userIds ?? []), ...links.map((link) => link.userId)]);
+    return ({ userId, firmId, role }) =>
+      notice.isForEveryone || userIds.has(userId) || (isStaff(role) && firmId === notice.staffOf);
+  }
+}

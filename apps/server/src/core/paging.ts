@@ -1,0 +1,29 @@
+import { id, type Page } from '@portal/contract';
+import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { fieldError } from './errors';
+
+function positionOf(cursor: string): { lastId: string; sortName: string } {
+  const [, lastId, sortName] = /^(\S+) (\P{Cc}*)$/u.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
+  if (lastId && sortName !== undefined && id.safeParse(lastId).success) return { lastId, sortName };
+  throw fieldError('cursor', 'This place in the list is not valid. Start again from the first page.');
+}
+
+/** One page in name order. The cursor marks a position, so rows added meanwhile repeat or hide nothing. */
+export async function pageByName<DB, Table extends keyof DB, Item extends { id: string; sortName: string }>(
+  query: SelectQueryBuilder<DB, Table, Item>,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Item>> {
+  const after = cursor ? positionOf(cursor) : null;
+  const rest = after
+    ? query.where(sql<SqlBool>`("sortName", id) > (${after.sortName}, ${after.lastId})`)
+    : query;
+  const rows = await rest
+    .orderBy(sql`"sortName", id`)
+    .limit(limit + 1)
+    .execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? Buffer.from(`${last.id} ${last.sortName}`).toString('base64url') : null,
+  };
+}

@@ -1,0 +1,44 @@
+import type { CalendarDate } from '@portal/domain';
+import type { Database } from '../db/schema';
+import { todayAt } from './clock';
+import type { Dependencies } from './dependencies';
+import type { Keys } from './keys';
+import type { Notice } from './live';
+
+/** One unit of work. A change, its audit row and its jobs all go through the same one. */
+export interface Tx {
+  db: Database;
+  keys: Keys;
+  now: Date;
+  today: CalendarDate;
+  /** Null for a command, a job or someone not signed in. */
+  actorId: string | null;
+  /** Sent to open sockets after the commit. */
+  notices: Notice[];
+  hasJobs: boolean;
+}
+
+/**
+ * Transactions run one at a time on both engines, so what `work` reads stays true until it commits.
+ * Inside it use only `tx.db`, and make no network call.
+ */
+export async function transact<Result>(
+  deps: Dependencies,
+  actorId: string | null,
+  work: (tx: Tx) => Promise<Result>,
+): Promise<Result> {
+  const { result, tx } = await deps.db.transaction().execute(async (db) => {
+    const now = deps.clock.now();
+    const tx: Tx = { db, keys: deps.keys, now, today: todayAt(now), actorId, notices: [], hasJobs: false };
+    const result = await work(tx);
+    if (!deps.onCommit && tx.notices.length > 0) {
+      await db
+        .updateTable('installation')
+        .set((eb) => ({ outsideWrites: eb('outsideWrites', '+', 1) }))
+        .execute();
+    }
+    return { result, tx };
+  });
+  deps.onCommit?.(tx);
+  return result;
+}

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { firstTables } from './migrations/0001-first-tables';
+import type { Database, Engine } from './schema';
+
+export type Migrations = Record<string, (engine: Engine) => string[]>;
+
+/** In order. One that has landed is never edited. */
+export const MIGRATIONS: Migrations = { '0001-first-tables': firstTables };
+
+export class NewerDataError extends Error {}
+
+/** Applies what is missing, each in its own transaction. Two processes may do this at once. */
+export async function migrate(db: Database, engine: Engine, migrations = MIGRATIONS): Promise<void> {
+  const applied = await db.transaction().execute(async (tx) => {
+    await sql`create table if not exists migrations (name text primary key)`.execute(tx);
+    return tx.selectFrom('migrations').select('name').execute();
+  });
+  if (applied.some(({ name }) => !(name in migrations))) throw new NewerDataError();
+
+  for (const [name, statementsFor] of Object.entries(migrations)) {
+    await db.transaction().execute(async (tx) => {
+      const isDue = await tx
+        .insertInto('migrations')
+        .values({ name })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('name')
+        .executeTakeFirst();
+      if (!isDue) return;
+      for (const statement of statementsFor(engine)) await sql.raw(statement).execute(tx);
+    });
+  }
+}

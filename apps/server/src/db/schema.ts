@@ -1,0 +1,126 @@
+import type {
+  CalendarDate,
+  DateSource,
+  DeadlineRule,
+  EntityKind,
+  ObligationAction,
+  ObligationStatus,
+  ObligationType,
+  Role,
+} from '@portal/domain';
+import type { Generated, Kysely, Selectable } from 'kysely';
+
+/** An instant as ISO text in UTC, which sorts the same on both engines. */
+type Timestamp = string;
+type Flag = 0 | 1;
+
+export interface Schema {
+  migrations: { name: string };
+  /** One row. `outsideWrites` counts commits by commands that ran beside the server. */
+  installation: { id: 1; isDemo: Flag; outsideWrites: number };
+  dataKeys: { id: string; purpose: string; wrapped: string };
+  auditLog: {
+    sequence: number;
+    at: Timestamp;
+    firmId: string | null;
+    actorId: string | null;
+    action: string;
+    subjectId: string | null;
+    relatedId: string | null;
+    hash: string;
+  };
+  jobs: {
+    id: string;
+    sequence: number;
+    kind: string;
+    sealedPayload: string;
+    attempts: number;
+    runAt: Timestamp;
+    giveUpAt: Timestamp;
+  };
+  firms: { id: string; name: string; createdAt: Timestamp };
+  users: {
+    id: string;
+    firmId: string;
+    role: Role;
+    name: string;
+    email: string;
+    sortName: string;
+    searchText: string;
+    createdAt: Timestamp;
+  };
+  /** A person has a row here once they have joined. */
+  credentials: { userId: string; passwordHash: string | null; joinedAt: Timestamp };
+  sessions: {
+    id: string;
+    userId: string;
+    familyHash: string;
+    tokenHash: string;
+    previousTokenHash: string | null;
+    /** A JSON array: the requests that were given the current token. */
+    requestHashes: string;
+    rotatedAt: Timestamp;
+    createdAt: Timestamp;
+  };
+  oneTimeLinks: {
+    tokenHash: string;
+    purpose: string;
+    email: string;
+    codeHash: string | null;
+    deviceHash: string | null;
+    expiresAt: Timestamp;
+  };
+  entities: {
+    id: string;
+    firmId: string;
+    kind: EntityKind;
+    /** The client whose Personal entity this is. */
+    ownerId: string | null;
+    name: string;
+    sortName: string;
+    searchText: string;
+    companyNumber: string | null;
+    sealedUtr: string | null;
+    utrHash: string | null;
+    sealedVatNumber: string | null;
+    vatNumberHash: string | null;
+    yearEnd: CalendarDate | null;
+    isPublic: Flag;
+    incorporatedOn: CalendarDate | null;
+    lastAccountsTo: CalendarDate | null;
+    lastConfirmationOn: CalendarDate | null;
+    registerStatus: string | null;
+    isFlagged: Flag;
+    accountantId: string | null;
+    version: number;
+    /** Raised by a trigger whenever one of the entity's obligations changes, in any process. */
+    obligationsRevision: Generated<number>;
+    createdAt: Timestamp;
+  };
+  entityClients: { entityId: string; userId: string };
+  obligations: {
+    id: string;
+    entityId: string;
+    type: ObligationType;
+    action: ObligationAction;
+    rule: DeadlineRule | null;
+    periodLabel: string;
+    hasOwnLabel: Flag;
+    periodEnd: CalendarDate | null;
+    dueDate: CalendarDate;
+    dateSource: DateSource;
+    status: ObligationStatus;
+    /** Set exactly when the status is done. */
+    doneOn: CalendarDate | null;
+    madeUpTo: CalendarDate | null;
+    note: string;
+    version: number;
+    createdOn: CalendarDate;
+    updatedAt: Timestamp;
+    deletedAt: Timestamp | null;
+  };
+}
+
+export type Database = Kysely<Schema>;
+export type Row<Table extends keyof Schema> = Selectable<Schema[Table]>;
+export type Engine = 'sqlite' | 'postgres';

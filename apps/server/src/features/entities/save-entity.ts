@@ -1,0 +1,114 @@
+import { randomUUID } from 'node:crypto';
+import { type AuditEntry, audit } from '../../core/audit';
+import { fieldError } from '../../core/errors';
+import type { Tx } from '../../core/transaction';
+import { filingFactsOf, type RegisterDueDates, syncSeries } from '../obligations';
+import { columnsFor, differences, type EntityFacts, type EntityRow, factsOf } from './rows';
+
+export type NewEntity = Pick<EntityFacts, 'name' | 'kind'> & Partial<EntityFacts>;
+
+const NOTHING_KNOWN = {
+  companyNumber: null,
+  utr: null,
+  vatNumber: null,
+  yearEnd: null,
+  isPublic: false,
+  incorporatedOn: null,
+  lastAccountsTo: null,
+  lastConfirmationOn: null,
+  registerStatus: null,
+};
+
+export async function recordChange(
+  tx: Tx,
+  entity: Pick<EntityRow, 'id' | 'firmId'>,
+  action: AuditEntry['action'],
+  relatedId?: string,
+): Promise<void> {
+  await audit(tx, { action, firmId: entity.firmId, subjectId: entity.id, relatedId });
+  tx.notices.push({ event: { topic: 'entities', entityId: entity.id }, staffOf: entity.firmId });
+}
+
+export function findByCompanyNumber(
+  { db }: Pick<Tx, 'db'>,
+  firmId: string,
+  companyNumber: string,
+): Promise<EntityRow | undefined> {
+  return db
+    .selectFrom('entities')
+    .selectAll()
+    .where('firmId', '=', firmId)
+    .where('companyNumber', '=', companyNumber)
+    .executeTakeFirst();
+}
+
+async function requireFreeNumber(tx: Tx, firmId: string, companyNumber?: string | null): Promise<void> {
+  const holder = companyNumber && (await findByCompanyNumber(tx, firmId, companyNumber));
+  if (holder)
+    throw fieldError('companyNumber', `${holder.name} already has this company number.`, 'conflict');
+}
+
+export async function insertEntity(
+  tx: Tx,
+  firmId: string,
+  details: NewEntity,
+  ownerId: string | null,
+): Promise<EntityRow> {
+  const id = randomUUID();
+  const blank = { ...NOTHING_KNOWN, name: details.name, kind: details.kind };
+  const row: EntityRow = {
+    ...columnsFor(tx.keys, id, { ...blank, ...differences(blank, details) }),
+    id,
+    firmId,
+    ownerId,
+    accountantId: null,
+    version: 1,
+    obligationsRevision: 0,
+    createdAt: tx.now.toISOString(),
+  };
+  await tx.db.insertInto('entities').values(row).execute();
+  await recordChange(tx, row, 'entity.added');
+  return row;
+}
+
+/** Adds a business with its deadlines. A company number in use is refused before anything is written. */
+export async function createEntity(
+  tx: Tx,
+  firmId: string,
+  details: NewEntity,
+  registerDueDates?: RegisterDueDates,
+): Promise<EntityRow> {
+  await requireFreeNumber(tx, firmId, details.companyNumber);
+  const entity = await insertEntity(tx, firmId, details, null);
+  await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates });
+  return entity;
+}
+
+/** Changes the facts that are given, and moves the deadlines to match. Writes nothing if nothing differs. */
+export async function updateEntity(
+  tx: Tx,
+  before: EntityRow,
+  changes: Partial<EntityFacts>,
+  registerDueDates?: RegisterDueDates,
+): Promise<{ entity: EntityRow; hasChanged: boolean }> {
+  const facts = factsOf(tx.keys, before);
+  const edits = differences(facts, changes);
+  let entity = before;
+
+  if (Object.keys(edits).length > 0) {
+    await requireFreeNumber(tx, before.firmId, edits.companyNumber);
+    const columns = {
+      ...columnsFor(tx.keys, before.id, { ...facts, ...edits }),
+      version: before.version + 1,
+    };
+    await tx.db.updateTable('entities').set(columns).where('id', '=', before.id).execute();
+    await recordChange(tx, before, 'entity.changed');
+    entity = { ...before, ...columns };
+  }
+
+  const movesDeadlines = registerDueDates || Object.keys(filingFactsOf(before)).some((name) => name in edits);
+  const movedCount = movesDeadlines
+    ? await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates })
+    : 0;
+  return { entity, hasChanged: entity !== before || movedCount > 0 };
+}

@@ -1,0 +1,101 @@
+import { type CalendarDate, formatDate, lastFiling, RULES, usualConfirmationDate } from '@portal/domain';
+import type { AuditEntry } from '../../core/audit';
+import { fieldError } from '../../core/errors';
+import type { Tx } from '../../core/transaction';
+import type { Row } from '../../db/schema';
+import { type ObligationRow, updateRow } from './rows';
+import { filingFactsOf, loadSeries, seriesRows, syncSeries } from './series';
+
+export interface ObligationChanges {
+  periodLabel?: string;
+  dueDate?: CalendarDate;
+  note?: string;
+  status?: 'pending' | 'done';
+  confirmationDate?: CalendarDate;
+  /** With `done`, for work that was finished before today. */
+  doneOn?: CalendarDate;
+}
+
+type Entity = Row<'entities'>;
+
+async function previousStatement(
+  tx: Tx,
+  entity: Entity,
+  periodEnd: CalendarDate,
+): Promise<CalendarDate | null> {
+  const rule = 'confirmation_statement';
+  const rows = seriesRows(await loadSeries(tx.db, entity.id), rule).filter(
+    (row) => row.periodEnd < periodEnd,
+  );
+  // On a statement that was reopened, the entered fact may record this very filing or a later one.
+  const entered = entity.lastConfirmationOn;
+  const isEarlier = entered !== null && entered < periodEnd && !RULES[rule].settles(entered, periodEnd);
+  const facts = { ...filingFactsOf(entity), lastConfirmationOn: isEarlier ? entered : null };
+  return lastFiling({ rule, facts, rows });
+}
+
+async function statementDate(
+  tx: Tx,
+  entity: Entity,
+  periodEnd: CalendarDate,
+  chosen: CalendarDate | undefined,
+): Promise<CalendarDate> {
+  const date = chosen ?? usualConfirmationDate(periodEnd, tx.today);
+  if (date > tx.today) throw fieldError('confirmationDate', 'A statement cannot be dated in the future.');
+  if (entity.incorporatedOn && date < entity.incorporatedOn) {
+    throw fieldError('confirmationDate', 'A statement cannot be dated before the company was incorporated.');
+  }
+  const previous = await previousStatement(tx, entity, periodEnd);
+  if (previous && date <= previous) {
+    const message = `Choose a date after the previous statement, which was made up to ${formatDate(previous)}.`;
+    throw fieldError('confirmationDate', message);
+  }
+  return date;
+}
+
+/** Only what really differs, so that saving an untouched form does not pin the rule's date or label. */
+function editsOf(
+  row: ObligationRow,
+  { periodLabel, dueDate, note }: ObligationChanges,
+): Partial<ObligationRow> {
+  return {
+    ...(periodLabel !== undefined && periodLabel !== row.periodLabel && { periodLabel, hasOwnLabel: 1 }),
+    ...(dueDate !== undefined && dueDate !== row.dueDate && { dueDate, dateSource: 'staff' }),
+    ...(note !== undefined && note !== row.note && { note }),
+  };
+}
+
+export async function changeObligation(
+  tx: Tx,
+  entity: Entity,
+  row: ObligationRow,
+  changes: ObligationChanges,
+): Promise<void> {
+  const edits = editsOf(row, changes);
+  let action: AuditEntry['action'] = 'obligation.changed';
+
+  if (changes.status === 'pending' && row.doneOn) {
+    action = 'obligation.reopened';
+    edits.doneOn = null;
+    edits.madeUpTo = null;
+  } else if (changes.status === 'done' && !row.doneOn) {
+    action = 'obligation.done';
+    edits.doneOn = changes.doneOn ?? tx.today;
+  }
+  const needsDate = changes.status === 'done' && (!row.doneOn || changes.confirmationDate);
+  if (needsDate && row.rule === 'confirmation_statement' && row.periodEnd) {
+    edits.madeUpTo = await statementDate(tx, entity, row.periodEnd, changes.confirmationDate);
+  }
+
+  if (Object.keys(edits).length === 0) return;
+  await updateRow(tx, entity, row, edits, action);
+  if (row.rule && ('doneOn' in edits || 'madeUpTo' in edits)) {
+    await syncSeries(tx, entity, { haveFactsChanged: false, rules: [row.rule] });
+  }
+}
+
+/** The row stays as a tombstone, so that its series never brings the period back. */
+export async function deleteObligation(tx: Tx, entity: Entity, row: ObligationRow): Promise<void> {
+  await updateRow(tx, entity, row, { deletedAt: tx.now.toISOString() }, 'obligation.deleted');
+  if (row.rule) await syncSeries(tx, entity, { haveFactsChanged: false, rules: [row.rule] });
+}

@@ -1,0 +1,4 @@
+export { addObligation, type NewObligation } from './add-obligation';
+export { changeObligation } from './change-obligation';
+export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads } from './open-obligations';
+export { filingFactsOf, loadSeries, type RegisterDueDates, seriesRows, syncSeries } from './series';

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { Obligation } from '@portal/contract';
+import { type CalendarDate, type ObligationStatus, statusOn } from '@portal/domain';
+import { type AuditEntry, audit } from '../../core/audit';
+import type { Tx } from '../../core/transaction';
+import type { Row } from '../../db/schema';
+
+export type ObligationRow = Row<'obligations'>;
+export type Owner = Pick<Row<'entities'>, 'id' | 'firmId'>;
+
+export function toObligation(row: ObligationRow, today: CalendarDate): Obligation {
+  return {
+    id: row.id,
+    entityId: row.entityId,
+    type: row.type,
+    action: row.action,
+    rule: row.rule,
+    periodLabel: row.periodLabel,
+    periodEnd: row.periodEnd,
+    dueDate: row.dueDate,
+    dateSource: row.dateSource,
+    status: statusOn(today, row),
+    doneOn: row.doneOn,
+    note: row.note,
+    documentIds: [],
+    version: row.version,
+    updatedAt: row.updatedAt,
+  };
+}
+
+export async function recordChange(
+  tx: Tx,
+  entity: Owner,
+  obligationId: string,
+  action: AuditEntry['action'],
+): Promise<void> {
+  await audit(tx, { action, firmId: entity.firmId, subjectId: obligationId, relatedId: entity.id });
+  tx.notices.push({ event: { topic: 'obligations', entityId: entity.id }, staffOf: entity.firmId });
+}
+
+function storedStatus(
+  tx: Tx,
+  { doneOn, dueDate }: Pick<ObligationRow, 'doneOn' | 'dueDate'>,
+): ObligationStatus {
+  return statusOn(tx.today, { status: doneOn ? 'done' : 'pending', dueDate });
+}
+
+type NewRow = Omit<
+  ObligationRow,
+  'id' | 'entityId' | 'status' | 'madeUpTo' | 'version' | 'createdOn' | 'updatedAt' | 'deletedAt'
+>;
+
+export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<ObligationRow> {
+  const row: ObligationRow = {
+    ...fields,
+    id: randomUUID(),
+    entityId: entity.id,
+    status: storedStatus(tx, fields),
+    madeUpTo: null,
+    version: 1,
+    createdOn: tx.today,
+    updatedAt: tx.now.toISOString(),
+    deletedAt: null,
+  };
+  await tx.db.insertInto('obligations').values(row).execute();
+  await recordChange(tx, entity, row.id, 'obligation.added');
+  return row;
+}
+
+/** Every edit goes through here, so the stored status and the version always follow it. */
+export async function updateRow(
+  tx: Tx,
+  entity: Owner,
+  row: ObligationRow,
+  changes: Partial<ObligationRow>,
+  action: AuditEntry['action'],
+): Promise<void> {
+  await tx.db
+    .updateTable('obligations')
+    .set({
+      ...changes,
+      status: storedStatus(tx, { ...row, ...changes }),
+      version: row.version + 1,
+      updatedAt: tx.now.toISOString(),
+    })
+    .where('id', '=', row.id)
+    .execute();
+  await recordChange(tx, entity, row.id, action);
+}

@@ -1,0 +1,104 @@
+import {
+  type CalendarDate,
+  DEADLINE_RULES,
+  type DeadlineRule,
+  type FilingFacts,
+  planSeries,
+  RULES,
+  registerDeadline,
+  type SeriesChange,
+  type SeriesRow,
+} from '@portal/domain';
+import type { Tx } from '../../core/transaction';
+import type { Database, Row } from '../../db/schema';
+import { insertRow, type ObligationRow, type Owner, recordChange, updateRow } from './rows';
+
+/** The due dates that Companies House gives, which win over the rules' own. */
+export type RegisterDueDates = Partial<Record<DeadlineRule, CalendarDate | null>>;
+
+export function filingFactsOf(entity: Row<'entities'>): FilingFacts {
+  const { kind, yearEnd, incorporatedOn, lastAccountsTo, lastConfirmationOn, registerStatus } = entity;
+  const isPublic = entity.isPublic === 1;
+  return { kind, isPublic, yearEnd, incorporatedOn, lastAccountsTo, lastConfirmationOn, registerStatus };
+}
+
+/** Every obligation that a rule made for an entity, the done and the deleted included. */
+export function loadSeries(db: Database, entityId: string): Promise<ObligationRow[]> {
+  return db
+    .selectFrom('obligations')
+    .selectAll()
+    .where('entityId', '=', entityId)
+    .where('rule', 'in', DEADLINE_RULES)
+    .orderBy('periodEnd')
+    .execute();
+}
+
+function stateOf(row: ObligationRow): SeriesRow['state'] {
+  if (row.deletedAt) return 'deleted';
+  return row.doneOn ? 'done' : 'open';
+}
+
+export function seriesRows(stored: readonly ObligationRow[], rule: DeadlineRule): SeriesRow[] {
+  return stored.flatMap((row) => {
+    if (row.rule !== rule || !row.periodEnd) return [];
+    const { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn } = row;
+    const isTouched = dateSource === 'staff' || row.hasOwnLabel === 1 || row.note !== '';
+    return { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn, isTouched, state: stateOf(row) };
+  });
+}
+
+async function apply(
+  tx: Tx,
+  entity: Owner,
+  rule: DeadlineRule,
+  stored: readonly ObligationRow[],
+  step: SeriesChange,
+): Promise<void> {
+  if (step.change === 'add') {
+    const periodLabel = RULES[rule].label(step.deadline.periodEnd);
+    const fixed = { type: rule, action: 'file', hasOwnLabel: 0, note: '', doneOn: null } as const;
+    await insertRow(tx, entity, { ...fixed, ...step.deadline, rule, periodLabel });
+    return;
+  }
+
+  const row = stored.find(({ id }) => id === step.id);
+  if (!row) throw new Error(`The series has no obligation ${step.id}.`);
+  if (step.change === 'move') {
+    const periodLabel = row.hasOwnLabel ? row.periodLabel : RULES[rule].label(step.deadline.periodEnd);
+    await updateRow(tx, entity, row, { ...step.deadline, periodLabel }, 'obligation.moved');
+  } else if (step.change === 'settle') {
+    await updateRow(tx, entity, row, { doneOn: tx.today, madeUpTo: step.madeUpTo }, 'obligation.done');
+  } else {
+    // Unlike a deletion by staff this leaves no tombstone, so the period can come back.
+    await tx.db.deleteFrom('obligations').where('id', '=', row.id).execute();
+    await recordChange(tx, entity, row.id, 'obligation.withdrawn');
+  }
+}
+
+/** Leaves each series with the one open deadline that should follow. Returns how many rows changed. */
+export async function syncSeries(
+  tx: Tx,
+  entity: Row<'entities'>,
+  options: {
+    haveFactsChanged: boolean;
+    registerDueDates?: RegisterDueDates;
+    rules?: readonly DeadlineRule[];
+  },
+): Promise<number> {
+  const { haveFactsChanged, registerDueDates = {}, rules = DEADLINE_RULES } = options;
+  const { today } = tx;
+  const facts = filingFactsOf(entity);
+  const stored = await loadSeries(tx.db, entity.id);
+  let changeCount = 0;
+
+  for (const rule of rules) {
+    const dueDate = registerDueDates[rule];
+    const register = dueDate && registerDeadline(rule, facts, dueDate, today);
+    const rows = seriesRows(stored, rule);
+    for (const step of planSeries({ rule, facts, rows, today, haveFactsChanged, register })) {
+      await apply(tx, entity, rule, stored, step);
+      changeCount += 1;
+    }
+  }
+  return changeCount;
+}

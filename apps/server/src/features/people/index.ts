@@ -1,0 +1,1 @@
+export { createUser, type NewUser } from './save-user';

@@ -1,0 +1,1 @@
+export { createFirm } from './create-firm';

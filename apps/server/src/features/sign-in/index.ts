@@ -1,0 +1,3 @@
+export { findUserByEmail, setPassword, USER_COLUMNS } from './credentials';
+export { cancelLinks, issueLink, requireLink, useUpLink } from './one-time-links';
+export { hashChosenPassword, hashPassword } from './passwords';
