@@ -1,5 +1,5 @@
 import { type CalendarDate, daysBetween, formatDate } from './dates';
-import type { ObligationAction, ObligationType } from './obligations';
+import type { ObligationAction, ObligationStatus, ObligationType } from './obligations';
 
 interface Wording {
   name: string;
@@ -105,3 +105,9 @@ export function timeLeft(dueDate: CalendarDate, today: CalendarDate): string {
   if (days === 0) return 'Due today';
   return days === 1 ? 'Due tomorrow' : `Due in ${roughLength(days)}`;
 }
+
+export const STATUS_NAMES: Record<ObligationStatus, string> = {
+  done: 'Done',
+  pending: 'Pending',
+  overdue: 'Overdue',
+};

@@ -1,0 +1,1 @@
+export { ClientObligationScreen as default } from '@/features/obligations/client-obligation-screen';

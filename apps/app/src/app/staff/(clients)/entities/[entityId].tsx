@@ -1,0 +1,1 @@
+export { StaffEntityScreen as default } from '@/features/entities/staff-entity-screen';

@@ -1,0 +1,1 @@
+export { StaffHomeScreen as default } from '@/features/staff-home/staff-home-screen';

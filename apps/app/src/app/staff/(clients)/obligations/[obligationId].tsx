@@ -1,0 +1,1 @@
+export { StaffObligationScreen as default } from '@/features/obligations/staff-obligation-screen';

@@ -1,0 +1,62 @@
+import type { OutputOf } from '@portal/contract';
+import { countByStatus, countByType } from '@portal/domain';
+import type { ReactNode } from 'react';
+import { useRead } from '@/state/requests';
+import { Card, Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { EmptyState, Loaded } from '@/ui/states';
+import { useWidth } from '@/ui/theme';
+import { TaskLists } from '../obligations/task-lists';
+import { useCurrentEntity } from '../switcher/current-entity';
+import { Bars } from './bars';
+import { NextUp } from './next-up';
+import { Ring } from './ring';
+
+function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
+  const { isWide } = useWidth();
+  const counts = countByStatus(obligations);
+  if (counts.total === 0) {
+    return (
+      <Card>
+        <EmptyState
+          icon="calendar"
+          title="Your accountant hasn’t added deadlines yet"
+          message="There is nothing for you to do. Deadlines will appear here as soon as they are added."
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <NextUp
+        task={obligations.find(({ status }) => status !== 'done')}
+        overdueCount={counts.overdue}
+        today={today}
+      />
+      <Card padding={isWide ? 24 : 16}>
+        <Row wrap style={{ columnGap: 48, rowGap: 20 }}>
+          <Column style={{ flexGrow: 1, flexBasis: 290, flexShrink: 1 }}>
+            <Ring counts={counts} />
+          </Column>
+          <Column style={{ flexGrow: 3, flexBasis: 290, flexShrink: 1 }}>
+            <Bars types={countByType(obligations)} />
+          </Column>
+        </Row>
+      </Card>
+      <TaskLists obligations={obligations} today={today} pathPrefix="/obligations/" isRoomy={isWide} />
+    </>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const entity = useCurrentEntity();
+  const entityId = entity.data?.id;
+  const dashboard = useRead('getDashboard', entityId ? { params: { entityId } } : null);
+  return (
+    <Screen title="Dashboard">
+      <Loaded from={entity}>
+        {() => <Loaded from={dashboard}>{(data) => <Overview key={entityId} {...data} />}</Loaded>}
+      </Loaded>
+    </Screen>
+  );
+}

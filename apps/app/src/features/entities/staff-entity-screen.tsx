@@ -1,0 +1,105 @@
+import type { Entity } from '@portal/contract';
+import { filesAtCompaniesHouse, isFlaggedStatus } from '@portal/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useRead } from '@/state/requests';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { EmptyState, Loaded } from '@/ui/states';
+import { useWidth } from '@/ui/theme';
+import { TwoColumns } from '@/ui/two-columns';
+import { MarkDone } from '../obligations/mark-done';
+import { AddObligation } from '../obligations/obligation-forms';
+import { TaskLists } from '../obligations/task-lists';
+import { EntityFacts, kindName } from './entity-facts';
+import { EditEntity } from './entity-forms';
+import { EntityAccountant, EntityClients } from './entity-people';
+
+function Deadlines({ entity }: { entity: Entity }): ReactNode {
+  const { isWide } = useWidth();
+  const dashboard = useRead('getDashboard', { params: { entityId: entity.id } });
+  const advice = filesAtCompaniesHouse(entity.kind)
+    ? 'Give its year end and last filings under Details, and its Companies House deadlines appear by themselves.'
+    : 'Add one, and the client sees it at once.';
+  return (
+    <Loaded from={dashboard}>
+      {({ obligations, today }) =>
+        obligations.length === 0 ? (
+          <Section title="To do">
+            <EmptyState icon="calendar" title="No deadlines yet" message={advice} />
+          </Section>
+        ) : (
+          <TaskLists
+            obligations={obligations}
+            today={today}
+            pathPrefix="/staff/obligations/"
+            isRoomy={false}
+            actionFor={(obligation) => isWide && <MarkDone obligation={obligation} today={today} isInList />}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function StaffEntityScreen(): ReactNode {
+  const { entityId } = useLocalSearchParams<{ entityId: string }>();
+  const entity = useRead('getEntity', { params: { entityId } });
+  const [sheet, setSheet] = useState<'add' | 'edit'>();
+  const close = (): void => setSheet(undefined);
+  return (
+    <Screen
+      title={entity.data?.name ?? 'Client'}
+      subtitle={entity.data && kindName(entity.data)}
+      back={{ label: 'Clients', href: '/staff' }}
+      actions={
+        entity.data && (
+          <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
+        )
+      }
+    >
+      <Loaded from={entity} key={entityId}>
+        {(data) => (
+          <>
+            {isFlaggedStatus(data.registerStatus) && (
+              <Notice
+                tone="warning"
+                icon="flag"
+                title={`Companies House lists this as “${data.registerStatus}”`}
+              >
+                Check whether its deadlines still apply.
+              </Notice>
+            )}
+            <TwoColumns
+              main={<Deadlines entity={data} />}
+              aside={
+                <>
+                  <Section
+                    title="Details"
+                    action={
+                      <Button
+                        kind="plain"
+                        icon="edit"
+                        label="Edit"
+                        fullLabel="Edit details"
+                        onPress={() => setSheet('edit')}
+                      />
+                    }
+                  >
+                    <EntityFacts entity={data} />
+                  </Section>
+                  <EntityClients entity={data} />
+                  <EntityAccountant entity={data} />
+                </>
+              }
+            />
+            {sheet === 'add' && <AddObligation entityId={entityId} onClose={close} />}
+            {sheet === 'edit' && <EditEntity entity={data} onClose={close} />}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { OutputOf } from '@portal/contract';
+import { taskName } from '@portal/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useRead, useWrite } from '@/state/requests';
+import { useAction } from '@/state/use-action';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { goBack, Screen } from '@/ui/screen';
+import { Confirm } from '@/ui/sheet';
+import { Loaded } from '@/ui/states';
+import { MarkDone } from './mark-done';
+import { ObligationFacts } from './obligation-facts';
+import { EditObligation } from './obligation-forms';
+
+function Actions({ obligation }: { obligation: OutputOf<'getObligation'> }): ReactNode {
+  const update = useWrite('updateObligation');
+  const remove = useWrite('deleteObligation');
+  const { run, isBusy } = useAction();
+  const [sheet, setSheet] = useState<'edit' | 'delete'>();
+  const close = (): void => setSheet(undefined);
+  const params = { obligationId: obligation.id };
+
+  async function reopen(): Promise<string> {
+    await update({ params, body: { version: obligation.version, status: 'pending' } });
+    return 'Reopened';
+  }
+
+  async function removeAndLeave(): Promise<string> {
+    await remove({ params });
+    goBack(`/staff/entities/${obligation.entityId}`);
+    return 'Deadline deleted';
+  }
+
+  return (
+    <Row wrap gap={8}>
+      {obligation.status === 'done' ? (
+        <Button icon="undo" label="Reopen" isBusy={isBusy} onPress={() => run(reopen)} />
+      ) : (
+        <MarkDone obligation={obligation} today={obligation.today} />
+      )}
+      <Button icon="edit" label="Edit" onPress={() => setSheet('edit')} />
+      <Button icon="remove" label="Delete" onPress={() => setSheet('delete')} />
+      {sheet === 'edit' && <EditObligation obligation={obligation} onClose={close} />}
+      {sheet === 'delete' && (
+        <Confirm
+          title="Delete this deadline?"
+          message={`The client will no longer see it, and it cannot be brought back.${obligation.rule ? ' The series carries on with the next period.' : ''}`}
+          confirmLabel="Delete deadline"
+          onConfirm={() => run(removeAndLeave)}
+          onClose={close}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function StaffObligationScreen(): ReactNode {
+  const { obligationId } = useLocalSearchParams<{ obligationId: string }>();
+  const obligation = useRead('getObligation', { params: { obligationId } });
+  const entityId = obligation.data?.entityId;
+  const entity = useRead('getEntity', entityId ? { params: { entityId } } : null).data;
+  return (
+    <Screen
+      title={obligation.data ? taskName(obligation.data) : 'Deadline'}
+      subtitle={entity?.name}
+      back={{ label: 'Back', href: entityId ? `/staff/entities/${entityId}` : '/staff' }}
+      maxWidth={720}
+    >
+      <Loaded from={obligation}>
+        {(data) => (
+          <>
+            <Actions obligation={data} />
+            <ObligationFacts obligation={data} today={data.today} isForStaff />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useWrite } from '@/state/requests';
+import { useAction } from '@/state/use-action';
+import { IconButton } from '@/ui/button';
+import { Confirm } from '@/ui/sheet';
+
+export interface Named {
+  id: string;
+  name: string;
+}
+
+export function useLink(): (client: Named, entity: Named) => void {
+  const link = useWrite('linkClient');
+  const { run } = useAction();
+  return (client, entity) =>
+    run(async () => {
+      await link({ params: { entityId: entity.id, userId: client.id } });
+      return `${client.name} can now see ${entity.name}`;
+    });
+}
+
+export function UnlinkButton({ client, entity }: { client: Named; entity: Named }): ReactNode {
+  const unlink = useWrite('unlinkClient');
+  const { run } = useAction();
+  const [isAsking, setIsAsking] = useState(false);
+
+  async function unlinkNow(): Promise<string> {
+    await unlink({ params: { entityId: entity.id, userId: client.id } });
+    return `${client.name} can no longer see ${entity.name}`;
+  }
+
+  return (
+    <>
+      <IconButton
+        label={`Unlink ${client.name} from ${entity.name}`}
+        icon="close"
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <Confirm
+          title={`Unlink ${client.name}?`}
+          message={`They will lose access to ${entity.name} at once. Nothing is deleted, and you can link them again.`}
+          confirmLabel="Unlink"
+          onConfirm={() => run(unlinkNow)}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

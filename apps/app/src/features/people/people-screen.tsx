@@ -1,0 +1,81 @@
+import type { Person } from '@portal/contract';
+import { isStaff, ROLE_NAMES } from '@portal/domain';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useList } from '@/state/requests';
+import { useIsAdmin } from '@/state/store';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Chips } from '@/ui/chips';
+import { ListRow } from '@/ui/list-row';
+import { LongList } from '@/ui/long-list';
+import { Screen } from '@/ui/screen';
+import { SearchBar } from '@/ui/search-bar';
+import { EmptyState } from '@/ui/states';
+import { InviteForm } from './invite-form';
+import { MailNotice } from './mail-notice';
+
+const GROUPS = [
+  { value: 'all', label: 'Everyone' },
+  { value: 'clients', label: 'Clients' },
+  { value: 'staff', label: 'Staff' },
+] as const;
+
+function PersonRow({ person }: { person: Person }): ReactNode {
+  const href = `/staff/people/${person.id}`;
+  return (
+    <ListRow
+      href={href}
+      isCurrent={usePathname() === href}
+      title={person.name}
+      subtitle={person.email}
+      leading={<Avatar name={person.name} isPerson />}
+      trailing={
+        person.hasJoined ? (
+          isStaff(person.role) && <Badge tone="muted" label={ROLE_NAMES[person.role]} />
+        ) : (
+          <Badge tone="warning" icon="mail" label="Invited" />
+        )
+      }
+    />
+  );
+}
+
+export function PeopleScreen(): ReactNode {
+  const isAdmin = useIsAdmin();
+  const [search, setSearch] = useState('');
+  const [group, setGroup] = useState<(typeof GROUPS)[number]['value']>('all');
+  const [isInviting, setIsInviting] = useState(false);
+  const people = useList('listPeople', { query: { search, group: group === 'all' ? undefined : group } });
+
+  const empty = search ? (
+    <EmptyState icon="search" title="Nobody matches" message="Try part of a name or an e-mail address." />
+  ) : (
+    <EmptyState
+      icon="people"
+      title="No clients yet"
+      message="They appear here once an admin has invited them."
+    />
+  );
+  return (
+    <Screen
+      title="People"
+      hasOwnScroll
+      actions={
+        isAdmin && <Button kind="primary" icon="add" label="Invite" onPress={() => setIsInviting(true)} />
+      }
+    >
+      <MailNotice />
+      <SearchBar label="Search people" onSearch={setSearch}>
+        <Chips label="Show" options={GROUPS} value={group} onChange={setGroup} />
+      </SearchBar>
+      <LongList list={people} empty={empty} searchKey={`${group} ${search}`}>
+        {(person) => <PersonRow person={person} />}
+      </LongList>
+      {isInviting && (
+        <InviteForm role={group === 'staff' ? 'accountant' : 'client'} onClose={() => setIsInviting(false)} />
+      )}
+    </Screen>
+  );
+}

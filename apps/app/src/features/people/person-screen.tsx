@@ -1,0 +1,123 @@
+import type { EntitySummary, Invitation, Person } from '@portal/contract';
+import { ENTITY_KIND_NAMES, formatDate, londonDate, ROLE_NAMES } from '@portal/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useList, useRead, useWrite } from '@/state/requests';
+import { useIsAdmin } from '@/state/store';
+import { useAction } from '@/state/use-action';
+import { Button } from '@/ui/button';
+import { Card, Divided, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Facts, Section, SectionNote } from '@/ui/section';
+import { Loaded } from '@/ui/states';
+import { EditPerson } from './edit-person';
+import { InvitationSent } from './invitation-sent';
+import { UnlinkButton, useLink } from './links';
+import { BusinessPicker } from './pickers';
+
+function AdminActions({ person }: { person: Person }): ReactNode {
+  const renew = useWrite('renewInvitation');
+  const { run, isBusy } = useAction();
+  const [isEditing, setIsEditing] = useState(false);
+  const [invitation, setInvitation] = useState<Invitation>();
+
+  async function inviteAgain(): Promise<undefined> {
+    setInvitation(await renew({ params: { userId: person.id } }));
+  }
+
+  return (
+    <Row wrap gap={8}>
+      {!person.hasJoined && (
+        <Button
+          kind="primary"
+          icon="mail"
+          label="Invite again"
+          isBusy={isBusy}
+          onPress={() => run(inviteAgain)}
+        />
+      )}
+      <Button icon="edit" label="Edit" onPress={() => setIsEditing(true)} />
+      {isEditing && <EditPerson person={person} onClose={() => setIsEditing(false)} />}
+      {invitation && <InvitationSent invitation={invitation} onClose={() => setInvitation(undefined)} />}
+    </Row>
+  );
+}
+
+function TheirEntities({ person }: { person: Person }): ReactNode {
+  const entities = useList('listEntities', { query: { personId: person.id, limit: 50 } });
+  const canLink = useIsAdmin() && person.role === 'client';
+  const link = useLink();
+  const [isPicking, setIsPicking] = useState(false);
+
+  const row = (entity: EntitySummary): ReactNode => (
+    <ListRow
+      href={`/staff/entities/${entity.id}`}
+      title={entity.name}
+      subtitle={ENTITY_KIND_NAMES[entity.kind]}
+      action={canLink && entity.kind !== 'personal' && <UnlinkButton client={person} entity={entity} />}
+    />
+  );
+
+  return (
+    <Section
+      title={person.role === 'client' ? 'Can see' : 'Looks after'}
+      action={
+        canLink && (
+          <Button kind="plain" icon="link" label="Link a business" onPress={() => setIsPicking(true)} />
+        )
+      }
+    >
+      <Loaded from={entities}>
+        {(items) =>
+          items.length > 0 ? (
+            <Divided items={items}>{row}</Divided>
+          ) : (
+            <SectionNote>No clients are assigned to them.</SectionNote>
+          )
+        }
+      </Loaded>
+      {entities.hasMore && <Button kind="plain" label="Show more" onPress={entities.loadMore} />}
+      {isPicking && (
+        <BusinessPicker
+          title="Link a business"
+          exceptIds={entities.data?.map(({ id }) => id) ?? []}
+          onPick={(entity) => link(person, entity)}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function PersonScreen(): ReactNode {
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const person = useRead('getPerson', { params: { userId } });
+  const isAdmin = useIsAdmin();
+  return (
+    <Screen
+      title={person.data?.name ?? 'Person'}
+      back={{ label: 'People', href: '/staff/people' }}
+      maxWidth={720}
+    >
+      <Loaded from={person} key={userId}>
+        {(data) => (
+          <>
+            {isAdmin && <AdminActions person={data} />}
+            <Card>
+              <Facts
+                facts={{
+                  'E-mail': data.email,
+                  Role: ROLE_NAMES[data.role],
+                  Status: data.hasJoined ? 'Joined' : 'Invited, not joined yet',
+                  Added: formatDate(londonDate(new Date(data.createdAt))),
+                }}
+              />
+            </Card>
+            <TheirEntities person={data} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

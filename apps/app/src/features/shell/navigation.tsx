@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRead } from '@/state/requests';
+import { Icon, type IconName } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Mark } from '@/ui/mark';
+import { Text } from '@/ui/text';
+import { RADIUS, useColours } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+export interface Destination {
+  /** The name of its file or folder among the routes. */
+  route: string;
+  href: string;
+  label: string;
+  icon: IconName;
+}
+
+interface NavigationProps {
+  destinations: readonly Destination[];
+  currentRoute: string | undefined;
+}
+
+export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactNode {
+  const firmName = useRead('getPortal', {}).data?.firmName;
+  const me = useRead('getMe', {}).data;
+  const backgroundColor = useColours().brand;
+  return (
+    <Column role="navigation" aria-label="Main" gap={4} style={[styles.sidebar, { backgroundColor }]}>
+      <Row style={styles.firm}>
+        <Mark size={28} />
+        <Text size="small" strong colour="onBrand">
+          {firmName}
+        </Text>
+      </Row>
+      {destinations.map(({ route, href, label, icon }) => {
+        const isCurrent = route === currentRoute;
+        const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
+        return (
+          <Touchable
+            key={route}
+            href={href}
+            aria-current={isCurrent ? 'page' : undefined}
+            ground={isCurrent ? 'brandRaised' : undefined}
+            hoverGround="brandRaised"
+            box={styles.sidebarLink}
+          >
+            <Icon name={icon} colour={colour} />
+            <Text size="small" strong colour={colour}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+      <Column flex={1} justify="flex-end" padding={12}>
+        <Text size="small" strong colour="onBrand" numberOfLines={1}>
+          {me?.name}
+        </Text>
+        <Text size="caption" colour="onBrandMuted" numberOfLines={1}>
+          {me?.email}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+export function BottomTabs({ destinations, currentRoute }: NavigationProps): ReactNode {
+  const colours = useColours();
+  const bar = {
+    backgroundColor: colours.surface,
+    borderColor: colours.hairline,
+    paddingBottom: useSafeAreaInsets().bottom,
+  };
+  return (
+    <Row role="navigation" aria-label="Main" gap={0} style={[styles.tabs, bar]}>
+      {destinations.map(({ route, href, label, icon }) => {
+        const isCurrent = route === currentRoute;
+        const colour = isCurrent ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={route}
+            href={href}
+            aria-current={isCurrent ? 'page' : undefined}
+            hoverGround="surface"
+            box={styles.tab}
+          >
+            <Column style={[styles.pill, isCurrent && { backgroundColor: colours.accentWash }]}>
+              <Icon name={icon} colour={colour} />
+            </Column>
+            <Text size="caption" strong={isCurrent} colour={colour} maxFontSizeMultiplier={1.4}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { width: 232, padding: 12 },
+  firm: { minHeight: 44, paddingHorizontal: 8, marginBottom: 20 },
+  sidebarLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.control,
+  },
+  tabs: { borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 4, gap: 2 },
+  pill: { paddingHorizontal: 20, paddingVertical: 4, borderRadius: 16 },
+});

@@ -1,0 +1,72 @@
+import { DarkTheme, DefaultTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { Provider } from 'react-redux';
+import { createStore, useSession } from '@/state/store';
+import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { EmptyState } from '@/ui/states';
+import { useColours } from '@/ui/theme';
+
+/** Screens draw their own headers. */
+export function PlainStack(): ReactNode {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+function ResumedApp(): ReactNode {
+  const session = useSession();
+  useEffect(() => void session.resume(), [session]);
+  return <Stack screenOptions={{ headerShown: false, animation: 'none' }} />;
+}
+
+export function Root(): ReactNode {
+  const [store] = useState(createStore);
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const background = useColours().page;
+  return (
+    <Provider store={store}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background } }}>
+        <StatusBar style="auto" />
+        <ResumedApp />
+      </ThemeProvider>
+    </Provider>
+  );
+}
+
+function WholeScreen({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column role="main" flex={1} justify="center" style={{ backgroundColor: useColours().page }}>
+      {children}
+    </Column>
+  );
+}
+
+export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <WholeScreen>
+      <EmptyState
+        icon="alert"
+        tone="bad"
+        title="Something went wrong"
+        message="Nothing that you had saved is lost."
+      >
+        <Button kind="primary" label="Try again" onPress={retry} />
+      </EmptyState>
+    </WholeScreen>
+  );
+}
+
+export function NotFound(): ReactNode {
+  return (
+    <WholeScreen>
+      <EmptyState
+        icon="search"
+        title="There is no such page"
+        message="Check the address, or start again from your home screen."
+      >
+        <Button kind="primary" label="Go home" href="/" />
+      </EmptyState>
+    </WholeScreen>
+  );
+}

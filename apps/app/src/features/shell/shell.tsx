@@ -1,0 +1,65 @@
+import { isStaff } from '@portal/domain';
+import { Redirect, usePathname } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLiveUpdates } from '@/state/live';
+import { useAppSelector } from '@/state/store';
+import { Column } from '@/ui/layout';
+import { useColours, useWidth } from '@/ui/theme';
+import { ConnectionBanner } from './connection-banner';
+import { GoHome } from './home';
+import { BottomTabs, type Destination, Sidebar } from './navigation';
+import { Toast } from './toast';
+
+interface ShellProps {
+  destinations: readonly Destination[];
+  /** Shown above every screen. */
+  header?: ReactNode;
+}
+
+function SignedInShell({ destinations, header }: ShellProps): ReactNode {
+  useLiveUpdates();
+  const { isWide } = useWidth();
+  const colours = useColours();
+  const Navigation = isWide ? Sidebar : BottomTabs;
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: colours.page }}>
+      <Tabs
+        backBehavior="fullHistory"
+        tabBar={({ state }) => (
+          <Navigation destinations={destinations} currentRoute={state.routes[state.index]?.name} />
+        )}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenLayout={({ children, navigation }) => (
+          // On the web a covered tab would stay in reach of the keyboard.
+          <Column role="main" flex={1} style={!navigation.isFocused() && { display: 'none' }}>
+            {header}
+            <ConnectionBanner />
+            {children}
+          </Column>
+        )}
+      >
+        {destinations.map(({ route }) => (
+          <Tabs.Screen key={route} name={route} />
+        ))}
+      </Tabs>
+      <Toast />
+    </SafeAreaView>
+  );
+}
+
+/** Sends a person to sign in, and afterwards back to the screen that they had asked for. */
+function SignInFirst(): ReactNode {
+  const [next] = useState(usePathname());
+  const hasChosenToLeave = useAppSelector((state) => state.session.hasChosenToLeave);
+  return <Redirect href={{ pathname: '/sign-in', params: hasChosenToLeave ? {} : { next } }} />;
+}
+
+/** The navigation around one side of the app, for those who belong there. */
+export function Shell({ side, ...props }: ShellProps & { side: 'client' | 'staff' }): ReactNode {
+  const identity = useAppSelector((state) => state.session.identity);
+  if (!identity) return <SignInFirst />;
+  if (isStaff(identity.role) !== (side === 'staff')) return <GoHome />;
+  return <SignedInShell key={identity.userId} {...props} />;
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useWrite } from '@/state/requests';
+import type { ApiError } from '@/state/transport';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { CodeForm } from './code-form';
+import { DeadLink } from './dead-link';
+import { deviceSecret } from './device-secret';
+import { Entrance } from './entrance';
+import { isDeadLink, useLinkToken } from './link-token';
+import { NotAdded } from './not-added';
+import { useEnter } from './use-enter';
+
+/** Nothing is sent until a tap, because mail scanners load links. */
+export function SignInLinkScreen(): ReactNode {
+  const token = useLinkToken();
+  const enter = useEnter();
+  const signInWithLink = useWrite('signInWithLink');
+  const [error, setError] = useState<ApiError>();
+  const [isBusy, setIsBusy] = useState(false);
+  const back = (): void => router.replace('/sign-in');
+
+  async function signIn(): Promise<void> {
+    setIsBusy(true);
+    await signInWithLink({ body: { token, deviceSecret: deviceSecret() } }).then(enter, setError);
+    setIsBusy(false);
+  }
+
+  if (isDeadLink(error)) return <DeadLink advice="You can ask for a new one." />;
+  if (error?.code === 'not_invited') return <NotAdded onBack={back} />;
+  if (error?.code === 'code_needed') {
+    return (
+      <CodeForm
+        title="Type the code from the e-mail"
+        lead="You asked for this link on another device or browser, so we need the code that came with it."
+        redeem={(code) => signInWithLink({ body: { token, code } })}
+        onSignedIn={enter}
+        onBack={back}
+      />
+    );
+  }
+  return (
+    <Entrance title="Welcome back" lead="One more tap and you are in.">
+      {error && <Notice tone="bad">{error.message}</Notice>}
+      <Button kind="primary" label="Sign in" isBusy={isBusy} onPress={signIn} />
+    </Entrance>
+  );
+}

@@ -1,0 +1,75 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { portalAddress } from '@/platform/portal-address';
+import { api } from '@/state/api';
+import { useRead, useWrite } from '@/state/requests';
+import { useAppDispatch, useAppSelector, useSession } from '@/state/store';
+import { Button } from '@/ui/button';
+import { AddressForm } from './address-form';
+import { CodeForm } from './code-form';
+import { Entrance } from './entrance';
+import { ForgotForm } from './forgot-form';
+import { PasswordForm } from './password-form';
+
+/** Only a path inside the app, so that a crafted link cannot send someone elsewhere after signing in. */
+function safePath(next: unknown): string {
+  return typeof next === 'string' && /^(\/[\w-]+)+$/.test(next) ? next : '/';
+}
+
+export function SignInScreen(): ReactNode {
+  const { next } = useLocalSearchParams();
+  const session = useSession();
+  const dispatch = useAppDispatch();
+  const isSignedIn = useAppSelector((state) => state.session.identity !== null);
+  const [address, setAddress] = useState(portalAddress.get);
+  const [{ step, email }, setProgress] = useState({
+    step: 'password' as 'password' | 'code' | 'forgot',
+    email: '',
+  });
+  const portal = useRead('getPortal', address ? {} : null);
+  const signInWithCode = useWrite('signInWithCode');
+  const back = (): void => setProgress({ step: 'password', email });
+
+  async function changeAddress(url: string | null): Promise<void> {
+    // One firm's token must never be offered to another firm's server.
+    await session.forget();
+    portalAddress.set(url);
+    dispatch(api.util.resetApiState());
+    setAddress(url);
+  }
+  const onChangeAddress = portalAddress.isFixed ? undefined : () => changeAddress(null);
+
+  if (isSignedIn) return <Redirect href={safePath(next)} />;
+  if (!address) return <AddressForm onFound={changeAddress} />;
+  if (portal.data?.firmName === null) {
+    return (
+      <Entrance
+        title="This portal is not set up yet"
+        lead="If it is yours, open the set-up link that the server printed when it started."
+      >
+        {onChangeAddress && <Button label="Use another firm’s portal" onPress={onChangeAddress} />}
+      </Entrance>
+    );
+  }
+  if (step === 'forgot') return <ForgotForm email={email} onBack={back} />;
+  if (step === 'code') {
+    return (
+      <CodeForm
+        title="Check your e-mail"
+        lead={`We have sent a link and a code to ${email}. Open the link, or type the code here, within 10 minutes.`}
+        redeem={(code) => signInWithCode({ body: { email, code } })}
+        onSignedIn={session.begin}
+        onBack={back}
+      />
+    );
+  }
+  return (
+    <PasswordForm
+      portal={portal.data}
+      email={email}
+      onLinkSent={(to) => setProgress({ step: 'code', email: to })}
+      onForgot={(typed) => setProgress({ step: 'forgot', email: typed })}
+      onChangeAddress={onChangeAddress}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import type { EntitySummary } from '@portal/contract';
+import { ENTITY_KIND_NAMES } from '@portal/domain';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePrefetch } from '@/state/requests';
+import { Avatar } from '@/ui/avatar';
+import { Badge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { RADIUS, useColours, useWidth } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { ownName, useChooseEntity, useCurrentEntity } from './current-entity';
+
+/** Enough to make the next tap instant, without a burst of requests for a client with fifty companies. */
+const PREFETCHED = 6;
+
+function EntityRow({
+  entity,
+  isCurrent,
+  onPress,
+}: {
+  entity: EntitySummary;
+  isCurrent: boolean;
+  onPress(): void;
+}): ReactNode {
+  return (
+    <ListRow
+      title={ownName(entity)}
+      subtitle={entity.kind === 'personal' ? 'Your own tax' : ENTITY_KIND_NAMES[entity.kind]}
+      leading={<Avatar name={entity.name} isPerson={entity.kind === 'personal'} />}
+      isCurrent={isCurrent}
+      onPress={onPress}
+      trailing={
+        <>
+          {entity.overdueCount > 0 && (
+            <Badge tone="bad" icon="alert" label={`${entity.overdueCount} overdue`} />
+          )}
+          {isCurrent && <Icon name="check" colour="accent" />}
+        </>
+      }
+    />
+  );
+}
+
+/** The header of a client's screens: a chip that names the current entity and opens the others. */
+export function Switcher(): ReactNode {
+  const { data: current, entities } = useCurrentEntity();
+  const choose = useChooseEntity();
+  const prefetch = usePrefetch();
+  const colours = useColours();
+  const { isWide } = useWidth();
+  const [isOpen, setIsOpen] = useState(false);
+  const overdueElsewhere = entities.reduce(
+    (sum, entity) => (entity === current ? sum : sum + entity.overdueCount),
+    0,
+  );
+
+  function open(): void {
+    setIsOpen(true);
+    for (const { id } of entities.slice(0, PREFETCHED))
+      prefetch('getDashboard', { params: { entityId: id } });
+  }
+
+  function switchTo(entity: EntitySummary): void {
+    setIsOpen(false);
+    choose(entity.id);
+  }
+
+  const elsewhere = overdueElsewhere > 0 ? `, ${overdueElsewhere} overdue elsewhere` : '';
+  return (
+    <Row style={[styles.bar, { borderColor: colours.hairline, paddingHorizontal: isWide ? 32 : 16 }]}>
+      {current && (
+        <Touchable
+          aria-label={`${ownName(current)}${elsewhere}. Switch company`}
+          aria-expanded={isOpen}
+          onPress={open}
+          ground="surface"
+          box={[styles.chip, { borderColor: colours.hairline }]}
+        >
+          <Avatar name={current.name} isPerson={current.kind === 'personal'} size={32} />
+          <Text size="small" strong numberOfLines={1}>
+            {ownName(current)}
+          </Text>
+          {overdueElsewhere > 0 && (
+            <Badge
+              tone="bad"
+              icon="alert"
+              label={`${overdueElsewhere} ${isWide ? 'overdue ' : ''}elsewhere`}
+            />
+          )}
+          <Icon name="down" />
+        </Touchable>
+      )}
+      {isOpen && (
+        <Sheet title="Switch company" onClose={() => setIsOpen(false)} isFlush>
+          {entities.map((entity) => (
+            <EntityRow
+              key={entity.id}
+              entity={entity}
+              isCurrent={entity === current}
+              onPress={() => switchTo(entity)}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 64, borderBottomWidth: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: 8,
+    paddingLeft: 6,
+    paddingRight: 8,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+});

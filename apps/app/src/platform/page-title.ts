@@ -1,0 +1,2 @@
+/** A phone has no title bar to fill. */
+export function setPageTitle(_title: string): void {}

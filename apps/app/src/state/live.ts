@@ -1,0 +1,69 @@
+import { LIVE_PATH, liveEvent } from '@portal/contract';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { portalAddress } from '@/platform/portal-address';
+import { api, refetchEverything, tagsForEvent } from './api';
+import type { Session } from './session';
+import { reachabilityChanged } from './session-slice';
+import { type AppDispatch, useAppDispatch, useSession } from './store';
+
+const FIRST_WAIT_MS = 500;
+const LONGEST_WAIT_MS = 15_000;
+
+function openLiveChannel(session: Session, dispatch: AppDispatch): () => void {
+  let socket: WebSocket | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let waitMs = FIRST_WAIT_MS;
+  let latestAttempt = 0;
+
+  function disconnect(): void {
+    latestAttempt += 1;
+    clearTimeout(timer);
+    if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    socket = undefined;
+  }
+
+  function connectLater(): void {
+    // Jitter keeps a restarted server from meeting every client at once.
+    timer = setTimeout(connect, waitMs * (0.5 + Math.random() / 2));
+    waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
+  }
+
+  /** Asking for the ticket is also how an ended session, or a server that has gone away, is noticed. */
+  async function connect(): Promise<void> {
+    disconnect();
+    const attempt = latestAttempt;
+    const { data, error } = await session.call('createLiveTicket', {});
+    if (attempt !== latestAttempt) return;
+    dispatch(reachabilityChanged(error?.code !== 'unreachable'));
+    if (error) return connectLater();
+
+    const address = portalAddress.get()?.replace(/^http/, 'ws');
+    socket = new WebSocket(`${address}${LIVE_PATH}?ticket=${encodeURIComponent(data.ticket)}`);
+    socket.onclose = connectLater;
+    socket.onopen = () => {
+      waitMs = FIRST_WAIT_MS;
+      dispatch(refetchEverything);
+    };
+    socket.onmessage = (message) => {
+      // A newer server may speak of topics that this app does not show.
+      const event = liveEvent.safeParse(JSON.parse(message.data)).data;
+      if (event) dispatch(api.util.invalidateTags(tagsForEvent(event)));
+    };
+  }
+
+  // A socket can die unnoticed while the device sleeps.
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && connect());
+  connect();
+  return () => {
+    foreground.remove();
+    disconnect();
+  };
+}
+
+/** Keeps what is on screen in step with the server for as long as the component is mounted. */
+export function useLiveUpdates(): void {
+  const session = useSession();
+  const dispatch = useAppDispatch();
+  useEffect(() => openLiveChannel(session, dispatch), [session, dispatch]);
+}

@@ -1,0 +1,54 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { Card, Divider } from './layout';
+import { type Loadable, Loaded } from './states';
+import { useWidth } from './theme';
+
+interface LongListProps<Item> {
+  list: Loadable<Item[]> & { loadMore(): void };
+  /** Stays above the rows, as a table's column names do. */
+  header?: ReactNode;
+  empty: ReactNode;
+  /** Changes when the list shows a new search, which starts it from the top. */
+  searchKey: string;
+  children(item: Item): React.JSX.Element;
+}
+
+/** A list of any length that fills the rest of a screen. Only the rows in view are mounted. */
+export function LongList<Item extends { id: string }>({
+  list,
+  header,
+  empty,
+  searchKey,
+  children,
+}: LongListProps<Item>): ReactNode {
+  const { isWide } = useWidth();
+  const toEdges = { marginHorizontal: -17, borderRadius: 0, borderBottomWidth: 0 };
+  return (
+    <Card flex={1} style={!isWide && toEdges}>
+      <Loaded from={list}>
+        {(items) =>
+          items.length === 0 ? (
+            empty
+          ) : (
+            <>
+              {header}
+              <FlashList
+                key={searchKey}
+                data={items}
+                keyExtractor={(item) => item.id}
+                renderItem={({ item }) => children(item)}
+                ItemSeparatorComponent={Divider}
+                maintainVisibleContentPosition={{ disabled: true }}
+                keyboardShouldPersistTaps="handled"
+                keyboardDismissMode={isWide ? 'none' : 'on-drag'}
+                onEndReached={list.loadMore}
+                onEndReachedThreshold={2}
+              />
+            </>
+          )
+        }
+      </Loaded>
+    </Card>
+  );
+}

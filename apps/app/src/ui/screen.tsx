@@ -1,0 +1,84 @@
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { ScrollView, type ViewStyle } from 'react-native';
+import { setPageTitle } from '@/platform/page-title';
+import { Button } from './button';
+import { Column, Row } from './layout';
+import { Heading, Text } from './text';
+import { useWidth } from './theme';
+
+export function usePageTitle(title: string): void {
+  useFocusEffect(useCallback(() => setPageTitle(`${title} – Client Portal`), [title]));
+}
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Where Back leads when this screen was opened by its address. */
+  back?: { label: string; href: string };
+  actions?: ReactNode;
+  maxWidth?: number;
+  /** For a screen whose child is a list that scrolls by itself. */
+  hasOwnScroll?: boolean;
+  children: ReactNode;
+}
+
+export function goBack(fallback: string): void {
+  if (router.canDismiss()) router.back();
+  else router.replace(fallback);
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  maxWidth = 1200,
+  hasOwnScroll,
+  children,
+}: ScreenProps): ReactNode {
+  const { isWide } = useWidth();
+  usePageTitle(title);
+  const frame: ViewStyle = { width: '100%', maxWidth, padding: isWide ? 32 : 16, gap: isWide ? 24 : 16 };
+
+  const header = (
+    <Column>
+      {back && (
+        <Row style={{ marginLeft: -12, marginTop: -12 }}>
+          <Button kind="plain" icon="back" label={back.label} onPress={() => goBack(back.href)} />
+        </Row>
+      )}
+      <Row wrap justify="space-between">
+        <Column style={{ flexShrink: 1 }}>
+          <Heading level={1}>{title}</Heading>
+          {Boolean(subtitle) && <Text colour="muted">{subtitle}</Text>}
+        </Column>
+        {actions && (
+          <Row wrap gap={8} style={{ flexShrink: 1 }}>
+            {actions}
+          </Row>
+        )}
+      </Row>
+    </Column>
+  );
+
+  if (hasOwnScroll) {
+    return (
+      <Column flex={1} style={[frame, !isWide && { paddingBottom: 0 }]}>
+        {header}
+        {children}
+      </Column>
+    );
+  }
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={frame}
+      tabIndex={0}
+      style={{ outlineOffset: -2 }}
+    >
+      {header}
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, IconButton } from './button';
+import { Card, Column, Divider, Row } from './layout';
+import { Heading, Text } from './text';
+import { useColours, useWidth } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** For rows that bring their own padding. */
+  isFlush?: boolean;
+  children: ReactNode;
+}
+
+/** A sheet on a phone and a dialog on a wide screen. It is open for as long as it is mounted. */
+export function Sheet({ title, onClose, footer, isFlush, children }: SheetProps): ReactNode {
+  const { isWide } = useWidth();
+  const insets = useSafeAreaInsets();
+  const ground = { backgroundColor: useColours().scrim, paddingTop: insets.top + 24 };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.ground, ground, isWide && styles.wideGround]}>
+        <Card style={isWide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Heading level={2} size="large">
+              {title}
+            </Heading>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={isFlush ? styles.flush : styles.body}
+          >
+            {children}
+          </ScrollView>
+          {footer && <Divider />}
+          {footer && (
+            <Column padding={16} gap={12}>
+              {footer}
+            </Column>
+          )}
+        </Card>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A sheet's buttons, the main one last. They share the width on a phone. */
+export function SheetButtons({
+  secondary,
+  primary,
+}: {
+  secondary: ReactNode;
+  primary: ReactNode;
+}): ReactNode {
+  const flex = useWidth().isWide ? undefined : 1;
+  return (
+    <Row justify="flex-end" align="stretch">
+      <Column flex={flex}>{secondary}</Column>
+      <Column flex={flex}>{primary}</Column>
+    </Row>
+  );
+}
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Asks before something destructive. */
+export function Confirm({ title, message, confirmLabel, onConfirm, onClose }: ConfirmProps): ReactNode {
+  function confirm(): void {
+    onClose();
+    onConfirm();
+  }
+  const buttons = (
+    <SheetButtons
+      secondary={<Button label="Cancel" onPress={onClose} />}
+      primary={<Button label={confirmLabel} kind="danger" onPress={confirm} />}
+    />
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={buttons}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, justifyContent: 'flex-end' },
+  wideGround: { justifyContent: 'flex-start', alignItems: 'center', paddingTop: 64 },
+  dialog: { zIndex: 1, width: 560, flexShrink: 1, marginBottom: 32 },
+  sheet: { zIndex: 1, flexShrink: 1, borderWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  header: { paddingLeft: 16, padding: 8 },
+  body: { padding: 16, paddingTop: 4, gap: 16 },
+  flush: { paddingBottom: 8 },
+});

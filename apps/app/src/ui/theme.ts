@@ -1,0 +1,73 @@
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+const light = {
+  page: '#F6F7F5',
+  surface: '#FFFFFF',
+  hover: '#EFF2F1',
+  hairline: '#DFE3E2',
+  border: '#7A8591',
+  scrim: 'rgba(16, 21, 26, 0.5)',
+  text: '#17212B',
+  muted: '#55616D',
+  mutedWash: '#ECEFEE',
+  accent: '#1F4E79',
+  accentWash: '#E6EEF6',
+  onAccent: '#FFFFFF',
+  good: '#1B6B47',
+  goodWash: '#E3F2EA',
+  warning: '#855400',
+  warningWash: '#FBF0D9',
+  bad: '#B3261E',
+  badWash: '#FBE9E7',
+  brand: '#16344F',
+  brandRaised: '#27496A',
+  brandMark: '#74CDA0',
+  onBrand: '#FFFFFF',
+  onBrandMuted: '#BFD0E0',
+  onBrandBad: '#FFB9B2',
+};
+
+export type Colours = typeof light;
+
+const dark: Colours = {
+  page: '#10151A',
+  surface: '#1A2128',
+  hover: '#222B34',
+  hairline: '#2C3640',
+  border: '#76828E',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  text: '#E9EDF0',
+  muted: '#A3AEB8',
+  mutedWash: '#262F38',
+  accent: '#8DBBEA',
+  accentWash: '#1E3042',
+  onAccent: '#10151A',
+  good: '#74CDA0',
+  goodWash: '#19312A',
+  warning: '#E6B85C',
+  warningWash: '#352C19',
+  bad: '#F39A92',
+  badWash: '#3A2325',
+  brand: '#172A3D',
+  brandRaised: '#27415C',
+  brandMark: '#74CDA0',
+  onBrand: '#FFFFFF',
+  onBrandMuted: '#BFD0E0',
+  onBrandBad: '#FFB9B2',
+};
+
+/** A meaning that has both a colour and a wash to set it on. */
+export type Tone = 'muted' | 'accent' | 'good' | 'warning' | 'bad';
+
+export const RADIUS = { control: 8, card: 12 } as const;
+export const TARGET = 44;
+
+export function useColours(): Colours {
+  return useColorScheme() === 'dark' ? dark : light;
+}
+
+/** `isWide` has a sidebar, dialogs and tables. `isVeryWide` also sets a list beside its detail. */
+export function useWidth(): { isWide: boolean; isVeryWide: boolean } {
+  const { width } = useWindowDimensions();
+  return { isWide: width >= 800, isVeryWide: width >= 1100 };
+}
