@@ -1,0 +1,38 @@
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { announce, ROOT, step, tool } from './programs.mjs';
+import { fingerprint, whenStale } from './stamps.mjs';
+
+const INPUTS = ['apps/app', 'packages', 'package-lock.json', 'scripts/lib/build-web.mjs'];
+const COMPRESSIBLE = /\.(html|m?js|css|json|svg|ttf|otf|ico|wasm|webmanifest)$/;
+
+/** @param {string} file */
+async function compressBeside(file) {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+async function bundle() {
+  const app = join(ROOT, 'apps/app');
+  // Expo writes only inside the app's folder. The old build keeps serving until the new one is whole.
+  const draft = join(app, 'dist', `web-${process.pid}`);
+  await step('Building the web app', [...tool('expo'), 'export', '-p', 'web', '--output-dir', draft], {
+    cwd: app,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+  });
+
+  announce('Compressing the web app…');
+  const files = (await readdir(draft, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(files.map((file) => compressBeside(join(draft, file))));
+
+  await mkdir(join(ROOT, 'dist'), { recursive: true });
+  await rm(join(ROOT, 'dist/web'), { recursive: true, force: true });
+  await rename(draft, join(ROOT, 'dist/web'));
+}
+
+export async function buildWeb() {
+  await whenStale('dist/.web-inputs', fingerprint(INPUTS), bundle, 'dist/web/index.html');
+}
