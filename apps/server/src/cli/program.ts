@@ -1,12 +1,14 @@
 import { Command, CommanderError } from 'commander';
 import { CommandError } from '../core/errors';
 import type { CliContext } from './context';
+import { importCommand } from './import';
 import { serveCommand } from './serve';
 
 /** Runs `portal` with the arguments after its name, and resolves to the exit code. */
 export async function runPortal(argv: readonly string[], context: CliContext): Promise<number> {
   const program = new Command('portal').description('A client portal for a UK accounting practice');
   program.addCommand(serveCommand(context));
+  program.addCommand(importCommand(context));
 
   for (const command of [program, ...program.commands]) {
     command.exitOverride().configureOutput({

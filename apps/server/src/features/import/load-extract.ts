@@ -1,0 +1,87 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { DEADLINE_RULES } from '@portal/domain';
+import type { Dependencies } from '../../core/dependencies';
+import { type Tx, transact } from '../../core/transaction';
+import { createEntity, type EntityRow, factsOf, findByCompanyNumber, updateEntity } from '../entities';
+import { loadSeries, seriesRows, syncSeries } from '../obligations';
+import type { Company, ExtractRow } from './company';
+import type { Extract } from './extract';
+import { mergeCompany } from './merge';
+import { type Outcome, type Report, type ReportRow, reportRow } from './report';
+import { StaffEdits } from './staff-edits';
+
+const BATCH_SIZE = 100;
+
+/** A process that is waiting for SQLite's write lock tries again about this often, and must find it free. */
+const PAUSE_MS = 25;
+
+interface Saved {
+  entity: EntityRow;
+  outcome: Outcome;
+  problems: string[];
+}
+
+async function saveCompany(tx: Tx, firmId: string, company: Company, staffEdits: StaffEdits): Promise<Saved> {
+  const stored = await findByCompanyNumber(tx, firmId, company.companyNumber);
+  if (!stored) {
+    return {
+      entity: await createEntity(tx, firmId, company, company.dueDates),
+      outcome: 'added',
+      problems: [],
+    };
+  }
+
+  const { changes, dueDates, problems } = mergeCompany(
+    factsOf(tx.keys, stored),
+    company,
+    staffEdits.has(stored.id),
+  );
+  if (Object.keys(changes).length > 0) {
+    const { entity } = await updateEntity(tx, stored, changes, dueDates);
+    return { entity, outcome: 'updated', problems };
+  }
+  // With no new facts there is no new filing, so a deadline that staff reopened stays open.
+  const movedCount = await syncSeries(tx, stored, { haveFactsChanged: false, registerDueDates: dueDates });
+  return { entity: stored, outcome: movedCount > 0 ? 'updated' : 'unchanged', problems };
+}
+
+async function loadRow(tx: Tx, firmId: string, row: ExtractRow, staffEdits: StaffEdits): Promise<ReportRow> {
+  if (!row.company) return reportRow(row);
+  const { entity, outcome, problems } = await saveCompany(tx, firmId, row.company, staffEdits);
+  const { name, kind, companyNumber, utr, vatNumber, registerStatus } = factsOf(tx.keys, entity);
+  const obligations = await loadSeries(tx.db, entity.id);
+  const deadlines = DEADLINE_RULES.flatMap((type) => {
+    const first = seriesRows(obligations, type).find(({ state }) => state === 'open');
+    return first ? [{ type, dueDate: first.dueDate }] : [];
+  });
+  return {
+    ...reportRow(row),
+    outcome,
+    entity: { name, kind, companyNumber, utr, vatNumber, registerStatus },
+    deadlines,
+    problems: [...row.problems, ...problems],
+  };
+}
+
+/** Commits in short batches. Loading a row twice changes nothing, so a run that was cut short is just run again. */
+export async function loadExtract(
+  deps: Dependencies,
+  firmId: string,
+  extract: Extract,
+  onProgress: (loadedCount: number) => void = () => {},
+): Promise<Report> {
+  const staffEdits = new StaffEdits();
+  await staffEdits.catchUp(deps.db);
+
+  const rows: ReportRow[] = [];
+  while (rows.length < extract.rows.length) {
+    if (rows.length > 0) await pause(PAUSE_MS);
+    const batch = extract.rows.slice(rows.length, rows.length + BATCH_SIZE);
+    await transact(deps, null, async (tx) => {
+      await staffEdits.catchUp(tx.db);
+      for (const row of batch) rows.push(await loadRow(tx, firmId, row, staffEdits));
+    });
+    onProgress(rows.length);
+  }
+  return { notices: extract.notices, rows };
+}

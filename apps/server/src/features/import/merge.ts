@@ -1,0 +1,87 @@
+import { DEADLINE_RULES, type DeadlineRule, formatYearEnd, latest, RULES } from '@portal/domain';
+import type { EntityFacts } from '../entities';
+import type { RegisterDueDates } from '../obligations';
+import type { Company } from './company';
+
+export interface Merge {
+  /** Only the facts that differ. */
+  changes: Partial<EntityFacts>;
+  dueDates: RegisterDueDates;
+  problems: string[];
+}
+
+function describeYearEnd({ yearEnd }: Pick<EntityFacts, 'yearEnd'>): string | null {
+  return yearEnd && formatYearEnd(yearEnd);
+}
+
+/** Keeps what staff may have corrected, and says where the register disagrees. */
+function keepStaffFacts(stored: EntityFacts, company: Company, hasNewAccounts: boolean, merge: Merge): void {
+  const { changes, dueDates, problems } = merge;
+  if (changes.name && changes.name.toUpperCase() !== stored.name.toUpperCase()) {
+    problems.push(`Staff have edited this company, so its name stays “${stored.name}”.`);
+  }
+  delete changes.name;
+
+  if (changes.kind || changes.isPublic !== undefined) {
+    problems.push('Staff have edited this company, so it keeps its type, which differs from the file’s.');
+  }
+  delete changes.kind;
+  delete changes.isPublic;
+
+  if (stored.incorporatedOn) delete changes.incorporatedOn;
+
+  // Newly filed accounts show that the register has moved on since staff looked.
+  if (changes.yearEnd && stored.yearEnd && !hasNewAccounts) {
+    problems.push(
+      `Staff have edited this company, so its year end stays ${describeYearEnd(stored)}. The file has ${describeYearEnd(company)}.`,
+    );
+    delete changes.yearEnd;
+    // The register's date belongs to the register's year end.
+    delete dueDates.annual_accounts;
+  }
+}
+
+/**
+ * What a row may change on a company that is already here. An extract carries no date of its own,
+ * so a row counts as older when a filing that is known here is missing from it.
+ */
+export function mergeCompany(stored: EntityFacts, company: Company, isStaffEdited: boolean): Merge {
+  const filings = (rule: DeadlineRule): [string, string] => {
+    const fact = RULES[rule].lastFiling;
+    return [company[fact] ?? '', stored[fact] ?? ''];
+  };
+  const isAhead = (rule: DeadlineRule): boolean => filings(rule)[0] > filings(rule)[1];
+  const isBehind = (rule: DeadlineRule): boolean => filings(rule)[0] < filings(rule)[1];
+  const isOlder = DEADLINE_RULES.some(isBehind) && !DEADLINE_RULES.some(isAhead);
+
+  if (isOlder) {
+    const problems = ['A later filing is already recorded here, so this row’s details were not used.'];
+    // A company that was typed in has no status yet, and one that is in trouble must still be flagged.
+    const changes = stored.registerStatus ? {} : { registerStatus: company.registerStatus };
+    return { changes, dueDates: {}, problems };
+  }
+
+  const hasSameYearEnd = describeYearEnd(company) === describeYearEnd(stored);
+  const wanted = {
+    name: company.name,
+    kind: company.kind,
+    isPublic: company.isPublic,
+    registerStatus: company.registerStatus,
+    incorporatedOn: company.incorporatedOn ?? stored.incorporatedOn,
+    yearEnd:
+      hasSameYearEnd || isBehind('annual_accounts') ? stored.yearEnd : (company.yearEnd ?? stored.yearEnd),
+    lastAccountsTo: latest([company.lastAccountsTo, stored.lastAccountsTo]),
+    lastConfirmationOn: latest([company.lastConfirmationOn, stored.lastConfirmationOn]),
+  };
+  const merge: Merge = {
+    changes: Object.fromEntries(
+      Object.entries(wanted).filter(([fact, value]) => value !== stored[fact as keyof EntityFacts]),
+    ),
+    dueDates: Object.fromEntries(
+      DEADLINE_RULES.filter((rule) => !isBehind(rule)).map((rule) => [rule, company.dueDates[rule]]),
+    ),
+    problems: [],
+  };
+  if (isStaffEdited) keepStaffFacts(stored, company, isAhead('annual_accounts'), merge);
+  return merge;
+}
