@@ -20,6 +20,6 @@ export function compileOnce<Values extends string[], Result>(
     }
     const { query, slots } = entry;
     const parameters = slots.map((slot, index) => (slot < 0 ? query.parameters[index] : values[slot]));
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    return (await db.executeQuery<Result>({ ...query, parameters })).rows;
   };
 }

@@ -1,0 +1,58 @@
+import { type CalendarDate, DEADLINE_RULES, formatDate, lastFiling, RULES } from '@portal/domain';
+import { fieldError } from '../../core/errors';
+import type { Tx } from '../../core/transaction';
+import { loadSeries, seriesRows } from '../obligations';
+import { differences, type EntityFacts, type EntityRow, factsOf } from './rows';
+
+type Facts = Partial<EntityFacts>;
+
+/** Judges only what was typed, so an oddity that came from the register never blocks another edit. */
+export function checkDates(typed: Facts, today: CalendarDate, known: Facts = {}): void {
+  const facts = { ...known, ...typed };
+  if (typed.incorporatedOn && typed.incorporatedOn > today) {
+    throw fieldError('incorporatedOn', 'The date of incorporation cannot be in the future.');
+  }
+  for (const field of DEADLINE_RULES.map((rule) => RULES[rule].lastFiling)) {
+    const filing = facts[field];
+    if (!filing) continue;
+    if (typed[field] && filing > today) throw fieldError(field, 'The last filing cannot be in the future.');
+    if (!facts.incorporatedOn || filing >= facts.incorporatedOn) continue;
+    if (typed[field]) throw fieldError(field, 'The last filing cannot be before the date of incorporation.');
+    if (typed.incorporatedOn) {
+      throw fieldError(
+        'incorporatedOn',
+        `This cannot be after the last filing, made up to ${formatDate(filing)}.`,
+      );
+    }
+  }
+}
+
+/** What a member of staff really changed, once it has passed the checks. */
+export async function checkedEdits(tx: Tx, entity: EntityRow, changes: Facts): Promise<Facts> {
+  const stored = factsOf(tx.keys, entity);
+  const series = await loadSeries(tx.db, entity.id);
+  // A form sends back the last filings that it was shown. Storing those would outlast a later reopening.
+  const shown = { ...stored };
+  const markedDone: Facts = {};
+  for (const rule of DEADLINE_RULES) {
+    const field = RULES[rule].lastFiling;
+    const rows = seriesRows(series, rule);
+    shown[field] = lastFiling({ rule, facts: stored, rows });
+    markedDone[field] = lastFiling({ rule, facts: { ...stored, [field]: null }, rows });
+  }
+  const edits = differences(shown, changes);
+
+  const notPersonal = entity.kind === 'personal' && Object.keys(edits).find((field) => field !== 'utr');
+  if (notPersonal) throw fieldError(notPersonal, 'Personal tax follows its owner, and takes only a UTR.');
+  checkDates(edits, tx.today, shown);
+  for (const field of DEADLINE_RULES.map((rule) => RULES[rule].lastFiling)) {
+    const [typed, done] = [edits[field], markedDone[field]];
+    if (typed && done && typed < done) {
+      throw fieldError(
+        field,
+        `A filing made up to ${formatDate(done)} is marked done. Reopen that one first.`,
+      );
+    }
+  }
+  return edits;
+}

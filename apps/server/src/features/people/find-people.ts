@@ -1,0 +1,40 @@
+import type { Page, ParsedInput, Person, Routes } from '@portal/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { notFound } from '../../core/errors';
+import { pageByName } from '../../core/paging';
+import { containsWord, searchWords } from '../../core/search';
+import type { Database, Schema } from '../../db/schema';
+import { USER_COLUMNS } from '../sign-in';
+
+type PersonRow = Omit<Person, 'hasJoined'> & { sortName: string; joinedAt: string | null };
+
+function peopleOf(db: Database, firmId: string): SelectQueryBuilder<Schema, 'users', PersonRow> {
+  return db
+    .selectFrom('users')
+    .select([...USER_COLUMNS, 'sortName'])
+    .select((eb) =>
+      eb.selectFrom('credentials').select('joinedAt').whereRef('userId', '=', 'users.id').as('joinedAt'),
+    )
+    .where('firmId', '=', firmId);
+}
+
+function toPerson({ sortName: _, joinedAt, ...user }: PersonRow): Person {
+  return { ...user, hasJoined: joinedAt !== null };
+}
+
+export async function getPerson(db: Database, firmId: string, userId: string): Promise<Person> {
+  return toPerson(await peopleOf(db, firmId).where('id', '=', userId).executeTakeFirstOrThrow(notFound));
+}
+
+export async function listPeople(
+  db: Database,
+  firmId: string,
+  { search, group, ...position }: ParsedInput<Routes['listPeople']>['query'],
+): Promise<Page<Person>> {
+  let people = peopleOf(db, firmId);
+  if (group) people = people.where('role', group === 'clients' ? '=' : '!=', 'client');
+  for (const word of searchWords(search)) people = people.where(containsWord('searchText', word));
+
+  const { items, nextCursor } = await pageByName(people, position);
+  return { items: items.map(toPerson), nextCursor };
+}

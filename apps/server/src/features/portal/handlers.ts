@@ -1,0 +1,45 @@
+import type { Portal, portalRoutes } from '@portal/contract';
+import type { Dependencies } from '../../core/dependencies';
+import { findFirm } from '../../core/firm';
+import type { LiveHub } from '../../core/live';
+import { type Handlers, Serialised } from '../../http/handler';
+import { openApiDocument } from '../../http/openapi';
+import { requireLink, type SessionReplies } from '../sign-in';
+import { finishSetUp } from './set-up';
+
+export function portalHandlers(
+  deps: Dependencies,
+  { replies, live, demo }: { replies: SessionReplies; live: LiveHub; demo: Portal['demo'] },
+): Handlers<typeof portalRoutes> {
+  let openApi: Serialised<Record<string, unknown>> | undefined;
+
+  return {
+    async getHealth() {
+      await deps.db.selectFrom('installation').select('id').execute();
+      return { status: 'ok' };
+    },
+
+    async getOpenApi() {
+      openApi ??= new Serialised(openApiDocument(deps.url));
+      return openApi;
+    },
+
+    async getPortal() {
+      const firm = await findFirm(deps.db);
+      return { firmName: firm?.name ?? null, canSendMail: deps.mailer !== null, demo };
+    },
+
+    async startSetUp({ body }) {
+      await requireLink(deps, 'setUp', body.token);
+      return { masterKey: deps.keys.masterKeyText };
+    },
+
+    async finishSetUp(exchange) {
+      return replies.signedIn(exchange, await finishSetUp(deps, exchange.body));
+    },
+
+    async createLiveTicket({ caller }) {
+      return { ticket: live.issueTicket(caller) };
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { type firmSetUp, oneTimeLink } from '@portal/contract';
+import type { z } from 'zod';
+import type { Dependencies } from '../../core/dependencies';
+import { findFirm } from '../../core/firm';
+import { transact } from '../../core/transaction';
+import { createUser } from '../people';
+import {
+  cancelLinks,
+  hashChosenPassword,
+  issueLink,
+  requireLink,
+  type Session,
+  startSession,
+  useUpLink,
+} from '../sign-in';
+import { createFirm } from './create-firm';
+
+/** The set-up link is printed, not mailed. */
+const NO_ADDRESS = '';
+
+/** Replaces any earlier link, so only one can ever make a firm. Null once there is a firm. */
+export function issueSetUpLink(deps: Dependencies): Promise<string | null> {
+  return transact(deps, null, async (tx) => {
+    if (await findFirm(tx.db)) return null;
+    await cancelLinks(tx, NO_ADDRESS, 'setUp');
+    return oneTimeLink(deps.url, 'setUp', await issueLink(tx, 'setUp', NO_ADDRESS));
+  });
+}
+
+export async function finishSetUp(
+  deps: Dependencies,
+  { token, firmName, name, email, password }: z.output<typeof firmSetUp> & { token: string },
+): Promise<Session> {
+  const link = await requireLink(deps, 'setUp', token);
+  const passwordHash = await hashChosenPassword(password, [firmName, name, email]);
+  return transact(deps, null, async (tx) => {
+    await useUpLink(tx, 'setUp', link);
+    const firm = await createFirm(tx, firmName);
+    const { user } = await createUser(tx, firm.id, { role: 'admin', name, email, passwordHash });
+    return startSession(tx, user);
+  });
+}

@@ -1,0 +1,68 @@
+import { randomInt } from 'node:crypto';
+import { oneTimeLink, type User } from '@portal/contract';
+import { audit } from '../../core/audit';
+import type { Dependencies } from '../../core/dependencies';
+import { findFirm } from '../../core/firm';
+import { queueMail } from '../../core/mail';
+import type { Tx } from '../../core/transaction';
+import { findUserByEmail } from './credentials';
+import { invitationLetter, noAccountLetter, passwordResetLetter, signInLetter } from './letters';
+import { cancelLinks, issueLink, LINK_LIFE_MS, type LinkPurpose, liveLinks } from './one-time-links';
+
+/** No 0, 1, I or O, which are read as each other. Eight of these make 40 bits. */
+const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+
+/** Only links that still work count, so whoever reaches the cap has that many good ones in their inbox. */
+const MAX_LIVE_LINKS = 5;
+
+function randomCode(): string {
+  return Array.from({ length: 8 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+}
+
+async function isAtCap(tx: Tx, purpose: LinkPurpose, email: string): Promise<boolean> {
+  return (await liveLinks(tx, tx.now, purpose, { email })).length >= MAX_LIVE_LINKS;
+}
+
+async function envelopeFor(tx: Tx, to: string): Promise<{ to: string; firmName: string }> {
+  return { to, firmName: (await findFirm(tx.db))?.name ?? 'Client portal' };
+}
+
+export async function sendSignInLink(
+  tx: Tx,
+  portalUrl: string,
+  { email, deviceSecret }: { email: string; deviceSecret?: string },
+): Promise<void> {
+  if (await isAtCap(tx, 'signIn', email)) return;
+  const code = randomCode();
+  const link = oneTimeLink(portalUrl, 'signIn', await issueLink(tx, 'signIn', email, { code, deviceSecret }));
+  await queueMail(tx, signInLetter(await envelopeFor(tx, email), link, code), LINK_LIFE_MS.signIn);
+}
+
+/** An unknown address takes the same steps and the same time. Only its letter differs, and holds no link. */
+export async function sendPasswordReset(tx: Tx, portalUrl: string, email: string): Promise<void> {
+  if (await isAtCap(tx, 'passwordReset', email)) return;
+  const link = oneTimeLink(portalUrl, 'passwordReset', await issueLink(tx, 'passwordReset', email));
+  const user = await findUserByEmail(tx.db, email);
+  const envelope = await envelopeFor(tx, email);
+  const letter = user ? passwordResetLetter(envelope, user, link) : noAccountLetter(envelope);
+  await queueMail(tx, letter, LINK_LIFE_MS.passwordReset);
+}
+
+/** Replaces any earlier invitation. The person must not have joined. */
+export async function sendInvitation(
+  tx: Tx,
+  { url, mailer }: Pick<Dependencies, 'url' | 'mailer'>,
+  user: User,
+): Promise<{ link: string; isMailed: boolean }> {
+  await cancelLinks(tx, user.email, 'invitation');
+  const link = oneTimeLink(url, 'invitation', await issueLink(tx, 'invitation', user.email));
+  await audit(tx, { action: 'person.invited', firmId: user.firmId, subjectId: user.id });
+  if (mailer) {
+    await queueMail(
+      tx,
+      invitationLetter(await envelopeFor(tx, user.email), user, link),
+      LINK_LIFE_MS.invitation,
+    );
+  }
+  return { link, isMailed: mailer !== null };
+}

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import type { User } from '@portal/contract';
+import { type AuditEntry, audit } from '../../core/audit';
+import { randomToken } from '../../core/cipher';
+import { MINUTE_MS } from '../../core/clock';
+import type { Dependencies } from '../../core/dependencies';
+import type { Keys } from '../../core/keys';
+import { type Tx, transact } from '../../core/transaction';
+import type { Row } from '../../db/schema';
+import { USER_COLUMNS } from './credentials';
+import { secretHash } from './one-time-links';
+
+/** For this long the previous token still works, since two tabs may have sent it together. */
+const GRACE_MS = MINUTE_MS;
+const MAX_REMEMBERED_REQUESTS = 20;
+
+export interface Session {
+  id: string;
+  user: User;
+  refreshToken: string;
+}
+
+/** A refresh token is `family.secret`. The family never changes, so reuse of any old token is recognised. */
+function familyOf(refreshToken: string): string {
+  return refreshToken.split('.')[0] ?? '';
+}
+
+/** Derived, not drawn, so that it can be given again without ever being stored. */
+function successorOf(keys: Keys, refreshToken: string): string {
+  return `${familyOf(refreshToken)}.${keys.hash('refreshRotation', refreshToken)}`;
+}
+
+export async function startSession(tx: Tx, user: User): Promise<Session> {
+  const id = randomUUID();
+  const refreshToken = `${randomToken()}.${randomToken()}`;
+  await tx.db
+    .insertInto('sessions')
+    .values({
+      id,
+      userId: user.id,
+      familyHash: secretHash(tx.keys, familyOf(refreshToken)),
+      tokenHash: secretHash(tx.keys, refreshToken),
+      previousTokenHash: null,
+      requestHashes: '[]',
+      rotatedAt: tx.now.toISOString(),
+      createdAt: tx.now.toISOString(),
+    })
+    .execute();
+  await audit(tx, { action: 'session.started', firmId: user.firmId, actorId: user.id, subjectId: id });
+  return { id, user, refreshToken };
+}
+
+/** Ends one of a person's sessions or, with no `sessionId`, all of them. */
+export async function endSessions(
+  tx: Tx,
+  { userId, firmId, sessionId }: { userId: string; firmId: string; sessionId?: string },
+  action: AuditEntry['action'],
+): Promise<void> {
+  const ended = await tx.db
+    .deleteFrom('sessions')
+    .where((eb) => eb.and({ userId, id: sessionId }))
+    .returning('id')
+    .execute();
+  for (const { id } of ended) await audit(tx, { action, firmId, subjectId: id, relatedId: userId });
+  tx.notices.push({ event: null, userIds: [userId] });
+}
+
+/** What to store for a refresh that is allowed. Null when the token's reuse suggests that it was stolen. */
+function rotationOf(
+  { keys, now }: Tx,
+  session: Row<'sessions'>,
+  token: string,
+  requestId: string | undefined,
+): Partial<Row<'sessions'>> | null {
+  const tokenHash = secretHash(keys, token);
+  const thisRequest = requestId ? [secretHash(keys, requestId)] : [];
+  if (tokenHash === session.tokenHash) {
+    return {
+      tokenHash: secretHash(keys, successorOf(keys, token)),
+      previousTokenHash: tokenHash,
+      requestHashes: JSON.stringify(thisRequest),
+      rotatedAt: now.toISOString(),
+    };
+  }
+  if (tokenHash !== session.previousTokenHash) return null;
+
+  const answered: string[] = JSON.parse(session.requestHashes);
+  const isRetry = thisRequest.some((hash) => answered.includes(hash));
+  if (!isRetry && now.getTime() - Date.parse(session.rotatedAt) > GRACE_MS) return null;
+  const requests = [...new Set([...answered, ...thisRequest])].slice(0, MAX_REMEMBERED_REQUESTS);
+  return { requestHashes: JSON.stringify(requests) };
+}
+
+/** Null for a dead token. That is not thrown, because ending the session has to commit. */
+export async function rotateSession(
+  deps: Dependencies,
+  token: string,
+  requestId: string | undefined,
+): Promise<Session | null> {
+  return transact(deps, null, async (tx) => {
+    const session = await tx.db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('familyHash', '=', secretHash(tx.keys, familyOf(token)))
+      .executeTakeFirst();
+    if (!session) return null;
+    const user = await tx.db
+      .selectFrom('users')
+      .select(USER_COLUMNS)
+      .where('id', '=', session.userId)
+      .executeTakeFirstOrThrow();
+
+    const rotation = rotationOf(tx, session, token, requestId);
+    if (!rotation) {
+      await endSessions(
+        tx,
+        { userId: user.id, firmId: user.firmId, sessionId: session.id },
+        'session.reused',
+      );
+      return null;
+    }
+    await tx.db.updateTable('sessions').set(rotation).where('id', '=', session.id).execute();
+    return { id: session.id, user, refreshToken: successorOf(tx.keys, token) };
+  });
+}

@@ -1,0 +1,73 @@
+import type { AddressInfo } from 'node:net';
+import websocket from '@fastify/websocket';
+import type { Routes } from '@portal/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { AccessTokens } from '../core/access-tokens';
+import { MINUTE_MS } from '../core/clock';
+import type { Dependencies } from '../core/dependencies';
+import { CommandError, messageOf } from '../core/errors';
+import type { LiveHub } from '../core/live';
+import { listeningUrl, type Settings } from '../core/settings';
+import { registerApi } from './api';
+import { replyWithError } from './error-replies';
+import type { Handlers } from './handler';
+import { acceptOnlyJson } from './input';
+import { registerLiveSocket } from './live-socket';
+import { registerPageHeaders, registerWebApp, WEB_DIR } from './web-app';
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+export interface PageOptions {
+  /** Adds pages beside the web app, under the same security headers. */
+  extraRoutes?: (app: FastifyInstance) => void | Promise<void>;
+  webDir?: string;
+}
+
+export async function buildApp(
+  deps: Dependencies,
+  parts: { handlers: Handlers<Routes>; accessTokens: AccessTokens; live: LiveHub },
+  { extraRoutes, webDir = WEB_DIR }: PageOptions,
+): Promise<FastifyInstance> {
+  const { trustedProxies } = deps.settings;
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MINUTE_MS,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    // Browsers hold spare connections open, which would otherwise keep the server from stopping.
+    forceCloseConnections: true,
+    frameworkErrors: (error, _request, reply) => replyWithError(deps.log, error, reply),
+  });
+  app.setErrorHandler((error, _request, reply) => replyWithError(deps.log, error, reply));
+  acceptOnlyJson(app);
+  // The app sends nothing on the socket. A phone that has gone quiet would hold up a polite goodbye.
+  await app.register(websocket, {
+    options: { maxPayload: 1024 },
+    preClose: async () => {
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    },
+  });
+
+  registerApi(app, deps, parts.accessTokens, parts.handlers);
+  registerLiveSocket(app, deps, parts.live);
+  await app.register(async (pages) => {
+    await registerPageHeaders(pages, deps);
+    await extraRoutes?.(pages);
+    await registerWebApp(pages, webDir);
+  });
+  return app;
+}
+
+/** Resolves to the address listened on. */
+export async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') {
+      throw new CommandError(`Port ${port} is in use. Stop what is using it, or choose another with --port.`);
+    }
+    throw new CommandError(`Could not listen on ${host}, port ${port}: ${messageOf(error)}.`, {
+      cause: error,
+    });
+  }
+  return listeningUrl(host, (app.server.address() as AddressInfo).port);
+}

@@ -1,0 +1,28 @@
+import type { ParsedInput, RouteOutput } from '@portal/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Caller } from '../core/access';
+
+/** A reply that is already JSON, for one that is worth keeping between requests. */
+export class Serialised<Value> {
+  readonly bytes: Buffer;
+
+  constructor(value: Value) {
+    this.bytes = Buffer.from(JSON.stringify(value));
+  }
+}
+
+export interface Exchange {
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+type Context<R> = ParsedInput<R> & Exchange & (R extends { roles: 'public' } ? unknown : { caller: Caller });
+
+type Reply<R> = R extends { output: unknown }
+  ? Promise<RouteOutput<R> | Serialised<RouteOutput<R>>>
+  : Promise<void>;
+
+/** By the time one runs, the session and role are checked and the input is tidy. Ownership is its job. */
+export type Handlers<Routes> = {
+  [Name in keyof Routes]: (context: Context<Routes[Name]>) => Reply<Routes[Name]>;
+};

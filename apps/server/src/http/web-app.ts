@@ -1,0 +1,64 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
+import serveStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../core/dependencies';
+import { notFound } from '../core/errors';
+
+/** `dist/web`, whether this module runs from its source or from the bundle in `dist`. */
+export const WEB_DIR = fileURLToPath(
+  new URL(import.meta.url.endsWith('.ts') ? '../../../../dist/web' : './web', import.meta.url),
+);
+
+/** Expo puts a hash of the content in the name of every file under these. */
+const HASHED_PATH = /^\/(_expo|assets)\//;
+const API_PATH = /^\/api(\/|\?|$)/;
+
+export async function registerPageHeaders(app: FastifyInstance, deps: Dependencies): Promise<void> {
+  const isHttps = deps.url.startsWith('https:');
+  await app.register(helmet, {
+    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    xFrameOptions: { action: 'deny' },
+    // Under no-referrer a browser may send “Origin: null” to the portal itself.
+    referrerPolicy: { policy: 'same-origin' },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        connectSrc: ["'self'", () => deps.url.replace(/^http/, 'ws')],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+        ...(isHttps && { upgradeInsecureRequests: [] }),
+      },
+    },
+  });
+}
+
+/** Serves the exported app. Any address that is not a file or the API is one of its screens. */
+export async function registerWebApp(app: FastifyInstance, webDir: string): Promise<void> {
+  await app.register(serveStatic, {
+    root: webDir,
+    preCompressed: true,
+    cacheControl: false,
+    dotfiles: 'ignore',
+    suppressWarning: true,
+    setHeaders(reply) {
+      const isHashed = HASHED_PATH.test(reply.request.url);
+      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+
+  app.setNotFoundHandler(async ({ method, url }, reply) => {
+    const isScreen = ['GET', 'HEAD'].includes(method) && !API_PATH.test(url) && !HASHED_PATH.test(url);
+    if (!isScreen) throw notFound();
+    if (existsSync(join(webDir, 'index.html'))) return reply.sendFile('index.html');
+    return reply.code(503).send('The web app is not built. Start the portal with “npm start” to build it.\n');
+  });
+}

@@ -1,0 +1,103 @@
+import type { Portal } from '@portal/contract';
+import { AccessTokens } from './core/access-tokens';
+import { BackgroundTask } from './core/background';
+import { SECOND_MS } from './core/clock';
+import type { Dependencies } from './core/dependencies';
+import { JobRunner } from './core/jobs';
+import { LiveHub, type Notice } from './core/live';
+import { mailJob } from './core/mail';
+import { entityHandlers } from './features/entities/handlers';
+import { obligationHandlers } from './features/obligations/handlers';
+import { markOverdue } from './features/obligations/mark-overdue';
+import { peopleHandlers } from './features/people/handlers';
+import { portalHandlers } from './features/portal/handlers';
+import { issueSetUpLink } from './features/portal/set-up';
+import { signInHandlers } from './features/sign-in/handlers';
+import { deleteExpiredLinks } from './features/sign-in/one-time-links';
+import { sessionReplies } from './features/sign-in/session-replies';
+import { buildApp, listen, type PageOptions } from './http/app';
+
+export interface ServerOptions extends PageOptions {
+  /** What the sign-in screen says about a demo. */
+  demo?: Portal['demo'];
+}
+
+interface Background {
+  /** Resolves once every job, nightly task and live event that is due by the clock has been seen to. */
+  catchUp(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Closing it leaves the database open, for whoever opened that to close. */
+export interface Server extends Background {
+  /** What people open: PORTAL_URL, or else `address`. */
+  url: string;
+  address: string;
+  /** Null once there is a firm. */
+  setUpLink: string | null;
+}
+
+function startBackground(deps: Dependencies, live: LiveHub): Background {
+  const runner = new JobRunner(deps, [mailJob], [markOverdue, deleteExpiredLinks]);
+  const notices: Notice[] = [];
+  const nightly = new BackgroundTask('The nightly tasks', 5 * SECOND_MS, deps.log, () =>
+    runner.runNightlyTasks(),
+  );
+  const jobs = new BackgroundTask('Running jobs', 2 * SECOND_MS, deps.log, () => runner.runDueJobs());
+  const relay = new BackgroundTask('Watching commands', 2 * SECOND_MS, deps.log, () =>
+    live.relayOutsideWrites(),
+  );
+  const events = new BackgroundTask('Live events', 30 * SECOND_MS, deps.log, () =>
+    live.deliver(notices.splice(0)),
+  );
+  const pings = new BackgroundTask('Pinging sockets', 30 * SECOND_MS, deps.log, () => live.ping());
+
+  deps.onCommit = (committed) => {
+    for (const notice of committed.notices) notices.push(notice);
+    if (notices.length > 0) void events.run();
+    if (committed.hasJobs) void jobs.run();
+  };
+
+  return {
+    async catchUp() {
+      for (const task of [nightly, relay, events, jobs]) await task.run();
+    },
+    async close() {
+      deps.onCommit = null;
+      runner.stop();
+      await Promise.all([nightly, jobs, relay, events, pings].map((task) => task.stop()));
+    },
+  };
+}
+
+/** Serves the API, the live channel and the web app, and runs the jobs. */
+export async function startServer(deps: Dependencies, options: ServerOptions = {}): Promise<Server> {
+  const accessTokens = new AccessTokens(deps.keys.accessTokenKey, deps.clock);
+  const live = new LiveHub(deps.db, deps.clock);
+  const replies = sessionReplies(deps, accessTokens);
+  const handlers = {
+    ...portalHandlers(deps, { replies, live, demo: options.demo ?? null }),
+    ...signInHandlers(deps, replies),
+    ...peopleHandlers(deps),
+    ...entityHandlers(deps),
+    ...obligationHandlers(deps),
+  };
+
+  const app = await buildApp(deps, { handlers, accessTokens, live }, options);
+  const address = await listen(app, deps.settings);
+  deps.url = deps.settings.publicUrl ?? address;
+  const background = startBackground(deps, live);
+  const setUpLink = await issueSetUpLink(deps);
+  void background.catchUp();
+
+  return {
+    url: deps.url,
+    address,
+    setUpLink,
+    catchUp: background.catchUp,
+    async close() {
+      await app.close();
+      await background.close();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  type ErrorReply,
+  type InputOf,
+  type OutputOf,
+  type Route,
+  type RouteName,
+  requestPath,
+  routes,
+} from '@portal/contract';
+
+type Arguments<Name extends RouteName> = keyof InputOf<Name> extends never | 'query'
+  ? [input?: InputOf<Name>]
+  : [input: InputOf<Name>];
+
+export interface Answer<Body> {
+  status: number;
+  headers: Headers;
+  body: Body;
+}
+
+export interface ApiClient {
+  /** Resolves to the reply, and throws if the request is refused. */
+  call<Name extends RouteName>(name: Name, ...input: Arguments<Name>): Promise<OutputOf<Name>>;
+  /** Resolves to the error with its status, and throws if the request succeeds. */
+  refusal<Name extends RouteName>(
+    name: Name,
+    ...input: Arguments<Name>
+  ): Promise<ErrorReply & { status: number }>;
+  send<Name extends RouteName>(
+    name: Name,
+    ...input: Arguments<Name>
+  ): Promise<Answer<OutputOf<Name> | ErrorReply>>;
+  /** The same client, with these headers added to each request. */
+  with(headers: Record<string, string>): ApiClient;
+}
+
+export function apiClient(url: string, headersFor: () => Promise<Record<string, string>>): ApiClient {
+  async function send(name: RouteName, input: { params?: object; query?: object; body?: unknown } = {}) {
+    const route: Route = routes[name];
+    const response = await fetch(url + requestPath(route, input), {
+      method: route.method,
+      // A connection kept alive would be dead after the portal restarts.
+      headers: { 'content-type': 'application/json', connection: 'close', ...(await headersFor()) },
+      body: JSON.stringify(input.body),
+    });
+    const body = response.status === 204 ? undefined : await response.json();
+    return { status: response.status, headers: response.headers, body: body as never };
+  }
+
+  return {
+    send,
+    async call(name, ...[input]) {
+      const { status, body } = await send(name, input);
+      if (status >= 400) throw new Error(`${name} was refused with ${status}: ${JSON.stringify(body)}`);
+      return body;
+    },
+    async refusal(name, ...[input]) {
+      const { status, body } = await send(name, input);
+      if (status < 400) throw new Error(`${name} should have been refused, but gave ${status}.`);
+      return { ...(body as ErrorReply), status };
+    },
+    with: (headers) => apiClient(url, async () => ({ ...(await headersFor()), ...headers })),
+  };
+}

@@ -1,0 +1,72 @@
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+export interface ReceivedMail {
+  to: string[];
+  from: string;
+  subject: string;
+  text: string;
+  html: string;
+  /** Empty when the mail has none, as is `code`. */
+  link: string;
+  /** The part of the link after the #. */
+  token: string;
+  code: string;
+}
+
+export interface Mailbox {
+  smtpUrl: string;
+  /** What has arrived and not been taken by `next`. */
+  unread: ReceivedMail[];
+  /** While true, the server answers every message with a temporary failure. */
+  isRefusing: boolean;
+  next(to: string): Promise<ReceivedMail>;
+  close(): Promise<void>;
+}
+
+const WAIT_MS = 15_000;
+
+/** A real SMTP server on loopback. */
+export async function startMailbox(): Promise<Mailbox> {
+  const arrivals = new EventEmitter();
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    async onData(stream, { envelope }, done) {
+      const { subject = '', text = '', html, from } = await simpleParser(stream);
+      if (mailbox.isRefusing) return done(Object.assign(new Error('Try later'), { responseCode: 451 }));
+      const [link = '', token = ''] = /^https?:\S+#(\S+)$/m.exec(text) ?? [];
+      const [code = ''] = /^[A-Z0-9]{4}-[A-Z0-9]{4}$/m.exec(text) ?? [];
+      const to = envelope.rcptTo.map(({ address }) => address);
+      mailbox.unread.push({ to, from: from?.text ?? '', subject, text, html: html || '', link, token, code });
+      arrivals.emit('mail');
+      done();
+    },
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  const mailbox: Mailbox = {
+    smtpUrl: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    unread: [],
+    isRefusing: false,
+    async next(to) {
+      const signal = AbortSignal.timeout(WAIT_MS);
+      for (;;) {
+        const mail = mailbox.unread.find((unread) => unread.to.includes(to.trim().toLowerCase()));
+        if (mail) {
+          mailbox.unread.splice(mailbox.unread.indexOf(mail), 1);
+          return mail;
+        }
+        await once(arrivals, 'mail', { signal }).catch(() => {
+          throw new Error(`No mail came for ${to}.`);
+        });
+      }
+    },
+    close: () => new Promise((resolve) => server.close(() => resolve())),
+  };
+  return mailbox;
+}
