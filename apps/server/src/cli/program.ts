@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 import { CommandError } from '../core/errors';
 import type { CliContext } from './context';
+import { demoCommand } from './demo';
 import { importCommand } from './import';
 import { serveCommand } from './serve';
 
@@ -8,6 +9,7 @@ import { serveCommand } from './serve';
 export async function runPortal(argv: readonly string[], context: CliContext): Promise<number> {
   const program = new Command('portal').description('A client portal for a UK accounting practice');
   program.addCommand(serveCommand(context));
+  program.addCommand(demoCommand(context));
   program.addCommand(importCommand(context));
 
   for (const command of [program, ...program.commands]) {

@@ -4,11 +4,10 @@ import { join } from 'node:path';
 import { type Clock, todayAt } from '../../core/clock';
 import { openDependencies } from '../../core/dependencies';
 import { CommandError, messageOf } from '../../core/errors';
-import { findFirm } from '../../core/firm';
 import type { Output } from '../../core/log';
 import { type Env, readSettings } from '../../core/settings';
 import { transact } from '../../core/transaction';
-import { createFirm } from '../portal';
+import { findOrStartFirm } from '../portal';
 import { type Extract, readExtract } from './extract';
 import { loadExtract } from './load-extract';
 import { previewExtract, type Report } from './report';
@@ -45,7 +44,7 @@ async function save(extract: Extract, data: string, { clock, env, stderr }: Surr
     !settings.databaseUrl && existsSync(join(settings.dataDir, 'portal.db')) ? 'existing' : 'practice';
   const deps = await openDependencies(settings, { kind, clock, stderr });
   try {
-    const firm = await transact(deps, null, async (tx) => (await findFirm(tx.db)) ?? createFirm(tx, ''));
+    const firm = await transact(deps, null, findOrStartFirm);
     const report = await loadExtract(deps, firm.id, extract, (loadedCount) => {
       if (loadedCount % PROGRESS_EVERY_ROWS !== 0) return;
       stderr.write(`${loadedCount.toLocaleString('en-GB')} of ${counted(extract.rows.length, 'row')}…\n`);

@@ -26,7 +26,7 @@ export function portalHandlers(
 
     async getPortal() {
       const firm = await findFirm(deps.db);
-      return { firmName: firm?.name ?? null, canSendMail: deps.mailer !== null, demo };
+      return { firmName: firm?.name || null, canSendMail: deps.mailer !== null, demo };
     },
 
     async startSetUp({ body }) {

@@ -1,1 +1,1 @@
-export { createFirm } from './create-firm';
+export { createFirm, findOrStartFirm } from './create-firm';

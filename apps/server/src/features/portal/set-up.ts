@@ -13,15 +13,15 @@ import {
   startSession,
   useUpLink,
 } from '../sign-in';
-import { createFirm } from './create-firm';
+import { setUpFirm } from './create-firm';
 
 /** The set-up link is printed, not mailed. */
 const NO_ADDRESS = '';
 
-/** Replaces any earlier link, so only one can ever make a firm. Null once there is a firm. */
+/** Replaces any earlier link, so only one can ever make a firm. Null once the firm is set up. */
 export function issueSetUpLink(deps: Dependencies): Promise<string | null> {
   return transact(deps, null, async (tx) => {
-    if (await findFirm(tx.db)) return null;
+    if ((await findFirm(tx.db))?.name) return null;
     await cancelLinks(tx, NO_ADDRESS, 'setUp');
     return oneTimeLink(deps.url, 'setUp', await issueLink(tx, 'setUp', NO_ADDRESS));
   });
@@ -35,7 +35,7 @@ export async function finishSetUp(
   const passwordHash = await hashChosenPassword(password, [firmName, name, email]);
   return transact(deps, null, async (tx) => {
     await useUpLink(tx, 'setUp', link);
-    const firm = await createFirm(tx, firmName);
+    const firm = await setUpFirm(tx, firmName);
     const { user } = await createUser(tx, firm.id, { role: 'admin', name, email, passwordHash });
     return startSession(tx, user);
   });

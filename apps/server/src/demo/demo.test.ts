@@ -1,0 +1,207 @@
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addDays, tidyUtr, tidyVatNumber } from '@portal/domain';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { runPortal } from '../cli/program';
+import { startTestPortal } from '../testing';
+import { apiClient } from '../testing/api-client';
+import { testClock } from '../testing/clock';
+import { timetables } from './calendar';
+import { otherClients } from './other-clients';
+import { seededRandom } from './random';
+
+async function scratchFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'portal-demo-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return join(folder, 'demo');
+}
+
+/** Runs `portal demo` until `stop` is called or the test ends. */
+async function startDemo({ data, args = [], today = '2027-07-15', env = {} } = {}) {
+  const written = { stdout: '', stderr: '' };
+  let release = () => {};
+  let exited = Promise.resolve(0);
+  const command = ['demo', '--data', data ?? (await scratchFolder()), '--port', '0', ...args];
+  await new Promise((resolve, reject) => {
+    exited = runPortal(command, {
+      clock: testClock(new Date(`${today}T10:00Z`)),
+      env,
+      stdout: { write: (text) => (written.stdout += text) },
+      stderr: { write: (text) => (written.stderr += text) },
+      untilStopped: () =>
+        new Promise((stopped) => {
+          release = stopped;
+          resolve();
+        }),
+    });
+    exited.then(() => reject(new Error(written.stderr)), reject);
+  });
+  const stop = () => {
+    release();
+    return exited;
+  };
+  onTestFinished(stop);
+
+  const [url] = /http:\S+/.exec(written.stdout);
+  const anonymous = apiClient(url, async () => ({}));
+  async function as(email) {
+    const { accessToken } = await anonymous.call('signIn', { body: { email, password: 'demo-password' } });
+    return anonymous.with({ authorization: `Bearer ${accessToken}` });
+  }
+  return { url, written, anonymous, as, stop };
+}
+
+const entitiesOf = async (person) => (await person.call('listEntities', { query: { limit: 500 } })).items;
+const dashboardOf = async (person, { id }) =>
+  (await person.call('getDashboard', { params: { entityId: id } })).obligations;
+
+test('it prints its address and four accounts, each of which signs in with its role', async () => {
+  const demo = await startDemo({ args: ['--clients', '0'] });
+  const roles = {};
+  for (const { email } of (await demo.anonymous.call('getPortal')).demo.accounts) {
+    expect(demo.written.stdout).toContain(email);
+    roles[email] = (await (await demo.as(email)).call('getMe')).role;
+  }
+  expect(roles).toEqual({
+    'admin@demo.test': 'admin',
+    'accountant@demo.test': 'accountant',
+    'client@demo.test': 'client',
+    'director@demo.test': 'client',
+  });
+});
+
+test.each(['2027-01-31', '2027-07-15', '2028-02-29', '2028-03-08', '2029-12-31'])(
+  'on %s the client has a busy company, another with something overdue, and a tax return',
+  async (today) => {
+    const demo = await startDemo({ today, args: ['--clients', '0'] });
+    const client = await demo.as('client@demo.test');
+    const entities = await entitiesOf(client);
+    const [first, second, ...others] = entities.filter(({ kind }) => kind === 'limited_company');
+    const personal = entities.find(({ kind }) => kind === 'personal');
+    const busy = await dashboardOf(client, first);
+
+    expect(others).toEqual([]);
+    expect(new Set(busy.map(({ status }) => status))).toEqual(new Set(['done', 'pending', 'overdue']));
+    expect(new Set(busy.map(({ type }) => type)).size).toBe(8);
+    expect(busy.filter(({ doneOn }) => doneOn > today)).toEqual([]);
+    expect(second.overdueCount).toBe(1);
+    expect(personal.nextTask.type).toBe('self_assessment');
+    expect(await entitiesOf(await demo.as('director@demo.test'))).toMatchObject([
+      { id: first.id },
+      { kind: 'personal' },
+    ]);
+  },
+);
+
+test('its deadlines fall on the real dates', async () => {
+  const demo = await startDemo({ args: ['--clients', '0'] });
+  const client = await demo.as('client@demo.test');
+  const open = [];
+  for (const entity of (await entitiesOf(client)).slice(0, 2)) {
+    const obligations = (await dashboardOf(client, entity)).filter(({ status }) => status !== 'done');
+    open.push(
+      ...obligations.map(
+        ({ type, action, periodLabel, dueDate }) => `${dueDate} ${action} ${type}: ${periodLabel}`,
+      ),
+    );
+  }
+  expect(open.sort()).toEqual([
+    '2027-06-22 pay pension: May 2027 wages',
+    '2027-07-19 file eps: Month to 5 Jul 2027',
+    '2027-07-22 pay payroll: Month to 5 Jul 2027',
+    '2027-07-22 pay pension: June 2027 wages',
+    '2027-07-28 file fps: Payday on 28 Jul 2027',
+    '2027-07-31 pay self_assessment: Second payment on account, 2026-27',
+    '2027-08-03 file confirmation_statement: Review period to 20 Jul 2027',
+    '2027-08-07 file vat: Quarter to 30 Jun 2027',
+    '2027-09-30 file annual_accounts: Year to 31 Dec 2026',
+    '2027-10-01 pay corporation_tax: Year to 31 Dec 2026',
+    '2027-12-31 file corporation_tax: Year to 31 Dec 2026',
+    '2028-01-31 file self_assessment: Tax year 2026-27',
+    '2028-01-31 pay self_assessment: Tax year 2026-27',
+  ]);
+});
+
+test('staff see 40 other clients, a few who have not joined, one flagged company and valid references', async () => {
+  const admin = await (await startDemo()).as('admin@demo.test');
+  const { items: clients } = await admin.call('listPeople', { query: { group: 'clients' } });
+  expect(clients).toHaveLength(42);
+  expect(clients.filter(({ hasJoined }) => !hasJoined)).toHaveLength(4);
+  expect(await admin.call('countEntities')).toMatchObject({ flagged: 1 });
+
+  const entities = await entitiesOf(admin);
+  for (const [field, tidy] of [
+    ['utr', tidyUtr],
+    ['vatNumber', tidyVatNumber],
+  ]) {
+    const references = entities.map((entity) => entity[field]).filter(Boolean);
+    expect(references.length).toBeGreaterThan(10);
+    expect(references.map((text) => tidy(text).value)).toEqual(references);
+  }
+});
+
+test('a seed always gives the same practice, in which no address or business repeats', () => {
+  const generate = (seed, count) => {
+    const today = '2027-07-15';
+    return [...otherClients({ today, random: seededRandom(seed), timetable: timetables(today, 2) }, count)];
+  };
+  expect(generate('a', 20)).toEqual(generate('a', 20));
+  expect(generate('a', 20)).not.toEqual(generate('b', 20));
+
+  const clients = generate('a', 600);
+  const names = clients.flatMap(({ email, businesses }) => [
+    email,
+    ...businesses.map(({ facts }) => facts.name),
+  ]);
+  expect(new Set(names).size).toBe(names.length);
+});
+
+test('it seeds only on first use, and keeps what was changed', async () => {
+  const data = await scratchFolder();
+  const first = await startDemo({ data, args: ['--clients', '3'] });
+  const admin = await first.as('admin@demo.test');
+  await admin.call('createEntity', { body: { name: 'Added Later Ltd', kind: 'limited_company' } });
+  const names = (await entitiesOf(admin)).map(({ name }) => name);
+  expect(await first.stop()).toBe(0);
+
+  const second = await startDemo({ data, args: ['--clients', '9'], today: addDays('2027-07-15', 30) });
+  expect((await entitiesOf(await second.as('admin@demo.test'))).map(({ name }) => name)).toEqual(names);
+  expect(second.written.stderr).toContain('--clients has no effect');
+});
+
+test('it ignores the practice’s database, key and mail settings', async () => {
+  const data = await scratchFolder();
+  const env = { DATABASE_URL: 'not an address', PORTAL_KEY: 'not a key', PORTAL_SMTP_URL: 'not an address' };
+  await startDemo({ data, env, args: ['--clients', '0'] });
+  expect([join(data, 'portal.db'), `${data}.key`].map(existsSync)).toEqual([true, true]);
+});
+
+test('it refuses a real practice’s folder', async () => {
+  const portal = await startTestPortal({ env: { DATABASE_URL: '' } });
+  onTestFinished(portal.close);
+  expect(await portal.runCli(['demo', '--port', '0'])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('holds a real practice'),
+  });
+});
+
+test('the mailbox shows mail with working links, and keeps people’s text as text', async () => {
+  const demo = await startDemo({ args: ['--clients', '0'] });
+  const readMailbox = async () =>
+    (await fetch(demo.url + (await demo.anonymous.call('getPortal')).demo.mailboxPath)).text();
+  expect(await readMailbox()).toContain('No mail yet');
+
+  const admin = await demo.as('admin@demo.test');
+  const body = { name: '<b>Jo</b> https://example.test/"x', email: 'jo@demo.test', role: 'client' };
+  const { link } = await admin.call('invitePerson', { body });
+  const page = await vi.waitFor(async () => {
+    const html = await readMailbox();
+    expect(html).toContain('jo@demo.test');
+    return html;
+  });
+  expect(page.match(/(?<=href=")http[^"]*/g)).toEqual([link]);
+  expect(page).toMatch(/&(lt|#60);b&(gt|#62);Jo/);
+  expect(page).not.toContain('<b>');
+});
