@@ -1,10 +1,12 @@
-import { type CalendarDate, DEADLINE_RULES, formatDate, lastFiling, RULES } from '@portal/domain';
+import { type CalendarDate, DEADLINE_RULES, formatDate, RULES } from '@portal/domain';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { loadSeries, seriesRows } from '../obligations';
+import { loadSeries, withLastFilings } from '../obligations';
 import { differences, type EntityFacts, type EntityRow, factsOf } from './rows';
 
 type Facts = Partial<EntityFacts>;
+
+const FILING_FIELDS = DEADLINE_RULES.map((rule) => RULES[rule].lastFiling);
 
 /** Judges only what was typed, so an oddity that came from the register never blocks another edit. */
 export function checkDates(typed: Facts, today: CalendarDate, known: Facts = {}): void {
@@ -12,7 +14,7 @@ export function checkDates(typed: Facts, today: CalendarDate, known: Facts = {})
   if (typed.incorporatedOn && typed.incorporatedOn > today) {
     throw fieldError('incorporatedOn', 'The date of incorporation cannot be in the future.');
   }
-  for (const field of DEADLINE_RULES.map((rule) => RULES[rule].lastFiling)) {
+  for (const field of FILING_FIELDS) {
     const filing = facts[field];
     if (!filing) continue;
     if (typed[field] && filing > today) throw fieldError(field, 'The last filing cannot be in the future.');
@@ -32,25 +34,20 @@ export async function checkedEdits(tx: Tx, entity: EntityRow, changes: Facts): P
   const stored = factsOf(tx.keys, entity);
   const series = await loadSeries(tx.db, entity.id);
   // A form sends back the last filings that it was shown. Storing those would outlast a later reopening.
-  const shown = { ...stored };
-  const markedDone: Facts = {};
-  for (const rule of DEADLINE_RULES) {
-    const field = RULES[rule].lastFiling;
-    const rows = seriesRows(series, rule);
-    shown[field] = lastFiling({ rule, facts: stored, rows });
-    markedDone[field] = lastFiling({ rule, facts: { ...stored, [field]: null }, rows });
-  }
+  const shown = withLastFilings(stored, series);
   const edits = differences(shown, changes);
 
   const notPersonal = entity.kind === 'personal' && Object.keys(edits).find((field) => field !== 'utr');
   if (notPersonal) throw fieldError(notPersonal, 'Personal tax follows its owner, and takes only a UTR.');
   checkDates(edits, tx.today, shown);
-  for (const field of DEADLINE_RULES.map((rule) => RULES[rule].lastFiling)) {
-    const [typed, done] = [edits[field], markedDone[field]];
-    if (typed && done && typed < done) {
+
+  const outcome = withLastFilings({ ...stored, ...edits }, series);
+  for (const field of FILING_FIELDS) {
+    const [typed, last] = [edits[field], outcome[field]];
+    if (typed && last && typed < last) {
       throw fieldError(
         field,
-        `A filing made up to ${formatDate(done)} is marked done. Reopen that one first.`,
+        `A filing made up to ${formatDate(last)} is marked done. Reopen that one first.`,
       );
     }
   }

@@ -1,8 +1,8 @@
 import type { Contact, Entity, EntitySummary } from '@portal/contract';
-import { type CalendarDate, type DeadlineRule, lastFiling } from '@portal/domain';
+import type { CalendarDate } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
-import { loadSeries, loadWorkloads, seriesRows } from '../obligations';
+import { filingFactsOf, loadSeries, loadWorkloads, withLastFilings } from '../obligations';
 import { type EntityRow, factsOf } from './rows';
 
 type Reader = Pick<Tx, 'db' | 'keys'>;
@@ -71,16 +71,13 @@ export async function toSummaries(
 
 export async function toEntity(reader: Reader, row: EntityRow): Promise<Entity> {
   const describe = await describer(reader, [row]);
-  const facts = factsOf(reader.keys, row);
-  const stored = await loadSeries(reader.db, row.id);
-  const lastOf = (rule: DeadlineRule): CalendarDate | null =>
-    lastFiling({ rule, facts, rows: seriesRows(stored, rule) });
+  const facts = withLastFilings(filingFactsOf(row), await loadSeries(reader.db, row.id));
   return {
     ...describe(row),
     isPublic: facts.isPublic,
     incorporatedOn: facts.incorporatedOn,
-    lastAccountsTo: lastOf('annual_accounts'),
-    lastConfirmationOn: lastOf('confirmation_statement'),
+    lastAccountsTo: facts.lastAccountsTo,
+    lastConfirmationOn: facts.lastConfirmationOn,
     version: row.version,
   };
 }

@@ -1,4 +1,11 @@
 export { addObligation, type NewObligation } from './add-obligation';
 export { changeObligation } from './change-obligation';
 export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads } from './open-obligations';
-export { filingFactsOf, loadSeries, type RegisterDueDates, seriesRows, syncSeries } from './series';
+export {
+  filingFactsOf,
+  loadSeries,
+  type RegisterDueDates,
+  seriesRows,
+  syncSeries,
+  withLastFilings,
+} from './series';

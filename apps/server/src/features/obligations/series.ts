@@ -3,6 +3,7 @@ import {
   DEADLINE_RULES,
   type DeadlineRule,
   type FilingFacts,
+  lastFiling,
   planSeries,
   RULES,
   registerDeadline,
@@ -45,6 +46,18 @@ export function seriesRows(stored: readonly ObligationRow[], rule: DeadlineRule)
     const isTouched = dateSource === 'staff' || row.hasOwnLabel === 1 || row.note !== '';
     return { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn, isTouched, state: stateOf(row) };
   });
+}
+
+/** The facts, with each last filing brought up to what has been marked done. */
+export function withLastFilings<Facts extends FilingFacts>(
+  facts: Facts,
+  stored: readonly ObligationRow[],
+): Facts {
+  const filings = DEADLINE_RULES.map((rule) => [
+    RULES[rule].lastFiling,
+    lastFiling({ rule, facts, rows: seriesRows(stored, rule) }),
+  ]);
+  return { ...facts, ...Object.fromEntries(filings) };
 }
 
 async function apply(

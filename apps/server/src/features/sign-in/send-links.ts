@@ -24,7 +24,7 @@ async function isAtCap(tx: Tx, purpose: LinkPurpose, email: string): Promise<boo
 }
 
 async function envelopeFor(tx: Tx, to: string): Promise<{ to: string; firmName: string }> {
-  return { to, firmName: (await findFirm(tx.db))?.name ?? 'Client portal' };
+  return { to, firmName: (await findFirm(tx.db))?.name || 'Client portal' };
 }
 
 export async function sendSignInLink(

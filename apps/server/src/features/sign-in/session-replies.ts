@@ -1,5 +1,5 @@
-import { fastifyCookie } from '@fastify/cookie';
 import { routes, type SignedIn } from '@portal/contract';
+import { parseCookie, stringifySetCookie } from 'cookie';
 import type { AccessTokens } from '../../core/access-tokens';
 import type { Dependencies } from '../../core/dependencies';
 import type { Exchange } from '../../http/handler';
@@ -26,7 +26,7 @@ export function sessionReplies(deps: Dependencies, accessTokens: AccessTokens): 
 
   function setCookie({ reply }: Exchange, value: string, maxAge: number): void {
     const options = { httpOnly: true, sameSite: 'strict', path: routes.refreshSession.path } as const;
-    reply.header('set-cookie', fastifyCookie.serialize(name, value, { ...options, secure, maxAge }));
+    reply.header('set-cookie', stringifySetCookie({ ...options, name, value, secure, maxAge }));
   }
 
   return {
@@ -41,9 +41,7 @@ export function sessionReplies(deps: Dependencies, accessTokens: AccessTokens): 
       if (isBrowser(exchange)) setCookie(exchange, '', 0);
     },
     refreshTokenOf(exchange, fromBody) {
-      return isBrowser(exchange)
-        ? fastifyCookie.parse(exchange.request.headers.cookie ?? '')[name]
-        : fromBody;
+      return isBrowser(exchange) ? parseCookie(exchange.request.headers.cookie ?? '')[name] : fromBody;
     },
   };
 }

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { expect, inject, test } from 'vitest';
+import { openPortal } from '../testing/vitest';
+import { findAuditBreak } from './audit';
+
+const readLog = ({ deps }) => deps.db.selectFrom('auditLog').selectAll().orderBy('sequence').execute();
+
+async function dropProtection(db) {
+  const triggers = inject('postgresUrl')
+    ? ['"auditLog_change" on "auditLog"']
+    : ['"auditLog_update"', '"auditLog_delete"'];
+  for (const trigger of triggers) await sql.raw(`drop trigger ${trigger}`).execute(db);
+}
+
+test('a change is logged with who made it, by id and never by name', async () => {
+  const portal = await openPortal();
+  const me = await portal.admin.call('getMe');
+  const body = { name: 'Priya Placeholder', email: 'priya@example.test', role: 'client' };
+  const { person } = await portal.admin.call('invitePerson', { body });
+
+  const log = await readLog(portal);
+  expect(log).toContainEqual(
+    expect.objectContaining({ action: 'person.added', actorId: me.id, subjectId: person.id }),
+  );
+  expect(JSON.stringify(log)).not.toMatch(/priya|example\.test/i);
+});
+
+test('the chain holds when many changes are made at once', async () => {
+  const portal = await openPortal();
+  await portal.admin.call('getMe');
+  const before = (await readLog(portal)).length;
+
+  await Promise.all(
+    Array.from({ length: 30 }, (_, n) =>
+      portal.admin.call('createEntity', { body: { name: `No ${n}`, kind: 'llp' } }),
+    ),
+  );
+
+  expect(await readLog(portal)).toHaveLength(before + 30);
+  expect(await findAuditBreak(portal.deps.db, portal.deps.keys)).toBeNull();
+});
+
+test('the database refuses to change or delete a row of the log', async () => {
+  const { db } = (await openPortal()).deps;
+  await expect(db.updateTable('auditLog').set({ action: 'x.y' }).execute()).rejects.toThrow('append-only');
+  await expect(db.deleteFrom('auditLog').execute()).rejects.toThrow('append-only');
+});
+
+test('a row that is altered or removed behind the portal’s back breaks the chain there', async () => {
+  const portal = await openPortal();
+  await portal.addClient();
+  const { db, keys } = portal.deps;
+  await dropProtection(db);
+
+  await db.updateTable('auditLog').set({ actorId: 'someone-else' }).where('sequence', '=', 5).execute();
+  expect(await findAuditBreak(db, keys)).toBe(5);
+  await db.deleteFrom('auditLog').where('sequence', '=', 2).execute();
+  expect(await findAuditBreak(db, keys)).toBe(3);
+});

@@ -1,0 +1,224 @@
+import type { InputOf, RouteName, Routes } from '@portal/contract';
+import { ADMIN_EMAIL, TEST_PASSWORD, type TestPortal } from '.';
+
+export const ACTORS = [
+  'nobody',
+  'unlinkedClient',
+  'linkedClient',
+  'accountant',
+  'admin',
+  'otherAdmin',
+] as const;
+export type Actor = (typeof ACTORS)[number];
+
+/** Two firms, in which every list has rows that some actor must not see. */
+export async function buildWorld(portal: TestPortal) {
+  const accountant = await portal.addStaff();
+  const linked = await portal.addClient();
+  const unlinked = await portal.addClient();
+  const invited = await portal.addClient({ hasJoined: false });
+  const entity = await portal.addEntity({ clientIds: [linked.id], accountantId: accountant.id });
+  const unlinkedEntity = await portal.addEntity({ clientIds: [unlinked.id] });
+  const obligation = await portal.addObligation({ entityId: entity.id, dueDate: '2027-01-01' });
+  const unlinkedObligation = await portal.addObligation({ entityId: unlinkedEntity.id });
+
+  const { id: firmId } = await portal.addFirm('Another Firm');
+  const otherAdmin = await portal.addStaff({ firmId, role: 'admin' });
+  const otherClient = await portal.addClient({ firmId });
+  const otherEntity = await portal.addEntity({ firmId, clientIds: [otherClient.id] });
+  const otherObligation = await portal.addObligation({ entityId: otherEntity.id });
+
+  const linkedIds = [linked.id, linked.personalEntityId, entity.id, obligation.id];
+  const unlinkedIds = [unlinked.id, unlinked.personalEntityId, unlinkedEntity.id, unlinkedObligation.id];
+  const invitedIds = [invited.id, invited.personalEntityId];
+  const otherFirmIds = [firmId, otherAdmin.id, otherClient.id, otherEntity.id, otherObligation.id];
+  const ownFirmIds = [entity.firmId, accountant.id, ...linkedIds, ...unlinkedIds, ...invitedIds];
+
+  const actors: Record<Actor, { email?: string; foreignIds: string[] }> = {
+    nobody: { foreignIds: [...ownFirmIds, ...otherFirmIds] },
+    unlinkedClient: { email: unlinked.email, foreignIds: [...linkedIds, ...invitedIds, ...otherFirmIds] },
+    linkedClient: { email: linked.email, foreignIds: [...unlinkedIds, ...invitedIds, ...otherFirmIds] },
+    accountant: { email: accountant.email, foreignIds: otherFirmIds },
+    admin: { email: ADMIN_EMAIL, foreignIds: otherFirmIds },
+    otherAdmin: { email: otherAdmin.email, foreignIds: ownFirmIds },
+  };
+  return { portal, actors, accountant, linked, unlinked, invited, entity, obligation };
+}
+
+export type World = Awaited<ReturnType<typeof buildWorld>>;
+
+type PublicName = { [Name in RouteName]: Routes[Name]['roles'] extends 'public' ? Name : never }[RouteName];
+
+/** `rightful` is written out, not read from the contract, so that a wrong role there fails here. */
+type GuardedCase<Name extends RouteName> = {
+  rightful: readonly Actor[];
+  input(world: World, actor: Actor): Promise<InputOf<Name>> | InputOf<Name>;
+};
+
+/** What opens a public route is the secret in its body, whoever sends it. */
+type PublicCase<Name extends RouteName> = {
+  needsEmptyPortal?: true;
+  input(portal: TestPortal): Promise<InputOf<Name>> | InputOf<Name>;
+  /** The body's fields, with the secret wrong. */
+  wrongSecret?: object;
+  /** True if the reply rightly names the person whose secret it was. */
+  signsIn?: true;
+};
+
+const SIGNED_IN = ACTORS.filter((actor) => actor !== 'nobody');
+const ANY_STAFF = ['accountant', 'admin', 'otherAdmin'] as const;
+const OWN_STAFF = ['accountant', 'admin'] as const;
+const ENTITY_VIEWERS = ['linkedClient', ...OWN_STAFF] as const;
+
+const nothing = () => ({});
+const ofEntity = ({ entity }: World) => ({ params: { entityId: entity.id } });
+const VAT_RETURN = { type: 'vat', periodLabel: 'Quarter to 30 Jun', dueDate: '2027-08-07' } as const;
+
+export const GUARDED_CASES: { [Name in Exclude<RouteName, PublicName>]: GuardedCase<Name> } = {
+  createLiveTicket: { rightful: SIGNED_IN, input: nothing },
+  signOut: { rightful: SIGNED_IN, input: nothing },
+  getMe: { rightful: SIGNED_IN, input: nothing },
+  listPeople: { rightful: ANY_STAFF, input: () => ({ query: {} }) },
+  getPerson: { rightful: OWN_STAFF, input: ({ linked }) => ({ params: { userId: linked.id } }) },
+  updatePerson: {
+    rightful: ['admin'],
+    input: ({ linked }) => ({ params: { userId: linked.id }, body: { name: 'New Name' } }),
+  },
+  invitePerson: {
+    rightful: ['admin', 'otherAdmin'],
+    input: (_, actor) => ({ body: { name: 'New Person', email: `${actor}@new.test`, role: 'client' } }),
+  },
+  renewInvitation: { rightful: ['admin'], input: ({ invited }) => ({ params: { userId: invited.id } }) },
+  listEntities: { rightful: SIGNED_IN, input: () => ({ query: {} }) },
+  countEntities: { rightful: ANY_STAFF, input: nothing },
+  getEntity: { rightful: ENTITY_VIEWERS, input: ofEntity },
+  createEntity: {
+    rightful: ANY_STAFF,
+    input: () => ({ body: { name: 'New Ltd', kind: 'limited_company' } }),
+  },
+  updateEntity: {
+    rightful: OWN_STAFF,
+    async input(world, actor) {
+      const { version } = await world.portal.as(ADMIN_EMAIL).call('getEntity', ofEntity(world));
+      return { ...ofEntity(world), body: { version, name: `Renamed by ${actor}` } };
+    },
+  },
+  assignAccountant: {
+    rightful: ['admin'],
+    input: (world) => ({ ...ofEntity(world), body: { accountantId: null } }),
+  },
+  linkClient: {
+    rightful: ['admin'],
+    input: ({ entity, unlinked }) => ({ params: { entityId: entity.id, userId: unlinked.id } }),
+  },
+  unlinkClient: {
+    rightful: ['admin'],
+    input: ({ entity, linked }) => ({ params: { entityId: entity.id, userId: linked.id } }),
+  },
+  getDashboard: { rightful: ENTITY_VIEWERS, input: ofEntity },
+  getObligation: {
+    rightful: ENTITY_VIEWERS,
+    input: ({ obligation }) => ({ params: { obligationId: obligation.id } }),
+  },
+  createObligation: { rightful: OWN_STAFF, input: (world) => ({ ...ofEntity(world), body: VAT_RETURN }) },
+  updateObligation: {
+    rightful: OWN_STAFF,
+    async input({ portal, entity }) {
+      const { id, version } = await portal.addObligation({ entityId: entity.id });
+      return { params: { obligationId: id }, body: { version, status: 'done' } };
+    },
+  },
+  deleteObligation: {
+    rightful: OWN_STAFF,
+    async input({ portal, entity }) {
+      return { params: { obligationId: (await portal.addObligation({ entityId: entity.id })).id } };
+    },
+  },
+};
+
+const email = ADMIN_EMAIL;
+const password = 'otter-granite-violin-7';
+const setUpToken = (portal: TestPortal) => new URL(portal.setUpLink).hash.slice(1);
+const wrongToken = { token: 'not-a-real-token' };
+
+async function signInMail(portal: TestPortal) {
+  await portal.anonymous.call('requestSignInLink', { body: { email } });
+  return portal.nextMail(email);
+}
+
+async function invitationToken(portal: TestPortal): Promise<string> {
+  const { id, email } = await portal.addClient({ hasJoined: false });
+  await portal.as(ADMIN_EMAIL).call('renewInvitation', { params: { userId: id } });
+  return (await portal.nextMail(email)).token;
+}
+
+export const PUBLIC_CASES: { [Name in PublicName]: PublicCase<Name> } = {
+  getHealth: { input: nothing },
+  getOpenApi: { input: nothing },
+  getPortal: { input: nothing },
+  startSetUp: {
+    needsEmptyPortal: true,
+    input: (portal) => ({ body: { token: setUpToken(portal) } }),
+    wrongSecret: wrongToken,
+  },
+  finishSetUp: {
+    needsEmptyPortal: true,
+    input: (portal) => ({
+      body: {
+        token: setUpToken(portal),
+        firmName: 'Firm',
+        name: 'Admin',
+        email,
+        password,
+        hasSavedKey: true,
+      },
+    }),
+    wrongSecret: wrongToken,
+  },
+  signIn: {
+    signsIn: true,
+    input: () => ({ body: { email, password: TEST_PASSWORD } }),
+    wrongSecret: { password },
+  },
+  refreshSession: {
+    signsIn: true,
+    async input({ anonymous }) {
+      const { refreshToken } = await anonymous.call('signIn', { body: { email, password: TEST_PASSWORD } });
+      return { body: { refreshToken } };
+    },
+    wrongSecret: { refreshToken: 'not.real' },
+  },
+  requestSignInLink: { input: () => ({ body: { email } }) },
+  requestPasswordReset: { input: () => ({ body: { email } }) },
+  signInWithLink: {
+    signsIn: true,
+    async input(portal) {
+      const { token, code } = await signInMail(portal);
+      return { body: { token, code } };
+    },
+    wrongSecret: { code: 'AAAAAAAA' },
+  },
+  signInWithCode: {
+    signsIn: true,
+    input: async (portal) => ({ body: { email, code: (await signInMail(portal)).code } }),
+    wrongSecret: { code: 'AAAAAAAA' },
+  },
+  resetPassword: {
+    signsIn: true,
+    async input(portal) {
+      const { email } = await portal.addClient();
+      await portal.anonymous.call('requestPasswordReset', { body: { email } });
+      return { body: { token: (await portal.nextMail(email)).token, password } };
+    },
+    wrongSecret: wrongToken,
+  },
+  previewInvitation: {
+    input: async (portal) => ({ body: { token: await invitationToken(portal) } }),
+    wrongSecret: wrongToken,
+  },
+  acceptInvitation: {
+    signsIn: true,
+    input: async (portal) => ({ body: { token: await invitationToken(portal), password } }),
+    wrongSecret: wrongToken,
+  },
+};
