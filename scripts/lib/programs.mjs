@@ -72,10 +72,20 @@ export function tool(packageName, binName = packageName) {
   return [process.execPath, join(folder, typeof bin === 'string' ? bin : bin[binName])];
 }
 
+/** npm's variables are inherited, so this checks that it started this very script. */
+const isNpmScript = join(ROOT, process.env.npm_lifecycle_script?.split(' ')[1] ?? '') === process.argv[1];
+
 /** Moves to the folder in which the user typed the command, since npm runs scripts from the root. */
 export function returnToUsersFolder() {
-  const { INIT_CWD, npm_lifecycle_script: script = '' } = process.env;
-  // Both variables are inherited, so check that npm started this very script.
-  const isFromNpm = join(ROOT, script.split(' ')[1] ?? '') === process.argv[1];
-  if (INIT_CWD && isFromNpm) process.chdir(INIT_CWD);
+  if (isNpmScript && process.env.INIT_CWD) process.chdir(process.env.INIT_CWD);
+}
+
+// npm passes a signal to the shell between us, and Debian's shell dies without passing it on.
+if (isNpmScript) {
+  const shellId = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === shellId) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 200).unref();
 }
