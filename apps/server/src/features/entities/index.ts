@@ -1,3 +1,3 @@
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
-export { type EntityFacts, type EntityRow, factsOf, referenceHash } from './rows';
+export { type EntityFacts, type EntityRow, factsOf } from './rows';
 export { createEntity, findByCompanyNumber, type NewEntity, updateEntity } from './save-entity';

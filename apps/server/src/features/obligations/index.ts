@@ -1,5 +1,4 @@
 export { addObligation, type NewObligation } from './add-obligation';
-export { changeObligation } from './change-obligation';
 export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads } from './open-obligations';
 export {
   filingFactsOf,

@@ -1,1 +1,1 @@
-export { createUser, type NewUser } from './save-user';
+export { createUser } from './save-user';
