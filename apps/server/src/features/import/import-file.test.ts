@@ -1,16 +1,16 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { runPortal } from '../../cli/program';
-import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '../../testing';
+import { ADMIN_EMAIL, TEST_PASSWORD } from '../../testing';
+import { openPortal } from '../../testing/vitest';
 import { extractText } from './testing/extracts';
 
 const FILED = { 'Accounts.LastMadeUpDate': '31/03/2020', 'Accounts.NextDueDate': '31/12/2021' };
 
 async function start(options = {}) {
-  const portal = await startTestPortal({ now: new Date('2020-05-01T10:00Z'), ...options });
-  onTestFinished(portal.close);
-  const admin = portal.as(ADMIN_EMAIL);
+  const portal = await openPortal({ now: new Date('2020-05-01T10:00Z'), ...options });
+  const { admin } = portal;
   const file = join(portal.dataDir, '../extract.csv');
 
   function run(rows, ...args) {

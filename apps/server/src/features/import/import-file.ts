@@ -45,8 +45,10 @@ async function save(extract: Extract, data: string, { clock, env, stderr }: Surr
   const deps = await openDependencies(settings, { kind, clock, stderr });
   try {
     const firm = await transact(deps, null, findOrStartFirm);
+    let lastShownCount = 0;
     const report = await loadExtract(deps, firm.id, extract, (loadedCount) => {
-      if (loadedCount % PROGRESS_EVERY_ROWS !== 0) return;
+      if (loadedCount < lastShownCount + PROGRESS_EVERY_ROWS) return;
+      lastShownCount = loadedCount;
       stderr.write(`${loadedCount.toLocaleString('en-GB')} of ${counted(extract.rows.length, 'row')}…\n`);
     });
     if (firm.name) return report;

@@ -10,9 +10,11 @@ import { mergeCompany } from './merge';
 import { type Outcome, type Report, type ReportRow, reportRow } from './report';
 import { StaffEdits } from './staff-edits';
 
-const BATCH_SIZE = 100;
-
-/** A process that is waiting for SQLite's write lock tries again about this often, and must find it free. */
+/**
+ * A server that wants SQLite's write lock asks every 25 ms or less at first, and only every 100 ms
+ * after a while. A batch that is this short, with this pause after it, always lets it in early.
+ */
+const BATCH_MS = 50;
 const PAUSE_MS = 25;
 
 interface Saved {
@@ -68,7 +70,7 @@ export async function loadExtract(
   deps: Dependencies,
   firmId: string,
   extract: Extract,
-  onProgress: (loadedCount: number) => void = () => {},
+  onProgress: (loadedCount: number) => void,
 ): Promise<Report> {
   const staffEdits = new StaffEdits();
   await staffEdits.catchUp(deps.db);
@@ -76,10 +78,13 @@ export async function loadExtract(
   const rows: ReportRow[] = [];
   while (rows.length < extract.rows.length) {
     if (rows.length > 0) await pause(PAUSE_MS);
-    const batch = extract.rows.slice(rows.length, rows.length + BATCH_SIZE);
     await transact(deps, null, async (tx) => {
+      const endAtMs = performance.now() + BATCH_MS;
       await staffEdits.catchUp(tx.db);
-      for (const row of batch) rows.push(await loadRow(tx, firmId, row, staffEdits));
+      for (const row of extract.rows.slice(rows.length)) {
+        rows.push(await loadRow(tx, firmId, row, staffEdits));
+        if (performance.now() >= endAtMs) break;
+      }
     });
     onProgress(rows.length);
   }

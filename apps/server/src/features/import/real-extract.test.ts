@@ -1,8 +1,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { ADMIN_EMAIL, startTestPortal } from '../../testing';
+import { describe, expect, test } from 'vitest';
+import { ADMIN_EMAIL } from '../../testing';
+import { openPortal } from '../../testing/vitest';
 
 const samples = process.env.PORTAL_SAMPLES;
 
@@ -21,8 +22,7 @@ function readSample(name) {
 }
 
 async function importOnFirstOfMay2020(records) {
-  const portal = await startTestPortal({ now: new Date('2020-05-01T10:00Z') });
-  onTestFinished(portal.close);
+  const portal = await openPortal({ now: new Date('2020-05-01T10:00Z') });
   const file = records
     ? join(portal.dataDir, '../extract.csv')
     : join(samples, 'uk/companies-house-extract.csv');

@@ -1,22 +1,16 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addDays, tidyUtr, tidyVatNumber } from '@portal/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { runPortal } from '../cli/program';
-import { startTestPortal } from '../testing';
 import { apiClient } from '../testing/api-client';
 import { testClock } from '../testing/clock';
+import { openPortal, temporaryFolder } from '../testing/vitest';
 import { timetables } from './calendar';
 import { otherClients } from './other-clients';
 import { seededRandom } from './random';
 
-async function scratchFolder() {
-  const folder = await mkdtemp(join(tmpdir(), 'portal-demo-'));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  return join(folder, 'demo');
-}
+const scratchFolder = async () => join(await temporaryFolder(), 'demo');
 
 /** Runs `portal demo` until `stop` is called or the test ends. */
 async function startDemo({ data, args = [], today = '2027-07-15', env = {} } = {}) {
@@ -179,8 +173,7 @@ test('it ignores the practice’s database, key and mail settings', async () => 
 });
 
 test('it refuses a real practice’s folder', async () => {
-  const portal = await startTestPortal({ env: { DATABASE_URL: '' } });
-  onTestFinished(portal.close);
+  const portal = await openPortal();
   expect(await portal.runCli(['demo', '--port', '0'])).toMatchObject({
     exitCode: 1,
     stderr: expect.stringContaining('holds a real practice'),
