@@ -31,10 +31,11 @@ type EntityFilter = (eb: ExpressionBuilder<Schema, 'entities'>) => Expression<Sq
 /** The access rule: staff see their firm's entities, and a client those that they are linked to. */
 export function visibleTo({ userId, firmId, role }: Viewer): EntityFilter {
   return (eb) => {
-    const isInFirm = eb('entities.firmId', '=', firmId);
-    if (isStaff(role)) return isInFirm;
+    if (isStaff(role)) return eb('entities.firmId', '=', firmId);
     const linked = eb.selectFrom('entityClients').select('entityId').where('userId', '=', userId);
-    return isInFirm.and('entities.id', 'in', linked);
+    // Worded so that SQLite starts from the few links, and does not walk the firm's whole index.
+    const isInFirm = eb.not(eb('entities.firmId', '!=', firmId));
+    return eb('entities.id', 'in', linked).and(isInFirm);
   };
 }
 

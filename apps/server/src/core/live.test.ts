@@ -112,3 +112,11 @@ test('a socket that stops answering pings is dropped', async ({ onTestFinished }
 
   expect((await once(silent, 'close'))[0]).toBe(1006);
 });
+
+test('a socket that sends a flood is closed, and the server carries on', async () => {
+  const portal = await openPortal();
+  const socket = await openSocket(portal, (await portal.admin.call('createLiveTicket')).ticket);
+  socket.send('x'.repeat(5000));
+  await once(socket, 'close');
+  expect(await portal.anonymous.call('getHealth')).toEqual({ status: 'ok' });
+});

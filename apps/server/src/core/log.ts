@@ -4,7 +4,7 @@ export interface Output {
   write(text: string): unknown;
 }
 
-/** Nothing that a request carried goes in here: no addresses, bodies, tickets or tokens. */
+/** Never give it a request's URL, headers or body, which hold tickets and tokens. */
 export interface Log {
   warn(message: string): void;
   error(doing: string, error: unknown): void;

@@ -4,10 +4,11 @@ import type { Caller } from '../core/access';
 
 /** A reply that is already JSON, for one that is worth keeping between requests. */
 export class Serialised<Value> {
-  readonly bytes: Buffer;
+  readonly bytes: Uint8Array;
 
   constructor(value: Value) {
-    this.bytes = Buffer.from(JSON.stringify(value));
+    // Not Buffer.from, whose small results each keep a whole shared pool alive.
+    this.bytes = new TextEncoder().encode(JSON.stringify(value));
   }
 }
 

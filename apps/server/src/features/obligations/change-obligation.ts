@@ -3,7 +3,7 @@ import type { AuditEntry } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
-import { type ObligationRow, updateRow } from './rows';
+import { findRow, type ObligationRow, updateRow } from './rows';
 import { filingFactsOf, loadSeries, seriesRows, syncSeries } from './series';
 
 export interface ObligationChanges {
@@ -12,8 +12,6 @@ export interface ObligationChanges {
   note?: string;
   status?: 'pending' | 'done';
   confirmationDate?: CalendarDate;
-  /** With `done`, for work that was finished before today. */
-  doneOn?: CalendarDate;
 }
 
 type Entity = Row<'entities'>;
@@ -70,7 +68,7 @@ export async function changeObligation(
   entity: Entity,
   row: ObligationRow,
   changes: ObligationChanges,
-): Promise<void> {
+): Promise<ObligationRow> {
   const edits = editsOf(row, changes);
   let action: AuditEntry['action'] = 'obligation.changed';
 
@@ -80,18 +78,19 @@ export async function changeObligation(
     edits.madeUpTo = null;
   } else if (changes.status === 'done' && !row.doneOn) {
     action = 'obligation.done';
-    edits.doneOn = changes.doneOn ?? tx.today;
+    edits.doneOn = tx.today;
   }
   const needsDate = changes.status === 'done' && (!row.doneOn || changes.confirmationDate);
   if (needsDate && row.rule === 'confirmation_statement' && row.periodEnd) {
     edits.madeUpTo = await statementDate(tx, entity, row.periodEnd, changes.confirmationDate);
   }
 
-  if (Object.keys(edits).length === 0) return;
-  await updateRow(tx, entity, row, edits, action);
-  if (row.rule && ('doneOn' in edits || 'madeUpTo' in edits)) {
-    await syncSeries(tx, entity, { haveFactsChanged: false, rules: [row.rule] });
-  }
+  if (Object.keys(edits).length === 0) return row;
+  const updated = await updateRow(tx, entity, row, edits, action);
+  if (!row.rule || !('doneOn' in edits || 'madeUpTo' in edits)) return updated;
+  await syncSeries(tx, entity, { haveFactsChanged: false, rules: [row.rule] });
+  // The series may have moved a reopened row, or withdrawn it because an earlier one is open.
+  return (await findRow(tx.db, row.id)) ?? updated;
 }
 
 /** The row stays as a tombstone, so that its series never brings the period back. */

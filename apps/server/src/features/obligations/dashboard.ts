@@ -10,7 +10,8 @@ import type { Database } from '../../db/schema';
 import { Serialised } from '../../http/handler';
 import { toObligation } from './rows';
 
-const MAX_CACHE_BYTES = 16 * 1024 * 1024;
+/** Room for every dashboard of a practice of 6,000 clients. */
+const MAX_CACHE_BYTES = 48 * 1024 * 1024;
 
 type Dashboard = Serialised<OutputOf<'getDashboard'>>;
 
@@ -38,8 +39,13 @@ const selectShown = compileOnce((db, entityId: string, doneSince: CalendarDate) 
     .orderBy('id'),
 );
 
+const yearBefore = new LRUCache<CalendarDate, CalendarDate>({
+  max: 1,
+  memoMethod: (day) => addMonths(day, -12),
+});
+
 async function build(db: Database, entityId: string, today: CalendarDate): Promise<Dashboard> {
-  const rows = await selectShown(db, entityId, addMonths(today, -12));
+  const rows = await selectShown(db, entityId, yearBefore.memo(today));
   return new Serialised({ obligations: rows.map((row) => toObligation(row, today)), today });
 }
 

@@ -9,19 +9,15 @@ import type { Handlers } from '../../http/handler';
 import { addObligation } from './add-obligation';
 import { changeObligation, deleteObligation } from './change-obligation';
 import { dashboardReader } from './dashboard';
-import { type ObligationRow, toObligation } from './rows';
+import { findRow, type ObligationRow, toObligation } from './rows';
 
 async function requireObligation(
   db: Database,
   caller: Caller,
   obligationId: string,
 ): Promise<{ row: ObligationRow; entity: Row<'entities'> }> {
-  const row = await db
-    .selectFrom('obligations')
-    .selectAll()
-    .where('id', '=', obligationId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow(notFound);
+  const row = await findRow(db, obligationId);
+  if (!row) throw notFound();
   return { row, entity: await requireEntity(db, caller, row.entityId) };
 }
 
@@ -47,8 +43,7 @@ export function obligationHandlers(deps: Dependencies): Handlers<typeof obligati
       transact(deps, caller.userId, async (tx) => {
         const { row, entity } = await requireObligation(tx.db, caller, params.obligationId);
         requireVersion(row, version);
-        await changeObligation(tx, entity, row, changes);
-        return toObligation((await requireObligation(tx.db, caller, row.id)).row, tx.today);
+        return toObligation(await changeObligation(tx, entity, row, changes), tx.today);
       }),
 
     deleteObligation: ({ caller, params }) =>

@@ -3,7 +3,7 @@ import type { Obligation } from '@portal/contract';
 import { type CalendarDate, type ObligationStatus, statusOn } from '@portal/domain';
 import { type AuditEntry, audit } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
-import type { Row } from '../../db/schema';
+import type { Database, Row } from '../../db/schema';
 
 export type ObligationRow = Row<'obligations'>;
 export type Owner = Pick<Row<'entities'>, 'id' | 'firmId'>;
@@ -74,16 +74,23 @@ export async function updateRow(
   row: ObligationRow,
   changes: Partial<ObligationRow>,
   action: AuditEntry['action'],
-): Promise<void> {
-  await tx.db
-    .updateTable('obligations')
-    .set({
-      ...changes,
-      status: storedStatus(tx, { ...row, ...changes }),
-      version: row.version + 1,
-      updatedAt: tx.now.toISOString(),
-    })
-    .where('id', '=', row.id)
-    .execute();
+): Promise<ObligationRow> {
+  const columns = {
+    ...changes,
+    status: storedStatus(tx, { ...row, ...changes }),
+    version: row.version + 1,
+    updatedAt: tx.now.toISOString(),
+  };
+  await tx.db.updateTable('obligations').set(columns).where('id', '=', row.id).execute();
   await recordChange(tx, entity, row.id, action);
+  return { ...row, ...columns };
+}
+
+export function findRow(db: Database, id: string): Promise<ObligationRow | undefined> {
+  return db
+    .selectFrom('obligations')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
 }

@@ -124,3 +124,12 @@ test('a filing that was entered by mistake can be reopened and put right', async
   await editFacts({ lastConfirmationOn: '2026-02-01' });
   expect(await all()).toMatchObject([{ id: first.id, dueDate: first.dueDate, status: 'pending' }]);
 });
+
+test('two years that were marked done can be reopened, the earlier one first', async () => {
+  const { open, edit } = await company(ACCOUNTS);
+  const first = await edit((await open())[0], { status: 'done' });
+  const second = await edit((await open())[0], { status: 'done' });
+  await edit(first, { status: 'pending' });
+  await edit(second, { status: 'pending' });
+  expect(await open()).toMatchObject([{ id: first.id }]);
+});
