@@ -62,7 +62,7 @@ export const obligationRoutes = {
     roles: EVERYONE,
     params: z.object({ entityId: id }),
     output: z.object({ obligations: z.array(obligation), today }),
-    shows: ['obligations'],
+    shows: ['obligations', 'entities'],
   },
   getObligation: {
     method: 'GET',
@@ -71,7 +71,7 @@ export const obligationRoutes = {
     roles: EVERYONE,
     params,
     output: obligation.extend({ today }),
-    shows: ['obligations'],
+    shows: ['obligations', 'entities'],
   },
   createObligation: {
     method: 'POST',

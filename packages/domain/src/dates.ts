@@ -42,12 +42,16 @@ export function isCalendarDate(text: string): text is CalendarDate {
   return dateFromParts(dateParts(text as CalendarDate)) === text;
 }
 
+const inLondon = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/London',
+  day: '2-digit',
+  month: '2-digit',
+  year: 'numeric',
+});
+
 /** The date in London at an instant. Today, overdue and the tax year are all judged there. */
 export function londonDate(instant: Date): CalendarDate {
-  const inLondon = Temporal.Instant.fromEpochMilliseconds(instant.getTime()).toZonedDateTimeISO(
-    'Europe/London',
-  );
-  return fromPlain(inLondon.toPlainDate());
+  return inLondon.format(instant).split('/').reverse().join('-') as CalendarDate;
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {

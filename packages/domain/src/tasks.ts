@@ -55,7 +55,7 @@ export const OBLIGATION_WORDING: Record<ObligationType, Wording> = {
   self_assessment: {
     name: 'Self assessment',
     meaning: 'Your personal tax return reports a tax year’s income and settles the tax on it.',
-    tasks: { file: 'File your tax return', pay: 'Pay your self assessment tax' },
+    tasks: { file: 'File personal tax return', pay: 'Pay self assessment tax' },
   },
   cis: {
     name: 'Subcontractors',

@@ -14,18 +14,13 @@ export function usePageTitle(title: string): void {
 interface ScreenProps {
   title: string;
   subtitle?: string;
-  /** Where Back leads when this screen was opened by its address. */
+  /** The screen above this one, whether or not the person came through it. */
   back?: { label: string; href: string };
   actions?: ReactNode;
   maxWidth?: number;
   /** For a screen whose child is a list that scrolls by itself. */
   hasOwnScroll?: boolean;
   children: ReactNode;
-}
-
-export function goBack(fallback: string): void {
-  if (router.canDismiss()) router.back();
-  else router.replace(fallback);
 }
 
 export function Screen({
@@ -45,7 +40,7 @@ export function Screen({
     <Column>
       {back && (
         <Row style={{ marginLeft: -12, marginTop: -12 }}>
-          <Button kind="plain" icon="back" label={back.label} onPress={() => goBack(back.href)} />
+          <Button kind="plain" icon="back" label={back.label} onPress={() => router.dismissTo(back.href)} />
         </Row>
       )}
       <Row wrap justify="space-between">

@@ -20,7 +20,7 @@ function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
       <Card>
         <EmptyState
           icon="calendar"
-          title="Your accountant hasn’t added deadlines yet"
+          title="Your accountant hasn't added deadlines yet"
           message="There is nothing for you to do. Deadlines will appear here as soon as they are added."
         />
       </Card>

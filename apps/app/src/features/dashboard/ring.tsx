@@ -39,7 +39,7 @@ export function Ring({ counts }: { counts: StatusCounts }): ReactNode {
       >
         <Drawing width={SIZE} height={SIZE} shapes={shapes} isCentred />
         <Column align="center" justify="center" style={StyleSheet.absoluteFill}>
-          <Text size="display" strong figure allowFontScaling={false} style={{ lineHeight: 36 }}>
+          <Text size="display" strong allowFontScaling={false} style={{ lineHeight: 36 }}>
             {counts.done}
           </Text>
           <Text size="caption" colour="muted" allowFontScaling={false}>{`of ${counts.total} done`}</Text>

@@ -47,8 +47,7 @@ export function ObligationFacts({
             Type: name,
             Period: type !== 'other' && obligation.periodLabel,
             Status: status === 'overdue' ? `Overdue, ${timeLeft(dueDate, today)}` : STATUS_NAMES[status],
-            'Date from':
-              isForStaff && dateSource === 'staff' ? 'Set by staff' : DATE_SOURCE_NAMES[dateSource],
+            'Date set by': isForStaff && dateSource === 'staff' ? 'Staff' : DATE_SOURCE_NAMES[dateSource],
           }}
         />
       </Card>

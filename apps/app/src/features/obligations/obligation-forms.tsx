@@ -13,7 +13,13 @@ import { type Form, useForm } from '@/ui/form/use-form';
 
 type ObligationForm = Form<z.input<typeof newObligation>>;
 
-const TYPE_OPTIONS = OBLIGATION_TYPES.map((value) => ({ value, label: OBLIGATION_WORDING[value].name }));
+/** Staff know these three by their initials. */
+const INITIALS: Partial<Record<ObligationType, string>> = { fps: ' (FPS)', eps: ' (EPS)', cis: ' (CIS)' };
+
+const TYPE_OPTIONS = OBLIGATION_TYPES.map((value) => ({
+  value,
+  label: OBLIGATION_WORDING[value].name + (INITIALS[value] ?? ''),
+}));
 
 function DeadlineFields({
   form,

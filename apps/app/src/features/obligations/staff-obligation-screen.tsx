@@ -1,12 +1,12 @@
 import type { OutputOf } from '@portal/contract';
 import { taskName } from '@portal/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
-import { goBack, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { MarkDone } from './mark-done';
@@ -28,7 +28,7 @@ function Actions({ obligation }: { obligation: OutputOf<'getObligation'> }): Rea
 
   async function removeAndLeave(): Promise<string> {
     await remove({ params });
-    goBack(`/staff/entities/${obligation.entityId}`);
+    router.dismissTo(`/staff/entities/${obligation.entityId}`);
     return 'Deadline deleted';
   }
 

@@ -10,6 +10,11 @@ import { DateLeaf, StandingBadge } from './standing';
 
 const DONE_SHOWN_AT_FIRST = 3;
 
+/** A line may break before the closing date, but not inside it. */
+function keepDateTogether(sentence: string): string {
+  return sentence.replace(/by \d+ \w+( \d+)?$/, (date) => date.replaceAll(' ', '\u00a0'));
+}
+
 interface TaskListsProps {
   obligations: readonly Obligation[];
   today: CalendarDate;
@@ -38,7 +43,7 @@ export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }
       <ListRow
         href={href}
         isCurrent={pathname === href}
-        title={isOpen ? taskSentence(obligation, today) : taskName(obligation)}
+        title={isOpen ? keepDateTogether(taskSentence(obligation, today)) : taskName(obligation)}
         subtitle={obligation.type === 'other' ? undefined : obligation.periodLabel}
         leading={<DateLeaf obligation={obligation} today={today} />}
         trailing={isRoomy && badge}

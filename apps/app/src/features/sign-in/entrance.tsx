@@ -48,7 +48,7 @@ export function Entrance({
       {isWide && (
         <Column gap={12} style={{ maxWidth: 380 }}>
           <Text size="display" strong colour="onBrand">
-            Know what is due, and when.
+            {'Know what is due,\nand when.'}
           </Text>
           <Text colour="onBrandMuted">
             Every deadline for you and your companies, kept up to date by your accountant.

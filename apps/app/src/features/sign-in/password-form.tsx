@@ -54,7 +54,7 @@ export function PasswordForm({
   }
 
   return (
-    <Entrance title="Sign in" lead="Use the e-mail address that your accountant has for you.">
+    <Entrance title="Sign in" lead="Use the address that your firm has for you.">
       <TextField form={form} name="email" label="E-mail" kind="username" />
       <TextField form={form} name="password" label="Password" kind="password" />
       <FormFailure form={form} />

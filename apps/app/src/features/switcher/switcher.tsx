@@ -80,16 +80,14 @@ export function Switcher(): ReactNode {
           ground="surface"
           box={[styles.chip, { borderColor: colours.hairline }]}
         >
-          <Avatar name={current.name} isPerson={current.kind === 'personal'} size={32} />
+          {(isWide || overdueElsewhere === 0) && (
+            <Avatar name={current.name} isPerson={current.kind === 'personal'} size={28} />
+          )}
           <Text size="small" strong numberOfLines={1}>
             {ownName(current)}
           </Text>
           {overdueElsewhere > 0 && (
-            <Badge
-              tone="bad"
-              icon="alert"
-              label={`${overdueElsewhere} ${isWide ? 'overdue ' : ''}elsewhere`}
-            />
+            <Badge tone="bad" icon="alert" label={`${overdueElsewhere} overdue elsewhere`} />
           )}
           <Icon name="down" />
         </Touchable>
@@ -117,8 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     gap: 8,
-    paddingLeft: 6,
-    paddingRight: 8,
+    paddingHorizontal: 8,
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
