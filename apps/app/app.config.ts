@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const regular = '../../node_modules/@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf';
 const semibold = '../../node_modules/@expo-google-fonts/public-sans/600SemiBold/PublicSans_600SemiBold.ttf';
 const appId = process.env.PORTAL_APP_ID ?? 'org.example.clientportal';
+const cameraPermission = 'Scan receipts and documents to send to your accountant.';
 
 const config: ExpoConfig = {
   name: 'Client Portal',
@@ -19,6 +20,16 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      // `microphonePermission: false` would block the microphone for the whole app, calls included.
+      {
+        cameraPermission,
+        photosPermission: 'Choose photos of receipts and documents to send to your accountant.',
+        microphonePermission: 'The microphone is used only in calls with your accountant.',
+      },
+    ],
+    ['react-native-document-scanner-plugin', { cameraPermission }],
     [
       'expo-font',
       {

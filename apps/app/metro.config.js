@@ -2,7 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.assetExts.push('woff2');
+// After the app's font come PDF.js's fonts, decoders and worker, which are served as they are.
+config.resolver.assetExts.push('woff2', 'pfb', 'wasm', 'worker.min.mjs');
 
 // Metro does not tree-shake, and zod's translations would add 41 kB to the web app.
 config.resolver.resolveRequest = (context, moduleName, platform) => {

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/ui/button';
+import { Card, Column, Divider, Row } from '@/ui/layout';
+import { Heading } from '@/ui/text';
+import { useColours, useWidth } from '@/ui/theme';
+
+interface ScannerFrameProps {
+  title: string;
+  closeLabel: string;
+  onShow(): void;
+  onClose(): void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The whole screen on a phone, and a tall dialog on a wide one. */
+export function ScannerFrame({
+  title,
+  closeLabel,
+  onShow,
+  onClose,
+  footer,
+  children,
+}: ScannerFrameProps): ReactNode {
+  const { isWide } = useWidth();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearOfEdges = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Scan"
+      onShow={onShow}
+      onRequestClose={onClose}
+    >
+      <Column flex={1} style={[{ backgroundColor: useColours().scrim }, isWide && styles.wideGround]}>
+        <Card flex={1} style={isWide ? styles.dialog : [styles.screen, clearOfEdges]}>
+          <Row justify="space-between" style={styles.header}>
+            <Heading level={2} size="large">
+              {title}
+            </Heading>
+            <IconButton label={closeLabel} icon="close" onPress={onClose} />
+          </Row>
+          {children}
+          {footer && <Divider />}
+          {footer && (
+            <Column padding={16} gap={12}>
+              {footer}
+            </Column>
+          )}
+        </Card>
+      </Column>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideGround: { alignItems: 'center', justifyContent: 'center', padding: 32 },
+  dialog: { width: 720, maxHeight: 860 },
+  screen: { borderWidth: 0, borderRadius: 0 },
+  header: { paddingLeft: 16, padding: 8 },
+});

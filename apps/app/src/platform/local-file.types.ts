@@ -1,0 +1,13 @@
+import { ACCEPTED_MIMES } from '@portal/domain';
+
+/** HEIC can be picked because the app converts it. */
+export const PICKABLE_MIMES: string[] = [...ACCEPTED_MIMES, 'image/heic', 'image/heif'];
+
+/** A file that someone picked, dropped or photographed, and that has not been read yet. */
+export interface LocalFile {
+  name: string;
+  sizeBytes: number;
+  read(): Promise<Uint8Array>;
+  /** Deletes the plain copy that a phone's picker or camera made. The person's own file stays. */
+  discard(): void;
+}
