@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   conflict: 409,
   stale: 409,
   too_large: 413,
+  unsupported_file: 415,
   rate_limited: 429,
   internal: 500,
   mail_unavailable: 503,

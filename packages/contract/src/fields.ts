@@ -53,7 +53,8 @@ export const email = z
   .trim()
   .toLowerCase()
   .max(254, EMAIL_HINT)
-  .regex(z.regexes.email, EMAIL_HINT);
+  .regex(z.regexes.html5Email, { error: EMAIL_HINT, abort: true })
+  .regex(/@.+\.[a-z]{2,}$/, EMAIL_HINT);
 
 export const MIN_PASSWORD_LENGTH = 10;
 

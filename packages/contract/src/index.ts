@@ -1,3 +1,4 @@
+import { documentRoutes } from './documents';
 import { entityRoutes } from './entities';
 import { obligationRoutes } from './obligations';
 import { peopleRoutes } from './people';
@@ -5,6 +6,7 @@ import { portalRoutes } from './portal';
 import type { RouteInput, RouteOutput } from './route';
 import { signInRoutes } from './sign-in';
 
+export * from './documents';
 export * from './entities';
 export * from './errors';
 export * from './fields';
@@ -23,6 +25,7 @@ export const routes = {
   ...peopleRoutes,
   ...entityRoutes,
   ...obligationRoutes,
+  ...documentRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** What can change. Reads name the topics they show, and writes the topics they change. */
-export const TOPICS = ['portal', 'people', 'entities', 'obligations'] as const;
+export const TOPICS = ['portal', 'people', 'entities', 'obligations', 'documents'] as const;
 export type Topic = (typeof TOPICS)[number];
 
 /** Says only what changed. The app fetches it again through the checked route. */

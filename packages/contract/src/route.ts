@@ -15,7 +15,11 @@ interface BaseRoute {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** A route with no output replies 204. */
+  /** For a body of raw bytes: the types accepted, whatever the request says it holds. */
+  takes?: readonly string[];
+  /** For a reply of raw bytes: the types it may have. */
+  gives?: readonly string[];
+  /** A route with neither this nor `gives` replies 204. */
   output?: z.ZodType;
   /** Codes beyond those that any route can give. */
   errors?: readonly ErrorCode[];
@@ -31,7 +35,12 @@ export interface WriteRoute extends BaseRoute {
   changes: readonly Topic[];
   /** Whether the write may wait for a connection, or needs its answer at once. */
   offline: 'queued' | 'blocked';
+  /** For a queued write that its own id makes safe to repeat. IDEMPOTENCY_HEADER is ignored on it. */
+  needsNoKey?: true;
 }
+
+/** A queued write carries this header. Sent again with the same key, it gets its first reply and changes nothing. */
+export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
 export type Route = ReadRoute | WriteRoute;
 

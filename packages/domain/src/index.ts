@@ -1,11 +1,13 @@
 export * from './dates';
-export { yearEndAfter } from './deadlines/accounts';
+export { canMakeUpAccounts, yearEndAfter } from './deadlines/accounts';
 export { usualConfirmationDate } from './deadlines/confirmation';
 export * from './deadlines/facts';
 export { latest } from './deadlines/periods';
 export * from './deadlines/rules';
 export * from './deadlines/series';
+export * from './documents';
 export * from './entities';
+export * from './files';
 export * from './identifiers';
 export * from './obligations';
 export * from './people';

@@ -1,7 +1,9 @@
 import type {
+  AcceptedMime,
   CalendarDate,
   DateSource,
   DeadlineRule,
+  DocumentCategory,
   EntityKind,
   ObligationAction,
   ObligationStatus,
@@ -90,10 +92,12 @@ export interface Schema {
     lastAccountsTo: CalendarDate | null;
     lastConfirmationOn: CalendarDate | null;
     registerStatus: string | null;
+    /** JSON: what the register said when it was last imported. */
+    registerReading: string | null;
     isFlagged: Flag;
     accountantId: string | null;
     version: number;
-    /** Raised by a trigger whenever one of the entity's obligations changes, in any process. */
+    /** Raised by a trigger whenever one of the entity's obligations or their documents changes, in any process. */
     obligationsRevision: Generated<number>;
     createdAt: Timestamp;
   };
@@ -118,6 +122,43 @@ export interface Schema {
     createdOn: CalendarDate;
     updatedAt: Timestamp;
     deletedAt: Timestamp | null;
+  };
+  documents: {
+    id: string;
+    /** Rises with each new document. */
+    sequence: number;
+    entityId: string;
+    ownerId: string;
+    title: string;
+    searchText: string;
+    category: DocumentCategory;
+    taxYear: string;
+    /** `queued` until its content has arrived. */
+    state: 'queued' | 'done' | 'removed';
+    storageKey: string;
+    mime: AcceptedMime | null;
+    sizeBytes: number;
+    /** Of the content as it was sent. The checksums are of the encrypted files. */
+    sha256: string | null;
+    contentChecksum: string | null;
+    thumbnail: 'pending' | 'ready' | 'locked' | 'none';
+    thumbnailChecksum: string | null;
+    thumbnailAttempts: number;
+    pageCount: number | null;
+    isFirmOnly: Flag;
+    isOpenedByStaff: Flag;
+    version: number;
+    createdAt: Timestamp;
+  };
+  /** The obligation and the document are both of this entity. */
+  attachments: { obligationId: string; documentId: string; entityId: string };
+  /** The first reply to each queued write, by its idempotency key. */
+  storedReplies: {
+    userId: string;
+    key: string;
+    requestHash: string;
+    sealedReply: string;
+    createdAt: Timestamp;
   };
 }
 

@@ -5,6 +5,11 @@ import { lastDayOfMonthsFrom, laterOf, monthsAfter } from './periods';
 /** Accounts may be made up to this many days either side of the year end (Companies Act 2006, s.390). */
 export const YEAR_END_LEEWAY_DAYS = 7;
 
+/** Whether a period has run far enough for its accounts to have been made up. */
+export function canMakeUpAccounts(periodEnd: CalendarDate, today: CalendarDate): boolean {
+  return today >= addDays(periodEnd, -YEAR_END_LEEWAY_DAYS);
+}
+
 /** The first year end that falls after a date. Companies House reads 28 February as the end of February. */
 export function yearEndAfter(yearEnd: CalendarDate, after: CalendarDate): CalendarDate {
   const { month, day } = dateParts(yearEnd);

@@ -43,6 +43,11 @@ function hasCeased(facts: FilingFacts): boolean {
   return /^(dissolved|converted|closed|removed)/i.test(facts.registerStatus ?? '');
 }
 
+/** Whether the register could still ask anything of it. */
+export function isOnRegister(facts: FilingFacts): boolean {
+  return facts.kind !== 'sole_trader' && facts.kind !== 'personal' && !hasCeased(facts);
+}
+
 /** A series' next deadline by the rule alone. Null where no rule applies: no date is invented. */
 export function nextDeadline(rule: DeadlineRule, facts: FilingFacts, today: CalendarDate): Deadline | null {
   if (!filesAtCompaniesHouse(facts.kind) || hasCeased(facts)) return null;

@@ -2,7 +2,7 @@ import { addMonths, type CalendarDate } from '../dates';
 import type { DateSource, DeadlineRule } from '../obligations';
 import type { Deadline, FilingFacts } from './facts';
 import { earlierOf, latest } from './periods';
-import { nextDeadline, RULES } from './rules';
+import { isOnRegister, nextDeadline, RULES } from './rules';
 
 export interface PlannedDeadline extends Deadline {
   dateSource: DateSource;
@@ -44,11 +44,9 @@ export function lastFiling({
 }: Pick<Series, 'rule' | 'facts' | 'rows'>): CalendarDate | null {
   const recorded = facts[RULES[rule].lastFiling];
   const madeUpTo = (row: SeriesRow): CalendarDate => row.madeUpTo ?? row.periodEnd;
-  // Dates for one period that lie within a month are one filing, and the recorded date is the exact one.
+  // Where both speak of one period, the recorded date is the exact one and the other was assumed.
   const isRecorded = (row: SeriesRow): boolean =>
-    recorded !== null &&
-    RULES[rule].settles(recorded, row.periodEnd) &&
-    madeUpTo(row) <= addMonths(recorded, 1);
+    recorded !== null && RULES[rule].settles(recorded, row.periodEnd);
   return latest([recorded, ...rows.filter((row) => row.state === 'done' && !isRecorded(row)).map(madeUpTo)]);
 }
 
@@ -74,6 +72,12 @@ function deadlineByRule(series: Series, isClosed: (deadline: Deadline) => boolea
     const extended = RULES[rule].extended(factsAfter(filing));
     if (extended && (register ? register.periodEnd === extended.periodEnd : hasRow(extended)))
       deadline = extended;
+  }
+
+  // A period cannot be shortened once its deadline has passed, so a year end moved that way extends it.
+  const isNewPeriod = deadline && !register && !hasRow(deadline) && rows.some((row) => row.state === 'open');
+  if (deadline && isNewPeriod && series.haveFactsChanged && deadline.dueDate < series.today) {
+    deadline = RULES[rule].extended(factsAfter(filing)) ?? deadline;
   }
 
   while (deadline && isClosed(deadline)) deadline = after(deadline.periodEnd);
@@ -129,10 +133,14 @@ export function planSeries(series: Series): SeriesChange[] {
     }
   }
 
-  const current = ahead.find((row) => row.periodEnd === wanted?.periodEnd) ?? ahead[0];
+  // What staff wrote on one year's deadline says nothing of the year before, which a correction may bring back.
+  const isMovable = (row: SeriesRow): boolean =>
+    !row.isTouched || !wanted || row.periodEnd <= addMonths(wanted.periodEnd, 11);
+  const current = ahead.find((row) => row.periodEnd === wanted?.periodEnd) ?? ahead.find(isMovable);
+  const hasLapsed = (row: SeriesRow): boolean => row.dateSource === 'rule' || !isOnRegister(series.facts);
   for (const row of ahead.filter(({ isTouched }) => !isTouched)) {
     const isLater = current !== undefined && row.periodEnd > current.periodEnd;
-    const isSpare = wanted ? isLater : row.dateSource === 'rule' && (isLater || haveFactsChanged);
+    const isSpare = wanted ? isLater : hasLapsed(row) && (isLater || haveFactsChanged);
     if (isSpare) changes.push({ change: 'withdraw', id: row.id });
   }
 

@@ -73,6 +73,7 @@ function tables(text: string): string[] {
       "lastAccountsTo" ${text},
       "lastConfirmationOn" ${text},
       "registerStatus" ${text},
+      "registerReading" ${text},
       "isFlagged" integer not null,
       "accountantId" ${text} references users,
       version integer not null,

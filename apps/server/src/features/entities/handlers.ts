@@ -19,30 +19,25 @@ export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes
     getEntity: async ({ caller, params }) =>
       toEntity(deps, await requireEntity(deps.db, caller, params.entityId)),
 
-    createEntity: ({ caller, body }) =>
-      transact(deps, caller.userId, async (tx) => {
-        checkDates(body, tx.today);
-        return toEntity(tx, await createEntity(tx, caller.firmId, body));
-      }),
+    async createEntity({ tx, caller, body }) {
+      checkDates(body, tx.today);
+      return toEntity(tx, await createEntity(tx, caller.firmId, body));
+    },
 
-    updateEntity: ({ caller, params, body: { version, ...changes } }) =>
-      transact(deps, caller.userId, async (tx) => {
-        const before = await requireEntity(tx.db, caller, params.entityId);
-        requireVersion(before, version);
-        const { entity } = await updateEntity(tx, before, await checkedEdits(tx, before, changes));
-        return toEntity(tx, entity);
-      }),
+    async updateEntity({ tx, caller, params, body: { version, ...changes } }) {
+      const before = await requireEntity(tx.db, caller, params.entityId);
+      requireVersion(before, version);
+      const { entity } = await updateEntity(tx, before, await checkedEdits(tx, before, changes));
+      return toEntity(tx, entity);
+    },
 
-    assignAccountant: ({ caller, params, body }) =>
-      transact(deps, caller.userId, async (tx) =>
-        assignAccountant(tx, await requireEntity(tx.db, caller, params.entityId), body.accountantId),
-      ),
+    assignAccountant: async ({ tx, caller, params, body }) =>
+      assignAccountant(tx, await requireEntity(tx.db, caller, params.entityId), body.accountantId),
 
-    linkClient: ({ caller, params }) =>
-      transact(deps, caller.userId, async (tx) => {
-        const entity = await requireEntity(tx.db, caller, params.entityId);
-        await linkClient(tx, entity, await requirePerson(tx.db, caller.firmId, params.userId));
-      }),
+    async linkClient({ tx, caller, params }) {
+      const entity = await requireEntity(tx.db, caller, params.entityId);
+      await linkClient(tx, entity, await requirePerson(tx.db, caller.firmId, params.userId));
+    },
 
     unlinkClient: ({ caller, params }) =>
       transact(deps, caller.userId, async (tx) => {

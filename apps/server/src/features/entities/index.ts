@@ -1,3 +1,9 @@
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
 export { type EntityFacts, type EntityRow, factsOf } from './rows';
-export { createEntity, findByCompanyNumber, type NewEntity, updateEntity } from './save-entity';
+export {
+  createEntity,
+  findByCompanyNumber,
+  keepRegisterReading,
+  type NewEntity,
+  updateEntity,
+} from './save-entity';

@@ -32,7 +32,14 @@ export function factsOf(keys: Keys, row: EntityRow): EntityFacts {
 
 type FactColumns = Omit<
   EntityRow,
-  'id' | 'firmId' | 'ownerId' | 'accountantId' | 'version' | 'obligationsRevision' | 'createdAt'
+  | 'id'
+  | 'firmId'
+  | 'ownerId'
+  | 'accountantId'
+  | 'registerReading'
+  | 'version'
+  | 'obligationsRevision'
+  | 'createdAt'
 >;
 
 export function columnsFor(keys: Keys, entityId: string, facts: EntityFacts): FactColumns {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type AuditEntry, audit } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { filingFactsOf, type RegisterDueDates, syncSeries } from '../obligations';
+import { filingFactsOf, type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
 import { columnsFor, differences, type EntityFacts, type EntityRow, factsOf } from './rows';
 
 export type NewEntity = Pick<EntityFacts, 'name' | 'kind'> & Partial<EntityFacts>;
@@ -62,6 +62,7 @@ export async function insertEntity(
     firmId,
     ownerId,
     accountantId: null,
+    registerReading: null,
     version: 1,
     obligationsRevision: 0,
     createdAt: tx.now.toISOString(),
@@ -111,4 +112,15 @@ export async function updateEntity(
     ? await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates })
     : 0;
   return { entity, hasChanged: entity !== before || movedCount > 0 };
+}
+
+/** Kept so that a later import can tell what staff changed from what the register did. */
+export async function keepRegisterReading(
+  tx: Tx,
+  entity: EntityRow,
+  reading: RegisterReading,
+): Promise<void> {
+  const registerReading = JSON.stringify(reading);
+  if (registerReading === entity.registerReading) return;
+  await tx.db.updateTable('entities').set({ registerReading }).where('id', '=', entity.id).execute();
 }

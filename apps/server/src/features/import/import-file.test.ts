@@ -176,6 +176,49 @@ describe('importing again', () => {
     expect(await accounts()).toMatchObject([{ dueDate: '2020-09-30' }]);
   });
 
+  test('follows a new name and year end at the register, when staff edited only something else', async () => {
+    const { load, company, accounts, editCompany } = await start();
+    await load({});
+    await editCompany({ utr: '2234567890' });
+    const moved = {
+      CompanyName: 'RENAMED LTD',
+      'Accounts.AccountRefDay': '30',
+      'Accounts.AccountRefMonth': '9',
+      'Accounts.NextDueDate': '30/06/2020',
+    };
+    expect(await load(moved)).toMatchObject([{ problems: [] }]);
+    expect(await company()).toMatchObject({ name: 'RENAMED LTD', utr: '2234567890' });
+    expect(await accounts()).toMatchObject([{ dueDate: '2020-06-30' }]);
+  });
+
+  test('gives back the register’s date when a mistyped year end is put right', async () => {
+    const { load, accounts, editCompany } = await start();
+    await load({ 'Accounts.NextDueDate': '31/03/2021' });
+    await editCompany({ yearEnd: '2020-03-30' });
+    expect(await accounts()).toMatchObject([{ dueDate: '2020-12-30', dateSource: 'rule' }]);
+    await editCompany({ yearEnd: '2020-03-31' });
+    expect(await accounts()).toMatchObject([{ dueDate: '2021-03-31', dateSource: 'register' }]);
+  });
+
+  test('takes the deadlines away from a company that has been dissolved', async () => {
+    const { load } = await start();
+    await load({});
+    const dissolved = { CompanyStatus: 'Dissolved', 'Accounts.NextDueDate': '', ConfStmtNextDueDate: '' };
+    expect(await load(dissolved)).toMatchObject([{ outcome: 'updated', deadlines: [] }]);
+  });
+
+  test('corrects the date assumed for a statement that was really filed months early', async () => {
+    const { load, company, edit, admin } = await start();
+    await load({ ConfStmtLastMadeUpDate: '20/04/2019', ConfStmtNextDueDate: '04/05/2020' });
+    const { obligations } = await admin.call('getDashboard', { params: { entityId: (await company()).id } });
+    await edit(
+      obligations.find(({ type }) => type === 'confirmation_statement'),
+      { status: 'done' },
+    );
+    const [row] = await load({ ConfStmtLastMadeUpDate: '01/02/2020', ConfStmtNextDueDate: '15/02/2021' });
+    expect(row.deadlines).toContainEqual({ type: 'confirmation_statement', dueDate: '2021-02-15' });
+  });
+
   test('fills in a company that staff typed, and keeps what the register does not know', async () => {
     const { load, company, admin } = await start();
     const body = {

@@ -2,13 +2,19 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { DEADLINE_RULES } from '@portal/domain';
 import type { Dependencies } from '../../core/dependencies';
 import { type Tx, transact } from '../../core/transaction';
-import { createEntity, type EntityRow, factsOf, findByCompanyNumber, updateEntity } from '../entities';
-import { loadSeries, seriesRows, syncSeries } from '../obligations';
+import {
+  createEntity,
+  type EntityRow,
+  factsOf,
+  findByCompanyNumber,
+  keepRegisterReading,
+  updateEntity,
+} from '../entities';
+import { loadSeries, registerReadingOf, seriesRows, syncSeries } from '../obligations';
 import type { Company, ExtractRow } from './company';
 import type { Extract } from './extract';
 import { mergeCompany } from './merge';
 import { type Outcome, type Report, type ReportRow, reportRow } from './report';
-import { StaffEdits } from './staff-edits';
 
 /**
  * A server that wants SQLite's write lock asks every 25 ms or less at first, and only every 100 ms
@@ -23,21 +29,20 @@ interface Saved {
   problems: string[];
 }
 
-async function saveCompany(tx: Tx, firmId: string, company: Company, staffEdits: StaffEdits): Promise<Saved> {
+async function saveCompany(tx: Tx, firmId: string, company: Company): Promise<Saved> {
   const stored = await findByCompanyNumber(tx, firmId, company.companyNumber);
   if (!stored) {
-    return {
-      entity: await createEntity(tx, firmId, company, company.dueDates),
-      outcome: 'added',
-      problems: [],
-    };
+    const entity = await createEntity(tx, firmId, company, company.dueDates);
+    await keepRegisterReading(tx, entity, company);
+    return { entity, outcome: 'added', problems: [] };
   }
 
-  const { changes, dueDates, problems } = mergeCompany(
+  const { changes, dueDates, problems, isOlder } = mergeCompany(
     factsOf(tx.keys, stored),
     company,
-    staffEdits.has(stored.id),
+    registerReadingOf(stored),
   );
+  if (!isOlder) await keepRegisterReading(tx, stored, company);
   if (Object.keys(changes).length > 0) {
     const { entity } = await updateEntity(tx, stored, changes, dueDates);
     return { entity, outcome: 'updated', problems };
@@ -47,9 +52,9 @@ async function saveCompany(tx: Tx, firmId: string, company: Company, staffEdits:
   return { entity: stored, outcome: movedCount > 0 ? 'updated' : 'unchanged', problems };
 }
 
-async function loadRow(tx: Tx, firmId: string, row: ExtractRow, staffEdits: StaffEdits): Promise<ReportRow> {
+async function loadRow(tx: Tx, firmId: string, row: ExtractRow): Promise<ReportRow> {
   if (!row.company) return reportRow(row);
-  const { entity, outcome, problems } = await saveCompany(tx, firmId, row.company, staffEdits);
+  const { entity, outcome, problems } = await saveCompany(tx, firmId, row.company);
   const { name, kind, companyNumber, utr, vatNumber, registerStatus } = factsOf(tx.keys, entity);
   const obligations = await loadSeries(tx.db, entity.id);
   const deadlines = DEADLINE_RULES.flatMap((type) => {
@@ -72,17 +77,13 @@ export async function loadExtract(
   extract: Extract,
   onProgress: (loadedCount: number) => void,
 ): Promise<Report> {
-  const staffEdits = new StaffEdits();
-  await staffEdits.catchUp(deps.db);
-
   const rows: ReportRow[] = [];
   while (rows.length < extract.rows.length) {
     if (rows.length > 0) await pause(PAUSE_MS);
     await transact(deps, null, async (tx) => {
       const endAtMs = performance.now() + BATCH_MS;
-      await staffEdits.catchUp(tx.db);
       for (const row of extract.rows.slice(rows.length)) {
-        rows.push(await loadRow(tx, firmId, row, staffEdits));
+        rows.push(await loadRow(tx, firmId, row));
         if (performance.now() >= endAtMs) break;
       }
     });

@@ -1,6 +1,6 @@
 import { DEADLINE_RULES, type DeadlineRule, formatYearEnd, latest, RULES } from '@portal/domain';
 import type { EntityFacts } from '../entities';
-import type { RegisterDueDates } from '../obligations';
+import type { RegisterDueDates, RegisterReading } from '../obligations';
 import type { Company } from './company';
 
 export interface Merge {
@@ -8,30 +8,41 @@ export interface Merge {
   changes: Partial<EntityFacts>;
   dueDates: RegisterDueDates;
   problems: string[];
+  isOlder: boolean;
 }
 
 function describeYearEnd({ yearEnd }: Pick<EntityFacts, 'yearEnd'>): string | null {
   return yearEnd && formatYearEnd(yearEnd);
 }
 
-/** Keeps what staff may have corrected, and says where the register disagrees. */
-function keepStaffFacts(stored: EntityFacts, company: Company, hasNewAccounts: boolean, merge: Merge): void {
+/** Keeps what staff corrected, and says where the register disagrees. Theirs is what the last import did not bring. */
+function keepStaffFacts(
+  stored: EntityFacts,
+  company: Company,
+  last: RegisterReading | null,
+  merge: Merge,
+): void {
   const { changes, dueDates, problems } = merge;
-  if (changes.name && changes.name.toUpperCase() !== stored.name.toUpperCase()) {
-    problems.push(`Staff have edited this company, so its name stays “${stored.name}”.`);
+  if (stored.name !== last?.name) {
+    if (changes.name && changes.name.toUpperCase() !== stored.name.toUpperCase()) {
+      problems.push(`Staff have edited this company, so its name stays “${stored.name}”.`);
+    }
+    delete changes.name;
   }
-  delete changes.name;
 
-  if (changes.kind || changes.isPublic !== undefined) {
-    problems.push('Staff have edited this company, so it keeps its type, which differs from the file’s.');
+  if (stored.kind !== last?.kind || stored.isPublic !== last.isPublic) {
+    if (changes.kind || changes.isPublic !== undefined) {
+      problems.push('Staff have edited this company, so it keeps its type, which differs from the file’s.');
+    }
+    delete changes.kind;
+    delete changes.isPublic;
   }
-  delete changes.kind;
-  delete changes.isPublic;
 
-  if (stored.incorporatedOn) delete changes.incorporatedOn;
+  if (stored.incorporatedOn && stored.incorporatedOn !== last?.incorporatedOn) delete changes.incorporatedOn;
 
-  // Newly filed accounts show that the register has moved on since staff looked.
-  if (changes.yearEnd && stored.yearEnd && !hasNewAccounts) {
+  // New accounts, or a new year end of its own, show that the register has moved on since staff looked.
+  const hasMovedOn = changes.lastAccountsTo || (last && describeYearEnd(last) !== describeYearEnd(company));
+  if (changes.yearEnd && stored.yearEnd && !hasMovedOn) {
     problems.push(
       `Staff have edited this company, so its year end stays ${describeYearEnd(stored)}. The file has ${describeYearEnd(company)}.`,
     );
@@ -45,7 +56,7 @@ function keepStaffFacts(stored: EntityFacts, company: Company, hasNewAccounts: b
  * What a row may change on a company that is already here. An extract carries no date of its own,
  * so a row counts as older when a filing that is known here is missing from it.
  */
-export function mergeCompany(stored: EntityFacts, company: Company, isStaffEdited: boolean): Merge {
+export function mergeCompany(stored: EntityFacts, company: Company, last: RegisterReading | null): Merge {
   const filings = (rule: DeadlineRule): [string, string] => {
     const fact = RULES[rule].lastFiling;
     return [company[fact] ?? '', stored[fact] ?? ''];
@@ -58,7 +69,7 @@ export function mergeCompany(stored: EntityFacts, company: Company, isStaffEdite
     const problems = ['A later filing is already recorded here, so this row’s details were not used.'];
     // A company that was typed in has no status yet, and one that is in trouble must still be flagged.
     const changes = stored.registerStatus ? {} : { registerStatus: company.registerStatus };
-    return { changes, dueDates: {}, problems };
+    return { changes, dueDates: {}, problems, isOlder };
   }
 
   const hasSameYearEnd = describeYearEnd(company) === describeYearEnd(stored);
@@ -81,7 +92,8 @@ export function mergeCompany(stored: EntityFacts, company: Company, isStaffEdite
       DEADLINE_RULES.filter((rule) => !isBehind(rule)).map((rule) => [rule, company.dueDates[rule]]),
     ),
     problems: [],
+    isOlder,
   };
-  if (isStaffEdited) keepStaffFacts(stored, company, isAhead('annual_accounts'), merge);
+  keepStaffFacts(stored, company, last, merge);
   return merge;
 }

@@ -1,4 +1,11 @@
-import { type CalendarDate, formatDate, lastFiling, RULES, usualConfirmationDate } from '@portal/domain';
+import {
+  type CalendarDate,
+  canMakeUpAccounts,
+  formatDate,
+  lastFiling,
+  RULES,
+  usualConfirmationDate,
+} from '@portal/domain';
 import type { AuditEntry } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
@@ -40,6 +47,10 @@ async function statementDate(
 ): Promise<CalendarDate> {
   const date = chosen ?? usualConfirmationDate(periodEnd, tx.today);
   if (date > tx.today) throw fieldError('confirmationDate', 'A statement cannot be dated in the future.');
+  if (date > periodEnd) {
+    const message = `A statement is made up to the end of its review period, ${formatDate(periodEnd)}, or earlier. Give that date, not the day it was sent.`;
+    throw fieldError('confirmationDate', message);
+  }
   if (entity.incorporatedOn && date < entity.incorporatedOn) {
     throw fieldError('confirmationDate', 'A statement cannot be dated before the company was incorporated.');
   }
@@ -77,6 +88,10 @@ export async function changeObligation(
     edits.doneOn = null;
     edits.madeUpTo = null;
   } else if (changes.status === 'done' && !row.doneOn) {
+    if (row.rule === 'annual_accounts' && row.periodEnd && !canMakeUpAccounts(row.periodEnd, tx.today)) {
+      const message = `This year does not end until ${formatDate(row.periodEnd)}, so its accounts cannot be filed yet. If it was shortened, change the year end first.`;
+      throw fieldError('status', message);
+    }
     action = 'obligation.done';
     edits.doneOn = tx.today;
   }

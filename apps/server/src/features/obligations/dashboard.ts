@@ -1,5 +1,5 @@
 import type { OutputOf } from '@portal/contract';
-import { addMonths, type CalendarDate, ROLES } from '@portal/domain';
+import { addMonths, type CalendarDate, isStaff, ROLES } from '@portal/domain';
 import { LRUCache } from 'lru-cache';
 import { type Caller, visibleTo } from '../../core/access';
 import { todayAt } from '../../core/clock';
@@ -8,6 +8,7 @@ import { notFound } from '../../core/errors';
 import { compileOnce } from '../../db/compile-once';
 import type { Database } from '../../db/schema';
 import { Serialised } from '../../http/handler';
+import { documentIdsOf, loadAttached } from './attached-documents';
 import { toObligation } from './rows';
 
 /** Room for every dashboard of a practice of 6,000 clients. */
@@ -44,9 +45,23 @@ const yearBefore = new LRUCache<CalendarDate, CalendarDate>({
   memoMethod: (day) => addMonths(day, -12),
 });
 
-async function build(db: Database, entityId: string, today: CalendarDate): Promise<Dashboard> {
+/** They are one and the same unless a firm-only document is attached. */
+interface Dashboards {
+  forStaff: Dashboard;
+  forClients: Dashboard;
+}
+
+async function build(db: Database, entityId: string, today: CalendarDate): Promise<Dashboards> {
   const rows = await selectShown(db, entityId, yearBefore.memo(today));
-  return new Serialised({ obligations: rows.map((row) => toObligation(row, today)), today });
+  const attached = await loadAttached(db, entityId);
+  const serialise = (isForStaff: boolean): Dashboard => {
+    const obligations = rows.map((row) =>
+      toObligation(row, today, documentIdsOf(attached, row.id, isForStaff)),
+    );
+    return new Serialised({ obligations, today });
+  };
+  const forStaff = serialise(true);
+  return { forStaff, forClients: attached.some((link) => link.isFirmOnly) ? serialise(false) : forStaff };
 }
 
 /**
@@ -56,9 +71,10 @@ async function build(db: Database, entityId: string, today: CalendarDate): Promi
 export function dashboardReader(
   deps: Dependencies,
 ): (caller: Caller, entityId: string) => Promise<Dashboard> {
-  const cache = new LRUCache<string, { revision: number; today: CalendarDate; dashboard: Dashboard }>({
+  const cache = new LRUCache<string, Dashboards & { revision: number; today: CalendarDate }>({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: ({ dashboard }) => dashboard.bytes.length,
+    sizeCalculation: ({ forStaff, forClients }) =>
+      forStaff.bytes.length + (forClients === forStaff ? 0 : forClients.bytes.length),
   });
 
   return async ({ role, userId, firmId }, entityId) => {
@@ -67,10 +83,11 @@ export function dashboardReader(
     if (revision === undefined) throw notFound();
 
     const today = todayAt(deps.clock.now());
-    const cached = cache.get(entityId);
-    if (cached?.revision === revision && cached.today === today) return cached.dashboard;
-    const dashboard = await build(deps.db, entityId, today);
-    cache.set(entityId, { revision, today, dashboard });
-    return dashboard;
+    let kept = cache.get(entityId);
+    if (kept?.revision !== revision || kept.today !== today) {
+      kept = { revision, today, ...(await build(deps.db, entityId, today)) };
+      cache.set(entityId, kept);
+    }
+    return isStaff(role) ? kept.forStaff : kept.forClients;
   };
 }

@@ -1,12 +1,13 @@
 import type { obligationRoutes } from '@portal/contract';
+import { isStaff } from '@portal/domain';
 import { type Caller, requireEntity } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { notFound, requireVersion } from '../../core/errors';
-import { transact } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import type { Handlers } from '../../http/handler';
 import { addObligation } from './add-obligation';
+import { documentIdsOf, loadAttached } from './attached-documents';
 import { changeObligation, deleteObligation } from './change-obligation';
 import { dashboardReader } from './dashboard';
 import { findRow, type ObligationRow, toObligation } from './rows';
@@ -21,6 +22,10 @@ async function requireObligation(
   return { row, entity: await requireEntity(db, caller, row.entityId) };
 }
 
+async function shownDocumentIds(db: Database, caller: Caller, row: ObligationRow): Promise<string[]> {
+  return documentIdsOf(await loadAttached(db, row.entityId), row.id, isStaff(caller.role));
+}
+
 export function obligationHandlers(deps: Dependencies): Handlers<typeof obligationRoutes> {
   const readDashboard = dashboardReader(deps);
 
@@ -30,26 +35,24 @@ export function obligationHandlers(deps: Dependencies): Handlers<typeof obligati
     async getObligation({ caller, params }) {
       const { row } = await requireObligation(deps.db, caller, params.obligationId);
       const today = todayAt(deps.clock.now());
-      return { ...toObligation(row, today), today };
+      return { ...toObligation(row, today, await shownDocumentIds(deps.db, caller, row)), today };
     },
 
-    createObligation: ({ caller, params, body }) =>
-      transact(deps, caller.userId, async (tx) => {
-        const entity = await requireEntity(tx.db, caller, params.entityId);
-        return toObligation(await addObligation(tx, entity, body), tx.today);
-      }),
+    async createObligation({ tx, caller, params, body }) {
+      const entity = await requireEntity(tx.db, caller, params.entityId);
+      return toObligation(await addObligation(tx, entity, body), tx.today, []);
+    },
 
-    updateObligation: ({ caller, params, body: { version, ...changes } }) =>
-      transact(deps, caller.userId, async (tx) => {
-        const { row, entity } = await requireObligation(tx.db, caller, params.obligationId);
-        requireVersion(row, version);
-        return toObligation(await changeObligation(tx, entity, row, changes), tx.today);
-      }),
+    async updateObligation({ tx, caller, params, body: { version, ...changes } }) {
+      const { row, entity } = await requireObligation(tx.db, caller, params.obligationId);
+      requireVersion(row, version);
+      const changed = await changeObligation(tx, entity, row, changes);
+      return toObligation(changed, tx.today, await shownDocumentIds(tx.db, caller, row));
+    },
 
-    deleteObligation: ({ caller, params }) =>
-      transact(deps, caller.userId, async (tx) => {
-        const { row, entity } = await requireObligation(tx.db, caller, params.obligationId);
-        await deleteObligation(tx, entity, row);
-      }),
+    async deleteObligation({ tx, caller, params }) {
+      const { row, entity } = await requireObligation(tx.db, caller, params.obligationId);
+      await deleteObligation(tx, entity, row);
+    },
   };
 }

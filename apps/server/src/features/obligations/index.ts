@@ -4,6 +4,8 @@ export {
   filingFactsOf,
   loadSeries,
   type RegisterDueDates,
+  type RegisterReading,
+  registerReadingOf,
   seriesRows,
   syncSeries,
   withLastFilings,

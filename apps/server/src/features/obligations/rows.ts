@@ -8,7 +8,7 @@ import type { Database, Row } from '../../db/schema';
 export type ObligationRow = Row<'obligations'>;
 export type Owner = Pick<Row<'entities'>, 'id' | 'firmId'>;
 
-export function toObligation(row: ObligationRow, today: CalendarDate): Obligation {
+export function toObligation(row: ObligationRow, today: CalendarDate, documentIds: string[]): Obligation {
   return {
     id: row.id,
     entityId: row.entityId,
@@ -22,7 +22,7 @@ export function toObligation(row: ObligationRow, today: CalendarDate): Obligatio
     status: statusOn(today, row),
     doneOn: row.doneOn,
     note: row.note,
-    documentIds: [],
+    documentIds,
     version: row.version,
     updatedAt: row.updatedAt,
   };

@@ -126,10 +126,45 @@ test('a filing that was entered by mistake can be reopened and put right', async
 });
 
 test('two years that were marked done can be reopened, the earlier one first', async () => {
-  const { open, edit } = await company(ACCOUNTS);
+  const { portal, open, edit } = await company(ACCOUNTS);
+  portal.clock.set('2027-06-01T10:00:00Z');
   const first = await edit((await open())[0], { status: 'done' });
   const second = await edit((await open())[0], { status: 'done' });
   await edit(first, { status: 'pending' });
   await edit(second, { status: 'pending' });
   expect(await open()).toMatchObject([{ id: first.id }]);
+});
+
+test('accounts cannot be marked done before their year has ended', async () => {
+  const { open, edit } = await company({ ...ACCOUNTS, lastAccountsTo: '2026-03-31' });
+  const [next] = await open();
+  await expect(edit(next, { status: 'done' })).rejects.toThrow('does not end until 31 Mar 2027');
+  expect(await open()).toEqual([next]);
+});
+
+test('a statement cannot be dated after its review period', async () => {
+  const { open, edit } = await company({ lastConfirmationOn: '2025-11-20' });
+  const [statement] = await open();
+  await expect(edit(statement, { status: 'done', confirmationDate: '2027-01-06' })).rejects.toThrow(
+    '20 Nov 2026',
+  );
+});
+
+test('correcting the last accounts to a year earlier shows the overdue ones, and keeps a staff date on its own year', async () => {
+  const { open, edit, editFacts } = await company({ ...ACCOUNTS, lastAccountsTo: '2026-03-31' });
+  await edit((await open())[0], { dueDate: '2027-11-30' });
+  await editFacts({ lastAccountsTo: '2025-03-31' });
+  expect(await open()).toMatchObject([
+    { periodEnd: '2026-03-31', dueDate: '2026-12-31', status: 'overdue' },
+    { periodEnd: '2027-03-31', dueDate: '2027-11-30' },
+  ]);
+});
+
+test('a year end that can only be an extension extends the period', async () => {
+  const { open, edit, editFacts } = await company(ACCOUNTS);
+  await editFacts({ yearEnd: '2026-04-30' });
+  const [extended] = await open();
+  expect(extended).toMatchObject({ periodEnd: '2026-04-30', dueDate: '2027-01-31', status: 'pending' });
+  await edit(extended, { status: 'done' });
+  expect(await open()).toMatchObject([{ periodEnd: '2027-04-30' }]);
 });

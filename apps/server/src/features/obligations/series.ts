@@ -4,12 +4,14 @@ import {
   type DeadlineRule,
   type FilingFacts,
   lastFiling,
+  nextDeadline,
   planSeries,
   RULES,
   registerDeadline,
   type SeriesChange,
   type SeriesRow,
 } from '@portal/domain';
+import type { SqlBool } from 'kysely';
 import type { Tx } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { insertRow, type ObligationRow, type Owner, recordChange, updateRow } from './rows';
@@ -17,17 +19,49 @@ import { insertRow, type ObligationRow, type Owner, recordChange, updateRow } fr
 /** The due dates that Companies House gives, which win over the rules' own. */
 export type RegisterDueDates = Partial<Record<DeadlineRule, CalendarDate | null>>;
 
+/** What the register said of a company when it was last imported. */
+export interface RegisterReading extends FilingFacts {
+  name: string;
+  dueDates: RegisterDueDates;
+}
+
+export function registerReadingOf(entity: Row<'entities'>): RegisterReading | null {
+  return entity.registerReading === null ? null : JSON.parse(entity.registerReading);
+}
+
+/** The register's due date holds whenever the facts lead to the same deadline as the register's own did. */
+function rememberedDueDate(
+  entity: Row<'entities'>,
+  rule: DeadlineRule,
+  today: CalendarDate,
+): CalendarDate | null | undefined {
+  const reading = registerReadingOf(entity);
+  const [theirs, ours] = [reading, filingFactsOf(entity)].map(
+    (facts) => facts && nextDeadline(rule, facts, today),
+  );
+  return theirs && theirs.periodEnd === ours?.periodEnd ? reading?.dueDates[rule] : null;
+}
+
 export function filingFactsOf(entity: Row<'entities'>): FilingFacts {
   const { kind, yearEnd, incorporatedOn, lastAccountsTo, lastConfirmationOn, registerStatus } = entity;
   const isPublic = entity.isPublic === 1;
   return { kind, isPublic, yearEnd, incorporatedOn, lastAccountsTo, lastConfirmationOn, registerStatus };
 }
 
+type StoredRow = ObligationRow & { hasDocuments: SqlBool };
+
 /** Every obligation that a rule made for an entity, the done and the deleted included. */
-export function loadSeries(db: Database, entityId: string): Promise<ObligationRow[]> {
+export function loadSeries(db: Database, entityId: string): Promise<StoredRow[]> {
   return db
     .selectFrom('obligations')
     .selectAll()
+    .select((eb) =>
+      eb
+        .exists(
+          eb.selectFrom('attachments').select('documentId').whereRef('obligationId', '=', 'obligations.id'),
+        )
+        .as('hasDocuments'),
+    )
     .where('entityId', '=', entityId)
     .where('rule', 'in', DEADLINE_RULES)
     .orderBy('periodEnd')
@@ -39,11 +73,12 @@ function stateOf(row: ObligationRow): SeriesRow['state'] {
   return row.doneOn ? 'done' : 'open';
 }
 
-export function seriesRows(stored: readonly ObligationRow[], rule: DeadlineRule): SeriesRow[] {
+export function seriesRows(stored: readonly StoredRow[], rule: DeadlineRule): SeriesRow[] {
   return stored.flatMap((row) => {
     if (row.rule !== rule || !row.periodEnd) return [];
     const { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn } = row;
-    const isTouched = dateSource === 'staff' || row.hasOwnLabel === 1 || row.note !== '';
+    const isTouched =
+      dateSource === 'staff' || row.hasOwnLabel === 1 || row.note !== '' || Boolean(row.hasDocuments);
     return { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn, isTouched, state: stateOf(row) };
   });
 }
@@ -51,7 +86,7 @@ export function seriesRows(stored: readonly ObligationRow[], rule: DeadlineRule)
 /** The facts, with each last filing brought up to what has been marked done. */
 export function withLastFilings<Facts extends FilingFacts>(
   facts: Facts,
-  stored: readonly ObligationRow[],
+  stored: readonly StoredRow[],
 ): Facts {
   const filings = DEADLINE_RULES.map((rule) => [
     RULES[rule].lastFiling,
@@ -64,7 +99,7 @@ async function apply(
   tx: Tx,
   entity: Owner,
   rule: DeadlineRule,
-  stored: readonly ObligationRow[],
+  stored: readonly StoredRow[],
   step: SeriesChange,
 ): Promise<void> {
   if (step.change === 'add') {
@@ -98,14 +133,15 @@ export async function syncSeries(
     rules?: readonly DeadlineRule[];
   },
 ): Promise<number> {
-  const { haveFactsChanged, registerDueDates = {}, rules = DEADLINE_RULES } = options;
+  const { haveFactsChanged, registerDueDates, rules = DEADLINE_RULES } = options;
   const { today } = tx;
   const facts = filingFactsOf(entity);
   const stored = await loadSeries(tx.db, entity.id);
   let changeCount = 0;
 
   for (const rule of rules) {
-    const dueDate = registerDueDates[rule];
+    const isEdit = haveFactsChanged && !registerDueDates;
+    const dueDate = isEdit ? rememberedDueDate(entity, rule, today) : registerDueDates?.[rule];
     const register = dueDate && registerDeadline(rule, facts, dueDate, today);
     const rows = seriesRows(stored, rule);
     for (const step of planSeries({ rule, facts, rows, today, haveFactsChanged, register })) {
