@@ -20,7 +20,10 @@ async function bundle() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   const result = await build({
     absWorkingDir: ROOT,
-    entryPoints: { portal: 'apps/server/src/cli/main.ts' },
+    entryPoints: {
+      portal: 'apps/server/src/cli/main.ts',
+      'pdf-worker': 'apps/server/src/features/documents/pdf-worker.js',
+    },
     outdir: 'dist',
     bundle: true,
     platform: 'node',

@@ -6,6 +6,10 @@ import type { Dependencies } from './core/dependencies';
 import { JobRunner } from './core/jobs';
 import { LiveHub, type Notice } from './core/live';
 import { mailJob } from './core/mail';
+import { deleteOldReplies } from './core/stored-replies';
+import { documentHandlers } from './features/documents/handlers';
+import { removeFilesJob, sweepUploads } from './features/documents/remove-document';
+import { Thumbnails } from './features/documents/thumbnails';
 import { entityHandlers } from './features/entities/handlers';
 import { obligationHandlers } from './features/obligations/handlers';
 import { markOverdue } from './features/obligations/mark-overdue';
@@ -23,7 +27,7 @@ export interface ServerOptions extends PageOptions {
 }
 
 interface Background {
-  /** Resolves once every job, nightly task and live event that is due by the clock has been seen to. */
+  /** Resolves once every job, thumbnail, nightly task and live event that is due by the clock has been seen to. */
   catchUp(): Promise<void>;
   close(): Promise<void>;
 }
@@ -37,8 +41,16 @@ export interface Server extends Background {
   setUpLink: string | null;
 }
 
-function startBackground(deps: Dependencies, live: LiveHub): Background {
-  const runner = new JobRunner(deps, [mailJob], [markOverdue, deleteExpiredLinks]);
+function startBackground(
+  deps: Dependencies,
+  live: LiveHub,
+  thumbnails: Thumbnails,
+): Background & { onUpload(): void } {
+  const runner = new JobRunner(
+    deps,
+    [mailJob, removeFilesJob],
+    [markOverdue, deleteExpiredLinks, deleteOldReplies, sweepUploads],
+  );
   const notices: Notice[] = [];
   const nightly = new BackgroundTask('The nightly tasks', 5 * SECOND_MS, deps.log, () =>
     runner.runNightlyTasks(),
@@ -50,6 +62,9 @@ function startBackground(deps: Dependencies, live: LiveHub): Background {
   const events = new BackgroundTask('Live events', 30 * SECOND_MS, deps.log, () =>
     live.deliver(notices.splice(0)),
   );
+  const drawing = new BackgroundTask('Making thumbnails', 30 * SECOND_MS, deps.log, () =>
+    thumbnails.makePending(),
+  );
   const pings = new BackgroundTask('Pinging sockets', 30 * SECOND_MS, deps.log, () => live.ping());
 
   deps.onCommit = (committed) => {
@@ -59,13 +74,15 @@ function startBackground(deps: Dependencies, live: LiveHub): Background {
   };
 
   return {
+    onUpload: () => void drawing.run(),
     async catchUp() {
-      for (const task of [nightly, relay, events, jobs]) await task.run();
+      for (const task of [nightly, relay, events, jobs, drawing, events]) await task.run();
     },
     async close() {
       deps.onCommit = null;
       runner.stop();
-      await Promise.all([nightly, jobs, relay, events, pings].map((task) => task.stop()));
+      const tasks = [nightly, jobs, relay, events, drawing, pings];
+      await Promise.all([thumbnails.close(), ...tasks.map((task) => task.stop())]);
     },
   };
 }
@@ -75,18 +92,20 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
   const accessTokens = new AccessTokens(deps.keys.accessTokenKey, deps.clock);
   const live = new LiveHub(deps.db, deps.clock);
   const replies = sessionReplies(deps, accessTokens);
+  const thumbnails = new Thumbnails(deps);
   const handlers = {
     ...portalHandlers(deps, { replies, live, demo: options.demo ?? null }),
     ...signInHandlers(deps, replies),
     ...peopleHandlers(deps),
     ...entityHandlers(deps),
     ...obligationHandlers(deps),
+    ...documentHandlers(deps, { thumbnails, onUpload: () => background.onUpload() }),
   };
 
   const app = await buildApp(deps, { handlers, accessTokens, live }, options);
   const address = await listen(app, deps.settings);
   deps.url = deps.settings.publicUrl ?? address;
-  const background = startBackground(deps, live);
+  const background = startBackground(deps, live, thumbnails);
   const setUpLink = await issueSetUpLink(deps);
   void background.catchUp();
 

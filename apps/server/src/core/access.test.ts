@@ -33,10 +33,17 @@ async function expectRefusedWithNoChange(portal, client, name, input) {
 
 /** Parsing drops unknown fields, so equality shows that the reply holds nothing beyond the contract. */
 async function expectSuccess(client, name, input, foreignIds) {
-  const { output } = routes[name];
+  const { output, gives } = routes[name];
   const { status, body, headers } = await client.send(name, input);
-  expect(status, JSON.stringify(body)).toBe(output ? 200 : 204);
+  expect(status, JSON.stringify(body)).toBe(output || gives ? 200 : 204);
   expect(headers.get('cache-control')).toBe('no-store');
+  if (gives) {
+    expect(gives).toContain(headers.get('content-type'));
+    expect(headers.get('content-security-policy')).toContain('sandbox');
+    expect(headers.get('x-content-type-options')).toBe('nosniff');
+    expect(body.length).toBeGreaterThan(100);
+    return;
+  }
   expect(output?.parse(body)).toEqual(body);
   expect(foreignIds.filter((id) => JSON.stringify(body ?? null).includes(id))).toEqual([]);
   if (body?.items) expect(body.items).not.toEqual([]);

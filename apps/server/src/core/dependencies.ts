@@ -1,5 +1,7 @@
+import { diskStorage } from '../ports/disk-storage';
 import type { Mailer } from '../ports/mail';
 import type { Clock } from './clock';
+import { Files } from './files';
 import type { Notice } from './live';
 import { createLog, type Log, type Output } from './log';
 import { listeningUrl, type Settings } from './settings';
@@ -9,6 +11,7 @@ export interface Dependencies extends Store {
   settings: Settings;
   clock: Clock;
   log: Log;
+  files: Files;
   /** Null when no mail server is set. */
   mailer: Mailer | null;
   /** The origin that links point to. Final once the server is listening. */
@@ -35,5 +38,7 @@ export async function openDependencies(settings: Settings, options: OpenOptions)
   const log = createLog(options.stderr, clock);
   const mailer = options.mailer ?? (await mailerFor(settings));
   const url = settings.publicUrl ?? listeningUrl(settings.host, settings.port);
-  return { ...(await openStore(settings, kind, log)), settings, clock, log, mailer, url, onCommit: null };
+  const store = await openStore(settings, kind, log);
+  const files = new Files(diskStorage(settings.dataDir), store.keys);
+  return { ...store, files, settings, clock, log, mailer, url, onCommit: null };
 }

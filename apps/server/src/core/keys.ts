@@ -3,9 +3,9 @@ import type { Database } from '../db/schema';
 import { decrypt, encrypt, KEY_BYTES } from './cipher';
 import type { MasterKey } from './master-key';
 
-const SEALING_PURPOSES = ['references', 'jobs'] as const;
-const HASHING_PURPOSES = ['referenceIndex', 'audit', 'storedSecrets', 'refreshRotation'] as const;
-const PURPOSES = [...SEALING_PURPOSES, ...HASHING_PURPOSES, 'accessTokens'] as const;
+const SEALING_PURPOSES = ['references', 'jobs', 'replies'] as const;
+const HASHING_PURPOSES = ['referenceIndex', 'audit', 'storedSecrets', 'refreshRotation', 'requests'] as const;
+const PURPOSES = [...SEALING_PURPOSES, ...HASHING_PURPOSES, 'accessTokens', 'files'] as const;
 
 export interface Keys {
   /** The result names its key, and opens only for the same `recordId`. */
@@ -13,6 +13,7 @@ export interface Keys {
   unseal(recordId: string, sealed: string): string;
   hash(purpose: (typeof HASHING_PURPOSES)[number], text: string): string;
   accessTokenKey: Buffer;
+  fileKey: { id: string; bytes: Buffer };
   masterKeyText: string;
 }
 
@@ -58,6 +59,7 @@ export async function loadKeys(db: Database, master: MasterKey): Promise<Keys> {
         .digest('base64url');
     },
     accessTokenKey: required(byPurpose.get('accessTokens'), 'accessTokens').bytes,
+    fileKey: required(byPurpose.get('files'), 'files'),
     masterKeyText: master.text,
   };
 }

@@ -19,6 +19,8 @@ export interface Notice {
   staffOf?: string;
   userIds?: readonly string[];
   isForEveryone?: boolean;
+  /** Keeps it from the entity's clients. */
+  isStaffOnly?: boolean;
 }
 
 interface Listener {
@@ -103,7 +105,7 @@ export class LiveHub {
   }
 
   async #audienceOf(notice: Notice): Promise<(caller: Caller) => boolean> {
-    const entityId = notice.event?.entityId;
+    const entityId = !notice.isStaffOnly && notice.event?.entityId;
     const links = entityId
       ? await this.db.selectFrom('entityClients').select('userId').where('entityId', '=', entityId).execute()
       : [];

@@ -1,11 +1,15 @@
 import { id, type Page } from '@portal/contract';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
-import { fieldError } from './errors';
+import { type ApiError, fieldError } from './errors';
+
+export function invalidCursor(): ApiError {
+  return fieldError('cursor', 'This place in the list is not valid. Start again from the first page.');
+}
 
 function positionOf(cursor: string): { lastId: string; sortName: string } {
   const [, lastId, sortName] = /^(\S+) (\P{Cc}*)$/u.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
   if (lastId && sortName !== undefined && id.safeParse(lastId).success) return { lastId, sortName };
-  throw fieldError('cursor', 'This place in the list is not valid. Start again from the first page.');
+  throw invalidCursor();
 }
 
 /** One page in name order. The cursor marks a position, so rows added meanwhile repeat or hide nothing. */

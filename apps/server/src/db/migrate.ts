@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { firstTables } from './migrations/0001-first-tables';
+import { documents } from './migrations/0002-documents';
 import type { Database, Engine } from './schema';
 
 export type Migrations = Record<string, (engine: Engine) => string[]>;
 
 /** In order. One that has landed is never edited. */
-export const MIGRATIONS: Migrations = { '0001-first-tables': firstTables };
+export const MIGRATIONS: Migrations = { '0001-first-tables': firstTables, '0002-documents': documents };
 
 export class NewerDataError extends Error {}
 

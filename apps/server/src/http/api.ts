@@ -1,4 +1,11 @@
-import { type Route, type RouteName, type Routes, routes } from '@portal/contract';
+import {
+  IDEMPOTENCY_HEADER,
+  type Route,
+  type RouteName,
+  type Routes,
+  routes,
+  type WriteRoute,
+} from '@portal/contract';
 import type { Role } from '@portal/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { type Caller, findCaller } from '../core/access';
@@ -7,9 +14,13 @@ import { MINUTE_MS } from '../core/clock';
 import type { Dependencies } from '../core/dependencies';
 import { ApiError, notSignedIn } from '../core/errors';
 import { RateLimit } from '../core/rate-limit';
+import { replyOnce } from '../core/stored-replies';
+import { type Tx, transact } from '../core/transaction';
+import { type Download, sendDownload } from './download';
 import { type Handlers, Serialised } from './handler';
 import { parseInput } from './input';
 import { requireOwnOrigin } from './origin';
+import { acceptRawBodies } from './raw-body';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,25 +54,59 @@ export function registerApi(
     request.caller = caller;
   }
 
-  app.decorateRequest('caller', null);
-  for (const [name, route] of Object.entries<Route>(routes)) {
+  /** Resolves to the reply as JSON. Transactions run one at a time, so a concurrent repeat finds the first. */
+  function writeQueued(
+    name: string,
+    route: WriteRoute,
+    request: FastifyRequest,
+    input: object,
+    handle: (tx: Tx) => Promise<unknown>,
+  ): Promise<string> {
+    const { userId } = request.caller as Caller;
+    const key = route.needsNoKey ? undefined : request.headers[IDEMPOTENCY_HEADER];
+    return transact(deps, userId, (tx) => {
+      const work = async (): Promise<string> => JSON.stringify((await handle(tx)) ?? null);
+      return key === undefined
+        ? work()
+        : replyOnce(tx, { userId, key: String(key), request: [name, input] }, work);
+    });
+  }
+
+  function register(scope: FastifyInstance, name: string, route: Route): void {
     const { method, roles } = route;
     const handle = handlers[name as RouteName] as (context: object) => Promise<unknown>;
-    app.route({
+    const isQueued = route.method !== 'GET' && route.offline === 'queued' && !route.takes;
+    scope.route({
       method,
       url: route.path.replace(/\{(\w+)\}/g, ':$1'),
+      // HEAD would decrypt a file, and count as opening it.
+      exposeHeadRoute: !route.gives,
       async onRequest(request) {
         if (roles !== 'public') await admit(request, roles);
         else if (method !== 'GET') requireOwnOrigin(deps, request);
       },
       async handler(request, reply) {
-        const { params, query, body } = parseInput(route, request);
-        const result = await handle({ params, query, body, caller: request.caller, request, reply });
+        const input = parseInput(route, request);
+        const { params, query, body } = input;
+        const context = { params, query, body, caller: request.caller, request, reply };
+        const result = await (isQueued
+          ? writeQueued(name, route, request, input, (tx) => handle({ ...context, tx }))
+          : handle(context));
         reply.headers(API_HEADERS);
+        if (route.gives) return sendDownload(deps.log, reply, result as Download);
         if (!route.output) return reply.code(204).send();
         reply.type('application/json; charset=utf-8');
+        if (isQueued) return result;
         return result instanceof Serialised ? result.bytes : JSON.stringify(result);
       },
     });
   }
+
+  app.decorateRequest('caller', null);
+  const named = Object.entries<Route>(routes);
+  for (const [name, route] of named) if (!route.takes) register(app, name, route);
+  app.register(async (uploads) => {
+    acceptRawBodies(uploads);
+    for (const [name, route] of named) if (route.takes) register(uploads, name, route);
+  });
 }

@@ -37,7 +37,7 @@ test('any screen’s address gives the app, and hashed files come compressed and
 test('pages may run only their own scripts, and insist on https only where there is https', async () => {
   const webDir = await builtApp();
   const plain = (await fetch((await openPortal({ webDir })).url)).headers;
-  expect(plain.get('content-security-policy')).toContain("script-src 'self';");
+  expect(plain.get('content-security-policy')).toContain("script-src 'self' 'wasm-unsafe-eval';");
   expect(plain.get('content-security-policy')).not.toContain('upgrade-insecure-requests');
   expect(plain.has('strict-transport-security')).toBe(false);
 
@@ -120,7 +120,10 @@ test('the OpenAPI document describes every route', async () => {
     expect(paths[route.path][route.method.toLowerCase()].operationId).toBe(name);
   }
   const { post } = paths['/api/entities/{entityId}/obligations'];
-  expect(post.parameters).toMatchObject([{ name: 'entityId', in: 'path', required: true }]);
+  expect(post.parameters).toMatchObject([
+    { name: 'entityId', in: 'path', required: true },
+    { name: 'idempotency-key', in: 'header' },
+  ]);
   expect(post.requestBody.content['application/json'].schema.required).toEqual([
     'periodLabel',
     'dueDate',

@@ -3,7 +3,6 @@ import websocket from '@fastify/websocket';
 import type { Routes } from '@portal/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { AccessTokens } from '../core/access-tokens';
-import { MINUTE_MS } from '../core/clock';
 import type { Dependencies } from '../core/dependencies';
 import { CommandError, messageOf } from '../core/errors';
 import type { LiveHub } from '../core/live';
@@ -13,6 +12,7 @@ import { replyWithError } from './error-replies';
 import type { Handlers } from './handler';
 import { acceptOnlyJson } from './input';
 import { registerLiveSocket } from './live-socket';
+import { limitBodyTime, SLOWEST_UPLOAD_MS } from './raw-body';
 import { registerPageHeaders, registerWebApp, WEB_DIR } from './web-app';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -31,7 +31,7 @@ export async function buildApp(
   const { trustedProxies } = deps.settings;
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: MINUTE_MS,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Browsers hold spare connections open, which would otherwise keep the server from stopping.
     forceCloseConnections: true,
@@ -39,6 +39,7 @@ export async function buildApp(
   });
   app.setErrorHandler((error, _request, reply) => replyWithError(deps.log, error, reply));
   acceptOnlyJson(app);
+  limitBodyTime(app);
   // The app sends nothing on the socket. A phone that has gone quiet would hold up a polite goodbye.
   await app.register(websocket, {
     options: { maxPayload: 1024 },

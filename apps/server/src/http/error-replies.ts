@@ -22,5 +22,10 @@ export function replyWithError(log: Log, error: unknown, reply: FastifyReply): F
   const body: ErrorReply = refusal
     ? { code: refusal.code, message: refusal.message, fields: refusal.fields }
     : { code: 'internal', message: 'Something went wrong on our side. Please try again.' };
+  // A download that fails before its first byte has already described itself.
+  reply
+    .removeHeader('content-length')
+    .removeHeader('content-disposition')
+    .type('application/json; charset=utf-8');
   return reply.code(ERROR_STATUS[body.code]).header('cache-control', 'no-store').send(body);
 }

@@ -1,4 +1,11 @@
-import { ERROR_STATUS, type ErrorCode, errorReply, type Route, routes } from '@portal/contract';
+import {
+  ERROR_STATUS,
+  type ErrorCode,
+  errorReply,
+  IDEMPOTENCY_HEADER,
+  type Route,
+  routes,
+} from '@portal/contract';
 import { z } from 'zod';
 
 type Json = Record<string, unknown>;
@@ -11,6 +18,21 @@ function jsonSchema(schema: z.ZodType, io: 'input' | 'output'): z.core.JSONSchem
 function content(schema: object): Json {
   return { content: { 'application/json': { schema } } };
 }
+
+function rawContent(mimes: readonly string[]): Json {
+  return { content: Object.fromEntries(mimes.map((mime) => [mime, {}])) };
+}
+
+function takesKey(route: Route): boolean {
+  return route.method !== 'GET' && route.offline === 'queued' && !route.needsNoKey;
+}
+
+const KEY_PARAMETER = {
+  name: IDEMPOTENCY_HEADER,
+  in: 'header',
+  description: 'Sent again with the same key, the request gets its first reply and changes nothing',
+  schema: { type: 'string', maxLength: 200 },
+};
 
 function parameters(schema: z.ZodObject | undefined, place: 'path' | 'query'): Json[] {
   if (!schema) return [];
@@ -28,8 +50,9 @@ function errorResponses(route: Route): Json {
   if (route.roles !== 'public') codes.add('not_signed_in').add('forbidden').add('rate_limited');
   else if (route.method !== 'GET') codes.add('forbidden').add('rate_limited');
   if (route.params) codes.add('not_found');
-  if (route.query || route.body) codes.add('invalid_input');
+  if (route.query || route.body || route.takes || takesKey(route)) codes.add('invalid_input');
   if (route.body) codes.add('too_large');
+  if (takesKey(route)) codes.add('conflict');
 
   const responses: Json = {};
   for (const code of codes) {
@@ -41,16 +64,22 @@ function errorResponses(route: Route): Json {
 }
 
 function operation(name: string, route: Route): Json {
-  const success = route.output
-    ? { 200: { description: 'Done', ...content(jsonSchema(route.output, 'output')) } }
-    : { 204: { description: 'Done' } };
+  const reply = route.output
+    ? content(jsonSchema(route.output, 'output'))
+    : route.gives && rawContent(route.gives);
+  const body = route.body ? content(jsonSchema(route.body, 'input')) : route.takes && rawContent(route.takes);
+  const success = { [reply ? 200 : 204]: { description: 'Done', ...reply } };
   return {
     operationId: name,
     summary: route.summary,
     description: route.roles === 'public' ? 'Needs no sign-in.' : `Roles: ${route.roles.join(', ')}.`,
     security: route.roles === 'public' ? [] : [{ accessToken: [] }],
-    parameters: [...parameters(route.params, 'path'), ...parameters(route.query, 'query')],
-    requestBody: route.body && { required: true, ...content(jsonSchema(route.body, 'input')) },
+    parameters: [
+      ...parameters(route.params, 'path'),
+      ...parameters(route.query, 'query'),
+      ...(takesKey(route) ? [KEY_PARAMETER] : []),
+    ],
+    requestBody: body && { required: true, ...body },
     responses: { ...success, ...errorResponses(route) },
   };
 }

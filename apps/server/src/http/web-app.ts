@@ -14,6 +14,8 @@ export const WEB_DIR = fileURLToPath(
 
 /** Expo puts a hash of the content in the name of every file under these. */
 const HASHED_PATH = /^\/(_expo|assets)\//;
+/** Missing, these must not be answered with the app's page. */
+const FILE_PATH = /^\/(_expo\/|assets\/|sw\.js|manifest\.webmanifest)/;
 const API_PATH = /^\/api(\/|\?|$)/;
 
 export async function registerPageHeaders(app: FastifyInstance, deps: Dependencies): Promise<void> {
@@ -27,10 +29,15 @@ export async function registerPageHeaders(app: FastifyInstance, deps: Dependenci
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        scriptSrc: ["'self'"],
+        // The PDF viewer and the HEIC converter compile WebAssembly, and run in workers.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        workerSrc: ["'self'", 'blob:'],
+        manifestSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:'],
-        connectSrc: ["'self'", () => deps.url.replace(/^http/, 'ws')],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        // A PDF carries its own fonts.
+        fontSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:', () => deps.url.replace(/^http/, 'ws')],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],
@@ -56,7 +63,7 @@ export async function registerWebApp(app: FastifyInstance, webDir: string): Prom
   });
 
   app.setNotFoundHandler(async ({ method, url }, reply) => {
-    const isScreen = ['GET', 'HEAD'].includes(method) && !API_PATH.test(url) && !HASHED_PATH.test(url);
+    const isScreen = ['GET', 'HEAD'].includes(method) && !API_PATH.test(url) && !FILE_PATH.test(url);
     if (!isScreen) throw notFound();
     if (existsSync(join(webDir, 'index.html'))) return reply.sendFile('index.html');
     return reply.code(503).send('The web app is not built. Start the portal with “npm start” to build it.\n');

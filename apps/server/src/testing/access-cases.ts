@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { InputOf, RouteName, Routes } from '@portal/contract';
-import { ADMIN_EMAIL, TEST_PASSWORD, type TestPortal } from '.';
+import { ADMIN_EMAIL, samplePdf, TEST_PASSWORD, type TestPortal } from '.';
+import type { Input } from './api-client';
 
 export const ACTORS = [
   'nobody',
@@ -22,13 +24,17 @@ export async function buildWorld(portal: TestPortal) {
   const obligation = await portal.addObligation({ entityId: entity.id, dueDate: '2027-01-01' });
   const unlinkedObligation = await portal.addObligation({ entityId: unlinkedEntity.id });
 
+  const attached = { entityId: entity.id, obligationId: obligation.id };
+  const document = await portal.addDocument(attached);
+  const firmOnly = await portal.addDocument({ ...attached, isFirmOnly: true });
+
   const { id: firmId } = await portal.addFirm('Another Firm');
   const otherAdmin = await portal.addStaff({ firmId, role: 'admin' });
   const otherClient = await portal.addClient({ firmId });
   const otherEntity = await portal.addEntity({ firmId, clientIds: [otherClient.id] });
   const otherObligation = await portal.addObligation({ entityId: otherEntity.id });
 
-  const linkedIds = [linked.id, linked.personalEntityId, entity.id, obligation.id];
+  const linkedIds = [linked.id, linked.personalEntityId, entity.id, obligation.id, document.id, firmOnly.id];
   const unlinkedIds = [unlinked.id, unlinked.personalEntityId, unlinkedEntity.id, unlinkedObligation.id];
   const invitedIds = [invited.id, invited.personalEntityId];
   const otherFirmIds = [firmId, otherAdmin.id, otherClient.id, otherEntity.id, otherObligation.id];
@@ -37,12 +43,15 @@ export async function buildWorld(portal: TestPortal) {
   const actors: Record<Actor, { email?: string; foreignIds: string[] }> = {
     nobody: { foreignIds: [...ownFirmIds, ...otherFirmIds] },
     unlinkedClient: { email: unlinked.email, foreignIds: [...linkedIds, ...invitedIds, ...otherFirmIds] },
-    linkedClient: { email: linked.email, foreignIds: [...unlinkedIds, ...invitedIds, ...otherFirmIds] },
+    linkedClient: {
+      email: linked.email,
+      foreignIds: [...unlinkedIds, ...invitedIds, ...otherFirmIds, firmOnly.id],
+    },
     accountant: { email: accountant.email, foreignIds: otherFirmIds },
     admin: { email: ADMIN_EMAIL, foreignIds: otherFirmIds },
     otherAdmin: { email: otherAdmin.email, foreignIds: ownFirmIds },
   };
-  return { portal, actors, accountant, linked, unlinked, invited, entity, obligation };
+  return { portal, actors, accountant, linked, unlinked, invited, entity, obligation, document };
 }
 
 export type World = Awaited<ReturnType<typeof buildWorld>>;
@@ -52,7 +61,7 @@ type PublicName = { [Name in RouteName]: Routes[Name]['roles'] extends 'public' 
 /** `rightful` is written out, not read from the contract, so that a wrong role there fails here. */
 type GuardedCase<Name extends RouteName> = {
   rightful: readonly Actor[];
-  input(world: World, actor: Actor): Promise<InputOf<Name>> | InputOf<Name>;
+  input(world: World, actor: Actor): Promise<Input<Name>> | Input<Name>;
 };
 
 /** What opens a public route is the secret in its body, whoever sends it. */
@@ -72,6 +81,15 @@ const ENTITY_VIEWERS = ['linkedClient', ...OWN_STAFF] as const;
 
 const nothing = () => ({});
 const ofEntity = ({ entity }: World) => ({ params: { entityId: entity.id } });
+const ofDocument = ({ document }: World) => ({ params: { documentId: document.id } });
+const RECEIPT = { title: 'Receipt', category: 'receipts', taxYear: '2026-27' } as const;
+
+async function newAttachment({ portal, entity, obligation }: World, isAttached: boolean) {
+  const obligationId = obligation.id;
+  const { id } = await portal.addDocument({ entityId: entity.id, ...(isAttached && { obligationId }) });
+  return { params: { obligationId, documentId: id } };
+}
+
 const VAT_RETURN = { type: 'vat', periodLabel: 'Quarter to 30 Jun', dueDate: '2027-08-07' } as const;
 
 export const GUARDED_CASES: { [Name in Exclude<RouteName, PublicName>]: GuardedCase<Name> } = {
@@ -134,6 +152,43 @@ export const GUARDED_CASES: { [Name in Exclude<RouteName, PublicName>]: GuardedC
       return { params: { obligationId: (await portal.addObligation({ entityId: entity.id })).id } };
     },
   },
+  listDocuments: { rightful: ENTITY_VIEWERS, input: (world) => ({ ...ofEntity(world), query: {} }) },
+  downloadDocuments: { rightful: OWN_STAFF, input: (world) => ({ ...ofEntity(world), query: {} }) },
+  getDocument: { rightful: ENTITY_VIEWERS, input: ofDocument },
+  getContent: { rightful: ENTITY_VIEWERS, input: ofDocument },
+  getThumbnail: { rightful: ENTITY_VIEWERS, input: ofDocument },
+  createDocument: {
+    rightful: ENTITY_VIEWERS,
+    input: ({ entity }) => ({
+      params: { documentId: randomUUID() },
+      body: { ...RECEIPT, entityId: entity.id },
+    }),
+  },
+  uploadContent: {
+    rightful: ['linkedClient'],
+    async input({ portal, entity, linked }) {
+      const params = { documentId: randomUUID() };
+      await portal
+        .as(linked.email)
+        .call('createDocument', { params, body: { ...RECEIPT, entityId: entity.id } });
+      return { params, body: samplePdf() };
+    },
+  },
+  updateDocument: {
+    rightful: ENTITY_VIEWERS,
+    async input({ portal, entity }) {
+      const { id, version } = await portal.addDocument({ entityId: entity.id });
+      return { params: { documentId: id }, body: { version, title: 'Renamed' } };
+    },
+  },
+  removeDocument: {
+    rightful: ENTITY_VIEWERS,
+    async input({ portal, entity }) {
+      return { params: { documentId: (await portal.addDocument({ entityId: entity.id })).id } };
+    },
+  },
+  attachDocument: { rightful: ENTITY_VIEWERS, input: (world) => newAttachment(world, false) },
+  detachDocument: { rightful: ENTITY_VIEWERS, input: (world) => newAttachment(world, true) },
 };
 
 const email = ADMIN_EMAIL;

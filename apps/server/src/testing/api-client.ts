@@ -4,13 +4,19 @@ import {
   type OutputOf,
   type Route,
   type RouteName,
+  type Routes,
   requestPath,
   routes,
 } from '@portal/contract';
 
+/** A route that takes raw bytes has them as its `body`, and one that gives them resolves to a Buffer. */
+export type Input<Name extends RouteName> = InputOf<Name> &
+  (Routes[Name] extends { takes: unknown } ? { body: Uint8Array } : unknown);
+type Output<Name extends RouteName> = Routes[Name] extends { gives: unknown } ? Buffer : OutputOf<Name>;
+
 type Arguments<Name extends RouteName> = keyof InputOf<Name> extends never | 'query'
-  ? [input?: InputOf<Name>]
-  : [input: InputOf<Name>];
+  ? [input?: Input<Name>]
+  : [input: Input<Name>];
 
 export interface Answer<Body> {
   status: number;
@@ -20,7 +26,7 @@ export interface Answer<Body> {
 
 export interface ApiClient {
   /** Resolves to the reply, and throws if the request is refused. */
-  call<Name extends RouteName>(name: Name, ...input: Arguments<Name>): Promise<OutputOf<Name>>;
+  call<Name extends RouteName>(name: Name, ...input: Arguments<Name>): Promise<Output<Name>>;
   /** Resolves to the error with its status, and throws if the request succeeds. */
   refusal<Name extends RouteName>(
     name: Name,
@@ -29,7 +35,7 @@ export interface ApiClient {
   send<Name extends RouteName>(
     name: Name,
     ...input: Arguments<Name>
-  ): Promise<Answer<OutputOf<Name> | ErrorReply>>;
+  ): Promise<Answer<Output<Name> | ErrorReply>>;
   /** The same client, with these headers added to each request. */
   with(headers: Record<string, string>): ApiClient;
 }
@@ -41,9 +47,11 @@ export function apiClient(url: string, headersFor: () => Promise<Record<string, 
       method: route.method,
       // A connection kept alive would be dead after the portal restarts.
       headers: { 'content-type': 'application/json', connection: 'close', ...(await headersFor()) },
-      body: JSON.stringify(input.body),
+      body: route.takes ? (input.body as Uint8Array<ArrayBuffer>) : JSON.stringify(input.body),
     });
-    const body = response.status === 204 ? undefined : await response.json();
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const isRaw = route.gives && response.ok;
+    const body = isRaw ? bytes : response.status === 204 ? undefined : JSON.parse(bytes.toString());
     return { status: response.status, headers: response.headers, body: body as never };
   }
 

@@ -1,9 +1,11 @@
-import type { Entity, Obligation, User } from '@portal/contract';
-import { addDays, type Role } from '@portal/domain';
+import type { Document, Entity, NewDocument, Obligation, User } from '@portal/contract';
+import { addDays, type Role, taxYearOf } from '@portal/domain';
 import { requirePerson } from '../core/access';
 import type { Dependencies } from '../core/dependencies';
 import { findFirm } from '../core/firm';
 import { type Tx, transact } from '../core/transaction';
+import { addDocument } from '../features/documents';
+import { toDocument } from '../features/documents/rows';
 import { assignAccountant, createEntity, linkClient, type NewEntity } from '../features/entities';
 import { toEntity } from '../features/entities/replies';
 import { addObligation, type NewObligation } from '../features/obligations';
@@ -11,6 +13,7 @@ import { toObligation } from '../features/obligations/rows';
 import { createUser } from '../features/people';
 import { createFirm } from '../features/portal';
 import { hashPassword } from '../features/sign-in';
+import { samplePdf } from './sample-pdf';
 
 export const TEST_PASSWORD = 'plum-ledger-kayak-41';
 
@@ -35,6 +38,13 @@ export interface Factories {
   addEntity(options?: EntityOptions): Promise<Entity>;
   /** A VAT return due in 60 days, unless told otherwise. */
   addObligation(options: Partial<NewObligation> & { entityId: string }): Promise<Obligation>;
+  /**
+   * A small PDF receipt of this tax year, unless told otherwise. Its owner is a client of the entity, or staff
+   * where there is none or only staff may file it. Its thumbnail is made by `catchUp`, or when asked for.
+   */
+  addDocument(
+    options: Partial<NewDocument> & { entityId: string; ownerId?: string; bytes?: Uint8Array },
+  ): Promise<Document>;
 }
 
 export function factories(dependencies: () => Dependencies): Factories {
@@ -58,6 +68,17 @@ export function factories(dependencies: () => Dependencies): Factories {
       email: email ?? `${role}${count}@example.test`,
       passwordHash: hasJoined ? await passwordHash : undefined,
     });
+  }
+
+  async function ownerFor(tx: Tx, entityId: string, ownerId: string | undefined, isStaffWork: boolean) {
+    const { firmId } = await entityRow(tx, entityId);
+    const people = tx.db.selectFrom('users').select(['id as userId', 'firmId', 'role']).orderBy('email');
+    if (ownerId) return people.where('id', '=', ownerId).executeTakeFirstOrThrow();
+    const linked = tx.db.selectFrom('entityClients').select('userId').where('entityId', '=', entityId);
+    const client = !isStaffWork && (await people.where('id', 'in', linked).executeTakeFirst());
+    return (
+      client || people.where('firmId', '=', firmId).where('role', '!=', 'client').executeTakeFirstOrThrow()
+    );
   }
 
   return {
@@ -88,7 +109,22 @@ export function factories(dependencies: () => Dependencies): Factories {
       write(async (tx) => {
         const details = { type: 'vat', periodLabel: 'Last quarter', dueDate: addDays(tx.today, 60) } as const;
         const row = await addObligation(tx, await entityRow(tx, entityId), { ...details, ...options });
-        return toObligation(row, tx.today);
+        return toObligation(row, tx.today, []);
+      }),
+
+    addDocument: ({ ownerId, title, category = 'receipts', taxYear, bytes, ...options }) =>
+      write(async (tx) => {
+        count += 1;
+        const isStaffWork = category === 'report' || options.isFirmOnly === true;
+        const owner = await ownerFor(tx, options.entityId, ownerId, isStaffWork);
+        const row = await addDocument(tx, dependencies().files, owner, {
+          ...options,
+          category,
+          title: title ?? `Test document ${count}`,
+          taxYear: taxYear ?? taxYearOf(tx.today),
+          bytes: bytes ?? samplePdf(`Made-up document ${count}`),
+        });
+        return toDocument(tx.db, row);
       }),
   };
 }

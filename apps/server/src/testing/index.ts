@@ -11,6 +11,7 @@ import { type TestClock, testClock } from './clock';
 import { type Factories, factories, TEST_PASSWORD } from './factories';
 import { type Mailbox, type ReceivedMail, startMailbox } from './mailbox';
 
+export { samplePdf } from './sample-pdf';
 export type { ApiClient, ReceivedMail };
 export { TEST_PASSWORD };
 

@@ -1,0 +1,64 @@
+import type { AcceptedMime } from '@portal/domain';
+import { Piscina } from 'piscina';
+import sharp, { type Sharp } from 'sharp';
+import { SECOND_MS } from '../../core/clock';
+import type { FirstPage } from './pdf-worker';
+
+const LONG_EDGE_PX = 320;
+const TIME_LIMIT_S = 20;
+
+/** A progressive picture cannot be shrunk as it is read, so all of it would have to be in memory. */
+const MAX_PROGRESSIVE_PIXELS = 50_000_000;
+
+sharp.cache(false);
+
+export type Drawing = { jpeg: Buffer; pageCount: number } | 'locked';
+
+function shrink(image: Sharp): Promise<Buffer> {
+  return image
+    .timeout({ seconds: TIME_LIMIT_S })
+    .resize(LONG_EDGE_PX, LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 78 })
+    .toBuffer();
+}
+
+async function drawPicture(bytes: Uint8Array): Promise<Drawing> {
+  // Ordinary phones write JPEGs that a strict decoder warns about.
+  const image = sharp(bytes, { autoOrient: true, failOn: 'none' });
+  const { width, height, isProgressive } = await image.metadata();
+  if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS) throw new Error('the picture is too large');
+  return { jpeg: await shrink(image), pageCount: 1 };
+}
+
+/** Pictures are decoded on sharp's threads, and PDFs in worker threads that end when idle. */
+export class ThumbnailDrawer {
+  readonly #pool: Piscina<{ bytes: Uint8Array; longEdgePx: number }, FirstPage | 'locked'>;
+
+  constructor(maxThreads: number) {
+    this.#pool = new Piscina({
+      filename: new URL('./pdf-worker.js', import.meta.url).href,
+      execArgv: [],
+      minThreads: 0,
+      maxThreads,
+      idleTimeout: 60 * SECOND_MS,
+    });
+  }
+
+  /** Takes `bytes` over: they may be gone afterwards. */
+  async draw(bytes: Uint8Array<ArrayBuffer>, mime: AcceptedMime): Promise<Drawing> {
+    if (mime !== 'application/pdf') return drawPicture(bytes);
+    const page = await this.#pool.run(
+      // Drawn large and then shrunk, small print looks like print.
+      { bytes, longEdgePx: 2 * LONG_EDGE_PX },
+      { transferList: [bytes.buffer], signal: AbortSignal.timeout(TIME_LIMIT_S * SECOND_MS) },
+    );
+    if (page === 'locked') return page;
+    const { rgba, width, height, pageCount } = page;
+    return { jpeg: await shrink(sharp(rgba, { raw: { width, height, channels: 4 } })), pageCount };
+  }
+
+  close(): Promise<void> {
+    return this.#pool.destroy();
+  }
+}

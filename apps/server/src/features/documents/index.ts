@@ -1,0 +1,2 @@
+export { addDocument } from './add-document';
+export type { Person } from './rows';
