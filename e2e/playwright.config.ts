@@ -11,8 +11,13 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     viewport: { width: 1280, height: 800 },
+    // Requests that pass through a service worker cannot be intercepted. The offline tests turn it back on.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.PORTAL_CHROMIUM || undefined },
+    launchOptions: {
+      executablePath: process.env.PORTAL_CHROMIUM || undefined,
+      args: ['--use-fake-device-for-media-stream'],
+    },
   },
 });

@@ -1,7 +1,7 @@
 import { type CalendarDate, dateFromParts, dateParts, formatDate } from '@portal/domain';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, Platform, Pressable, Text, View } from 'react-native';
+import { Button, Keyboard, Platform, Pressable, Text, View } from 'react-native';
 import type { DateInputProps } from './date-input.types';
 
 // The picker speaks in instants. Noon in the device's own zone is the same day there and back.
@@ -25,8 +25,6 @@ export function DateInput({ label, value, onChange, boxStyle }: DateInputProps):
 
   function toggle(): void {
     Keyboard.dismiss();
-    // The inline calendar on iOS opens with today selected, and reports nothing until that changes.
-    if (Platform.OS === 'ios' && !isOpen && !date) onChange(fromLocal(new Date()));
     setIsOpen(!isOpen);
   }
 
@@ -47,6 +45,10 @@ export function DateInput({ label, value, onChange, boxStyle }: DateInputProps):
             onChange(fromLocal(chosen));
           }}
         />
+      )}
+      {/* The calendar on iOS opens with today selected, and reports nothing until that changes. */}
+      {isOpen && Platform.OS === 'ios' && !date && (
+        <Button title="Use today" onPress={() => onChange(fromLocal(new Date()))} />
       )}
     </View>
   );

@@ -6,7 +6,11 @@ import { Platform } from 'react-native';
 
 const EXPECTED = {
   android: {
-    'app/src/main/AndroidManifest.xml': ['android:allowBackup="false"', 'android:scheme="clientportal"'],
+    'app/src/main/AndroidManifest.xml': [
+      'android:allowBackup="false"',
+      'android:scheme="clientportal"',
+      '<uses-permission android:name="android.permission.RECORD_AUDIO"/>',
+    ],
     'app/src/main/res/font/xml_public_sans.xml': ['fontWeight="400"', 'fontWeight="600"'],
   },
   ios: {
@@ -14,6 +18,8 @@ const EXPECTED = {
       'PublicSans_400Regular.ttf',
       'PublicSans_600SemiBold.ttf',
       '<string>clientportal</string>',
+      '<key>NSCameraUsageDescription</key>\n    <string>Scan receipts and documents',
+      '<key>NSPhotoLibraryUsageDescription</key>\n    <string>Choose photos of receipts',
     ],
   },
 };

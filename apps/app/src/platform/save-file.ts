@@ -7,10 +7,9 @@ import { SCRATCH_FOLDER, writeScratchFile } from './scratch';
 /** Android's sheet closes once an app is chosen, and that app reads the file afterwards. */
 const ANDROID_READING_MS = 60_000;
 
-const PHOTO_FOLDER = 'ImagePicker';
 const CACHE_FOLDERS = [
   SCRATCH_FOLDER,
-  PHOTO_FOLDER,
+  'ImagePicker',
   'DocumentPicker',
   'ImageManipulator',
   'mlkit_docscan_ui_client',
@@ -33,9 +32,9 @@ export async function saveFile(name: string, mime: string, bytes: Uint8Array): P
 
 /** Deletes the plain copies that are left when the app is ended while picking, scanning or sharing. */
 export function removeLeftoverFiles(): void {
-  // The photo of an interrupted scan is still wanted, and is deleted when it is recovered.
-  const kept = scanNote.get() === null ? null : PHOTO_FOLDER;
-  for (const name of CACHE_FOLDERS) if (name !== kept) remove(new Directory(Paths.cache, name));
+  // An interrupted scan's photo is still wanted. Recovering it calls this again.
+  if (scanNote.get() !== null) return;
+  for (const name of CACHE_FOLDERS) remove(new Directory(Paths.cache, name));
   // On iOS the scanner writes among the app's documents.
   for (const entry of Paths.document.list()) if (entry.name.startsWith('DOCUMENT_SCAN_')) entry.delete();
 }

@@ -1,3 +1,4 @@
+import { removeLeftoverFiles } from '@/platform/save-file';
 import { pendingPhoto, scanNote } from '@/platform/scan-note';
 import { joinPages } from './join-pages';
 import { preparePages, type ReadyFile } from './prepare-file';
@@ -9,6 +10,8 @@ interface Note {
 
 const WAIT_FOR_PHOTO_MS = 3000;
 
+let isRecovering = false;
+
 export function noteScan(note: Note): void {
   scanNote.set(JSON.stringify(note));
 }
@@ -17,11 +20,9 @@ export function forgetScan(): void {
   scanNote.set(null);
 }
 
-function takeNote(): Note | null {
-  const text = scanNote.get();
-  forgetScan();
+function parseNote(text: string): Note | null {
   try {
-    return text ? (JSON.parse(text) as Note) : null;
+    return JSON.parse(text) as Note;
   } catch {
     // The app was ended halfway through writing it.
     return null;
@@ -37,9 +38,17 @@ async function pendingScan(): Promise<ReadyFile | null> {
 
 /** The scan that was under way when the app last ended, given once. With no file, it has to be taken again. */
 export async function recoverInterruptedScan(): Promise<{ context: string; file: ReadyFile | null } | null> {
-  const note = takeNote();
-  if (!note) return null;
+  const text = scanNote.get();
+  if (text === null || isRecovering) return null;
+  // The note stays meanwhile, since it keeps the photo from being swept up as a leftover.
+  isRecovering = true;
   const file = await pendingScan().catch(() => null);
+  isRecovering = false;
+  forgetScan();
+  removeLeftoverFiles();
+
+  const note = parseNote(text);
+  if (!note) return null;
   // Earlier pages were only in memory, and the last one alone must not pass for the whole document.
   return { context: note.context, file: note.hasPages ? null : file };
 }

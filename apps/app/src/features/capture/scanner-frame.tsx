@@ -3,6 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/ui/button';
 import { Card, Column, Divider, Row } from '@/ui/layout';
+import { useCountAsOpenSheet } from '@/ui/open-sheets';
 import { Heading } from '@/ui/text';
 import { useColours, useWidth } from '@/ui/theme';
 
@@ -25,6 +26,7 @@ export function ScannerFrame({
   children,
 }: ScannerFrameProps): ReactNode {
   const { isWide } = useWidth();
+  useCountAsOpenSheet();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearOfEdges = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (

@@ -1,6 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Camera } from '@/platform/camera';
+import { askBeforeLeaving } from '@/platform/leaving';
 import type { LocalFile } from '@/platform/pick-files';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -34,6 +36,10 @@ export function Scanner({ context, onDone, onPickInstead, onClose }: ScannerProp
   const count = pages.all.length;
   const counted = count === 1 ? '1 page' : `${count} pages`;
   const isReviewing = step.name === 'review' || step.name === 'joining';
+
+  const hasPages = count > 0;
+  usePreventRemove(hasPages, close);
+  useEffect(() => (hasPages ? askBeforeLeaving() : undefined), [hasPages]);
 
   function leave(by: () => void): void {
     forgetScan();

@@ -1,27 +1,38 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Column, Row } from '@/ui/layout';
+import { useHeldWhileSheetIsOpen } from '@/ui/open-sheets';
 import { useColours, useWidth } from '@/ui/theme';
 
-/** A stack of a list and its details. On a very wide screen the list stays, and a detail opens beside it. */
-export function ListBesideDetail({
-  list,
-  isDetailOpen,
-}: {
+interface ListBesideDetailProps {
   list: ReactNode;
   isDetailOpen: boolean;
-}): ReactNode {
-  const { isVeryWide } = useWidth();
+  /** Gives the room to the detail, as a document needs. */
+  isDetailLarge?: boolean;
+}
+
+const NARROW_PANE = { width: 420 };
+
+function useIsBeside(): boolean {
+  return useHeldWhileSheetIsOpen(useWidth().isVeryWide);
+}
+
+/** A stack of a list and its details. On a very wide screen the list stays, and a detail opens beside it. */
+export function ListBesideDetail({ list, isDetailOpen, isDetailLarge }: ListBesideDetailProps): ReactNode {
+  const isVeryWide = useIsBeside();
   const borderColor = useColours().hairline;
-  const beside = {
-    width: 420,
+  const beside: ViewStyle = {
+    ...(isDetailLarge ? { flex: 1 } : NARROW_PANE),
     borderLeftWidth: 1,
     borderColor,
     display: isDetailOpen ? 'flex' : 'none',
-  } as const;
+  };
   return (
     <Row flex={1} gap={0} align="stretch">
-      {isVeryWide && <Column flex={1}>{list}</Column>}
+      {isVeryWide && (
+        <Column style={isDetailOpen && isDetailLarge ? NARROW_PANE : { flex: 1 }}>{list}</Column>
+      )}
       <Column style={isVeryWide ? beside : { flex: 1 }}>
         <Stack screenOptions={{ headerShown: false }} />
       </Column>
@@ -31,5 +42,5 @@ export function ListBesideDetail({
 
 /** The list's own route, which has nothing to add while the list stands beside the stack. */
 export function UnlessBeside({ children }: { children: ReactNode }): ReactNode {
-  return useWidth().isVeryWide ? null : children;
+  return useIsBeside() ? null : children;
 }

@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   },
   tabs: { borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 4, gap: 2 },
-  pill: { paddingHorizontal: 20, paddingVertical: 4, borderRadius: 16 },
+  pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
 });

@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
+import { onNetworkChange } from '@/platform/network';
+import { prepareToStartOffline } from '@/platform/offline-start';
 import { createStore, useSession } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -16,12 +18,17 @@ export function PlainStack(): ReactNode {
 
 function ResumedApp(): ReactNode {
   const session = useSession();
-  useEffect(() => void session.resume(), [session]);
+  useEffect(() => {
+    session.resume();
+    return onNetworkChange(session.resume);
+  }, [session]);
+  useEffect(prepareToStartOffline, []);
   return <Stack screenOptions={{ headerShown: false, animation: 'none' }} />;
 }
 
 export function Root(): ReactNode {
   const [store] = useState(createStore);
+  useEffect(() => store.stop, [store]);
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const background = useColours().page;
   return (

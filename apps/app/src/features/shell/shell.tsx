@@ -7,7 +7,8 @@ import { useLiveUpdates } from '@/state/live';
 import { useAppSelector } from '@/state/store';
 import { Column } from '@/ui/layout';
 import { useColours, useWidth } from '@/ui/theme';
-import { ConnectionBanner } from './connection-banner';
+import { ScanRecovery } from '../documents/scan-recovery';
+import { OfflineBanner } from '../offline/offline-banner';
 import { GoHome } from './home';
 import { BottomTabs, type Destination, Sidebar } from './navigation';
 import { Toast } from './toast';
@@ -16,9 +17,11 @@ interface ShellProps {
   destinations: readonly Destination[];
   /** Shown above every screen. */
   header?: ReactNode;
+  /** Mounted once, for as long as the person is signed in. */
+  children?: ReactNode;
 }
 
-function SignedInShell({ destinations, header }: ShellProps): ReactNode {
+function SignedInShell({ destinations, header, children: companion }: ShellProps): ReactNode {
   useLiveUpdates();
   const { isWide } = useWidth();
   const colours = useColours();
@@ -35,7 +38,7 @@ function SignedInShell({ destinations, header }: ShellProps): ReactNode {
           // On the web a covered tab would stay in reach of the keyboard.
           <Column role="main" flex={1} style={!navigation.isFocused() && { display: 'none' }}>
             {header}
-            <ConnectionBanner />
+            <OfflineBanner />
             {children}
           </Column>
         )}
@@ -44,6 +47,8 @@ function SignedInShell({ destinations, header }: ShellProps): ReactNode {
           <Tabs.Screen key={route} name={route} />
         ))}
       </Tabs>
+      {companion}
+      <ScanRecovery />
       <Toast />
     </SafeAreaView>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { FilePages } from '@/platform/file-pages';
 import { type ViewProblem, ZOOM } from '@/platform/pages/types';
 import { Button } from '@/ui/button';
-import { Card, Column, Divider } from '@/ui/layout';
+import { Column, Divider } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
 import { useColours } from '@/ui/theme';
 import { PasswordPrompt } from './password-prompt';
@@ -87,8 +87,8 @@ export function FileViewer(props: FileViewerProps): ReactNode {
   const [shown, setShown] = useState({ bytes: props.bytes, turn: 0 });
   if (shown.bytes !== props.bytes) setShown({ bytes: props.bytes, turn: shown.turn + 1 });
   return (
-    <Card flex={1}>
+    <Column flex={1}>
       <Viewer key={shown.turn} {...props} />
-    </Card>
+    </Column>
   );
 }
