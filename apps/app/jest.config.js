@@ -2,18 +2,14 @@ const shared = require('jest-expo/jest-preset');
 
 /** These ship only ES modules to React Native, so Babel has to see them. */
 const ES_MODULES =
-  'd3-|immer|@reduxjs|react-redux|lucide-react-native|@shopify|temporal-|pdfjs-dist|image-meta';
+  'd3-|immer|@reduxjs|react-redux|lucide-react-native|@shopify|temporal-|image-meta';
 
 function project(platform) {
   const { watchPlugins, ...preset } = { ...shared, ...require(`jest-expo/${platform}/jest-preset`) };
   const [thirdParty, ...otherIgnored] = preset.transformIgnorePatterns;
   return {
     ...preset,
-    transform: {
-      ...preset.transform,
-      '\\.mjs$': preset.transform['\\.[jt]sx?$'],
-      '\\.(pfb|wasm)$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
-    },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [thirdParty.replace('(?!(', `(?!(${ES_MODULES}|`), ...otherIgnored],
     testEnvironment: '<rootDir>/src/testing/environment.js',
     setupFilesAfterEnv: [

@@ -155,6 +155,9 @@ jest.mock('@/platform/pages/web-view', () => {
   return (props) => <View accessible role="document" aria-label={props.title} {...props} />;
 });
 
+// Jest would try to run the decoders that this names as assets.
+jest.mock('@/platform/pages/pdf-resources', () => ({}));
+
 // The preset's Modal never says that it has appeared.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { useEffect, useEffectEvent } = require('react');

@@ -1,3 +1,4 @@
+import { loadPdfWriter } from '@/platform/pdf-writer';
 import type { Picture } from '@/platform/picture.types';
 import type { ReadyFile } from './prepare-file';
 
@@ -7,10 +8,6 @@ export interface TurnedPicture extends Picture {
 }
 
 const A4_LONG_EDGE_PT = 842;
-
-export function loadPdfWriter(): Promise<typeof import('@cantoo/pdf-lib')> {
-  return import('@cantoo/pdf-lib');
-}
 
 /** One PDF with a page for each JPEG, of the same shape and about the size of A4. */
 export async function joinPages(pictures: readonly TurnedPicture[]): Promise<ReadyFile> {

@@ -1,10 +1,11 @@
 import { formatSize, MAX_FILE_BYTES } from '@portal/domain';
 import { useEffect, useState } from 'react';
 import type { CameraProblem } from '@/platform/camera.types';
+import { loadPdfWriter } from '@/platform/pdf-writer';
 import type { LocalFile } from '@/platform/pick-files';
 import { CAMERA_PROBLEMS } from './camera-help';
 import { noteScan } from './interrupted-scan';
-import { joinPages, loadPdfWriter } from './join-pages';
+import { joinPages } from './join-pages';
 import { preparePages, type ReadyFile } from './prepare-file';
 import { MAX_PAGES, type ScannedPages, usePages } from './use-pages';
 
