@@ -61,6 +61,12 @@ export function fileNameFor(title: string, mime: AcceptedMime): string {
 
 /** A first title for a picked file: its name, less the ending. */
 export function titleFromFileName(name: string): string {
-  const words = name.replace(/\.[a-z\d]{2,5}$/i, '').replace(/[_\s\p{Cc}]+/gu, ' ');
-  return words.trim().slice(0, 160) || 'Document';
+  const words = name.replace(/\.[a-z][a-z\d]{1,4}$/i, '').replace(/[_\s\p{Cc}]+/gu, ' ');
+  // The cut may fall inside an emoji.
+  return (
+    words
+      .trim()
+      .slice(0, 160)
+      .replace(/\p{Cs}/gu, '') || 'Document'
+  );
 }

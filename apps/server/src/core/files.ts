@@ -1,5 +1,5 @@
 import { createHash, type Hash } from 'node:crypto';
-import { type Duplex, PassThrough, pipeline, type Readable } from 'node:stream';
+import { type Duplex, PassThrough, Readable } from 'node:stream';
 import type { StagedFile, Storage } from '../ports/storage';
 import type { FileCipher } from './file-cipher';
 import type { Keys } from './keys';
@@ -17,9 +17,17 @@ export interface SealedFile extends StagedFile {
   checksum: string;
 }
 
-/** Destroying the result lets go of the source, and an error anywhere comes out of the result. */
-function through(bytes: Bytes, transform: Duplex): Readable {
-  return pipeline(bytes, transform, new PassThrough(), () => {});
+/**
+ * Destroying the result lets go of the source, and an error anywhere comes out of the result. Unlike
+ * `pipeline`, this never destroys the cipher, which the library answers with an uncaught exception.
+ */
+function through(bytes: Bytes, cipher: Duplex): Readable {
+  const input = Readable.from(bytes, { highWaterMark: 1 });
+  const output = new PassThrough();
+  for (const stream of [input, cipher]) stream.on('error', (error: Error) => output.destroy(error));
+  // An error that comes before the reader does is still thrown when it starts to read.
+  output.on('error', () => {}).once('close', () => input.destroy());
+  return input.pipe(cipher).pipe(output);
 }
 
 async function* hashed(bytes: Bytes, hash: Hash): AsyncIterable<Uint8Array> {

@@ -198,3 +198,30 @@ test('the mailbox shows mail with working links, and keeps people’s text as te
   expect(page).toMatch(/&(lt|#60);b&(gt|#62);Jo/);
   expect(page).not.toContain('<b>');
 });
+
+test('the client has documents and reports with thumbnails, and ID that the co-director cannot see', async () => {
+  const demo = await startDemo({ args: ['--clients', '3'] });
+  const documentsOf = async (email) => {
+    const person = await demo.as(email);
+    const lists = (await entitiesOf(person)).map(({ id }) =>
+      person.call('listDocuments', { params: { entityId: id }, query: {} }),
+    );
+    return (await Promise.all(lists)).flatMap(({ items }) => items);
+  };
+  const own = await documentsOf('client@demo.test');
+  const categories = (documents) => new Set(documents.map(({ category }) => category));
+  expect(categories(own)).toEqual(
+    new Set(['receipts', 'bank', 'payroll', 'report', 'id', 'address', 'tax_return']),
+  );
+  expect(own.filter(({ obligationIds }) => obligationIds.length > 0)).toHaveLength(4);
+  expect(categories(await documentsOf('director@demo.test'))).toEqual(
+    new Set(['receipts', 'bank', 'payroll', 'report']),
+  );
+  const all = await documentsOf('accountant@demo.test');
+  expect(all.filter(({ isFirmOnly }) => isFirmOnly)).toHaveLength(1);
+  expect(all.length).toBeGreaterThan(own.length + 1);
+
+  const client = await demo.as('client@demo.test');
+  for (const { id } of own) await client.call('getThumbnail', { params: { documentId: id } });
+  expect(Math.max(...(await documentsOf('client@demo.test')).map(({ pageCount }) => pageCount))).toBe(6);
+});

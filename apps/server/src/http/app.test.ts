@@ -129,5 +129,18 @@ test('the OpenAPI document describes every route', async () => {
     'dueDate',
     'type',
   ]);
-  expect(Object.keys(post.responses)).toEqual(['200', '400', '401', '403', '404', '413', '429']);
+  expect(Object.keys(post.responses)).toEqual(['200', '400', '401', '403', '404', '409', '413', '429']);
+});
+
+test('the service worker and the manifest are checked afresh each time, and never stood in for by the page', async () => {
+  const webDir = await builtApp();
+  const { url } = await openPortal({ webDir });
+  const types = { 'sw.js': 'javascript', 'manifest.webmanifest': 'application/manifest+json' };
+  for (const [name, type] of Object.entries(types)) {
+    expect((await fetch(`${url}/${name}`)).status).toBe(404);
+    await writeFile(join(webDir, name), '{}');
+    const { headers } = await fetch(`${url}/${name}`);
+    expect(headers.get('content-type')).toContain(type);
+    expect(headers.get('cache-control')).toBe('no-cache');
+  }
 });
