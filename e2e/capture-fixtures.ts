@@ -30,8 +30,16 @@ export async function lookEveryWay(page, name: string) {
     [1280, 800],
   ]) {
     await page.setViewportSize({ width, height });
-    for (const colorScheme of ['dark', 'light']) {
+    // A change of theme in the same frame as a resize does not reach the app.
+    await page.evaluate(
+      () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+    );
+    for (const [colorScheme, ink] of Object.entries({
+      dark: 'rgb(233, 237, 240)',
+      light: 'rgb(23, 33, 43)',
+    })) {
       await page.emulateMedia({ colorScheme });
+      await expect(page.getByRole('heading').last()).toHaveCSS('color', ink);
       const { violations } = await new AxeBuilder({ page }).analyze();
       const faults = violations.map(
         ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200))}`,

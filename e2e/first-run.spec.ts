@@ -66,22 +66,23 @@ test.describe('with the register’s extract of May 2020', () => {
     await client.setViewportSize(PHONE);
     await acceptInvitation(client, (await portal.nextMail('director@example.test')).link);
     await expect(link(client, /^File .* by /)).toHaveText([
-      /File confirmation statement by 20 Jul/,
-      /File annual accounts by 30 Sep/,
+      /File confirmation statement by\s20\sJul/,
+      /File annual accounts by\s30\sSep/,
     ]);
 
     await switchTo(client, 'COMPANY 07742551');
     await expect(link(client, /^File .* by /)).toHaveText([
-      /File confirmation statement by 31 Aug/,
-      /File annual accounts by 31 May 2021/,
+      /File confirmation statement by\s31\sAug/,
+      /File annual accounts by\s31\sMay\s2021/,
     ]);
 
     let reloads = 0;
     client.on('load', () => reloads++);
     await field(page, 'Search clients').fill('7742551');
     await link(page, 'COMPANY 07742551').click();
-    await button(page, /^Mark done: File annual accounts/).click();
-    await expect(link(client, 'File annual accounts by 31 May 2022')).toBeVisible();
+    await button(page, /^Mark done: File confirmation statement/).click();
+    await button(page, 'Mark as done').click();
+    await expect(link(client, 'File confirmation statement by 15 May 2021')).toBeVisible();
     await expect(client.getByRole('img', { name: '1 done, 2 pending, 0 overdue' })).toBeVisible();
     expect(reloads).toBe(0);
   });

@@ -5,7 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, button, expect, field, fill, heading, link, PHONE, switchTo, text } from './fixtures';
+import { pdfFile, pick } from './files';
+import { test as base, button, expect, field, fill, heading, link, PHONE, text } from './fixtures';
 
 const test = base.extend<object, { demoUrl: string }>({
   demoUrl: [
@@ -87,14 +88,36 @@ for (const colorScheme of ['light', 'dark'] as const) {
           .first()
           .click();
         await look(page, 'obligation', heading(page, 'What this is'));
+        await link(page, /^Reports$/).click();
+        await look(page, 'reports', page.getByTestId('thumbnail').filter({ visible: true }));
+        await link(page, /^Documents$/).click();
+        await look(page, 'documents', page.getByTestId('thumbnail').filter({ visible: true }));
+        await lookAtSheet(page, button(page, /^Category: /), 'category');
+        await link(page, /statement/i)
+          .first()
+          .click();
+        await look(page, 'document', button(page, 'Zoom in'));
         await link(page, 'Details').click();
         await look(page, 'details', text(page, 'Company number'));
         await link(page, /^Account$/).click();
         await look(page, 'account', button(page, 'Sign out'));
 
-        await page.route('**/api/entities/*', (route) => route.abort());
-        await link(page, 'Details').click();
-        await switchTo(page, 'Personal');
+        await page.goto(`${demoUrl}/documents`);
+        await button(page, 'Add').click();
+        await look(page, 'add-document', page.getByRole('dialog'));
+        await page.route('**/api/**', (route) => route.abort());
+        await pick(page, [
+          pdfFile('Flour invoice.pdf'),
+          pdfFile('Empty.pdf', '', 0),
+          pdfFile('Van lease.pdf'),
+        ]);
+        await look(page, 'upload-form', button(page, 'Send'));
+        await button(page, 'Send').click();
+        await look(page, 'offline', text(page, '2 waiting'));
+        await lookAtSheet(page, button(page, 'View what is not sent'), 'unsent');
+        await link(page, /statement/i)
+          .first()
+          .click();
         await look(page, 'unreachable', heading(page, 'This didn’t load'));
       });
 
@@ -107,6 +130,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await look(page, 'entity', heading(page, 'To do'));
         await lookAtSheet(page, button(page, 'Add a deadline'), 'add-deadline');
         await lookAtSheet(page, button(page, 'Link a client'), 'link-client');
+        await link(page, /^Documents$/).click();
+        await look(page, 'staff-documents', page.getByTestId('thumbnail'));
+        await link(page, /Firm only/)
+          .first()
+          .click();
+        await look(page, 'staff-document', button(page, 'Zoom in'));
+        await lookAtSheet(page, button(page, /^Edit/), 'refile');
+        await page.goBack();
+        await page.goBack();
         await link(page, /^File annual accounts by/).click();
         await look(page, 'staff-obligation', heading(page, 'What this is'));
         await lookAtSheet(page, button(page, 'Delete'), 'delete');

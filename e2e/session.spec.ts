@@ -1,12 +1,15 @@
-import { button, expect, fill, heading, link, signIn, TEST_PASSWORD, test, text } from './fixtures';
+import { cacheHolds } from './device';
+import { button, expect, fill, heading, link, signIn, TEST_PASSWORD, test } from './fixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const REFRESH = '**/api/sessions/refresh';
 const task = (page) => link(page, 'Submit VAT return by 7 Aug');
-const banner = (page) => page.getByRole('alert').filter({ hasText: 'You are still signed in' });
+const banner = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
+
+let company: { id: string };
 
 test.beforeEach(async ({ page, portal }) => {
-  const company = await portal.addEntity({ name: 'Alder Ltd' });
+  company = await portal.addEntity({ name: 'Alder Ltd' });
   const client = await portal.addClient({ email: 'client@example.test', entityIds: [company.id] });
   await portal.addObligation({ entityId: company.id, dueDate: '2027-08-07' });
   await signIn(page, client.email);
@@ -63,7 +66,11 @@ const OBSTACLES = {
 };
 
 for (const [obstacle, answer] of Object.entries(OBSTACLES)) {
-  test(`after 90 days away, ${obstacle} keeps the session and offers Retry`, async ({ page, portal }) => {
+  test(`after 90 days away, ${obstacle} keeps the session and the cache, and offers Retry`, async ({
+    page,
+    portal,
+  }) => {
+    await cacheHolds(page, 'Last quarter');
     portal.clock.advance(90 * DAY_MS);
     let isBlocked = true;
     await page.route('**/api/**', (route) => {
@@ -73,11 +80,12 @@ for (const [obstacle, answer] of Object.entries(OBSTACLES)) {
     });
     await page.reload();
     await expect(banner(page)).toBeVisible();
-    await expect(heading(page, 'This didn’t load')).toBeVisible();
-
-    isBlocked = false;
-    await button(page, 'Retry').last().click();
     await expect(task(page)).toBeVisible();
+
+    await portal.addObligation({ entityId: company.id, dueDate: '2027-11-07' });
+    isBlocked = false;
+    await banner(page).getByRole('button', { name: 'Retry' }).click();
+    await expect(link(page, 'Submit VAT return by 7 Nov')).toBeVisible();
   });
 }
 
@@ -85,7 +93,6 @@ test('a stopped server leaves the data on screen, and changes arrive once it is 
   page,
   portal,
 }) => {
-  const [company] = (await portal.as('client@example.test').call('listEntities')).items;
   await portal.stop();
   await expect(banner(page)).toBeVisible();
   await expect(task(page)).toBeVisible();
@@ -124,16 +131,22 @@ test('signing out ends every tab, and the next person sees nothing of the last',
   await expect(page.getByText(/Alder|VAT/)).toHaveCount(0);
 });
 
-test('signing out with no connection holds, and reaches the server later', async ({ page, context }) => {
+test('signing out with no connection ends every tab, and reaches the server later', async ({
+  page,
+  context,
+}) => {
+  const tab = await context.newPage();
+  await tab.goto('/');
+  await expect(task(tab)).toBeVisible();
   await link(page, 'Account').click();
-  await expect(text(page, 'client@example.test').first()).toBeVisible();
   await context.setOffline(true);
   await button(page, 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect(heading(tab, 'Sign in')).toBeVisible();
   expect(await context.cookies()).toHaveLength(1);
 
   await context.setOffline(false);
-  await page.goto('/dashboard');
   await expect.poll(() => context.cookies()).toEqual([]);
+  await page.goto('/dashboard');
   await expect(heading(page, 'Sign in')).toBeVisible();
 });

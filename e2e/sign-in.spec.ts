@@ -78,6 +78,17 @@ test('the code signs in on another device, however it is typed', async ({ page, 
   await expect(heading(other, 'Dashboard')).toBeVisible();
 });
 
+test('the code can still be typed after the page was discarded', async ({ page, portal }) => {
+  const client = await portal.addClient({ email: 'r&d@example.test' });
+  const mail = await askForLink(page, portal, client.email);
+  await page.reload();
+  await field(page, 'E-mail').fill(client.email);
+  await button(page, 'I already have a code').click();
+  await field(page, 'Code').fill(mail.code);
+  await button(page, 'Sign in').click();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
+});
+
 test('a stranger learns that they are not added only after proving the address', async ({ page, portal }) => {
   const mail = await askForLink(page, portal, 'stranger@example.test');
   await expect(text(page, 'Your firm has not added you yet')).toHaveCount(0);

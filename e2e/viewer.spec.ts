@@ -9,8 +9,12 @@ import { button, expect, field, heading, PHONE, text } from './fixtures';
 const RED_JPX =
   'AAAADGpQICANCocKAAAAFGZ0eXBqcDIgAAAAAGpwMiAAAAAtanAyaAAAABZpaGRyAAAAIAAAACAAAwcHAAAAAAAPY29scgEAAAAAABAAAACvanAyY/9P/1EALwAAAAAAIAAAACAAAAAAAAAAAAAAACAAAAAgAAAAAAAAAAAAAwcBAQcBAQcBAf9SAAwAAAABAQUEBAAB/1wAE0BASEhQSEhQSEhQSEhQSEhQ/2QAJQABQ3JlYXRlZCBieSBPcGVuSlBFRyB2ZXJzaW9uIDIuNS4w/5AACgAAAAAAKAAB/5PPtAgFh4DfgBACf4CAgICAgICAgICAgICAgP/Z';
 
-/** Pictures of pages, with no text to select. */
-const WITHOUT_TEXT = /^pdf-(scan-(ccitt|rotated)|cmyk-image|cropped)/;
+/** A black square in JBIG2: a page segment, then one generic region. */
+const BLACK_JBIG2 =
+  '000000003000010000001300000020000000200000000000000000000000000000012600010000002000000020000000200000000000000000000126a0d5fffffffffffffff8008008';
+
+/** Scans, a photo, and a font whose shapes map to no letters. */
+const WITHOUT_TEXT = /^pdf-(scan-|cmyk-image|cropped)/;
 
 const test = base.extend<{ view: (bytes: Uint8Array) => Promise<void> }>({
   view: ({ page, portal, client }, use) =>
@@ -77,18 +81,20 @@ test('every sample PDF is drawn, and its text can be selected', async ({ page, v
   }
 });
 
-test('a scan in JPEG 2000 is drawn', async ({ page, view }) => {
-  const pdf = await PDFDocument.create();
-  const sheet = pdf.addPage([200, 200]);
-  const facts = { Subtype: 'Image', Width: 32, Height: 32, Filter: 'JPXDecode' };
-  const image = pdf.context.register(pdf.context.stream(Buffer.from(RED_JPX, 'base64'), facts));
-  sheet.pushOperators(
-    concatTransformationMatrix(100, 0, 0, 100, 50, 50),
-    drawObject(sheet.node.newXObject('Scan', image)),
-  );
-  await view(await pdf.save());
-  await expect.poll(() => ink(page)).toBeGreaterThan(10_000);
-});
+for (const [Filter, bytes, facts] of [
+  ['JPXDecode', Buffer.from(RED_JPX, 'base64'), {}],
+  ['JBIG2Decode', Buffer.from(BLACK_JBIG2, 'hex'), { ColorSpace: 'DeviceGray', BitsPerComponent: 1 }],
+] as const) {
+  test(`a scan that needs ${Filter} is drawn`, async ({ page, view }) => {
+    const pdf = await PDFDocument.create();
+    const sheet = pdf.addPage([200, 200]);
+    const image = pdf.context.stream(bytes, { Subtype: 'Image', Width: 32, Height: 32, Filter, ...facts });
+    const name = sheet.node.newXObject('Scan', pdf.context.register(image));
+    sheet.pushOperators(concatTransformationMatrix(100, 0, 0, 100, 50, 50), drawObject(name));
+    await view(await pdf.save());
+    await expect.poll(() => ink(page)).toBeGreaterThan(10_000);
+  });
+}
 
 test('a long PDF draws only the pages near view, with our own fonts, and works by keyboard', async ({
   page,
@@ -164,7 +170,7 @@ test('a viewer that fails to load does not blame the file, and can be retried', 
 });
 
 for (const [name, file, ready] of [
-  ['viewer-pdf', 'pdf-word-mac.pdf', 'Page 1 of 2'],
+  ['viewer-pdf', 'pdf-google-docs.pdf', 'Page 1 of 1'],
   ['viewer-picture', 'jpeg-orientation-6.jpg', /^Picture$/],
   ['viewer-locked', 'pdf-password-rc4.pdf', 'This PDF needs a password'],
 ] as const) {

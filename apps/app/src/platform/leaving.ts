@@ -1,4 +1,4 @@
-/** A phone app cannot be reloaded or closed from inside, so there is nothing to ask. */
-export function askBeforeLeaving(): () => void {
+/** A phone's sheet takes the back gesture itself, and the app cannot be reloaded. */
+export function askBeforeLeaving(_onBack: () => void): () => void {
   return () => {};
 }

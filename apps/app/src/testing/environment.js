@@ -1,12 +1,16 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const startCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const XMLHttpRequest = require('xhr2');
 const NodeWebSocket = require('ws');
+
+const sockets = [];
 
 /** A phone's socket, like a browser's, does not throw when nobody listens for its errors. */
 class WebSocket extends NodeWebSocket {
   constructor(url) {
     super(url);
     this.on('error', () => {});
+    sockets.push(this);
   }
 }
 
@@ -21,7 +25,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       return this.#timers.at(-1);
     };
     this.global.CanvasKit = await startCanvasKit();
-    this.global.realNetwork = { fetch, WebSocket, AbortController };
+    this.global.realNetwork = { fetch, sockets, XMLHttpRequest, WebSocket, AbortController };
   }
 
   /** The app's cache sets timers that are an hour long. */

@@ -1,17 +1,25 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Paths } from 'expo-file-system';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { addNetworkStateListener } from 'expo-network';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
 import { portalAddress } from '@/platform/portal-address';
+import { userVault } from '@/state/user-vault';
 import { keychain } from './keychain';
 
-const { fetch: realFetch, ...network } = globalThis.realNetwork;
+const { fetch: realFetch, sockets, ...network } = globalThis.realNetwork;
 let server: ReturnType<typeof fork>;
-let onAppState = new Set<(state: string) => void>();
+const onAppState = new Set<(state: string) => void>();
+const onNetworkState = new Set<(state: object) => void>();
+
+function listenWith(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
 
 export const portal = {
   url: '',
@@ -33,6 +41,37 @@ export function removeAppFiles() {
   for (const entry of Paths.document.list()) entry.delete();
 }
 
+/** Every file that the app has stored, by name, with its bytes as text. */
+export function storedFiles(folder = Paths.document): Record<string, string> {
+  const files = folder
+    .list()
+    .map((entry) =>
+      entry instanceof Directory
+        ? storedFiles(entry)
+        : { [entry.name]: Buffer.from(entry.bytesSync()).toString('latin1') },
+    );
+  return Object.assign({}, ...files);
+}
+
+/** Waits until a person's encrypted cache has been written with these words in it. */
+export function cacheHolds(userId: string, words: string) {
+  return waitFor(async () =>
+    expect(JSON.stringify(await userVault(userId).getJson('replies'))).toContain(words),
+  );
+}
+
+export function goOffline() {
+  appFetch.mockRejectedValue(new TypeError('Network request failed'));
+  for (const socket of sockets) socket.terminate();
+}
+
+export function goOnline() {
+  appFetch.mockImplementation(realFetch);
+  act(() => {
+    for (const listener of [...onNetworkState]) listener({ isConnected: true });
+  });
+}
+
 beforeAll(async () => {
   server = fork(join(__dirname, 'portal-process.mts'), { execArgv: ['--import', 'tsx'] });
   Object.assign(portal, (await once(server, 'message'))[0]);
@@ -52,11 +91,10 @@ beforeEach(() => {
   }
   const window = { width: 390, height: 844, scale: 3, fontScale: 1 };
   Dimensions.set({ window, screen: window });
-  onAppState = new Set();
-  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
-    onAppState.add(listener);
-    return { remove: () => onAppState.delete(listener) };
-  });
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((_type, listener) => listenWith(onAppState, listener));
+  jest.mocked(addNetworkStateListener).mockImplementation((listener) => listenWith(onNetworkState, listener));
   keychain.items.clear();
   keychain.readError = null;
   removeAppFiles();

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '@portal/server/testing';
 
 // The real server, in a process of its own because Jest's has React Native's globals.
@@ -5,6 +6,18 @@ const portal = await startTestPortal();
 
 const commands = {
   ...portal,
+  /** The SHA-256 of what the server gives back for a document. */
+  async hashOf(documentId) {
+    const { accessToken } = await portal.anonymous.call('signIn', {
+      body: { email: ADMIN_EMAIL, password: TEST_PASSWORD },
+    });
+    const reply = await fetch(`${portal.url}/api/documents/${documentId}/content`, {
+      headers: { authorization: `Bearer ${accessToken}` },
+    });
+    return createHash('sha256')
+      .update(Buffer.from(await reply.arrayBuffer()))
+      .digest('hex');
+  },
   advanceClock: portal.clock.advance,
   callAsAdmin: (name, input) => portal.as(ADMIN_EMAIL).call(name, input),
 };

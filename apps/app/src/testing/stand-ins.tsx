@@ -3,9 +3,9 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-jest.mock('expo-crypto', () => ({
-  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
-}));
+jest.mock('expo-crypto', () => require('./crypto').expoCrypto);
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 
 jest.mock('expo-secure-store', () => {
   const { keychain } = require('./keychain');

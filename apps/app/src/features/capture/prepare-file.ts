@@ -18,6 +18,12 @@ interface Sorted<Ready> {
 /** Opening a picture takes four bytes a pixel, and a phone ends an app that asks for much more than this. */
 const MAX_MEGAPIXELS = 70;
 
+const DAMAGED =
+  'This picture could not be opened, and may be damaged. Take it again, or choose another copy.';
+/** Older Android cannot decode HEIC, and a browser may not have fetched its decoder yet. */
+const NOT_CONVERTED =
+  'This HEIC photo could not be converted. Try again while online, or save it as a JPEG first.';
+
 class Refusal extends Error {}
 
 function megapixels(bytes: Uint8Array): number {
@@ -38,9 +44,7 @@ async function redraw(bytes: Uint8Array, from: PictureType, to: Picture['mime'])
     );
   }
   return redrawPicture(bytes, from, to).catch(() => {
-    throw new Refusal(
-      'This picture could not be opened, and may be damaged. Take it again, or choose another copy.',
-    );
+    throw new Refusal(from === 'image/heic' ? NOT_CONVERTED : DAMAGED);
   });
 }
 

@@ -26,7 +26,7 @@ export function PasswordPrompt({ wasWrong, onPassword }: PasswordPromptProps): R
       <EmptyState
         icon="lock"
         title="This PDF needs a password"
-        message="Whoever made the PDF set it. It is not your portal password, and we don’t keep it."
+        message="Use the one from whoever made the PDF, not your portal password."
       >
         <Column gap={12} style={{ width: '100%', maxWidth: 320 }}>
           {wasWrong && <Notice tone="bad">That password didn’t open it. Try again.</Notice>}

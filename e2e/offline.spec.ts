@@ -1,0 +1,282 @@
+import { cacheHolds, readDevice } from './device';
+import { pdfFile, pick, sha256, storedDocuments } from './files';
+import {
+  ADMIN_EMAIL,
+  button,
+  expect,
+  field,
+  heading,
+  link,
+  PHONE,
+  signIn,
+  switchTo,
+  test,
+  text,
+} from './fixtures';
+
+const banner = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
+
+async function clientOfAlder(page, portal) {
+  const company = await portal.addEntity({ name: 'Alder Ltd' });
+  const client = await portal.addClient({ name: 'Jo Example', entityIds: [company.id] });
+  await portal.addObligation({ entityId: company.id, dueDate: '2027-08-07' });
+  await portal.addDocument({ entityId: company.id, title: 'March statement' });
+  await signIn(page, client.email);
+  await cacheHolds(page, 'March statement');
+  return { company, client };
+}
+
+async function queue(page, file) {
+  await button(page, 'Add').click();
+  await pick(page, file);
+  await button(page, 'Send').click();
+}
+
+test.use({ viewport: PHONE });
+
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow', permissions: ['camera'] });
+
+  test('check 9: a page scanned offline is queued, survives a reload unread, and is sent whole', async ({
+    page,
+    portal,
+    context,
+  }) => {
+    const { company, client } = await clientOfAlder(page, portal);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await portal.stop();
+
+    await link(page, 'Documents').click();
+    await button(page, 'Add').click();
+    await button(page, /^Scan/).click();
+    await button(page, 'Take photo').click();
+    await button(page, 'Use 1 page').click();
+    await field(page, 'Title').fill('Taxi receipt');
+    await button(page, 'Send').click();
+    await expect(text(page, 'Queued')).toBeVisible();
+    const picked = pdfFile('Lease.pdf', 'Rent is due quarterly');
+    await queue(page, picked);
+    await expect(text(page, 'Queued')).toHaveCount(2);
+
+    await page.reload();
+    await expect(banner(page)).toContainText('2 waiting');
+    await expect(text(page, 'Taxi receipt')).toBeVisible();
+    await expect(link(page, 'March statement')).toBeVisible();
+    await link(page, 'Dashboard').click();
+    await expect(link(page, 'Submit VAT return by 7 Aug')).toBeVisible();
+
+    const device = await readDevice(page);
+    for (const secret of [
+      'Taxi receipt',
+      'Rent is due',
+      '%PDF',
+      'March statement',
+      'Alder',
+      'Jo Example',
+      client.email,
+    ]) {
+      expect(device.opened).toContain(secret);
+      expect(device.stored).not.toContain(secret);
+    }
+    expect(device.cachedUrls.filter((url) => url.includes('/api/'))).toEqual([]);
+
+    await portal.restart();
+    await context.setOffline(false);
+    await link(page, 'Documents').click();
+    await expect(link(page, 'Taxi receipt')).toContainText('Uploaded');
+    await expect(link(page, 'Lease')).toContainText('Uploaded');
+    await expect(text(page, 'Queued')).toHaveCount(0);
+
+    const sent = (await storedDocuments(portal, company.id)).filter(
+      ({ title }) => title !== 'March statement',
+    );
+    expect(sent.map(({ bytes }) => sha256(bytes)).sort()).toEqual(device.fileHashes.sort());
+    expect(device.fileHashes).toContain(sha256(picked.buffer));
+    await expect.poll(async () => (await readDevice(page)).fileHashes).toEqual([]);
+  });
+
+  test('the app can be installed to a home screen', async ({ page, context }) => {
+    await page.goto('/');
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const { installabilityErrors } = await (await context.newCDPSession(page)).send(
+      'Page.getInstallabilityErrors',
+    );
+    expect(installabilityErrors.map(({ errorId }) => errorId).filter((id) => id !== 'in-incognito')).toEqual(
+      [],
+    );
+  });
+});
+
+test('signing out warns of unsent work, and then leaves nothing on the device', async ({
+  page,
+  portal,
+  context,
+}) => {
+  await clientOfAlder(page, portal);
+  await link(page, 'Documents').click();
+  await context.setOffline(true);
+  await queue(page, pdfFile('Lease.pdf'));
+
+  await link(page, /^Account$/).click();
+  await button(page, 'Sign out').click();
+  await expect(text(page, '1 item has not reached your firm yet')).toBeVisible();
+  await button(page, 'Delete and sign out').click();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await expect.poll(async () => (await readDevice(page)).names).toEqual([]);
+});
+
+test('unsent work outlasts a session that was ended elsewhere, but only for its owner', async ({
+  page,
+  portal,
+}) => {
+  const { company, client } = await clientOfAlder(page, portal);
+  await link(page, 'Documents').click();
+
+  async function queueThenLoseSession(name) {
+    await page.route('**/api/documents/*', (route) => route.abort());
+    await queue(page, pdfFile(name));
+    await expect(text(page, 'Queued')).toBeVisible();
+    await portal.deps.db.deleteFrom('sessions').where('userId', '=', client.id).execute();
+    await page.reload();
+    await expect(heading(page, 'Sign in')).toBeVisible();
+    await expect.poll(async () => (await readDevice(page)).opened).not.toContain('March statement');
+    await page.unrouteAll();
+  }
+
+  await queueThenLoseSession('Kept.pdf');
+  await signIn(page, client.email, { path: '/documents' });
+  await expect(link(page, 'Kept')).toContainText('Uploaded');
+
+  await queueThenLoseSession('Dropped.pdf');
+  await signIn(page, (await portal.addClient({ entityIds: [company.id] })).email, { path: '/documents' });
+  await expect.poll(async () => (await readDevice(page)).fileHashes).toEqual([]);
+  expect((await storedDocuments(portal, company.id)).map(({ title }) => title).sort()).toEqual([
+    'Kept',
+    'March statement',
+  ]);
+});
+
+test('a cut upload and then a lost reply make one document', async ({ page, portal }) => {
+  const { company } = await clientOfAlder(page, portal);
+  let attempts = 0;
+  await page.route('**/content', async (route) => {
+    attempts += 1;
+    if (attempts === 2) await route.fetch();
+    await route.abort();
+  });
+  const file = pdfFile('Lease.pdf');
+  await link(page, 'Documents').click();
+  await queue(page, file);
+  await expect(link(page, 'Lease')).toBeVisible();
+  await expect.poll(async () => (await readDevice(page)).fileHashes).toEqual([]);
+
+  expect(attempts).toBe(2);
+  const leases = (await storedDocuments(portal, company.id)).filter(({ title }) => title === 'Lease');
+  expect(leases.map(({ bytes }) => sha256(bytes))).toEqual([sha256(file.buffer)]);
+});
+
+test('a refused upload shows why, holds up no other, and can be retried', async ({ page, portal }) => {
+  await clientOfAlder(page, portal);
+  await page.route('**/content', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }), {
+    times: 1,
+  });
+  await link(page, 'Documents').click();
+  await queue(page, [pdfFile('First.pdf'), pdfFile('Second.pdf')]);
+  await expect(text(page, 'refused a file of this size')).toBeVisible();
+  await expect(link(page, 'Second')).toContainText('Uploaded');
+
+  await page.reload();
+  await button(page, 'Retry').click();
+  await expect(link(page, 'First')).toContainText('Uploaded');
+});
+
+test('another company and its tasks open offline, and an unlinked one is forgotten', async ({
+  page,
+  portal,
+  context,
+}) => {
+  const { company, client } = await clientOfAlder(page, portal);
+  await portal.addObligation({
+    entityId: client.personalEntityId,
+    type: 'self_assessment',
+    dueDate: '2027-01-31',
+    note: 'Send your P60',
+  });
+  await cacheHolds(page, 'Send your P60');
+  await context.setOffline(true);
+  await switchTo(page, 'Personal');
+  await link(page, 'File personal tax return by 31 Jan').click();
+  await expect(text(page, 'Send your P60')).toBeVisible();
+
+  await portal.as(ADMIN_EMAIL).call('unlinkClient', { params: { entityId: company.id, userId: client.id } });
+  await context.setOffline(false);
+  await expect.poll(async () => (await readDevice(page)).opened).not.toMatch(/Alder|March statement/);
+});
+
+test.describe('staff changes made offline', () => {
+  async function writeNote(page, note) {
+    await button(page, 'Edit').click();
+    await field(page, 'Note to the client').fill(note);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  test('go in order, each once, even when a reply is lost', async ({ page, portal, context }) => {
+    const company = await portal.addEntity();
+    const { id } = await portal.addObligation({ entityId: company.id });
+    await signIn(page, ADMIN_EMAIL, { path: `/staff/obligations/${id}` });
+    await expect(heading(page, 'What this is')).toBeVisible();
+    await context.setOffline(true);
+    await writeNote(page, 'First thought');
+    await writeNote(page, 'Second thought');
+    await button(page, 'Mark as done').click();
+    await expect(banner(page)).toContainText('3 waiting');
+
+    let isReplyLost = true;
+    await page.route(`**/api/obligations/${id}`, async (route) => {
+      if (route.request().method() !== 'PATCH' || !isReplyLost) return route.fallback();
+      isReplyLost = false;
+      await route.fetch();
+      await route.abort();
+    });
+    await context.setOffline(false);
+    await expect(button(page, 'Reopen')).toBeVisible();
+    const stored = await portal.as(ADMIN_EMAIL).call('getObligation', { params: { obligationId: id } });
+    expect(stored).toMatchObject({ note: 'Second thought', status: 'done', version: 4 });
+  });
+
+  test('stay visible when stale, holding back only their own record', async ({ page, portal, context }) => {
+    const admin = portal.as(ADMIN_EMAIL);
+    const company = await portal.addEntity();
+    const { id, version } = await portal.addObligation({ entityId: company.id, dueDate: '2027-08-07' });
+    const params = { obligationId: id };
+    await signIn(page, ADMIN_EMAIL, { path: `/staff/obligations/${id}` });
+    await cacheHolds(page, company.name);
+    await page.route('**/api/**', (route) => route.abort());
+    await context.setOffline(true);
+    await writeNote(page, 'Mine');
+    await button(page, 'Mark as done').click();
+    await button(page, 'Back').click();
+    await button(page, 'Edit details').click();
+    await field(page, 'Name').fill('Renamed Ltd');
+    await button(page, 'Save').click();
+    await expect(banner(page)).toContainText('3 waiting');
+
+    await admin.call('updateObligation', { params, body: { version, dueDate: '2027-08-09' } });
+    await page.unrouteAll();
+    await context.setOffline(false);
+    await expect(heading(page, 'Renamed Ltd')).toBeVisible();
+    await button(page, 'View what is not sent').click();
+    await expect(text(page, 'Someone else changed this')).toBeVisible();
+    expect(await admin.call('getObligation', { params })).toMatchObject({ note: '', status: 'pending' });
+
+    await button(page, 'Apply mine anyway').click();
+    await expect(text(page, 'Nothing is waiting now.')).toBeVisible();
+    expect(await admin.call('getObligation', { params })).toMatchObject({
+      note: 'Mine',
+      dueDate: '2027-08-09',
+      status: 'done',
+    });
+  });
+});
