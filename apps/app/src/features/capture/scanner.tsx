@@ -1,5 +1,4 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Camera } from '@/platform/camera';
 import { askBeforeLeaving } from '@/platform/leaving';
@@ -38,8 +37,8 @@ export function Scanner({ context, onDone, onPickInstead, onClose }: ScannerProp
   const isReviewing = step.name === 'review' || step.name === 'joining';
 
   const hasPages = count > 0;
-  usePreventRemove(hasPages, close);
-  useEffect(() => (hasPages ? askBeforeLeaving() : undefined), [hasPages]);
+  const onBack = useEffectEvent(close);
+  useEffect(() => (hasPages ? askBeforeLeaving(() => onBack()) : undefined), [hasPages]);
 
   function leave(by: () => void): void {
     forgetScan();
