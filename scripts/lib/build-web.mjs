@@ -15,6 +15,31 @@ async function compressBeside(file) {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
 }
 
+/**
+ * Lists every file of the build for the browser to keep, so that the app opens with no connection.
+ * A new release takes over once the old one's tabs have closed, so a running app never loses its files.
+ * @param {string} folder
+ */
+async function addServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // In place of the default, which would leave out the fonts for being under a node_modules path.
+    globIgnores: ['metadata.json'],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|demo)\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
 async function bundle() {
   const app = join(ROOT, 'apps/app');
   // Expo writes only inside the app's folder. The old build keeps serving until the new one is whole.
@@ -23,6 +48,8 @@ async function bundle() {
     cwd: app,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   });
+
+  await addServiceWorker(draft);
 
   announce('Compressing the web app…');
   const files = (await readdir(draft, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));

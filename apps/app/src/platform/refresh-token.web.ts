@@ -8,9 +8,4 @@ export const refreshToken = {
   },
 
   async save(_token: string | undefined): Promise<void> {},
-
-  /** Tabs share the cookie, so they take turns. Locks exist only on https and localhost. */
-  async withLock<Result>(work: () => Promise<Result>): Promise<Result> {
-    return navigator.locks ? navigator.locks.request('portal.refresh', work) : work();
-  },
 };

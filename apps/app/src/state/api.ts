@@ -9,42 +9,57 @@ import {
   type Topic,
 } from '@portal/contract';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { replyChanged, savedPath } from './saved-slice';
 import type { Session } from './session';
-import { reachabilityChanged } from './session-slice';
-import type { ApiError } from './transport';
-
-interface Call {
-  name: RouteName;
-  input: { params?: object; query?: object; body?: unknown };
-}
+import { type Identity, reachabilityChanged, type SessionState } from './session-slice';
+import type { ApiError, Call } from './transport';
 
 type Tag = Topic | { type: Topic; id: string };
 
 /** Tags a read that is not about one entity, so a change to any entity may affect it. */
 const ANY_ENTITY = 'any';
 
-const baseQuery: BaseQueryFn<Call, unknown, ApiError> = async ({ name, input }, { extra, dispatch }) => {
-  const { data, error } = await (extra as Session).call(name, input as InputOf<RouteName>);
+/** Whether the answer is that the thing is gone, or no longer ours. */
+export function isWithdrawn(error: ApiError | undefined): boolean {
+  return error?.code === 'not_found' || error?.code === 'forbidden';
+}
+
+function entityIdIn(value: unknown): string | undefined {
+  return (value as { entityId?: string } | undefined)?.entityId;
+}
+
+const baseQuery: BaseQueryFn<Call, unknown, ApiError> = async (call, { extra, dispatch, getState }) => {
+  const identity = (): Identity | null => (getState() as { session: SessionState }).session.identity;
+  const asker = identity();
+  const { data, error } = await (extra as Session).call(call.name, call.input as InputOf<RouteName>);
   dispatch(reachabilityChanged(error?.code !== 'unreachable'));
+
+  const route: Route = routes[call.name];
+  const path =
+    route.method === 'GET' && route.output && asker && asker === identity() ? savedPath(call) : null;
+  if (path && (!error || isWithdrawn(error))) {
+    const entityId = entityIdIn(call.input.params) ?? entityIdIn(data);
+    dispatch(replyChanged({ path, reply: error ? null : { entityId, data } }));
+  }
   return error ? { error } : { data: data ?? null };
 };
 
 function tagsShown({ name, input }: Call): Tag[] {
   const route: Route = routes[name];
-  const { entityId = ANY_ENTITY } = { ...input.params } as { entityId?: string };
-  return route.method === 'GET' ? route.shows.map((type) => ({ type, id: entityId })) : [];
+  const id = entityIdIn(input.params) ?? ANY_ENTITY;
+  return route.method === 'GET' ? route.shows.map((type) => ({ type, id })) : [];
 }
 
-function tagsChanged({ name }: Call): readonly Tag[] {
+export function tagsChanged(name: RouteName): Tag[] {
   const route: Route = routes[name];
-  return route.method === 'GET' ? [] : route.changes;
+  return route.method === 'GET' ? [] : [...route.changes];
 }
 
 export function tagsForEvent({ topic, entityId }: LiveEvent): Tag[] {
   return entityId ? [entityId, ANY_ENTITY].map((id) => ({ type: topic, id })) : [topic];
 }
 
-/** Three endpoints serve the whole contract. The hooks in `requests.ts` give them its types. */
+/** A few general endpoints serve the whole contract. The hooks in `requests.ts` give them its types. */
 export const api = createApi({
   baseQuery,
   tagTypes: TOPICS,
@@ -64,7 +79,14 @@ export const api = createApi({
     }),
     write: build.mutation<unknown, Call>({
       query: (call) => call,
-      invalidatesTags: (_data, error, call) => (!error || error.code === 'stale' ? tagsChanged(call) : []),
+      invalidatesTags: (_data, error, { name }) => (error ? [] : tagsChanged(name)),
+    }),
+    thumbnail: build.query<string, string>({
+      query: (documentId) => ({ name: 'getThumbnail', input: { params: { documentId } } }),
+      transformResponse: (bytes: Uint8Array) =>
+        `data:image/jpeg;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`,
+      providesTags: (_data, error) => (error ? ['documents'] : []),
+      keepUnusedDataFor: 120,
     }),
   }),
 });

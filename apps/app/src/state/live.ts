@@ -1,16 +1,18 @@
 import { LIVE_PATH, liveEvent } from '@portal/contract';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { onNetworkChange } from '@/platform/network';
 import { portalAddress } from '@/platform/portal-address';
 import { api, refetchEverything, tagsForEvent } from './api';
+import type { Outbox } from './outbox/outbox';
 import type { Session } from './session';
 import { reachabilityChanged } from './session-slice';
-import { type AppDispatch, useAppDispatch, useSession } from './store';
+import { type AppDispatch, useAppDispatch, useOutbox, useSession } from './store';
 
 const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 15_000;
 
-function openLiveChannel(session: Session, dispatch: AppDispatch): () => void {
+function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch): () => void {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let waitMs = FIRST_WAIT_MS;
@@ -44,6 +46,7 @@ function openLiveChannel(session: Session, dispatch: AppDispatch): () => void {
     socket.onopen = () => {
       waitMs = FIRST_WAIT_MS;
       dispatch(refetchEverything);
+      outbox.send();
     };
     socket.onmessage = (message) => {
       // A newer server may speak of topics that this app does not show.
@@ -54,8 +57,10 @@ function openLiveChannel(session: Session, dispatch: AppDispatch): () => void {
 
   // A socket can die unnoticed while the device sleeps.
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && connect());
+  const stopWatching = onNetworkChange(connect);
   connect();
   return () => {
+    stopWatching();
     foreground.remove();
     disconnect();
   };
@@ -64,6 +69,7 @@ function openLiveChannel(session: Session, dispatch: AppDispatch): () => void {
 /** Keeps what is on screen in step with the server for as long as the component is mounted. */
 export function useLiveUpdates(): void {
   const session = useSession();
+  const outbox = useOutbox();
   const dispatch = useAppDispatch();
-  useEffect(() => openLiveChannel(session, dispatch), [session, dispatch]);
+  useEffect(() => openLiveChannel(session, outbox, dispatch), [session, outbox, dispatch]);
 }

@@ -1,13 +1,16 @@
 import type { InputOf, OutputOf, Page, RouteName, Routes } from '@portal/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { api } from './api';
-import { useAppDispatch } from './store';
-import type { ApiError } from './transport';
+import { api, isWithdrawn } from './api';
+import { savedPath } from './saved-slice';
+import { useAppDispatch, useAppSelector } from './store';
+import type { ApiError, Call } from './transport';
 
 type ReadName = { [Name in RouteName]: Routes[Name]['method'] extends 'GET' ? Name : never }[RouteName];
 type ListName = { [Name in ReadName]: OutputOf<Name> extends Page<unknown> ? Name : never }[ReadName];
-type WriteName = Exclude<RouteName, ReadName>;
+type WriteName = {
+  [Name in RouteName]: Routes[Name] extends { offline: 'blocked' } ? Name : never;
+}[RouteName];
 type ItemOf<Name extends ListName> = OutputOf<Name> extends Page<infer Item> ? Item : never;
 
 export interface Read<Data> {
@@ -21,11 +24,18 @@ export interface List<Item> extends Read<Item[]> {
   loadMore(): void;
 }
 
-/** A failed refresh keeps the data on screen, unless the answer is that it is gone or no longer ours. */
-function settle<Data>(data: Data | undefined, failure: unknown, retry: () => void): Read<Data> {
+/** The fresh data, or else what the device saved. A failed refresh keeps it on screen, unless it was withdrawn. */
+function useFreshOrSaved(call: Call | null, fresh: unknown, failure: unknown): Omit<Read<unknown>, 'retry'> {
+  const path = call && savedPath(call);
+  const saved = useAppSelector((state) =>
+    path && fresh === undefined ? state.saved.replies[path]?.data : undefined,
+  );
+  const isLoadingSaved = useAppSelector((state) => state.session.identity !== null && !state.saved.isLoaded);
   const error = failure as ApiError | undefined;
-  const isWithdrawn = error?.code === 'not_found' || error?.code === 'forbidden';
-  return { data: isWithdrawn ? undefined : data, error, retry };
+  return {
+    data: isWithdrawn(error) ? undefined : (fresh ?? saved),
+    error: isLoadingSaved ? undefined : error,
+  };
 }
 
 /** Reads a route and keeps it fresh. Null input waits. Never gives the data of an earlier input. */
@@ -33,17 +43,23 @@ export function useRead<Name extends ReadName>(
   name: Name,
   input: InputOf<Name> | null,
 ): Read<OutputOf<Name>> {
-  const { currentData, error, refetch } = api.useReadQuery(input ? { name, input } : skipToken);
-  return settle(currentData as OutputOf<Name> | undefined, error, refetch);
+  const call = input && { name, input };
+  const read = api.useReadQuery(call ?? skipToken);
+  const { data, error } = useFreshOrSaved(call, read.currentData, read.error);
+  return { data: data as OutputOf<Name> | undefined, error, retry: read.refetch };
 }
 
 /** Reads a list a page at a time. The last results stay while a new search loads, so typing does not flicker. */
 export function useList<Name extends ListName>(name: Name, input: InputOf<Name>): List<ItemOf<Name>> {
   const list = api.useListInfiniteQuery({ name, input });
-  const pages = (list.error ? list.currentData : list.data)?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items as ItemOf<Name>[]), [pages]);
+  const isSearching = savedPath({ name, input }) === null && !list.error;
+  const pages = (isSearching ? list.data : list.currentData)?.pages;
+  const fresh = useMemo(() => pages && { items: pages.flatMap((page) => page.items) }, [pages]);
+  const { data, error } = useFreshOrSaved({ name, input }, fresh, list.error);
   return {
-    ...settle(items, list.error, list.refetch),
+    data: (data as Page<ItemOf<Name>> | undefined)?.items,
+    error,
+    retry: list.refetch,
     hasMore: list.hasNextPage,
     loadMore: () => {
       if (list.hasNextPage && !list.isFetching) list.fetchNextPage();
@@ -51,12 +67,7 @@ export function useList<Name extends ListName>(name: Name, input: InputOf<Name>)
   };
 }
 
-export function usePrefetch(): <Name extends ReadName>(name: Name, input: InputOf<Name>) => void {
-  const dispatch = useAppDispatch();
-  return (name, input) => dispatch(api.util.prefetch('read', { name, input }, {}));
-}
-
-/** A function that sends a write, and rejects with an `ApiError`. What it changed is fetched again. */
+/** Sends a write that needs its answer at once, and rejects with an `ApiError`. See also `useChange`. */
 export function useWrite<Name extends WriteName>(
   name: Name,
 ): (input: InputOf<Name>) => Promise<OutputOf<Name>> {

@@ -1,15 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Paths } from 'expo-file-system';
 import { portalAddress } from '@/platform/portal-address';
 import { keychain } from '@/testing/keychain';
 import {
   appFetch,
   bringToFront,
+  cacheHolds,
   portal,
   realFetch,
   removeAppFiles,
   restartApp,
   signIn,
+  storedFiles,
   tap,
 } from '@/testing/phone';
 import { createSession } from './session';
@@ -24,6 +25,7 @@ async function signInNewClient(options = {}) {
   const client = await portal.run('addClient', options);
   await signIn(client.email);
   await screen.findByText(EMPTY);
+  await cacheHolds(client.id, '/dashboard');
   return client;
 }
 
@@ -47,31 +49,32 @@ test('a refresh whose reply was lost is repeated the next day', async () => {
     throw new TypeError('Network request failed');
   });
   restartApp();
-  await screen.findByText('This didn’t load');
+  await screen.findByText(/^Offline/);
   expect(storedToken()).toBe(token);
 
   await portal.run('advanceClock', DAY_MS);
   appFetch.mockImplementation(realFetch);
   restartApp();
-  await screen.findByText(EMPTY);
-  expect(storedToken()).not.toBe(token);
+  await waitFor(() => expect(storedToken()).not.toBe(token));
+  expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
 });
 
 test.each([
   ['no connection', () => Promise.reject(new TypeError('Network request failed'))],
   ['a 503', async () => new Response('Service Unavailable', { status: 503 })],
   ['a Wi-Fi login page', async () => new Response('<h1>Log in to the Wi-Fi</h1>')],
-])('after 90 days away, %s keeps the session and offers Retry', async (_obstacle, answer) => {
+])('after 90 days away, %s keeps the session and the cache, and offers Retry', async (_obstacle, answer) => {
   await signInNewClient();
   await portal.run('advanceClock', 90 * DAY_MS);
   appFetch.mockImplementation(answer);
   restartApp();
-  await screen.findByText(/You are still signed in/);
+  await screen.findByText(/^Offline/);
+  expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: 'Retry' })).not.toHaveLength(0);
 
   appFetch.mockImplementation(realFetch);
   bringToFront();
-  expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
 });
 
 test('a keychain that is locked signs nobody out, and is read again in the foreground', async () => {
@@ -96,7 +99,7 @@ test.each([
   loseToken();
   restartApp();
   await signInForm();
-  expect(Paths.document.list().map(({ name }) => name)).toEqual(['portal-address.txt']);
+  await waitFor(() => expect(Object.keys(storedFiles())).toEqual(['portal-address.txt']));
 });
 
 test('a token that outlived a reinstall signs nobody in', async () => {
@@ -111,15 +114,16 @@ test('a token that outlived a reinstall signs nobody in', async () => {
   expect(appFetch.mock.calls.map(([url]) => url)).toEqual([`${portal.url}/api/portal`]);
 });
 
-test('with 50 companies, the one stored secret is small and readable while locked', async () => {
+test('with 50 companies, each of the two stored secrets is small and readable while locked', async () => {
   const entityIds = [];
   for (let count = 0; count < 50; count++) entityIds.push((await portal.run('addEntity')).id);
   await signInNewClient({ entityIds });
 
-  const [secret, ...others] = keychain.items.values();
-  expect(others).toEqual([]);
-  expect(Buffer.byteLength(secret.value)).toBeLessThan(2048);
-  expect(secret.options).toEqual({ keychainAccessible: keychain.api.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  expect([...keychain.items.keys()].sort()).toEqual(['refresh-token', 'vault-key']);
+  for (const { value, options } of keychain.items.values()) {
+    expect(Buffer.byteLength(value)).toBeLessThan(2048);
+    expect(options).toEqual({ keychainAccessible: keychain.api.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  }
 });
 
 test('signing out leaves nothing on the device, and the token dead', async () => {
@@ -130,6 +134,6 @@ test('signing out leaves nothing on the device, and the token dead', async () =>
   await signInForm();
 
   await waitFor(() => expect(keychain.items.size).toBe(0));
-  expect(Paths.document.list().map(({ name }) => name)).toEqual(['portal-address.txt']);
+  await waitFor(() => expect(Object.keys(storedFiles())).toEqual(['portal-address.txt']));
   expect((await send('refreshSession', { body: { refreshToken } })).error.code).toBe('not_signed_in');
 });

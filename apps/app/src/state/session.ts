@@ -1,14 +1,20 @@
-import type { InputOf, OutputOf, RouteName, SignedIn } from '@portal/contract';
+import type { InputOf, RouteName, SignedIn } from '@portal/contract';
 import { routes } from '@portal/contract';
 import { deviceStorage } from '@/platform/device-storage';
+import { otherTabs } from '@/platform/other-tabs';
 import { randomSecret } from '@/platform/random';
 import { refreshToken } from '@/platform/refresh-token';
 import type { Identity } from './session-slice';
-import { type ApiError, type Result, send } from './transport';
+import { type ApiError, type Reply, type Result, type SendOptions, send } from './transport';
+import { oneAtATime } from './turns';
 
 export interface Session {
   /** A request as the signed-in person, refreshing their access token when it has run out. */
-  call<Name extends RouteName>(name: Name, input: InputOf<Name>): Promise<Result<OutputOf<Name>>>;
+  call<Name extends RouteName>(
+    name: Name,
+    input: InputOf<Name>,
+    options?: SendOptions,
+  ): Promise<Result<Reply<Name>>>;
   /** Picks up what an earlier run left: a session that only the cookie knows of, or an unsent sign-out. */
   resume(): Promise<void>;
   begin(signedIn: SignedIn): Promise<void>;
@@ -45,14 +51,9 @@ async function rotate(): Promise<Result<SignedIn | null>> {
 export function createSession(owner: Owner): Session {
   let accessToken: string | undefined;
   let refreshing: Promise<Result<string>> | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
 
-  /** Signing in, refreshing and signing out all replace the token, so they run one at a time. */
-  function inTurn<Value>(work: () => Promise<Value>): Promise<Value> {
-    const turn = lastTurn.then(() => refreshToken.withLock(work));
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  // Signing in, refreshing and signing out all replace the token, which a browser's tabs share.
+  const inTurn = oneAtATime('session');
 
   function adopt(signedIn: SignedIn | null): void {
     accessToken = signedIn?.accessToken;
@@ -70,7 +71,7 @@ export function createSession(owner: Owner): Session {
     return deviceStorage.get('sign-out-owed') !== null;
   }
 
-  /** The device forgets at once. The server is told now, or at the next start if it cannot be reached. */
+  /** The device forgets at once. The server is told now, or when it can next be reached. */
   async function sendSignOut(): Promise<void> {
     if (!isSignOutOwed()) return;
     const { data, error } = await rotate();
@@ -91,27 +92,29 @@ export function createSession(owner: Owner): Session {
     return refreshing;
   }
 
+  otherTabs.listen(() => isSignOutOwed() && adopt(null));
+
   return {
-    async call(name, input) {
+    async call(name, input, options) {
       if (routes[name].roles === 'public') return send(name, input);
       const caller = owner.current();
       if (!caller) return { error: SIGNED_OUT };
 
       const tried = accessToken;
       if (tried) {
-        const result = await send(name, input, { accessToken: tried });
+        const result = await send(name, input, { ...options, accessToken: tried });
         if (result.error?.code !== 'not_signed_in') return result;
       }
       const renewed = accessToken && accessToken !== tried ? { data: accessToken } : await refresh();
       if (renewed.error) return renewed;
       // Another tab may have signed someone else in. One person's request is never sent as another.
       if (owner.current()?.userId !== caller.userId) return { error: SIGNED_OUT };
-      return send(name, input, { accessToken: renewed.data });
+      return send(name, input, { ...options, accessToken: renewed.data });
     },
 
     async resume() {
       if (isSignOutOwed()) await inTurn(sendSignOut);
-      else if (owner.current() || refreshToken.provesSessionAlone) await refresh();
+      else if (!accessToken && (owner.current() || refreshToken.provesSessionAlone)) await refresh();
     },
 
     begin: (signedIn) => inTurn(() => startAfresh(signedIn)),
@@ -121,6 +124,7 @@ export function createSession(owner: Owner): Session {
     async end() {
       deviceStorage.set('sign-out-owed', 'yes');
       adopt(null);
+      otherTabs.tell();
       await inTurn(sendSignOut);
     },
   };

@@ -1,32 +1,42 @@
 import { ROLES } from '@portal/domain';
-import {
-  combineSlices,
-  configureStore,
-  type EnhancedStore,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
-import { useDispatch, useSelector } from 'react-redux';
+import { configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { deviceStorage } from '@/platform/device-storage';
 import { api } from './api';
+import { type DeviceData, openDeviceData } from './device-data';
+import type { Outbox } from './outbox/outbox';
+import { type AppState, reducer } from './reducer';
 import { createSession, type Session } from './session';
-import { type Identity, identityChanged, SIGNED_OUT, sessionSlice } from './session-slice';
-import { toastSlice } from './toast-slice';
+import { type Identity, identityChanged, SIGNED_OUT } from './session-slice';
 
-const reducer = combineSlices(api, sessionSlice, toastSlice);
-
-type AppState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<AppState, Session, UnknownAction>;
+
+export interface AppStore extends Store<AppState> {
+  session: Session;
+  /** The outbox of whoever is, or last was, signed in. */
+  outbox(): Outbox;
+  /** Stops all background work, as when the app ends. What is on the device stays. */
+  stop(): void;
+}
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
 
 export function useSession(): Session {
-  return useAppDispatch()((_dispatch, _getState, session) => session);
+  return (useStore() as AppStore).session;
+}
+
+export function useOutbox(): Outbox {
+  return (useStore() as AppStore).outbox();
+}
+
+/** For screens that only someone signed in can reach. They may render once more as the person leaves. */
+export function useIdentity(): Identity {
+  return useAppSelector((state) => state.session.identity) ?? { userId: '', role: 'client' };
 }
 
 export function useIsAdmin(): boolean {
-  return useAppSelector((state) => state.session.identity?.role === 'admin');
+  return useIdentity().role === 'admin';
 }
 
 function identityText(identity: Identity | null): string | null {
@@ -40,25 +50,35 @@ function rememberedIdentity(): Identity | null {
 }
 
 /** Starts from what the device remembers, so the app opens signed in without waiting for the server. */
-export function createStore(): EnhancedStore<AppState> {
+export function createStore(): AppStore {
+  let device: DeviceData | undefined;
+
   const session = createSession({
     current: (): Identity | null => store.getState().session.identity,
     change(identity: Identity | null): void {
-      if (identityText(identity) === identityText(store.getState().session.identity)) return;
+      const before = store.getState().session;
+      if (identityText(identity) === identityText(before.identity)) return;
       deviceStorage.set('identity', identityText(identity));
       deviceStorage.set('entity', null);
+      if (before.identity) device?.clear(before.hasChosenToLeave);
+      if (identity) device = openDeviceData(identity.userId, store, session);
       store.dispatch(identityChanged(identity));
       store.dispatch(api.util.resetApiState());
     },
   });
 
+  const identity = rememberedIdentity();
   const store = configureStore({
     reducer,
-    preloadedState: {
-      session: { ...SIGNED_OUT, identity: rememberedIdentity(), entityId: deviceStorage.get('entity') },
-    },
+    preloadedState: { session: { ...SIGNED_OUT, identity, entityId: deviceStorage.get('entity') } },
     devTools: false,
     middleware: (defaults) => defaults({ thunk: { extraArgument: session } }).concat(api.middleware),
   });
-  return store;
+  if (identity) device = openDeviceData(identity.userId, store, session);
+
+  function outbox(): Outbox {
+    if (!device) throw new Error('Nobody has signed in, so there is no outbox.');
+    return device.outbox;
+  }
+  return Object.assign(store, { session, outbox, stop: () => device?.stop() });
 }

@@ -1,52 +1,100 @@
 import {
   type ErrorReply,
   errorReply,
+  IDEMPOTENCY_HEADER,
   type InputOf,
   type OutputOf,
   type Route,
   type RouteName,
+  type Routes,
   requestPath,
   routes,
 } from '@portal/contract';
 import { portalAddress } from '@/platform/portal-address';
+import { putWithProgress, type Upload } from './upload-request';
 
 export type ApiError = ErrorReply | { code: 'unreachable'; message: string; fields?: undefined };
 
 export type Result<Data> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 
-export const UNREACHABLE: ApiError = {
+export type Reply<Name extends RouteName> = Routes[Name] extends { gives: unknown }
+  ? Uint8Array
+  : OutputOf<Name>;
+
+/** Any route with its input, for code that serves them all. */
+export interface Call {
+  name: RouteName;
+  input: { params?: object; query?: object; body?: unknown };
+}
+
+export interface SendOptions {
+  accessToken?: string;
+  address?: string;
+  idempotencyKey?: string;
+  upload?: Upload;
+}
+
+const UNREACHABLE: ApiError = {
   code: 'unreachable',
   message: 'We can’t reach the portal. Check your connection and try again.',
 };
 
+/** A proxy in front of the portal has a limit of its own. Trying again would never end. */
+const TOO_LARGE_FOR_PROXY: ApiError = {
+  code: 'too_large',
+  message: 'Your firm’s server refused a file of this size.',
+};
+
 const TIMEOUT_MS = 20_000;
+
+function readReply(route: Route, status: number, text: string): Result<unknown> {
+  if (status === 204 && !route.output) return { data: undefined };
+  if (status === 413 && !text.startsWith('{')) return { error: TOO_LARGE_FOR_PROXY };
+  const reply = JSON.parse(text);
+  return status < 300 && route.output ? { data: reply } : { error: errorReply.parse(reply) };
+}
+
+async function exchange(
+  route: Route,
+  url: string,
+  headers: Record<string, string>,
+  body: unknown,
+): Promise<Result<unknown>> {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  try {
+    const response = await fetch(url, {
+      method: route.method,
+      signal: timeout.signal,
+      body: JSON.stringify(body),
+      headers: body === undefined ? headers : { ...headers, 'content-type': 'application/json' },
+    });
+    if (response.ok && route.gives?.includes(response.headers.get('content-type') ?? '')) {
+      // A large file on a slow connection takes as long as it takes.
+      clearTimeout(timer);
+      return { data: new Uint8Array(await response.arrayBuffer()) };
+    }
+    return readReply(route, response.status, await response.text());
+  } finally {
+    clearTimeout(timer);
+  }
+}
 
 /** One request. Anything but the portal's own reply, such as a Wi-Fi login page, counts as unreachable. */
 export async function send<Name extends RouteName>(
   name: Name,
   input: InputOf<Name>,
-  { accessToken, address = portalAddress.get() }: { accessToken?: string; address?: string | null } = {},
-): Promise<Result<OutputOf<Name>>> {
+  options: SendOptions = {},
+): Promise<Result<Reply<Name>>> {
+  const { accessToken, idempotencyKey, upload, address = portalAddress.get() } = options;
   const route: Route = routes[name];
-  const { body } = input as { body?: unknown };
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(`${address}${requestPath(route, input)}`, {
-      method: route.method,
-      signal: timeout.signal,
-      body: JSON.stringify(body),
-      headers: {
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-      },
-    });
-    if (response.status === 204 && !route.output) return { data: undefined as OutputOf<Name> };
-    const reply = await response.json();
-    return response.ok ? { data: reply } : { error: errorReply.parse(reply) };
-  } catch {
-    return { error: UNREACHABLE };
-  } finally {
-    clearTimeout(timer);
-  }
+  const url = `${address}${requestPath(route, input)}`;
+  const headers = {
+    ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+    ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
+  };
+  const result = upload
+    ? putWithProgress(url, headers, upload).then(({ status, text }) => readReply(route, status, text))
+    : exchange(route, url, headers, (input as Call['input']).body);
+  return result.catch(() => ({ error: UNREACHABLE })) as Promise<Result<Reply<Name>>>;
 }

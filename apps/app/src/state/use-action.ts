@@ -8,24 +8,15 @@ export function useToast(): (message: string) => void {
   return (message) => dispatch(toastChanged({ message, isFailure: false }));
 }
 
-/** Runs a one-tap action. `work` gives the words for its success, and a failure is shown too. */
-export function useAction(): {
-  isBusy: boolean;
-  run(work: () => Promise<string | undefined>): Promise<void>;
-} {
+/** Runs a one-tap action, and shows why if it fails. */
+export function useAction(): { isBusy: boolean; run(work: () => Promise<unknown>): Promise<void> } {
   const dispatch = useAppDispatch();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function run(work: () => Promise<string | undefined>): Promise<void> {
+  async function run(work: () => Promise<unknown>): Promise<void> {
     setIsBusy(true);
-    try {
-      const message = await work();
-      if (message) dispatch(toastChanged({ message, isFailure: false }));
-    } catch (error) {
-      dispatch(toastChanged({ message: (error as ApiError).message, isFailure: true }));
-    } finally {
-      setIsBusy(false);
-    }
+    await work().catch(({ message }: ApiError) => dispatch(toastChanged({ message, isFailure: true })));
+    setIsBusy(false);
   }
 
   return { isBusy, run };

@@ -41,6 +41,7 @@ export function LongList<Item extends { id: string }>({
                 ItemSeparatorComponent={Divider}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
+                nestedScrollEnabled
                 keyboardDismissMode={isWide ? 'none' : 'on-drag'}
                 onEndReached={list.loadMore}
                 onEndReachedThreshold={2}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Avatar } from './avatar';
 import { Column } from './layout';
 import { ListRow } from './list-row';
 import { SearchBox } from './search-box';
@@ -13,18 +12,15 @@ interface PickerSheetProps<Item> {
   list: Loadable<Item[]> & { hasMore: boolean };
   /** Items that are already chosen. */
   exceptIds: readonly string[];
-  arePeople: boolean;
-  subtitleOf(item: Item): string;
+  rowFor(item: Item): { title: string; subtitle: string; leading: ReactNode };
   footer?: ReactNode;
   onSearch(text: string): void;
   onPick(item: Item): void;
   onClose(): void;
 }
 
-/** Chooses one person or business from a searched list. */
-export function PickerSheet<Item extends { id: string; name: string }>(
-  props: PickerSheetProps<Item>,
-): ReactNode {
+/** Chooses one item from a searched list. */
+export function PickerSheet<Item extends { id: string }>(props: PickerSheetProps<Item>): ReactNode {
   const { isWide } = useWidth();
 
   function rows(items: Item[]): ReactNode {
@@ -37,9 +33,7 @@ export function PickerSheet<Item extends { id: string; name: string }>(
     return offered.map((item) => (
       <ListRow
         key={item.id}
-        title={item.name}
-        subtitle={props.subtitleOf(item)}
-        leading={<Avatar name={item.name} isPerson={props.arePeople} />}
+        {...props.rowFor(item)}
         onPress={() => {
           props.onClose();
           props.onPick(item);

@@ -57,18 +57,13 @@ export function Screen({
     </Column>
   );
 
-  if (hasOwnScroll) {
-    return (
-      <Column flex={1} style={[frame, !isWide && { paddingBottom: 0 }]}>
-        {header}
-        {children}
-      </Column>
-    );
-  }
+  // On a short screen the page scrolls too, or the header would leave no room for the list.
+  const filling: ViewStyle = { flex: 1, minHeight: 560, paddingBottom: isWide ? 32 : 0 };
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={frame}
+      contentContainerStyle={[frame, hasOwnScroll && filling]}
+      bounces={!hasOwnScroll}
       tabIndex={0}
       style={{ outlineOffset: -2 }}
     >

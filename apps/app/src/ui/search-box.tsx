@@ -12,11 +12,12 @@ interface SearchBoxProps {
   label: string;
   /** Called after a pause in typing. It must keep its identity between renders. */
   onSearch(text: string): void;
+  initialText?: string;
   autoFocus?: boolean;
 }
 
-export function SearchBox({ label, onSearch, autoFocus }: SearchBoxProps): ReactNode {
-  const [text, setText] = useState('');
+export function SearchBox({ label, onSearch, initialText = '', autoFocus }: SearchBoxProps): ReactNode {
+  const [text, setText] = useState(initialText);
   useEffect(() => {
     const timer = setTimeout(() => onSearch(text.trim()), PAUSE_MS);
     return () => clearTimeout(timer);

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
 import { Card, Column, Divider, Row } from './layout';
+import { useCountAsOpenSheet } from './open-sheets';
 import { Heading, Text } from './text';
 import { useColours, useWidth } from './theme';
 
@@ -20,6 +21,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, isFlush, children }: SheetProps): ReactNode {
   const { isWide } = useWidth();
   const insets = useSafeAreaInsets();
+  useCountAsOpenSheet();
   const ground = { backgroundColor: useColours().scrim, paddingTop: insets.top + 24 };
   return (
     <Modal

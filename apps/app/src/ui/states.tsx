@@ -34,7 +34,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, children }: 
   );
 }
 
-function Skeleton(): ReactNode {
+export function Skeleton(): ReactNode {
   const bone = { backgroundColor: useColours().mutedWash, borderRadius: RADIUS.control };
   return (
     <Column role="progressbar" aria-label="Loading" gap={24} padding={16}>

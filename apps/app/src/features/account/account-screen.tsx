@@ -1,14 +1,15 @@
 import { ROLE_NAMES } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useRead } from '@/state/requests';
 import { choseToLeave } from '@/state/session-slice';
-import { useAppDispatch, useSession } from '@/state/store';
+import { useAppDispatch, useAppSelector, useSession } from '@/state/store';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Card, Column, Divider } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Facts, Section } from '@/ui/section';
+import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 
@@ -17,6 +18,9 @@ export function AccountScreen(): ReactNode {
   const firmName = useRead('getPortal', {}).data?.firmName;
   const session = useSession();
   const dispatch = useAppDispatch();
+
+  const unsentCount = useAppSelector((state) => state.outbox.entries.length);
+  const [isAsking, setIsAsking] = useState(false);
 
   function signOut(): void {
     dispatch(choseToLeave());
@@ -41,7 +45,20 @@ export function AccountScreen(): ReactNode {
           <Text size="small" colour="muted">
             You stay signed in until you sign out. Signing out also clears your records from this device.
           </Text>
-          <Button icon="signOut" label="Sign out" onPress={signOut} />
+          <Button
+            icon="signOut"
+            label="Sign out"
+            onPress={unsentCount > 0 ? () => setIsAsking(true) : signOut}
+          />
+          {isAsking && (
+            <Confirm
+              title="Sign out and lose unsent work?"
+              message={`${unsentCount === 1 ? '1 item has' : `${unsentCount} items have`} not reached your firm yet. Signing out deletes ${unsentCount === 1 ? 'it' : 'them'} from this device.`}
+              confirmLabel="Delete and sign out"
+              onConfirm={signOut}
+              onClose={() => setIsAsking(false)}
+            />
+          )}
         </Column>
       </Section>
     </Screen>

@@ -1,12 +1,12 @@
 import type { OutputOf } from '@portal/contract';
 import { countByStatus, countByType } from '@portal/domain';
 import type { ReactNode } from 'react';
-import { useRead } from '@/state/requests';
 import { Card, Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { TaskLists } from '../obligations/task-lists';
+import { useDashboard } from '../obligations/use-dashboard';
 import { useCurrentEntity } from '../switcher/current-entity';
 import { Bars } from './bars';
 import { NextUp } from './next-up';
@@ -51,7 +51,7 @@ function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
 export function DashboardScreen(): ReactNode {
   const entity = useCurrentEntity();
   const entityId = entity.data?.id;
-  const dashboard = useRead('getDashboard', entityId ? { params: { entityId } } : null);
+  const dashboard = useDashboard(entityId);
   return (
     <Screen title="Dashboard">
       <Loaded from={entity}>

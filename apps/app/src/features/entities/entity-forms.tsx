@@ -3,8 +3,7 @@ import { BUSINESS_KINDS, ENTITY_KIND_NAMES, filesAtCompaniesHouse } from '@porta
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
-import { useWrite } from '@/state/requests';
-import { useToast } from '@/state/use-action';
+import { useChange } from '@/state/outbox/use-change';
 import { CheckField, ChoiceField } from '@/ui/form/choice-fields';
 import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -84,14 +83,17 @@ function BusinessFields({ form }: { form: Form<Values> }): ReactNode {
 }
 
 export function AddEntity({ onClose }: { onClose(): void }): ReactNode {
-  const create = useWrite('createEntity');
+  const create = useChange('createEntity');
   const form = useForm({
     schema: newEntity,
     defaults: valuesOf(),
     async onSubmit(body) {
-      const { id } = await create({ body });
+      const entity = await create(
+        { body },
+        { entityId: null, label: `Add ${body.name}`, done: 'Business added' },
+      );
       onClose();
-      router.push(`/staff/entities/${id}`);
+      if (entity) router.push(`/staff/entities/${entity.id}`);
     },
   });
   return (
@@ -102,17 +104,18 @@ export function AddEntity({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function EditEntity({ entity, onClose }: { entity: Entity; onClose(): void }): ReactNode {
-  const update = useWrite('updateEntity');
+  const update = useChange('updateEntity');
   const withVersion = useEditVersion(entity.version);
-  const toast = useToast();
   const form = useForm({
     schema: newEntity,
     defaults: valuesOf(entity),
     async onSubmit(_values, changed) {
       await withVersion((version) =>
-        update({ params: { entityId: entity.id }, body: { ...changed, version } }),
+        update(
+          { params: { entityId: entity.id }, body: { ...changed, version } },
+          { entityId: entity.id, label: `Edit ${entity.name}`, done: 'Details saved' },
+        ),
       );
-      toast('Details saved');
       onClose();
     },
   });

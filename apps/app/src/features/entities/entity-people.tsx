@@ -1,6 +1,6 @@
 import type { Entity } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
-import { useWrite } from '@/state/requests';
+import { useChange } from '@/state/outbox/use-change';
 import { useIsAdmin } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Button, IconButton } from '@/ui/button';
@@ -51,14 +51,20 @@ export function EntityClients({ entity }: { entity: Entity }): ReactNode {
 export function EntityAccountant({ entity }: { entity: Entity }): ReactNode {
   const { accountant } = entity;
   const isAdmin = useIsAdmin();
-  const assignAccountant = useWrite('assignAccountant');
+  const assignAccountant = useChange('assignAccountant');
   const { run } = useAction();
   const [isPicking, setIsPicking] = useState(false);
 
   function assign(person: Named | null): void {
     run(async () => {
-      await assignAccountant({ params: { entityId: entity.id }, body: { accountantId: person?.id ?? null } });
-      return person ? `Assigned to ${person.name}` : 'Unassigned';
+      await assignAccountant(
+        { params: { entityId: entity.id }, body: { accountantId: person?.id ?? null } },
+        {
+          entityId: entity.id,
+          label: `Assign ${entity.name} to ${person?.name ?? 'nobody'}`,
+          done: person ? `Assigned to ${person.name}` : 'Unassigned',
+        },
+      );
     });
   }
 

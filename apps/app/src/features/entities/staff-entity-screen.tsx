@@ -13,13 +13,14 @@ import { TwoColumns } from '@/ui/two-columns';
 import { MarkDone } from '../obligations/mark-done';
 import { AddObligation } from '../obligations/obligation-forms';
 import { TaskLists } from '../obligations/task-lists';
+import { useDashboard } from '../obligations/use-dashboard';
 import { EntityFacts, kindName } from './entity-facts';
 import { EditEntity } from './entity-forms';
 import { EntityAccountant, EntityClients } from './entity-people';
 
 function Deadlines({ entity }: { entity: Entity }): ReactNode {
   const { isWide } = useWidth();
-  const dashboard = useRead('getDashboard', { params: { entityId: entity.id } });
+  const dashboard = useDashboard(entity.id);
   const advice = filesAtCompaniesHouse(entity.kind)
     ? 'Give its year end and last filings under Details, and its Companies House deadlines appear by themselves.'
     : 'Add one, and the client sees it at once.';
@@ -56,7 +57,11 @@ export function StaffEntityScreen(): ReactNode {
       back={{ label: 'Clients', href: '/staff' }}
       actions={
         entity.data && (
-          <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
+          <>
+            <Button icon="file" label="Documents" href={`/staff/entities/${entityId}/documents`} />
+            <Button icon="report" label="Reports" href={`/staff/entities/${entityId}/reports`} />
+            <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
+          </>
         )
       }
     >

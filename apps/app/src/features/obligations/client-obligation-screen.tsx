@@ -1,33 +1,27 @@
 import { taskName } from '@portal/domain';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback, useRef } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useRead } from '@/state/requests';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { ownName, useChooseEntity, useCurrentEntity } from '../switcher/current-entity';
+import { Attachments } from '../documents/attachments';
+import { ownName, useCurrentEntity } from '../switcher/current-entity';
+import { useFollowEntity } from '../switcher/follow-entity';
 import { ObligationFacts } from './obligation-facts';
-
-/** A link to a task opens it in its own company. After that, switching company closes it. */
-function useFollowEntity(entityId: string | undefined, currentId: string | undefined): void {
-  const choose = useChooseEntity();
-  const followedId = useRef<string>(undefined);
-  useFocusEffect(
-    useCallback(() => {
-      if (!entityId || !currentId) return;
-      if (entityId === currentId) followedId.current = entityId;
-      else if (followedId.current === entityId) router.dismissTo('/dashboard');
-      else choose(entityId);
-    }, [entityId, currentId, choose]),
-  );
-}
+import { useDashboard } from './use-dashboard';
 
 export function ClientObligationScreen(): ReactNode {
   const { obligationId } = useLocalSearchParams<{ obligationId: string }>();
-  const obligation = useRead('getObligation', { params: { obligationId } });
   const { data: current, entities } = useCurrentEntity();
+  const fetched = useRead('getObligation', { params: { obligationId } });
+  // The dashboard holds the same task, so it opens at once, and with no connection.
+  const dashboard = useDashboard(current?.id).data;
+  const listed = dashboard?.obligations.find(({ id }) => id === obligationId);
+  const obligation =
+    dashboard && listed ? { ...fetched, data: { ...listed, today: dashboard.today } } : fetched;
   const entity = entities.find(({ id }) => id === obligation.data?.entityId);
-  useFollowEntity(entity?.id, current?.id);
+  useFollowEntity(entity?.id, '/dashboard');
 
   return (
     <Screen
@@ -39,7 +33,9 @@ export function ClientObligationScreen(): ReactNode {
       <Loaded from={obligation}>
         {(data) => (
           <>
-            <ObligationFacts obligation={data} today={data.today} />
+            <ObligationFacts obligation={data} today={data.today}>
+              <Attachments obligation={data} />
+            </ObligationFacts>
             {data.status !== 'done' && (
               <Text size="small" colour="muted" selectable>
                 {entity?.accountant

@@ -2,12 +2,17 @@ import { calendarDate, type Obligation } from '@portal/contract';
 import { type CalendarDate, taskName, usualConfirmationDate } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { useWrite } from '@/state/requests';
-import { useAction, useToast } from '@/state/use-action';
+import { useChange } from '@/state/outbox/use-change';
+import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useForm } from '@/ui/form/use-form';
+import { about } from './about';
+
+/** A finished task leaves its list and the next slides under the pointer, where a double click would finish it too. */
+const SLIDE_MS = 700;
+let lastFinishedAtMs = 0;
 
 const schema = z.object({ confirmationDate: calendarDate });
 
@@ -48,15 +53,23 @@ export function MarkDone({
   isInList?: boolean;
 }): ReactNode {
   const { id, version, rule, periodEnd, periodLabel } = obligation;
-  const update = useWrite('updateObligation');
-  const toast = useToast();
+  const update = useChange('updateObligation');
   const { run, isBusy } = useAction();
   const [isAsking, setIsAsking] = useState(false);
   const usualDate = rule === 'confirmation_statement' && periodEnd && usualConfirmationDate(periodEnd, today);
 
-  async function markDone(confirmationDate?: CalendarDate): Promise<undefined> {
-    await update({ params: { obligationId: id }, body: { version, status: 'done', confirmationDate } });
-    toast('Marked as done');
+  async function markDone(confirmationDate?: CalendarDate): Promise<void> {
+    await update(
+      { params: { obligationId: id }, body: { version, status: 'done', confirmationDate } },
+      about(obligation, 'Mark as done', 'Marked as done'),
+    );
+    lastFinishedAtMs = Date.now();
+  }
+
+  function press(): void {
+    if (isInList && Date.now() - lastFinishedAtMs < SLIDE_MS) return;
+    if (usualDate) setIsAsking(true);
+    else run(markDone);
   }
 
   return (
@@ -67,7 +80,7 @@ export function MarkDone({
         label={isInList ? 'Mark done' : 'Mark as done'}
         fullLabel={isInList ? `Mark done: ${taskName(obligation)}, ${periodLabel}` : undefined}
         isBusy={isBusy}
-        onPress={() => (usualDate ? setIsAsking(true) : run(markDone))}
+        onPress={press}
       />
       {isAsking && usualDate && (
         <ConfirmationDateSheet usualDate={usualDate} onSubmit={markDone} onClose={() => setIsAsking(false)} />

@@ -24,10 +24,13 @@ export function ObligationFacts({
   obligation,
   today,
   isForStaff,
+  children,
 }: {
   obligation: Obligation;
   today: CalendarDate;
   isForStaff?: boolean;
+  /** Its documents. */
+  children: ReactNode;
 }): ReactNode {
   const { type, status, dueDate, dateSource, note } = obligation;
   const { name, meaning } = OBLIGATION_WORDING[type];
@@ -58,6 +61,7 @@ export function ObligationFacts({
           </Text>
         </Section>
       )}
+      {children}
       <Section title="What this is">
         <Text style={{ padding: 16 }}>{meaning}</Text>
       </Section>

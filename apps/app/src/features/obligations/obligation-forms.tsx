@@ -2,14 +2,14 @@ import { newObligation, type Obligation } from '@portal/contract';
 import { actionsFor, OBLIGATION_TYPES, OBLIGATION_WORDING, type ObligationType } from '@portal/domain';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
-import { useWrite } from '@/state/requests';
-import { useToast } from '@/state/use-action';
+import { useChange } from '@/state/outbox/use-change';
 import { ChoiceField } from '@/ui/form/choice-fields';
 import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
 import { useEditVersion } from '@/ui/form/use-edit-version';
 import { type Form, useForm } from '@/ui/form/use-form';
+import { about } from './about';
 
 type ObligationForm = Form<z.input<typeof newObligation>>;
 
@@ -44,14 +44,15 @@ function DeadlineFields({
 }
 
 export function AddObligation({ entityId, onClose }: { entityId: string; onClose(): void }): ReactNode {
-  const create = useWrite('createObligation');
-  const toast = useToast();
+  const create = useChange('createObligation');
   const form = useForm({
     schema: newObligation,
     defaults: { periodLabel: '', dueDate: '', note: '' },
     async onSubmit(body) {
-      await create({ params: { entityId }, body });
-      toast('Deadline added');
+      await create(
+        { params: { entityId }, body },
+        { entityId, label: `Add a deadline: ${body.periodLabel}`, done: 'Deadline added' },
+      );
       onClose();
     },
   });
@@ -83,15 +84,18 @@ export function EditObligation({
   onClose(): void;
 }): ReactNode {
   const { id, type, periodLabel, dueDate, note, rule } = obligation;
-  const update = useWrite('updateObligation');
+  const update = useChange('updateObligation');
   const withVersion = useEditVersion(obligation.version);
-  const toast = useToast();
   const form = useForm({
     schema: newObligation,
     defaults: { type, periodLabel, dueDate, note },
     async onSubmit(_values, changed) {
-      await withVersion((version) => update({ params: { obligationId: id }, body: { ...changed, version } }));
-      toast('Deadline saved');
+      await withVersion((version) =>
+        update(
+          { params: { obligationId: id }, body: { ...changed, version } },
+          about(obligation, 'Edit', 'Deadline saved'),
+        ),
+      );
       onClose();
     },
   });

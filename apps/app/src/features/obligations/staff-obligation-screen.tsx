@@ -2,34 +2,38 @@ import type { OutputOf } from '@portal/contract';
 import { taskName } from '@portal/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useRead, useWrite } from '@/state/requests';
+import { useChange } from '@/state/outbox/use-change';
+import { useRead } from '@/state/requests';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
+import { Attachments } from '../documents/attachments';
+import { about } from './about';
 import { MarkDone } from './mark-done';
 import { ObligationFacts } from './obligation-facts';
 import { EditObligation } from './obligation-forms';
 
 function Actions({ obligation }: { obligation: OutputOf<'getObligation'> }): ReactNode {
-  const update = useWrite('updateObligation');
-  const remove = useWrite('deleteObligation');
+  const update = useChange('updateObligation');
+  const remove = useChange('deleteObligation');
   const { run, isBusy } = useAction();
   const [sheet, setSheet] = useState<'edit' | 'delete'>();
   const close = (): void => setSheet(undefined);
   const params = { obligationId: obligation.id };
 
-  async function reopen(): Promise<string> {
-    await update({ params, body: { version: obligation.version, status: 'pending' } });
-    return 'Reopened';
+  async function reopen(): Promise<void> {
+    await update(
+      { params, body: { version: obligation.version, status: 'pending' } },
+      about(obligation, 'Reopen', 'Reopened'),
+    );
   }
 
-  async function removeAndLeave(): Promise<string> {
-    await remove({ params });
+  async function removeAndLeave(): Promise<void> {
+    await remove({ params }, about(obligation, 'Delete', 'Deadline deleted'));
     router.dismissTo(`/staff/entities/${obligation.entityId}`);
-    return 'Deadline deleted';
   }
 
   return (
@@ -71,7 +75,9 @@ export function StaffObligationScreen(): ReactNode {
         {(data) => (
           <>
             <Actions obligation={data} />
-            <ObligationFacts obligation={data} today={data.today} isForStaff />
+            <ObligationFacts obligation={data} today={data.today} isForStaff>
+              <Attachments obligation={data} />
+            </ObligationFacts>
           </>
         )}
       </Loaded>

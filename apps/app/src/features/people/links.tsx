@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
+import { useChange } from '@/state/outbox/use-change';
 import { useWrite } from '@/state/requests';
-import { useAction } from '@/state/use-action';
+import { useAction, useToast } from '@/state/use-action';
 import { IconButton } from '@/ui/button';
 import { Confirm } from '@/ui/sheet';
 
@@ -10,23 +11,30 @@ export interface Named {
 }
 
 export function useLink(): (client: Named, entity: Named) => void {
-  const link = useWrite('linkClient');
+  const link = useChange('linkClient');
   const { run } = useAction();
   return (client, entity) =>
     run(async () => {
-      await link({ params: { entityId: entity.id, userId: client.id } });
-      return `${client.name} can now see ${entity.name}`;
+      await link(
+        { params: { entityId: entity.id, userId: client.id } },
+        {
+          entityId: entity.id,
+          label: `Link ${client.name} to ${entity.name}`,
+          done: `${client.name} can now see ${entity.name}`,
+        },
+      );
     });
 }
 
 export function UnlinkButton({ client, entity }: { client: Named; entity: Named }): ReactNode {
   const unlink = useWrite('unlinkClient');
+  const toast = useToast();
   const { run } = useAction();
   const [isAsking, setIsAsking] = useState(false);
 
-  async function unlinkNow(): Promise<string> {
+  async function unlinkNow(): Promise<void> {
     await unlink({ params: { entityId: entity.id, userId: client.id } });
-    return `${client.name} can no longer see ${entity.name}`;
+    toast(`${client.name} can no longer see ${entity.name}`);
   }
 
   return (

@@ -22,7 +22,7 @@ function AdminActions({ person }: { person: Person }): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
   const [invitation, setInvitation] = useState<Invitation>();
 
-  async function inviteAgain(): Promise<undefined> {
+  async function inviteAgain(): Promise<void> {
     setInvitation(await renew({ params: { userId: person.id } }));
   }
 

@@ -2,6 +2,7 @@ import type { EntitySummary, Person } from '@portal/contract';
 import { ENTITY_KIND_NAMES } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useList } from '@/state/requests';
+import { Avatar } from '@/ui/avatar';
 import { PickerSheet } from '@/ui/picker-sheet';
 
 const limit = 20;
@@ -25,22 +26,33 @@ export function PersonPicker({
       {...props}
       list={list}
       onSearch={setSearch}
-      arePeople
-      subtitleOf={(person) => person.email}
+      rowFor={({ name, email }) => ({
+        title: name,
+        subtitle: email,
+        leading: <Avatar name={name} isPerson />,
+      })}
     />
   );
 }
 
-export function BusinessPicker(props: PickerProps<EntitySummary>): ReactNode {
+export function BusinessPicker({
+  withPersonal,
+  ...props
+}: PickerProps<EntitySummary> & { withPersonal?: boolean }): ReactNode {
   const [search, setSearch] = useState('');
-  const list = useList('listEntities', { query: { search, only: 'businesses', limit } });
+  const list = useList('listEntities', {
+    query: { search, only: withPersonal ? undefined : 'businesses', limit },
+  });
   return (
     <PickerSheet
       {...props}
       list={list}
       onSearch={setSearch}
-      arePeople={false}
-      subtitleOf={(entity) => entity.companyNumber ?? ENTITY_KIND_NAMES[entity.kind]}
+      rowFor={({ name, kind, companyNumber }) => ({
+        title: name,
+        subtitle: companyNumber ?? ENTITY_KIND_NAMES[kind],
+        leading: <Avatar name={name} isPerson={kind === 'personal'} />,
+      })}
     />
   );
 }

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   tabs: { borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 4, gap: 2 },
+  // Sized by its label, so that five fit across a 320 px screen.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 4, gap: 2 },
   pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
 });

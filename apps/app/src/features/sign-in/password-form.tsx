@@ -1,5 +1,6 @@
 import { credentials, type Portal } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
+import { deviceStorage } from '@/platform/device-storage';
 import { useWrite } from '@/state/requests';
 import { useSession } from '@/state/store';
 import { Button } from '@/ui/button';
@@ -9,6 +10,8 @@ import { useForm } from '@/ui/form/use-form';
 import { DemoAccounts } from './demo-accounts';
 import { deviceSecret } from './device-secret';
 import { Entrance } from './entrance';
+
+const CODE_LIFE_MS = 10 * 60 * 1000;
 
 interface PasswordFormProps {
   portal: Portal | undefined;
@@ -35,17 +38,25 @@ export function PasswordForm({
     onSubmit: (body) => signIn({ body }).then(session.begin),
   });
 
-  async function sendLink(): Promise<void> {
+  async function checkedEmail(): Promise<string | null> {
     form.clearErrors();
-    if (!(await form.trigger('email', { shouldFocus: true }))) return;
-    const address = form.getValues('email').trim();
+    return (await form.trigger('email', { shouldFocus: true })) ? form.getValues('email').trim() : null;
+  }
+
+  async function sendLink(): Promise<void> {
+    const address = await checkedEmail();
+    if (!address) return;
     setIsSending(true);
+    deviceStorage.set('link-asked-at', String(Date.now()));
     await requestLink({ body: { email: address, deviceSecret: deviceSecret() } }).then(
       () => onLinkSent(address),
       form.showFailure,
     );
     setIsSending(false);
   }
+
+  // A phone may discard this page while its owner fetches the code.
+  const mayHaveCode = !isSending && Date.now() - Number(deviceStorage.get('link-asked-at')) < CODE_LIFE_MS;
 
   function tryDemo(address: string): void {
     form.setValue('email', address);
@@ -60,6 +71,13 @@ export function PasswordForm({
       <FormFailure form={form} />
       <SubmitButton form={form} label="Sign in" />
       <Button label="E-mail me a sign-in link" icon="mail" isBusy={isSending} onPress={sendLink} />
+      {mayHaveCode && (
+        <Button
+          kind="plain"
+          label="I already have a code"
+          onPress={() => checkedEmail().then((address) => address && onLinkSent(address))}
+        />
+      )}
       <Button
         kind="plain"
         label="Forgotten your password?"

@@ -1,6 +1,7 @@
 import { ENTITY_VIEWS, type EntityView } from '@portal/contract';
 import { DUE_SOON_DAYS, londonDate } from '@portal/domain';
-import { type ReactNode, useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useList, useRead } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
 import { Button } from '@/ui/button';
@@ -43,8 +44,16 @@ const VIEWS: Record<EntityView, { label: string; title: string; message: string 
 export function StaffHomeScreen(): ReactNode {
   const { isWide } = useWidth();
   const isAdmin = useIsAdmin();
-  const [search, setSearch] = useState('');
-  const [view, setView] = useState<EntityView>('all');
+  const inAddress = useLocalSearchParams<{ search?: string; view?: string }>();
+  const [search, setSearch] = useState(String(inAddress.search ?? ''));
+  const [view, setView] = useState(ENTITY_VIEWS.find((known) => known === inAddress.view) ?? 'all');
+  // Kept in the address, so that a reload or a bookmark shows the same list.
+  useFocusEffect(
+    useCallback(
+      () => router.setParams({ search: search || undefined, view: view === 'all' ? undefined : view }),
+      [search, view],
+    ),
+  );
   const [sheet, setSheet] = useState<'add' | 'invite'>();
   const entities = useList('listEntities', { query: { search, view } });
   const counts = useRead('countEntities', {}).data;
@@ -77,7 +86,7 @@ export function StaffHomeScreen(): ReactNode {
   return (
     <Screen title="Clients" actions={actions} maxWidth={1600} hasOwnScroll>
       <MailNotice />
-      <SearchBar label="Search clients" onSearch={setSearch} autoFocus={isWide}>
+      <SearchBar label="Search clients" initialText={search} onSearch={setSearch} autoFocus={isWide}>
         <Chips label="Show" options={options} value={view} onChange={setView} />
       </SearchBar>
       <LongList

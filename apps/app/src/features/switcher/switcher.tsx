@@ -2,7 +2,6 @@ import type { EntitySummary } from '@portal/contract';
 import { ENTITY_KIND_NAMES } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePrefetch } from '@/state/requests';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
@@ -13,9 +12,6 @@ import { Text } from '@/ui/text';
 import { RADIUS, useColours, useWidth } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { ownName, useChooseEntity, useCurrentEntity } from './current-entity';
-
-/** Enough to make the next tap instant, without a burst of requests for a client with fifty companies. */
-const PREFETCHED = 6;
 
 function EntityRow({
   entity,
@@ -49,7 +45,6 @@ function EntityRow({
 export function Switcher(): ReactNode {
   const { data: current, entities } = useCurrentEntity();
   const choose = useChooseEntity();
-  const prefetch = usePrefetch();
   const colours = useColours();
   const { isWide } = useWidth();
   const [isOpen, setIsOpen] = useState(false);
@@ -57,12 +52,6 @@ export function Switcher(): ReactNode {
     (sum, entity) => (entity === current ? sum : sum + entity.overdueCount),
     0,
   );
-
-  function open(): void {
-    setIsOpen(true);
-    for (const { id } of entities.slice(0, PREFETCHED))
-      prefetch('getDashboard', { params: { entityId: id } });
-  }
 
   function switchTo(entity: EntitySummary): void {
     setIsOpen(false);
@@ -76,7 +65,7 @@ export function Switcher(): ReactNode {
         <Touchable
           aria-label={`${ownName(current)}${elsewhere}. Switch company`}
           aria-expanded={isOpen}
-          onPress={open}
+          onPress={() => setIsOpen(true)}
           ground="surface"
           box={[styles.chip, { borderColor: colours.hairline }]}
         >

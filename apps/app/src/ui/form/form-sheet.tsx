@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { askBeforeLeaving } from '@/platform/leaving';
 import { Button } from '../button';
 import { Sheet, SheetButtons } from '../sheet';
 import { Text } from '../text';
@@ -10,6 +11,8 @@ interface FormSheetProps<Values extends FieldValues> {
   title: string;
   form: Form<Values>;
   submitLabel: string;
+  /** For a form that holds something of value before anything is typed, such as a scan. */
+  isPrecious?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -19,7 +22,9 @@ export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Valu
   const { title, form, submitLabel, onClose, children } = props;
   const [isAsking, setIsAsking] = useState(false);
   const { isDirty, errors, isSubmitted } = form.formState;
-  const close = (): void => (isDirty ? setIsAsking(true) : onClose());
+  const hasUnsavedWork = isDirty || Boolean(props.isPrecious);
+  const close = (): void => (hasUnsavedWork ? setIsAsking(true) : onClose());
+  useEffect(() => (hasUnsavedWork ? askBeforeLeaving(() => setIsAsking(true)) : undefined), [hasUnsavedWork]);
   const hasFieldErrors = isSubmitted && Object.keys(errors).some((name) => name !== 'root');
 
   const footer = isAsking ? (

@@ -1,0 +1,1 @@
+export { ReportDetail as default } from '@/features/documents/routes';

@@ -1,0 +1,1 @@
+export { ReportList as default } from '@/features/documents/routes';

@@ -1,0 +1,31 @@
+import { type ReactNode, useEffect } from 'react';
+import { useList, useRead } from '@/state/requests';
+import { entitiesConfirmed } from '@/state/saved-slice';
+import { useAppDispatch } from '@/state/store';
+import { useCurrentEntity } from '../switcher/current-entity';
+
+/** Enough for nearly everyone, without a burst of requests for a client with fifty companies. */
+const MOST_ENTITIES = 5;
+
+function KeepEntity({ entityId }: { entityId: string }): ReactNode {
+  const params = { entityId };
+  useRead('getDashboard', { params });
+  useRead('getEntity', { params });
+  useList('listDocuments', { params, query: {} });
+  useList('listDocuments', { params, query: { category: 'report' } });
+  return null;
+}
+
+/** Keeps a client's main screens fetched, so that they open at once and with no connection. */
+export function KeepForOffline(): ReactNode {
+  const { entities, data: current } = useCurrentEntity();
+  const dispatch = useAppDispatch();
+  useRead('getMe', {});
+  useRead('getPortal', {});
+  useEffect(() => {
+    if (entities.length > 0) dispatch(entitiesConfirmed(entities.map(({ id }) => id)));
+  }, [entities, dispatch]);
+
+  const kept = entities.filter((entity, index) => index < MOST_ENTITIES || entity === current);
+  return kept.map(({ id }) => <KeepEntity key={id} entityId={id} />);
+}

@@ -1,0 +1,43 @@
+import { type InputOf, type Route, type RouteName, routes } from '@portal/contract';
+import type { Session } from '../session';
+import type { ApiError, Result } from '../transport';
+import type { Upload } from '../upload-request';
+import type { Entry, UploadEntry } from './entry';
+
+const FILE_LOST: ApiError = {
+  code: 'not_found',
+  message: 'This device no longer has the file. Please add it again.',
+};
+
+/** Whether sending the same thing later could succeed with no help from anyone. */
+export function isPassing(error: ApiError): boolean {
+  return error.code === 'unreachable' || error.code === 'rate_limited' || error.code === 'not_signed_in';
+}
+
+export function deliverChange(session: Session, { name, input, id }: Entry): Promise<Result<unknown>> {
+  return session.call(name, input as InputOf<RouteName>, { idempotencyKey: id });
+}
+
+/** Both steps can be repeated. If only the reply to the second was lost, the file is not sent again. */
+export async function deliverUpload(
+  session: Session,
+  { input, file }: UploadEntry,
+  bytes: Uint8Array | null,
+  watch: Pick<Upload, 'onProgress' | 'signal'>,
+): Promise<Result<unknown>> {
+  const described = await session.call('createDocument', input);
+  if (described.error || described.data.uploadState === 'done' || watch.signal.aborted) return described;
+  if (!bytes) return { error: FILE_LOST };
+  return session.call(
+    'uploadContent',
+    { params: input.params },
+    { upload: { bytes, mime: file.mime, ...watch } },
+  );
+}
+
+/** The record that an edit is for, as it now stands. It is read from the path that the edit goes to. */
+export function fetchEdited(session: Session, { name, input }: Entry): Promise<Result<unknown>> {
+  const isItsRead = (other: Route): boolean => other.method === 'GET' && other.path === routes[name].path;
+  const [readName] = Object.entries(routes).find(([, route]) => isItsRead(route)) ?? [];
+  return session.call(readName as RouteName, { params: input.params } as InputOf<RouteName>);
+}

@@ -1,0 +1,46 @@
+import type { InputOf } from '@portal/contract';
+import type { AcceptedMime } from '@portal/domain';
+import type { ApiError, Call } from '../transport';
+
+/** A write that has not reached the server yet. It is stored as JSON, so later releases must read this shape. */
+export interface Entry extends Call {
+  /** Also its idempotency key and, for an upload, the document's id. */
+  id: string;
+  /** Its place in the queue. */
+  order: number;
+  /** What it does, in words fit to show. */
+  label: string;
+  entityId: string | null;
+  /** Writes to one record are sent in order, and a refused one holds back those after it. */
+  recordId: string;
+  /** Set for an upload, whose bytes are stored beside it. */
+  file?: { mime: AcceptedMime; sizeBytes: number };
+  refusal?: ApiError;
+}
+
+export type UploadEntry = Entry & {
+  name: 'createDocument';
+  input: InputOf<'createDocument'>;
+  file: NonNullable<Entry['file']>;
+};
+
+export function isUpload(entry: Entry): entry is UploadEntry {
+  return entry.file !== undefined;
+}
+
+export function versionIn(value: unknown): number | undefined {
+  return (value as { version?: number } | undefined)?.version;
+}
+
+export function withVersion(entry: Entry, version: number | undefined): Entry {
+  return { ...entry, input: { ...entry.input, body: { ...(entry.input.body as object), version } } };
+}
+
+/** The first entry that is neither refused nor behind a refused one. */
+export function nextToSend(entries: readonly Entry[]): Entry | undefined {
+  const heldRecords = new Set<string>();
+  return entries.find((entry) => {
+    if (entry.refusal) heldRecords.add(entry.recordId);
+    return !heldRecords.has(entry.recordId);
+  });
+}

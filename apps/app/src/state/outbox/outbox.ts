@@ -1,0 +1,156 @@
+import { otherTabs } from '@/platform/other-tabs';
+import type { Session } from '../session';
+import type { Result } from '../transport';
+import { deliverChange, deliverUpload, fetchEdited, isPassing } from './deliver';
+import { type Entry, isUpload, nextToSend, versionIn, withVersion } from './entry';
+import type { EntryStore } from './entry-store';
+import { createLane } from './lane';
+import type { Progress } from './slice';
+
+/** How long a form waits for the server's answer before it is told that its change is queued. */
+const PATIENCE_MS = 4000;
+
+type NewEntry = Omit<Entry, 'order'>;
+
+export interface Outbox {
+  /** Stores a change and tries it at once. Null means that it is queued. A prompt refusal is not kept. */
+  change(entry: NewEntry): Promise<Result<unknown> | null>;
+  /** Resolves once the file is safe on the device. */
+  upload(entry: NewEntry, bytes: Uint8Array): Promise<void>;
+  /** Tries a refused entry again. An edit that was stale goes on top of the record as it now stands. */
+  retry(entry: Entry): Promise<void>;
+  discard(id: string): Promise<void>;
+  fileOf(id: string): Promise<Uint8Array | null>;
+  /** Sends whatever is waiting. */
+  send(): void;
+  close(): void;
+}
+
+interface Listener {
+  onEntries(entries: Entry[]): void;
+  onProgress(progress: Progress | null): void;
+  /** The server answered, or could not be reached. */
+  onOutcome(entry: Entry, result: Result<unknown>): Promise<void>;
+}
+
+/** One person's queued writes. Files have a lane of their own, so a large one holds up no change. */
+export function openOutbox(session: Session, store: EntryStore, listener: Listener): Outbox {
+  const waiters = new Map<string, (result: Result<unknown> | null) => void>();
+  let uploading: { id: string; stop: AbortController } | undefined;
+  let isClosed = false;
+
+  /** A change whose form is still waiting for the answer is not shown as queued. */
+  async function show(): Promise<void> {
+    const entries = await store.list();
+    if (!isClosed) listener.onEntries(entries.filter(({ id }) => !waiters.has(id)));
+  }
+
+  function announce(): Promise<void> {
+    otherTabs.tell();
+    return show();
+  }
+
+  async function deliver(entry: Entry): Promise<Result<unknown>> {
+    if (!isUpload(entry)) return deliverChange(session, entry);
+    const { id } = entry;
+    const stop = new AbortController();
+    uploading = { id, stop };
+    const onProgress = (share: number): void => listener.onProgress({ id, percent: Math.floor(share * 100) });
+    return deliverUpload(session, entry, await store.fileOf(id), { onProgress, signal: stop.signal });
+  }
+
+  /** Later edits of a record were made on top of this one, so they move to the record's new version with it. */
+  async function passOnVersion(edit: Entry, record: unknown): Promise<void> {
+    const seen = versionIn(edit.input.body);
+    if (seen === undefined) return;
+    for (const later of await store.list()) {
+      const isOnTop =
+        later.id !== edit.id && later.recordId === edit.recordId && versionIn(later.input.body) === seen;
+      if (isOnTop) await store.replace(withVersion(later, versionIn(record)));
+    }
+  }
+
+  async function sendNext(isInLane: (entry: Entry) => boolean): Promise<'more' | 'idle' | 'wait'> {
+    const entry = nextToSend((await store.list()).filter(isInLane));
+    if (!entry || isClosed) return 'idle';
+    const result = await deliver(entry);
+    const wasDiscarded = uploading?.id === entry.id && uploading.stop.signal.aborted;
+    if (isClosed) return 'idle';
+    if (!wasDiscarded) await listener.onOutcome(entry, result);
+    if (isUpload(entry)) listener.onProgress(null);
+    if (wasDiscarded) return 'more';
+    if (result.error && isPassing(result.error)) return 'wait';
+
+    const waiter = waiters.get(entry.id);
+    waiter?.(result);
+    if (!result.error) await passOnVersion(entry, result.data);
+    await (result.error && !waiter
+      ? store.replace({ ...entry, refusal: result.error })
+      : store.remove(entry.id));
+    waiters.delete(entry.id);
+    await announce();
+    return 'more';
+  }
+
+  const changes = createLane('changes', () => sendNext((entry) => !isUpload(entry)));
+  const files = createLane('files', () => sendNext(isUpload));
+
+  function send(): void {
+    // A locked keychain is tried again by the lanes.
+    show().catch(() => undefined);
+    changes.run();
+    files.run();
+  }
+
+  const stopListening = otherTabs.listen(show);
+
+  return {
+    async change(entry) {
+      const answer = new Promise<Result<unknown> | null>((resolve) => waiters.set(entry.id, resolve));
+      await store.add(entry);
+      const patience = new Promise<void>((resolve) => setTimeout(resolve, PATIENCE_MS));
+      const result = (await Promise.race([answer, changes.run(), patience])) ?? null;
+      if (!result) {
+        waiters.delete(entry.id);
+        await announce();
+      }
+      return result;
+    },
+
+    async upload(entry, bytes) {
+      await store.add(entry, bytes);
+      await announce();
+      files.run();
+    },
+
+    async retry(entry) {
+      let again = entry;
+      if (entry.refusal?.code === 'stale') {
+        const { data, error } = await fetchEdited(session, entry);
+        if (error) throw error;
+        await passOnVersion(entry, data);
+        again = withVersion(entry, versionIn(data));
+      }
+      await store.replace({ ...again, refusal: undefined });
+      send();
+    },
+
+    async discard(id) {
+      await store.remove(id);
+      if (uploading?.id === id) uploading.stop.abort();
+      await announce();
+      send();
+    },
+
+    fileOf: store.fileOf,
+    send,
+
+    close() {
+      isClosed = true;
+      uploading?.stop.abort();
+      changes.stop();
+      files.stop();
+      stopListening();
+    },
+  };
+}
