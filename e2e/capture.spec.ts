@@ -2,7 +2,7 @@ import { PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
 import { samplePdf } from '@portal/server/testing';
 import sharp from 'sharp';
 import { lookEveryWay, sample, test } from './capture-fixtures';
-import { button, expect, heading, PHONE, text } from './fixtures';
+import { button, expect, heading, link, PHONE, text } from './fixtures';
 
 test.use({
   permissions: ['camera'],
@@ -133,6 +133,16 @@ test('the scanner is accessible, and keeps its pages as the window changes', asy
   await button(page, 'Rotate').click();
   await lookEveryWay(page, 'scan-pages');
   await expect(button(page, 'Use 2 pages')).toBeVisible();
+});
+
+test('Back asks before it loses a scan', async ({ page, client: _ }) => {
+  await link(page, 'Dashboard').click();
+  await link(page, 'Documents').click();
+  await openScanner(page);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Use 1 page')).toBeVisible();
+  await page.evaluate(() => history.back());
+  await expect(text(page, 'Discard 1 page?')).toBeVisible();
 });
 
 test.describe('with the camera refused', () => {
