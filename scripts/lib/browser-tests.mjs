@@ -10,16 +10,26 @@ function chromiumOnPath() {
     .find((path) => existsSync(path));
 }
 
+const playwright = () => tool('@playwright/test', 'playwright');
+
 /**
- * Runs Playwright on a fresh web build. Without PORTAL_CHROMIUM, its config uses Playwright's own browser.
+ * Builds the web app, and finds or installs a browser. Without PORTAL_CHROMIUM, Playwright uses its own.
+ * @returns {Promise<NodeJS.ProcessEnv>}
+ */
+export async function prepareBrowser() {
+  await buildWeb();
+  const chromium = process.env.PORTAL_CHROMIUM || chromiumOnPath();
+  if (!chromium) await step('Installing Chromium', [...playwright(), 'install', 'chromium']);
+  return { PORTAL_CHROMIUM: chromium };
+}
+
+/**
  * @param {string[]} args
  * @param {NodeJS.ProcessEnv} [env]
  * @returns {Promise<number>} The exit code.
  */
 export async function runBrowserTests(args, env = {}) {
-  await buildWeb();
-  const playwright = tool('@playwright/test', 'playwright');
-  const chromium = process.env.PORTAL_CHROMIUM || chromiumOnPath();
-  if (!chromium) await step('Installing Chromium', [...playwright, 'install', 'chromium']);
-  return run([...playwright, 'test', '-c', 'e2e', ...args], { env: { ...env, PORTAL_CHROMIUM: chromium } });
+  return run([...playwright(), 'test', '-c', 'e2e', ...args], {
+    env: { ...env, ...(await prepareBrowser()) },
+  });
 }

@@ -1,5 +1,6 @@
 import type { Store, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { removeLeftoverFiles } from '@/platform/save-file';
+import { scanNote } from '@/platform/scan-note';
 import { vault } from '@/platform/vault';
 import { api, tagsChanged } from './api';
 import { deviceCache } from './device-cache';
@@ -69,6 +70,7 @@ export function openDeviceData(userId: string, store: Store<AppState>, session: 
     stop,
     async clear(hasChosenToLeave) {
       stop();
+      scanNote.set(null);
       removeLeftoverFiles();
       await cache.remove();
       if (hasChosenToLeave || (await vault.names()).length === 0) await vault.wipe();

@@ -30,7 +30,13 @@ export function PasswordPrompt({ wasWrong, onPassword }: PasswordPromptProps): R
       >
         <Column gap={12} style={{ width: '100%', maxWidth: 320 }}>
           {wasWrong && <Notice tone="bad">That password didn’t open it. Try again.</Notice>}
-          <TextField form={form} name="password" label="PDF password" kind="password" autoFocus={wasWrong} />
+          <TextField
+            form={form}
+            name="password"
+            label="PDF password"
+            kind="filePassword"
+            autoFocus={wasWrong}
+          />
           <SubmitButton form={form} label="Open" />
         </Column>
       </EmptyState>

@@ -17,6 +17,8 @@ const KINDS = {
   username: { ...literal, inputMode: 'email', autoComplete: 'username' },
   password: { ...literal, autoComplete: 'current-password' },
   newPassword: { ...literal, autoComplete: 'new-password' },
+  /** Not the portal's own, so password managers should neither offer nor save it. */
+  filePassword: { ...literal, autoComplete: 'off' },
   code: { ...literal, autoCapitalize: 'characters', autoComplete: 'one-time-code' },
   reference: { ...literal, autoCapitalize: 'characters', autoComplete: 'off' },
   digits: { ...literal, inputMode: 'numeric', autoComplete: 'off' },
@@ -38,7 +40,7 @@ export function TextField<Values extends FieldValues>(
   const { field, fieldState } = useController({ control: form.control, name });
   const [isRevealed, setIsRevealed] = useState(false);
   const noteId = useId();
-  const isSecret = kind === 'password' || kind === 'newPassword';
+  const isSecret = kind === 'password' || kind === 'newPassword' || kind === 'filePassword';
   return (
     <Field {...frame} error={fieldState.error?.message} noteId={noteId}>
       <Column justify="center">
