@@ -23,7 +23,8 @@ export interface SealedFile extends StagedFile {
  */
 function through(bytes: Bytes, cipher: Duplex): Readable {
   const input = Readable.from(bytes, { highWaterMark: 1 });
-  const output = new PassThrough();
+  // In object mode, reading does not copy the waiting chunks into one.
+  const output = new PassThrough({ objectMode: true, highWaterMark: 4 });
   for (const stream of [input, cipher]) stream.on('error', (error: Error) => output.destroy(error));
   // An error that comes before the reader does is still thrown when it starts to read.
   output.on('error', () => {}).once('close', () => input.destroy());

@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { LRUCache } from 'lru-cache';
 import type { Storage } from './storage';
 
 const BUFFER_BYTES = 256 * 1024;
@@ -25,11 +26,15 @@ export function diskStorage(dataDir: string): Storage {
   const incoming = join(dataDir, 'incoming');
   const pathOf = (key: string): string => join(dataDir, 'files', key);
   const namesInUse = new Set<string>();
+  const durableFolders = new LRUCache<string, true>({ max: 1000 });
 
   async function makeFolderFor(key: string): Promise<void> {
-    await mkdir(dirname(pathOf(key)), PRIVATE_FOLDER);
+    const folder = dirname(pathOf(key));
+    const isNew = (await mkdir(folder, PRIVATE_FOLDER)) !== undefined;
+    if (!isNew && durableFolders.has(folder)) return;
     const steps = ['files', ...key.split('/').slice(0, -1)];
     await Promise.all(steps.map((_, depth) => syncFolder(join(dataDir, ...steps.slice(0, depth)))));
+    durableFolders.set(folder, true);
   }
 
   return {

@@ -43,6 +43,8 @@ export class ThumbnailDrawer {
       maxThreads,
       idleTimeout: 60 * SECOND_MS,
     });
+    // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
+    this.#pool.on('error', () => {});
   }
 
   /** Takes `bytes` over: they may be gone afterwards. */
