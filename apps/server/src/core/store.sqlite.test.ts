@@ -4,7 +4,9 @@ import { expect, test } from 'vitest';
 import { openPortal } from '../testing/vitest';
 
 async function readableIn(folder, texts) {
-  const files = await Promise.all((await readdir(folder)).map((name) => readFile(join(folder, name))));
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  const paths = entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+  const files = await Promise.all(paths.map((path) => readFile(path)));
   expect(Buffer.concat(files).length).toBeGreaterThan(50_000);
   return texts.filter((text) => files.some((bytes) => bytes.includes(text)));
 }

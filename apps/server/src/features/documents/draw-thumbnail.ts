@@ -1,4 +1,5 @@
 import type { AcceptedMime } from '@portal/domain';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { SECOND_MS } from '../../core/clock';
@@ -31,29 +32,33 @@ async function drawPicture(bytes: Uint8Array): Promise<Drawing> {
   return { jpeg: await shrink(image), pageCount: 1 };
 }
 
-/** Pictures are decoded on sharp's threads, and PDFs in worker threads that end when idle. */
+/** Pictures are decoded on sharp's threads, and PDFs in a worker thread that ends when idle. */
 export class ThumbnailDrawer {
   readonly #pool: Piscina<{ bytes: Uint8Array; longEdgePx: number }, FirstPage | 'locked'>;
 
-  constructor(maxThreads: number) {
+  /** A worker holds about 70 MB, so there is one. PDFs queue here, where their time limit has not begun. */
+  readonly #inTurn = pLimit(1);
+
+  constructor() {
     this.#pool = new Piscina({
       filename: new URL('./pdf-worker.js', import.meta.url).href,
       execArgv: [],
       minThreads: 0,
-      maxThreads,
+      maxThreads: 1,
       idleTimeout: 60 * SECOND_MS,
     });
     // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
     this.#pool.on('error', () => {});
   }
 
-  /** Takes `bytes` over: they may be gone afterwards. */
-  async draw(bytes: Uint8Array<ArrayBuffer>, mime: AcceptedMime): Promise<Drawing> {
+  async draw(bytes: Uint8Array, mime: AcceptedMime): Promise<Drawing> {
     if (mime !== 'application/pdf') return drawPicture(bytes);
-    const page = await this.#pool.run(
-      // Drawn large and then shrunk, small print looks like print.
-      { bytes, longEdgePx: 2 * LONG_EDGE_PX },
-      { transferList: [bytes.buffer], signal: AbortSignal.timeout(TIME_LIMIT_S * SECOND_MS) },
+    const page = await this.#inTurn(() =>
+      this.#pool.run(
+        // Drawn large and then shrunk, small print looks like print.
+        { bytes, longEdgePx: 2 * LONG_EDGE_PX },
+        { signal: AbortSignal.timeout(TIME_LIMIT_S * SECOND_MS) },
+      ),
     );
     if (page === 'locked') return page;
     const { rgba, width, height, pageCount } = page;

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { samplePdf } from '../../testing';
 import { dumpTables } from '../../testing/dump';
 import { listenAs } from '../../testing/live-client';
+import { openPortal } from '../../testing/vitest';
 import { filing, of } from './testing/filing';
 
 const NOT_FOUND = { status: 404 };
@@ -222,4 +223,19 @@ test('lists come newest first, by filter and search, and a new upload shifts no 
   expect((await client.refusal('listDocuments', { params, query: { cursor: 'x' } })).fields).toHaveProperty(
     'cursor',
   );
+});
+
+test('a client’s ID cannot be refiled under someone else’s Personal', async () => {
+  const portal = await openPortal();
+  const [owner, other] = [await portal.addClient(), await portal.addClient()];
+  const passport = await portal.addDocument({
+    entityId: owner.personalEntityId,
+    ownerId: owner.id,
+    category: 'id',
+  });
+  const body = { version: passport.version, entityId: other.personalEntityId };
+  expect(await portal.admin.refusal('updateDocument', { ...of(passport), body })).toMatchObject({
+    fields: { entityId: expect.stringContaining('stays under their own Personal') },
+  });
+  expect(await portal.as(other.email).refusal('getContent', of(passport))).toMatchObject(NOT_FOUND);
 });

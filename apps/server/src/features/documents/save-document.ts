@@ -1,6 +1,6 @@
 import type { NewDocument } from '@portal/contract';
 import { categoriesFor, isIdentityCategory, isStaff, mayChangeDocument } from '@portal/domain';
-import { requireEntity } from '../../core/access';
+import { requireEntity, requirePerson } from '../../core/access';
 import { ApiError, fieldError, notFound, requireVersion } from '../../core/errors';
 import { fold } from '../../core/search';
 import type { Tx } from '../../core/transaction';
@@ -20,7 +20,7 @@ import {
 type Details = Omit<NewDocument, 'obligationId'>;
 type Columns = Pick<DocumentRow, 'entityId' | 'title' | 'searchText' | 'category' | 'taxYear' | 'isFirmOnly'>;
 
-async function checkedColumns(tx: Tx, person: Person, details: Details): Promise<Columns> {
+async function checkedColumns(tx: Tx, person: Person, details: Details, ownerId: string): Promise<Columns> {
   const { entityId, title, category, taxYear, isFirmOnly } = details;
   if (!categoriesFor(person.role).includes(category)) {
     throw new ApiError('forbidden', 'Only your accountant can publish a report.');
@@ -34,6 +34,11 @@ async function checkedColumns(tx: Tx, person: Person, details: Details): Promise
       'entityId',
       'File ID and proof of address under Personal, where co-directors cannot see them.',
     );
+  }
+  if (isIdentityCategory(category) && entity.ownerId !== ownerId) {
+    const owner = await requirePerson(tx.db, person.firmId, ownerId);
+    if (!isStaff(owner.role))
+      throw fieldError('entityId', `ID that ${owner.name} sent stays under their own Personal.`);
   }
   return { entityId, title, searchText: fold(title), category, taxYear, isFirmOnly: isFirmOnly ? 1 : 0 };
 }
@@ -74,7 +79,7 @@ async function insertRow(tx: Tx, person: Person, id: string, columns: Columns): 
     thumbnailChecksum: null,
     thumbnailAttempts: 0,
     pageCount: null,
-    isOpenedByStaff: 0,
+    isOpenedByStaff: isStaff(person.role) ? 1 : 0,
     version: 1,
     createdAt: tx.now.toISOString(),
   };
@@ -94,7 +99,7 @@ export async function describeDocument(
   if (known && (known.ownerId !== person.userId || known.state === 'removed')) throw notFound();
   if (known?.state === 'done') return requireDocument(tx.db, person, id);
 
-  const columns = await checkedColumns(tx, person, details);
+  const columns = await checkedColumns(tx, person, details, person.userId);
   const row = known
     ? await applyColumns(tx, person, known, columns)
     : await insertRow(tx, person, id, columns);
@@ -113,7 +118,12 @@ export async function changeDocument(
   if (!mayChangeDocument(person, ownershipOf(row))) {
     throw new ApiError('forbidden', 'You can change only the documents that you uploaded.');
   }
-  const columns = await checkedColumns(tx, person, { ...row, isFirmOnly: row.isFirmOnly === 1, ...changes });
+  const columns = await checkedColumns(
+    tx,
+    person,
+    { ...row, isFirmOnly: row.isFirmOnly === 1, ...changes },
+    row.ownerId,
+  );
   requireVersion(row, version);
   if (columns.category === 'report' && row.mime && row.mime !== 'application/pdf') {
     throw fieldError('category', 'A report must be a PDF, and this is a picture.');

@@ -1,3 +1,4 @@
+import { MAX_FILE_BYTES } from '@portal/domain';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../../core/dependencies';
 import { messageOf } from '../../core/errors';
@@ -32,6 +33,8 @@ export async function keepThumbnail(tx: Tx, id: string, outcome: Outcome): Promi
 export class Thumbnails {
   readonly #limit = pLimit(AT_ONCE);
   readonly #inHand = new Map<string, Promise<void>>();
+  /** Shared with the workers and used again, or a run of large files would pile up waiting to be collected. */
+  readonly #spareMemory: SharedArrayBuffer[] = [];
   #drawer: Promise<ThumbnailDrawer> | undefined;
   #isStopped = false;
 
@@ -94,14 +97,19 @@ export class Thumbnails {
 
   async #draw(row: DocumentRow): Promise<Drawing> {
     if (!row.mime) throw new Error('it has no content');
-    this.#drawer ??= import('./draw-thumbnail').then(({ ThumbnailDrawer }) => new ThumbnailDrawer(AT_ONCE));
+    this.#drawer ??= import('./draw-thumbnail').then(({ ThumbnailDrawer }) => new ThumbnailDrawer());
     const drawer = await this.#drawer;
-    const bytes = new Uint8Array(row.sizeBytes);
-    let offset = 0;
-    for await (const chunk of await this.deps.files.open(contentPlace(row), row.contentChecksum)) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
+    const memory = this.#spareMemory.pop() ?? new SharedArrayBuffer(MAX_FILE_BYTES);
+    try {
+      const bytes = new Uint8Array(memory, 0, row.sizeBytes);
+      let offset = 0;
+      for await (const chunk of await this.deps.files.open(contentPlace(row), row.contentChecksum)) {
+        bytes.set(chunk, offset);
+        offset += chunk.length;
+      }
+      return await drawer.draw(bytes, row.mime);
+    } finally {
+      this.#spareMemory.push(memory);
     }
-    return drawer.draw(bytes, row.mime);
   }
 }

@@ -5,6 +5,12 @@ import type { Files } from '../../core/files';
 import type { Download } from '../../http/download';
 import { contentPlace, type DocumentRow } from './rows';
 
+/**
+ * Once the directory passes 64 kB, yazl counts a ZIP64 ending in the size but writes one only if told to.
+ * This many entries stay under that, however long their names.
+ */
+const MAX_PLAIN_ENTRIES = 100;
+
 /** Numbers a name that is taken, comparing as Windows and macOS do, so that unzipping overwrites nothing. */
 function uniqueNamer(): (path: string) => string {
   const lastNumbers = new Map<string, number>();
@@ -44,8 +50,9 @@ export async function zipOf(files: Files, name: string, rows: readonly DocumentR
     });
   }
 
+  const ending = { forceZip64Format: rows.length > MAX_PLAIN_ENTRIES, comment: '' };
   // A declared length lets the reader tell a cut download from a whole one, through any proxy.
   // The typings leave out the size that yazl documents for this callback.
-  const sizeBytes = await new Promise<number>((resolve) => zip.end(undefined, resolve as () => void));
+  const sizeBytes = await new Promise<number>((resolve) => zip.end(ending, resolve as () => void));
   return { mime: 'application/zip', fileName: `${safeName(name)}.zip`, sizeBytes, bytes: output };
 }
