@@ -40,7 +40,7 @@ export async function lookEveryWay(page, name: string) {
     })) {
       await page.emulateMedia({ colorScheme });
       await expect(page.getByRole('heading').last()).toHaveCSS('color', ink);
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       const faults = violations.map(
         ({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200))}`,
       );

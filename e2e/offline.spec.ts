@@ -1,5 +1,5 @@
 import { cacheHolds, readDevice } from './device';
-import { pdfFile, pick, sha256, storedDocuments } from './files';
+import { pdfFile, sha256, storedDocuments } from './files';
 import {
   ADMIN_EMAIL,
   button,
@@ -13,24 +13,7 @@ import {
   test,
   text,
 } from './fixtures';
-
-const banner = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
-
-async function clientOfAlder(page, portal) {
-  const company = await portal.addEntity({ name: 'Alder Ltd' });
-  const client = await portal.addClient({ name: 'Jo Example', entityIds: [company.id] });
-  await portal.addObligation({ entityId: company.id, dueDate: '2027-08-07' });
-  await portal.addDocument({ entityId: company.id, title: 'March statement' });
-  await signIn(page, client.email);
-  await cacheHolds(page, 'March statement');
-  return { company, client };
-}
-
-async function queue(page, file) {
-  await button(page, 'Add').click();
-  await pick(page, file);
-  await button(page, 'Send').click();
-}
+import { banner, clientOfAlder, queue } from './offline-steps';
 
 test.use({ viewport: PHONE });
 
@@ -157,40 +140,6 @@ test('unsent work outlasts a session that was ended elsewhere, but only for its 
   ]);
 });
 
-test('a cut upload and then a lost reply make one document', async ({ page, portal }) => {
-  const { company } = await clientOfAlder(page, portal);
-  let attempts = 0;
-  await page.route('**/content', async (route) => {
-    attempts += 1;
-    if (attempts === 2) await route.fetch();
-    await route.abort();
-  });
-  const file = pdfFile('Lease.pdf');
-  await link(page, 'Documents').click();
-  await queue(page, file);
-  await expect(link(page, 'Lease')).toBeVisible();
-  await expect.poll(async () => (await readDevice(page)).fileHashes).toEqual([]);
-
-  expect(attempts).toBe(2);
-  const leases = (await storedDocuments(portal, company.id)).filter(({ title }) => title === 'Lease');
-  expect(leases.map(({ bytes }) => sha256(bytes))).toEqual([sha256(file.buffer)]);
-});
-
-test('a refused upload shows why, holds up no other, and can be retried', async ({ page, portal }) => {
-  await clientOfAlder(page, portal);
-  await page.route('**/content', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }), {
-    times: 1,
-  });
-  await link(page, 'Documents').click();
-  await queue(page, [pdfFile('First.pdf'), pdfFile('Second.pdf')]);
-  await expect(text(page, 'refused a file of this size')).toBeVisible();
-  await expect(link(page, 'Second')).toContainText('Uploaded');
-
-  await page.reload();
-  await button(page, 'Retry').click();
-  await expect(link(page, 'First')).toContainText('Uploaded');
-});
-
 test('another company and its tasks open offline, and an unlinked one is forgotten', async ({
   page,
   portal,
@@ -214,69 +163,21 @@ test('another company and its tasks open offline, and an unlinked one is forgott
   await expect.poll(async () => (await readDevice(page)).opened).not.toMatch(/Alder|March statement/);
 });
 
-test.describe('staff changes made offline', () => {
-  async function writeNote(page, note) {
-    await button(page, 'Edit').click();
-    await field(page, 'Note to the client').fill(note);
-    await button(page, 'Save').click();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-  }
+test('saved documents can be filtered and renamed offline', async ({ page, portal, context }) => {
+  const { company } = await clientOfAlder(page, portal);
+  await portal.addDocument({ entityId: company.id, title: 'Wages', category: 'payroll' });
+  await cacheHolds(page, 'Wages');
+  await context.setOffline(true);
+  await link(page, 'Documents').click();
+  await button(page, /^Category: /).click();
+  await button(page, 'Payroll').click();
+  await expect(link(page, /Wages|March/)).toHaveText([/Wages/]);
 
-  test('go in order, each once, even when a reply is lost', async ({ page, portal, context }) => {
-    const company = await portal.addEntity();
-    const { id } = await portal.addObligation({ entityId: company.id });
-    await signIn(page, ADMIN_EMAIL, { path: `/staff/obligations/${id}` });
-    await expect(heading(page, 'What this is')).toBeVisible();
-    await context.setOffline(true);
-    await writeNote(page, 'First thought');
-    await writeNote(page, 'Second thought');
-    await button(page, 'Mark as done').click();
-    await expect(banner(page)).toContainText('3 waiting');
-
-    let isReplyLost = true;
-    await page.route(`**/api/obligations/${id}`, async (route) => {
-      if (route.request().method() !== 'PATCH' || !isReplyLost) return route.fallback();
-      isReplyLost = false;
-      await route.fetch();
-      await route.abort();
-    });
-    await context.setOffline(false);
-    await expect(button(page, 'Reopen')).toBeVisible();
-    const stored = await portal.as(ADMIN_EMAIL).call('getObligation', { params: { obligationId: id } });
-    expect(stored).toMatchObject({ note: 'Second thought', status: 'done', version: 4 });
-  });
-
-  test('stay visible when stale, holding back only their own record', async ({ page, portal, context }) => {
-    const admin = portal.as(ADMIN_EMAIL);
-    const company = await portal.addEntity();
-    const { id, version } = await portal.addObligation({ entityId: company.id, dueDate: '2027-08-07' });
-    const params = { obligationId: id };
-    await signIn(page, ADMIN_EMAIL, { path: `/staff/obligations/${id}` });
-    await cacheHolds(page, company.name);
-    await page.route('**/api/**', (route) => route.abort());
-    await context.setOffline(true);
-    await writeNote(page, 'Mine');
-    await button(page, 'Mark as done').click();
-    await button(page, 'Back').click();
-    await button(page, 'Edit details').click();
-    await field(page, 'Name').fill('Renamed Ltd');
-    await button(page, 'Save').click();
-    await expect(banner(page)).toContainText('3 waiting');
-
-    await admin.call('updateObligation', { params, body: { version, dueDate: '2027-08-09' } });
-    await page.unrouteAll();
-    await context.setOffline(false);
-    await expect(heading(page, 'Renamed Ltd')).toBeVisible();
-    await button(page, 'View what is not sent').click();
-    await expect(text(page, 'Someone else changed this')).toBeVisible();
-    expect(await admin.call('getObligation', { params })).toMatchObject({ note: '', status: 'pending' });
-
-    await button(page, 'Apply mine anyway').click();
-    await expect(text(page, 'Nothing is waiting now.')).toBeVisible();
-    expect(await admin.call('getObligation', { params })).toMatchObject({
-      note: 'Mine',
-      dueDate: '2027-08-09',
-      status: 'done',
-    });
-  });
+  await link(page, 'Wages').click();
+  await button(page, /^Edit/).click();
+  await field(page, 'Title').fill('June wages');
+  await button(page, 'Save').click();
+  await expect(banner(page)).toContainText('1 waiting');
+  await context.setOffline(false);
+  await expect(heading(page, 'June wages')).toBeVisible();
 });

@@ -29,7 +29,7 @@ const test = base.extend<object, { demoUrl: string }>({
 async function look(page, name, ready) {
   await expect(ready.first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const faults = violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200))}`);
   expect.soft(faults, name).toEqual([]);
   expect.soft(await page.evaluate(() => document.body.scrollWidth - innerWidth), name).toBe(0);

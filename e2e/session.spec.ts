@@ -1,10 +1,10 @@
 import { cacheHolds } from './device';
 import { button, expect, fill, heading, link, signIn, TEST_PASSWORD, test } from './fixtures';
+import { banner } from './offline-steps';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const REFRESH = '**/api/sessions/refresh';
 const task = (page) => link(page, 'Submit VAT return by 7 Aug');
-const banner = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
 
 let company: { id: string };
 

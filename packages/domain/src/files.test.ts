@@ -11,6 +11,7 @@ import {
 import { SEEDED } from './testing/arbitraries';
 
 test.each([
+  ['<html>expected a %PDF- header</html>', null],
   ['%PDF-1.7', 'application/pdf'],
   [`${' '.repeat(1019)}%PDF-2.0`, 'application/pdf'],
   [`${' '.repeat(1020)}%PDF-2.0`, null],

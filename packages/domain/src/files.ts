@@ -18,7 +18,7 @@ export function typeOfContent(bytes: Uint8Array): AcceptedMime | 'image/heic' | 
   if (head.startsWith('\x89PNG\r\n\x1a\n')) return 'image/png';
   if (/^ftyp(hei[cxms]|hev[cx]|mif1|msf1)/.test(head.slice(4))) return 'image/heic';
   // A ZIP file that begins with a PDF is not one.
-  return head.includes('%PDF-') && !head.startsWith('PK\x03\x04') ? 'application/pdf' : null;
+  return /%PDF-(\d|$)/.test(head) && !head.startsWith('PK\x03\x04') ? 'application/pdf' : null;
 }
 
 /** Why a file of this size cannot be taken, or null if it can. */

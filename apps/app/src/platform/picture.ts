@@ -8,6 +8,7 @@ export async function redrawPicture(
   bytes: Uint8Array,
   from: PictureType,
   mime: Picture['mime'],
+  leastPx: number,
 ): Promise<Picture> {
   const source = writeScratchFile(from.replace('/', '.'), bytes);
   const context = ImageManipulator.manipulate(source.uri);
@@ -16,7 +17,7 @@ export async function redrawPicture(
   try {
     const upright = await context.renderAsync();
     held.push(upright);
-    const small = await context.resize(shrunk(upright)).renderAsync();
+    const small = await context.resize(shrunk(upright, leastPx)).renderAsync();
     held.push(small);
     const format = mime === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
     const { uri, width, height } = await small.saveAsync({ format, compress: JPEG_QUALITY });

@@ -16,9 +16,10 @@ export async function redrawPicture(
   bytes: Uint8Array,
   from: PictureType,
   mime: Picture['mime'],
+  leastPx: number,
 ): Promise<Picture> {
   const upright = await decode(new Blob([bytes as BlobPart], { type: from }));
-  const { width, height } = shrunk(upright);
+  const { width, height } = shrunk(upright, leastPx);
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   if (mime === 'image/jpeg') {

@@ -8,4 +8,6 @@ export interface Vault {
   remove(name: string): Promise<void>;
   /** Removes every value, and the key. */
   wipe(): Promise<void>;
+  /** Asks the system not to clear the store when space is short. Some browsers ask the person. */
+  askToKeep(): void;
 }

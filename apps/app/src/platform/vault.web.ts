@@ -51,6 +51,7 @@ const encrypted: Vault = {
 
   remove: (name) => del(name, store),
   wipe: () => clear(store),
+  askToKeep: () => void navigator.storage.persist(),
 };
 
 const values = new Map<string, Uint8Array>();
@@ -61,6 +62,7 @@ const inMemory: Vault = {
   put: async (name, bytes) => void values.set(name, bytes),
   remove: async (name) => void values.delete(name),
   wipe: async () => values.clear(),
+  askToKeep() {},
 };
 
 /** A demo served over plain http on a local network has no WebCrypto, so it keeps nothing past a reload. */

@@ -30,12 +30,19 @@ export function openDeviceData(userId: string, store: Store<AppState>, session: 
   const theirs = userVault(userId);
   const cache = deviceCache(theirs);
   let isClosed = false;
+  let hasAskedToKeep = false;
+
+  function askOnceToKeep(): void {
+    if (!hasAskedToKeep) vault.askToKeep();
+    hasAskedToKeep = true;
+  }
 
   const outbox = openOutbox(session, entryStore(theirs), {
     onEntries: (entries) => dispatch(entriesChanged(entries)),
     onProgress: (progress) => dispatch(progressChanged(progress)),
     async onOutcome(entry, { error }) {
       dispatch(reachabilityChanged(error?.code !== 'unreachable'));
+      if (error?.code === 'unreachable') askOnceToKeep();
       if (error && error.code !== 'stale') return;
       dispatch(api.util.invalidateTags(tagsChanged(isUpload(entry) ? 'uploadContent' : entry.name)));
       // An upload keeps its row until the list has the document to put in its place.

@@ -39,17 +39,19 @@ const UNREACHABLE: ApiError = {
   message: 'We can’t reach the portal. Check your connection and try again.',
 };
 
-/** A proxy in front of the portal has a limit of its own. Trying again would never end. */
-const TOO_LARGE_FOR_PROXY: ApiError = {
-  code: 'too_large',
-  message: 'Your firm’s server refused a file of this size.',
-};
+/** A proxy or firewall in front of the portal has rules of its own. Trying again unasked would never end. */
+function refusalOfFile(status: number): ApiError {
+  return status === 413
+    ? { code: 'too_large', message: 'Your firm’s server refused a file of this size.' }
+    : { code: 'forbidden', message: 'Your network, or your firm’s, would not let this file through.' };
+}
 
 const TIMEOUT_MS = 20_000;
 
 function readReply(route: Route, status: number, text: string): Result<unknown> {
   if (status === 204 && !route.output) return { data: undefined };
-  if (status === 413 && !text.startsWith('{')) return { error: TOO_LARGE_FOR_PROXY };
+  const isProxysRefusal = status >= 400 && status < 500 && status !== 408 && !text.startsWith('{');
+  if (route.takes && isProxysRefusal) return { error: refusalOfFile(status) };
   const reply = JSON.parse(text);
   return status < 300 && route.output ? { data: reply } : { error: errorReply.parse(reply) };
 }

@@ -19,6 +19,8 @@ export const expoCrypto = {
   async aesDecryptAsync({ bytes }, key, { additionalData }) {
     const cipher = createDecipheriv('aes-256-gcm', key.bytes, bytes.subarray(0, 12));
     cipher.setAAD(additionalData).setAuthTag(bytes.subarray(-16));
-    return new Uint8Array(Buffer.concat([cipher.update(bytes.subarray(12, -16)), cipher.final()]));
+    // As on Android 9 and earlier, where the result is as long as the ciphertext and its tag.
+    const spare = Buffer.alloc(process.env.EXPO_OS === 'android' ? 16 : 0);
+    return new Uint8Array(Buffer.concat([cipher.update(bytes.subarray(12, -16)), cipher.final(), spare]));
   },
 };

@@ -17,6 +17,29 @@ interface SheetProps {
   children: ReactNode;
 }
 
+export function SheetHeader(props: { title: string; closeLabel?: string; onClose(): void }): ReactNode {
+  return (
+    <Row justify="space-between" style={styles.header}>
+      <Heading level={2} size="large">
+        {props.title}
+      </Heading>
+      <IconButton label={props.closeLabel ?? 'Close'} icon="close" onPress={props.onClose} />
+    </Row>
+  );
+}
+
+export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
+  if (!children) return null;
+  return (
+    <>
+      <Divider />
+      <Column padding={16} gap={12}>
+        {children}
+      </Column>
+    </>
+  );
+}
+
 /** A sheet on a phone and a dialog on a wide screen. It is open for as long as it is mounted. */
 export function Sheet({ title, onClose, footer, isFlush, children }: SheetProps): ReactNode {
   const { isWide } = useWidth();
@@ -33,24 +56,14 @@ export function Sheet({ title, onClose, footer, isFlush, children }: SheetProps)
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.ground, ground, isWide && styles.wideGround]}>
         <Card style={isWide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }]}>
-          <Row justify="space-between" style={styles.header}>
-            <Heading level={2} size="large">
-              {title}
-            </Heading>
-            <IconButton label="Close" icon="close" onPress={onClose} />
-          </Row>
+          <SheetHeader title={title} onClose={onClose} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={isFlush ? styles.flush : styles.body}
           >
             {children}
           </ScrollView>
-          {footer && <Divider />}
-          {footer && (
-            <Column padding={16} gap={12}>
-              {footer}
-            </Column>
-          )}
+          <SheetFooter>{footer}</SheetFooter>
         </Card>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>

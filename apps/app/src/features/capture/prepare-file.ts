@@ -18,6 +18,9 @@ interface Sorted<Ready> {
 /** Opening a picture takes four bytes a pixel, and a phone ends an app that asks for much more than this. */
 const MAX_MEGAPIXELS = 70;
 
+/** A long screenshot or till roll keeps this much width, or its figures could not be read. */
+const READABLE_PX = 800;
+
 const DAMAGED =
   'This picture could not be opened, and may be damaged. Take it again, or choose another copy.';
 /** Older Android cannot decode HEIC, and a browser may not have fetched its decoder yet. */
@@ -36,14 +39,19 @@ function megapixels(bytes: Uint8Array): number {
   }
 }
 
-async function redraw(bytes: Uint8Array, from: PictureType, to: Picture['mime']): Promise<Picture> {
+async function redraw(
+  bytes: Uint8Array,
+  from: PictureType,
+  to: Picture['mime'],
+  leastPx = 0,
+): Promise<Picture> {
   const size = megapixels(bytes);
   if (size > MAX_MEGAPIXELS) {
     throw new Refusal(
       `This picture is ${size} megapixels. The most we can take is ${MAX_MEGAPIXELS}. Scan the page instead, or send a smaller copy.`,
     );
   }
-  return redrawPicture(bytes, from, to).catch(() => {
+  return redrawPicture(bytes, from, to, leastPx).catch(() => {
     throw new Refusal(from === 'image/heic' ? NOT_CONVERTED : DAMAGED);
   });
 }
@@ -79,7 +87,12 @@ async function prepareFile(file: LocalFile): Promise<ReadyFile> {
   if (!type) throw new Refusal(typeProblem(type));
   if (type === 'application/pdf') return { name: file.name, mime: type, bytes: original };
 
-  const { mime, bytes } = await redraw(original, type, type === 'image/png' ? type : 'image/jpeg');
+  const { mime, bytes } = await redraw(
+    original,
+    type,
+    type === 'image/png' ? type : 'image/jpeg',
+    READABLE_PX,
+  );
   const stem = file.name.replace(/\.(jpe?g|png|hei[cf]|pdf)$/i, '');
   return { name: `${stem}.${mime === 'image/png' ? 'png' : 'jpg'}`, mime, bytes };
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '@/ui/button';
-import { Card, Column, Divider, Row } from '@/ui/layout';
+import { Card, Column } from '@/ui/layout';
 import { useCountAsOpenSheet } from '@/ui/open-sheets';
-import { Heading } from '@/ui/text';
+import { SheetFooter, SheetHeader } from '@/ui/sheet';
 import { useColours, useWidth } from '@/ui/theme';
 
 interface ScannerFrameProps {
@@ -40,19 +39,9 @@ export function ScannerFrame({
     >
       <Column flex={1} style={[{ backgroundColor: useColours().scrim }, isWide && styles.wideGround]}>
         <Card flex={1} style={isWide ? styles.dialog : [styles.screen, clearOfEdges]}>
-          <Row justify="space-between" style={styles.header}>
-            <Heading level={2} size="large">
-              {title}
-            </Heading>
-            <IconButton label={closeLabel} icon="close" onPress={onClose} />
-          </Row>
+          <SheetHeader title={title} closeLabel={closeLabel} onClose={onClose} />
           {children}
-          {footer && <Divider />}
-          {footer && (
-            <Column padding={16} gap={12}>
-              {footer}
-            </Column>
-          )}
+          <SheetFooter>{footer}</SheetFooter>
         </Card>
       </Column>
     </Modal>
@@ -63,5 +52,4 @@ const styles = StyleSheet.create({
   wideGround: { alignItems: 'center', justifyContent: 'center', padding: 32 },
   dialog: { width: 720, maxHeight: 860 },
   screen: { borderWidth: 0, borderRadius: 0 },
-  header: { paddingLeft: 16, padding: 8 },
 });

@@ -11,7 +11,7 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
 import { CameraHelp } from './camera-help';
-import { forgetScan } from './interrupted-scan';
+import { forgetScan, noteScan } from './interrupted-scan';
 import { PageReview } from './page-review';
 import type { ReadyFile } from './prepare-file';
 import { ScannerFrame } from './scanner-frame';
@@ -59,7 +59,10 @@ export function Scanner({ context, onDone, onPickInstead, onClose }: ScannerProp
 
   async function finish(): Promise<void> {
     const file = await scan.join();
-    if (file) leave(() => onDone(file));
+    if (!file) return;
+    // The note stays until the form is sent or closed, since until then the PDF is only in memory.
+    noteScan({ context, hasPages });
+    onDone(file);
   }
 
   function body(): ReactNode {

@@ -8,6 +8,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Skeleton } from '@/ui/states';
+import { forgetScan } from '../capture/interrupted-scan';
 import { prepareFiles } from '../capture/prepare-file';
 import { Scanner } from '../capture/scanner';
 import type { Target } from './target';
@@ -45,7 +46,10 @@ async function prepare(files: LocalFile[]): Promise<Step> {
 export function useAddDocuments(extraSources: readonly Source[] = []): AddDocuments {
   const [open, setOpen] = useState<{ target: Target } & Step>();
   const { run } = useAction();
-  const close = (): void => setOpen(undefined);
+  function close(): void {
+    forgetScan();
+    setOpen(undefined);
+  }
   const begin: AddDocuments['begin'] = (target, step = { step: 'choose' }) => setOpen({ target, ...step });
 
   async function take(target: Target, files: LocalFile[]): Promise<void> {

@@ -2,7 +2,6 @@ import type { Document, Obligation } from '@portal/contract';
 import { mayChangeDocument, taskName } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useChange } from '@/state/outbox/use-change';
-import { useList } from '@/state/requests';
 import { useIdentity } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Button, IconButton } from '@/ui/button';
@@ -16,6 +15,7 @@ import { DocumentRow, filedAs } from './document-row';
 import { shelfPath } from './paths';
 import { targetForObligation } from './target';
 import { Thumbnail } from './thumbnail';
+import { useDocuments } from './use-documents';
 import { type DocumentOrUpload, isUnsent, useWithUploads } from './use-rows';
 
 const NONE: Document[] = [];
@@ -29,7 +29,7 @@ function FiledDocumentPicker({
 }): ReactNode {
   const { id: obligationId, entityId } = obligation;
   const [search, setSearch] = useState('');
-  const documents = useList('listDocuments', { params: { entityId }, query: { search, limit: 20 } });
+  const documents = useDocuments(entityId, { search, limit: 20 });
   const attach = useChange('attachDocument');
   const { run } = useAction();
 
@@ -70,7 +70,7 @@ export function Attachments({ obligation }: { obligation: Obligation }): ReactNo
   ]);
   const detach = useChange('detachDocument');
   const { run } = useAction();
-  const list = useList('listDocuments', { params: { entityId }, query: { obligationId } });
+  const list = useDocuments(entityId, { obligationId });
   // The obligation itself says when there are none, so that needs no reply and no connection.
   const rows = useWithUploads(documentIds.length === 0 && !list.data ? { ...list, data: NONE } : list, {
     entityId,

@@ -10,6 +10,7 @@ import { useFollowEntity } from '../switcher/follow-entity';
 import { DocumentScreen } from './document-screen';
 import { type Shelf, shelfPath } from './paths';
 import { ShelfScreen } from './shelf-screen';
+import { useDocument } from './use-documents';
 
 function ClientShelf({ shelf }: { shelf: Shelf }): ReactNode {
   return (
@@ -56,7 +57,7 @@ function shelfRoutes(shelf: Shelf): Record<'Layout' | 'List' | 'Detail', () => R
     Detail() {
       const { documentId, entityId = '' } = useLocalSearchParams<{ documentId: string; entityId?: string }>();
       const { role } = useIdentity();
-      const document = useRead('getDocument', { params: { documentId } });
+      const document = useDocument(documentId);
       const listHref = shelfPath(role, entityId, shelf);
       return (
         <>

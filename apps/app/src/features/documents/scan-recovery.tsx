@@ -31,7 +31,7 @@ export function ScanRecovery(): ReactNode {
       onClose={() => setLost(undefined)}
       footer={<Button kind="primary" icon="camera" label="Scan again" onPress={() => scanAgain(lost)} />}
     >
-      <Text>The app closed while the camera was open, so the scan was not kept.</Text>
+      <Text>The app closed before the scan was sent, so it was not kept.</Text>
     </Sheet>
   );
 }

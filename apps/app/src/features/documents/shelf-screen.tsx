@@ -10,7 +10,6 @@ import {
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { saveFile } from '@/platform/save-file';
-import { useList } from '@/state/requests';
 import { useIdentity, useSession } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
@@ -28,6 +27,7 @@ import { categoryOptions, taxYearOptions } from './choices';
 import { DocumentRow } from './document-row';
 import { type Shelf, shelfPath } from './paths';
 import { targetForEntity } from './target';
+import { useDocuments } from './use-documents';
 import { isUnsent, useWithUploads } from './use-rows';
 
 const EMPTY = {
@@ -92,7 +92,7 @@ export function ShelfScreen({
   const side = isStaff(role) ? 'staff' : 'client';
   const category = isReports ? 'report' : chosenCategory;
   const query = { search: search || undefined, taxYear, category };
-  const documents = useList('listDocuments', { params: { entityId }, query });
+  const documents = useDocuments(entityId, query);
   const rows = useWithUploads(documents, { entityId, category: isReports ? 'report' : undefined });
   const canAdd = !isReports || side === 'staff';
   const isUsable = category && categoriesFor(role).includes(category) && !isIdentityCategory(category);

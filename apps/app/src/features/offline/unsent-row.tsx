@@ -72,7 +72,11 @@ export function UnsentRow({ entry }: { entry: Entry }): ReactNode {
       {isAsking && (
         <Confirm
           title={`Discard “${label}”?`}
-          message="It has not been sent, and will be deleted from this device."
+          message={
+            file
+              ? 'It will be deleted from this device, and taken back if it has already arrived.'
+              : 'This change will not be sent.'
+          }
           confirmLabel="Discard"
           onConfirm={() => run(() => outbox.discard(entry.id))}
           onClose={() => setIsAsking(false)}

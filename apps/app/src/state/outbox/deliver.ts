@@ -14,8 +14,10 @@ export function isPassing(error: ApiError): boolean {
   return error.code === 'unreachable' || error.code === 'rate_limited' || error.code === 'not_signed_in';
 }
 
-export function deliverChange(session: Session, { name, input, id }: Entry): Promise<Result<unknown>> {
-  return session.call(name, input as InputOf<RouteName>, { idempotencyKey: id });
+export async function deliverChange(session: Session, { name, input, id }: Entry): Promise<Result<unknown>> {
+  const result = await session.call(name, input as InputOf<RouteName>, { idempotencyKey: id });
+  const isAlreadyGone = routes[name].method === 'DELETE' && result.error?.code === 'not_found';
+  return isAlreadyGone ? { data: undefined } : result;
 }
 
 /** Both steps can be repeated. If only the reply to the second was lost, the file is not sent again. */
@@ -23,10 +25,11 @@ export async function deliverUpload(
   session: Session,
   { input, file }: UploadEntry,
   bytes: Uint8Array | null,
-  watch: Pick<Upload, 'onProgress' | 'signal'>,
+  /** `mayStart` is asked just before the bytes set off. */
+  { mayStart, ...watch }: Pick<Upload, 'onProgress' | 'signal'> & { mayStart(): Promise<boolean> },
 ): Promise<Result<unknown>> {
   const described = await session.call('createDocument', input);
-  if (described.error || described.data.uploadState === 'done' || watch.signal.aborted) return described;
+  if (described.error || described.data.uploadState === 'done' || !(await mayStart())) return described;
   if (!bytes) return { error: FILE_LOST };
   return session.call(
     'uploadContent',

@@ -9,9 +9,10 @@ export interface EntryStore {
   /** In the order they were added. */
   list(): Promise<Entry[]>;
   add(entry: Omit<Entry, 'order'>, bytes?: Uint8Array): Promise<void>;
-  /** Does nothing if the entry has gone meanwhile. */
-  replace(entry: Entry): Promise<void>;
-  remove(id: string): Promise<void>;
+  /** False, and does nothing, if the entry has gone meanwhile. */
+  replace(entry: Entry): Promise<boolean>;
+  /** Gives the entry as it last stood. */
+  remove(id: string): Promise<Entry | null>;
   fileOf(id: string): Promise<Uint8Array | null>;
 }
 
@@ -27,7 +28,7 @@ export function entryStore(vault: UserVault): EntryStore {
     const entries = read.filter((entry) => entry !== null).sort((a, b) => a.order - b.order);
     // A file is stored before its entry and removed after it, so a kill can leave one behind.
     for (const name of names.filter((other) => other.startsWith(FILE))) {
-      if (!entries.some(({ id }) => name === FILE + id)) await vault.remove(name);
+      if (!names.includes(name.replace(FILE, ENTRY))) await vault.remove(name);
     }
     return entries;
   }
@@ -42,12 +43,16 @@ export function entryStore(vault: UserVault): EntryStore {
       }),
     replace: (entry) =>
       inTurn(async () => {
-        if ((await vault.names()).includes(ENTRY + entry.id)) await vault.putJson(ENTRY + entry.id, entry);
+        const isThere = (await vault.names()).includes(ENTRY + entry.id);
+        if (isThere) await vault.putJson(ENTRY + entry.id, entry);
+        return isThere;
       }),
     remove: (id) =>
       inTurn(async () => {
+        const entry = await vault.getJson<Entry>(ENTRY + id);
         await vault.remove(ENTRY + id);
         await vault.remove(FILE + id);
+        return entry;
       }),
     fileOf: (id) => vault.getBytes(FILE + id),
   };

@@ -1,5 +1,6 @@
 import type { InputOf } from '@portal/contract';
 import type { AcceptedMime } from '@portal/domain';
+import { randomUuid } from '@/platform/random';
 import type { ApiError, Call } from '../transport';
 
 /** A write that has not reached the server yet. It is stored as JSON, so later releases must read this shape. */
@@ -15,6 +16,8 @@ export interface Entry extends Call {
   recordId: string;
   /** Set for an upload, whose bytes are stored beside it. */
   file?: { mime: AcceptedMime; sizeBytes: number };
+  /** How often an upload's bytes have set off. After the first time, they may have arrived. */
+  startCount?: number;
   refusal?: ApiError;
 }
 
@@ -36,11 +39,25 @@ export function withVersion(entry: Entry, version: number | undefined): Entry {
   return { ...entry, input: { ...entry.input, body: { ...(entry.input.body as object), version } } };
 }
 
-/** The first entry that is neither refused nor behind a refused one. */
+/** The first entry that is neither refused nor behind a refused one. An upload that keeps being cut lets others by. */
 export function nextToSend(entries: readonly Entry[]): Entry | undefined {
   const heldRecords = new Set<string>();
-  return entries.find((entry) => {
+  const ready = entries.filter((entry) => {
     if (entry.refusal) heldRecords.add(entry.recordId);
     return !heldRecords.has(entry.recordId);
   });
+  return ready.sort((one, other) => (one.startCount ?? 0) - (other.startCount ?? 0))[0];
+}
+
+/** Takes back a discarded upload that may have arrived. */
+export function removalOf({ id, label, entityId }: Entry): Omit<Entry, 'order'> {
+  const input = { params: { documentId: id } };
+  return {
+    id: randomUuid(),
+    name: 'removeDocument',
+    input,
+    label: `Take back ${label}`,
+    entityId,
+    recordId: id,
+  };
 }

@@ -1,14 +1,16 @@
 import { otherTabs } from '@/platform/other-tabs';
 import type { Session } from '../session';
-import type { Result } from '../transport';
+import type { ApiError, Result } from '../transport';
 import { deliverChange, deliverUpload, fetchEdited, isPassing } from './deliver';
-import { type Entry, isUpload, nextToSend, versionIn, withVersion } from './entry';
+import { type Entry, isUpload, nextToSend, removalOf, versionIn, withVersion } from './entry';
 import type { EntryStore } from './entry-store';
 import { createLane } from './lane';
 import type { Progress } from './slice';
 
 /** How long a form waits for the server's answer before it is told that its change is queued. */
 const PATIENCE_MS = 4000;
+
+const FAULTS_BORNE = 3;
 
 type NewEntry = Omit<Entry, 'order'>;
 
@@ -19,6 +21,7 @@ export interface Outbox {
   upload(entry: NewEntry, bytes: Uint8Array): Promise<void>;
   /** Tries a refused entry again. An edit that was stale goes on top of the record as it now stands. */
   retry(entry: Entry): Promise<void>;
+  /** An upload that may have arrived is taken back as well. */
   discard(id: string): Promise<void>;
   fileOf(id: string): Promise<Uint8Array | null>;
   /** Sends whatever is waiting. */
@@ -36,6 +39,7 @@ interface Listener {
 /** One person's queued writes. Files have a lane of their own, so a large one holds up no change. */
 export function openOutbox(session: Session, store: EntryStore, listener: Listener): Outbox {
   const waiters = new Map<string, (result: Result<unknown> | null) => void>();
+  const faultCounts = new Map<string, number>();
   let uploading: { id: string; stop: AbortController } | undefined;
   let isClosed = false;
 
@@ -56,7 +60,15 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     const stop = new AbortController();
     uploading = { id, stop };
     const onProgress = (share: number): void => listener.onProgress({ id, percent: Math.floor(share * 100) });
-    return deliverUpload(session, entry, await store.fileOf(id), { onProgress, signal: stop.signal });
+    function mayStart(): Promise<boolean> {
+      entry.startCount = (entry.startCount ?? 0) + 1;
+      return store.replace(entry);
+    }
+    return deliverUpload(session, entry, await store.fileOf(id), {
+      onProgress,
+      mayStart,
+      signal: stop.signal,
+    });
   }
 
   /** Later edits of a record were made on top of this one, so they move to the record's new version with it. */
@@ -70,6 +82,13 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     }
   }
 
+  /** A fault at the server is often over in seconds. */
+  function isWorthAnotherTry({ id }: Entry, error: ApiError): boolean {
+    const faultCount = (faultCounts.get(id) ?? 0) + 1;
+    faultCounts.set(id, faultCount);
+    return error.code === 'internal' && faultCount <= FAULTS_BORNE;
+  }
+
   async function sendNext(isInLane: (entry: Entry) => boolean): Promise<'more' | 'idle' | 'wait'> {
     const entry = nextToSend((await store.list()).filter(isInLane));
     if (!entry || isClosed) return 'idle';
@@ -79,9 +98,10 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     if (!wasDiscarded) await listener.onOutcome(entry, result);
     if (isUpload(entry)) listener.onProgress(null);
     if (wasDiscarded) return 'more';
-    if (result.error && isPassing(result.error)) return 'wait';
-
     const waiter = waiters.get(entry.id);
+    if (result.error && (isPassing(result.error) || (!waiter && isWorthAnotherTry(entry, result.error))))
+      return 'wait';
+
     waiter?.(result);
     if (!result.error) await passOnVersion(entry, result.data);
     await (result.error && !waiter
@@ -136,7 +156,8 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     },
 
     async discard(id) {
-      await store.remove(id);
+      const entry = await store.remove(id);
+      if (entry?.startCount) await store.add(removalOf(entry));
       if (uploading?.id === id) uploading.stop.abort();
       await announce();
       send();
