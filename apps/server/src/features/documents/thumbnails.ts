@@ -13,6 +13,8 @@ const AT_ONCE = 2;
 /** An attempt that ends is final. This stops a file that brings the process down from doing so for ever. */
 const MAX_ATTEMPTS = 3;
 
+const LARGE_BYTES = 1024 * 1024;
+
 type Outcome = { file: SealedFile; pageCount: number } | 'locked' | 'none';
 
 export async function keepThumbnail(tx: Tx, id: string, outcome: Outcome): Promise<void> {
@@ -33,8 +35,9 @@ export async function keepThumbnail(tx: Tx, id: string, outcome: Outcome): Promi
 export class Thumbnails {
   readonly #limit = pLimit(AT_ONCE);
   readonly #inHand = new Map<string, Promise<void>>();
-  /** Shared with the workers and used again, or a run of large files would pile up waiting to be collected. */
-  readonly #spareMemory: SharedArrayBuffer[] = [];
+  /** Large files take turns in one buffer, or a run of them would pile up waiting to be collected. */
+  readonly #largeInTurn = pLimit(1);
+  #largeMemory: SharedArrayBuffer | undefined;
   #drawer: Promise<ThumbnailDrawer> | undefined;
   #isStopped = false;
 
@@ -95,21 +98,24 @@ export class Thumbnails {
     return { file, pageCount: drawing.pageCount };
   }
 
-  async #draw(row: DocumentRow): Promise<Drawing> {
+  #draw(row: DocumentRow): Promise<Drawing> {
+    if (row.sizeBytes < LARGE_BYTES) return this.#drawIn(new ArrayBuffer(row.sizeBytes), row);
+    return this.#largeInTurn(() => {
+      this.#largeMemory ??= new SharedArrayBuffer(MAX_FILE_BYTES);
+      return this.#drawIn(this.#largeMemory, row);
+    });
+  }
+
+  async #drawIn(memory: ArrayBufferLike, row: DocumentRow): Promise<Drawing> {
     if (!row.mime) throw new Error('it has no content');
     this.#drawer ??= import('./draw-thumbnail').then(({ ThumbnailDrawer }) => new ThumbnailDrawer());
     const drawer = await this.#drawer;
-    const memory = this.#spareMemory.pop() ?? new SharedArrayBuffer(MAX_FILE_BYTES);
-    try {
-      const bytes = new Uint8Array(memory, 0, row.sizeBytes);
-      let offset = 0;
-      for await (const chunk of await this.deps.files.open(contentPlace(row), row.contentChecksum)) {
-        bytes.set(chunk, offset);
-        offset += chunk.length;
-      }
-      return await drawer.draw(bytes, row.mime);
-    } finally {
-      this.#spareMemory.push(memory);
+    const bytes = new Uint8Array(memory, 0, row.sizeBytes);
+    let offset = 0;
+    for await (const chunk of await this.deps.files.open(contentPlace(row), row.contentChecksum)) {
+      bytes.set(chunk, offset);
+      offset += chunk.length;
     }
+    return drawer.draw(bytes, row.mime);
   }
 }
