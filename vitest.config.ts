@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
+/** Each test has its own portal, so files can share a process and load the server's modules once. */
+const shared = { isolate: false, restoreMocks: true, unstubEnvs: true };
+
 const server = {
+  ...shared,
   include: ['apps/server/src/**/*.test.ts'],
   testTimeout: 60_000,
   hookTimeout: 60_000,
@@ -8,8 +12,9 @@ const server = {
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
-      { test: { name: 'domain', include: ['packages/*/src/**/*.test.ts'] } },
+      { test: { ...shared, name: 'domain', include: ['packages/*/src/**/*.test.ts'] } },
       {
         test: {
           ...server,
