@@ -60,7 +60,8 @@ test('pages are added, retaken, turned, reordered and removed, and become one PD
     [3, 0],
   ]);
   expect(cachedFiles()).toEqual([]);
-  expect(await recoverInterruptedScan()).toBeNull();
+  // Until the form is sent, the PDF is only in memory, so an app that is ended now must offer to scan again.
+  expect(await recoverInterruptedScan()).toEqual({ context: 'entity-1', file: null });
 });
 
 test('a phone that cannot find page edges uses its plain camera', async () => {

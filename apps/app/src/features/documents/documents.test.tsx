@@ -74,6 +74,7 @@ test('check 9: a page scanned offline is queued, unreadable, and done once the c
   for (const secret of ['Taxi receipt', '%PDF', 'March statement', 'Alder', client.email])
     expect(stored).not.toContain(secret);
   expect(cachedFiles()).toEqual([]);
+  expect(screen.queryByText('Your scan was interrupted')).toBeNull();
 
   goOnline();
   await screen.findByText('Uploaded');
