@@ -48,6 +48,7 @@ async function selectWords(page) {
     .filter({ hasText: /\S{2}/ })
     .first();
   await words.scrollIntoViewIfNeeded();
+  await page.evaluate(() => getSelection().removeAllRanges());
   const { x, y, width, height } = await words.boundingBox();
   await page.mouse.move(x + 1, y + height / 2 - 1);
   await page.mouse.down();
@@ -76,7 +77,8 @@ test('every sample PDF is drawn, and its text can be selected', async ({ page, v
       await view(sample(file));
       await expect(text(page, `Page 1 of ${pages}`)).toBeVisible();
       await expect.poll(() => ink(page)).toBeGreaterThan(20);
-      if (!WITHOUT_TEXT.test(file)) expect.soft(await selectWords(page), file).toMatch(/\S/);
+      // The text is laid out after the ink, and again when the page is fitted, so a drag can come too soon.
+      if (!WITHOUT_TEXT.test(file)) await expect.poll(() => selectWords(page), file).toMatch(/\S/);
     });
   }
 });

@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 const light = {
   page: '#F6F7F5',
@@ -62,8 +63,18 @@ export type Tone = 'muted' | 'accent' | 'good' | 'warning' | 'bad';
 export const RADIUS = { control: 8, card: 12 } as const;
 export const TARGET = 44;
 
+function onThemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** react-native-web's `useColorScheme` subscribes again at each render, and can miss a change meanwhile. */
+export function useIsDark(): boolean {
+  return useSyncExternalStore(onThemeChange, () => Appearance.getColorScheme() === 'dark');
+}
+
 export function useColours(): Colours {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 /** `isWide` has a sidebar, dialogs and tables. `isVeryWide` also sets a list beside its detail. */

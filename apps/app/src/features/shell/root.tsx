@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
 import { Provider } from 'react-redux';
 import { onNetworkChange } from '@/platform/network';
 import { prepareToStartOffline } from '@/platform/offline-start';
@@ -9,7 +8,7 @@ import { createStore, useSession } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
-import { useColours } from '@/ui/theme';
+import { useColours, useIsDark } from '@/ui/theme';
 
 /** Screens draw their own headers. */
 export function PlainStack(): ReactNode {
@@ -29,7 +28,7 @@ function ResumedApp(): ReactNode {
 export function Root(): ReactNode {
   const [store] = useState(createStore);
   useEffect(() => store.stop, [store]);
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   const background = useColours().page;
   return (
     <Provider store={store}>
