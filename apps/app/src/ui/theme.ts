@@ -63,14 +63,23 @@ export type Tone = 'muted' | 'accent' | 'good' | 'warning' | 'bad';
 export const RADIUS = { control: 8, card: 12 } as const;
 export const TARGET = 44;
 
+// Read once and then only from events. `useColorScheme` asks at every render, and in Chromium a render that
+// asks just after a change uses the change up, so the rest of the screen never hears of it.
+let isDark = Appearance.getColorScheme() === 'dark';
+const listeners = new Set<() => void>();
+
+Appearance.addChangeListener(({ colorScheme }) => {
+  isDark = colorScheme === 'dark';
+  for (const listener of listeners) listener();
+});
+
 function onThemeChange(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
-/** react-native-web's `useColorScheme` subscribes again at each render, and can miss a change meanwhile. */
 export function useIsDark(): boolean {
-  return useSyncExternalStore(onThemeChange, () => Appearance.getColorScheme() === 'dark');
+  return useSyncExternalStore(onThemeChange, () => isDark);
 }
 
 export function useColours(): Colours {
