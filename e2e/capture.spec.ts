@@ -1,8 +1,9 @@
 import { PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
 import { samplePdf } from '@portal/server/testing';
 import sharp from 'sharp';
-import { lookEveryWay, sample, test } from './capture-fixtures';
+import { sample, test } from './capture-fixtures';
 import { button, expect, heading, link, PHONE, text } from './fixtures';
+import { lookEveryWay } from './look';
 
 test.use({
   permissions: ['camera'],

@@ -82,3 +82,13 @@ export async function switchTo(page: Page, name: string) {
   await button(page, /Switch company$/).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
 }
+
+/** Opens a destination from the sidebar, the tabs or a phone's "More". */
+export async function goTo(page: Page, name: string) {
+  const inNavigation = (label: string) =>
+    page.getByRole('navigation').getByRole('link', { name: label, exact: true });
+  await page.getByRole('navigation').waitFor();
+  if (await inNavigation(name).isVisible()) return inNavigation(name).click();
+  await inNavigation('More').click();
+  await page.getByRole('main').getByRole('link', { name, exact: true }).click();
+}

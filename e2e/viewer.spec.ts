@@ -2,8 +2,9 @@ import { concatTransformationMatrix, drawObject, PDFDocument } from '@cantoo/pdf
 import { samplePdf } from '@portal/server/testing';
 import Papa from 'papaparse';
 import sharp from 'sharp';
-import { test as base, lookEveryWay, sample } from './capture-fixtures';
+import { test as base, sample } from './capture-fixtures';
 import { button, expect, field, heading, PHONE, text } from './fixtures';
+import { lookEveryWay } from './look';
 
 /** A dark red square in JPEG 2000, which sharp cannot write. */
 const RED_JPX =

@@ -7,12 +7,19 @@ import { JobRunner } from './core/jobs';
 import { LiveHub, type Notice } from './core/live';
 import { mailJob } from './core/mail';
 import { deleteOldReplies } from './core/stored-replies';
+import { bookingFeature } from './features/bookings/feature';
+import { callFeature } from './features/calls/feature';
 import { documentHandlers } from './features/documents/handlers';
 import { removeFilesJob, sweepUploads } from './features/documents/remove-document';
 import { Thumbnails } from './features/documents/thumbnails';
 import { entityHandlers } from './features/entities/handlers';
+import { firmFeature } from './features/firm/feature';
+import { idCheckFeature } from './features/id-checks/feature';
+import { invoiceFeature } from './features/invoices/feature';
+import { letterFeature } from './features/letters/feature';
 import { obligationHandlers } from './features/obligations/handlers';
 import { markOverdue } from './features/obligations/mark-overdue';
+import { type PaymentOptions, paymentFeature } from './features/payments/feature';
 import { peopleHandlers } from './features/people/handlers';
 import { portalHandlers } from './features/portal/handlers';
 import { issueSetUpLink } from './features/portal/set-up';
@@ -20,10 +27,12 @@ import { signInHandlers } from './features/sign-in/handlers';
 import { deleteExpiredLinks } from './features/sign-in/one-time-links';
 import { sessionReplies } from './features/sign-in/session-replies';
 import { buildApp, listen, type PageOptions } from './http/app';
+import type { Feature } from './http/feature';
 
 export interface ServerOptions extends PageOptions {
   /** What the sign-in screen says about a demo. */
   demo?: Portal['demo'];
+  payments?: PaymentOptions;
 }
 
 interface Background {
@@ -45,11 +54,18 @@ function startBackground(
   deps: Dependencies,
   live: LiveHub,
   thumbnails: Thumbnails,
+  features: readonly Feature<object>[],
 ): Background & { onUpload(): void } {
   const runner = new JobRunner(
     deps,
-    [mailJob, removeFilesJob],
-    [markOverdue, deleteExpiredLinks, deleteOldReplies, sweepUploads],
+    [mailJob, removeFilesJob, ...features.flatMap(({ jobs = [] }) => jobs)],
+    [
+      markOverdue,
+      deleteExpiredLinks,
+      deleteOldReplies,
+      sweepUploads,
+      ...features.flatMap(({ nightly = [] }) => nightly),
+    ],
   );
   const notices: Notice[] = [];
   const nightly = new BackgroundTask('The nightly tasks', 5 * SECOND_MS, deps.log, () =>
@@ -66,6 +82,9 @@ function startBackground(
     thumbnails.makePending(),
   );
   const pings = new BackgroundTask('Pinging sockets', 30 * SECOND_MS, deps.log, () => live.ping());
+  const sweeps = features
+    .flatMap(({ sweeps = [] }) => sweeps)
+    .map(({ name, everyMs, run }) => new BackgroundTask(name, everyMs, deps.log, run));
 
   deps.onCommit = (committed) => {
     for (const notice of committed.notices) notices.push(notice);
@@ -76,13 +95,14 @@ function startBackground(
   return {
     onUpload: () => void drawing.run(),
     async catchUp() {
-      for (const task of [nightly, relay, events, jobs, drawing, events]) await task.run();
+      for (const task of [nightly, ...sweeps, relay, events, jobs, drawing, events]) await task.run();
     },
     async close() {
       deps.onCommit = null;
       runner.stop();
-      const tasks = [nightly, jobs, relay, events, drawing, pings];
+      const tasks = [nightly, jobs, relay, events, drawing, pings, ...sweeps];
       await Promise.all([thumbnails.close(), ...tasks.map((task) => task.stop())]);
+      for (const feature of features) await feature.close?.();
     },
   };
 }
@@ -93,6 +113,15 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
   const live = new LiveHub(deps.db, deps.clock);
   const replies = sessionReplies(deps, accessTokens);
   const thumbnails = new Thumbnails(deps);
+  const features = {
+    letter: letterFeature(deps),
+    idCheck: idCheckFeature(deps),
+    firm: firmFeature(deps),
+    invoice: invoiceFeature(deps),
+    payment: paymentFeature(deps, options.payments),
+    booking: bookingFeature(deps),
+    call: callFeature(deps),
+  };
   const handlers = {
     ...portalHandlers(deps, { replies, live, demo: options.demo ?? null }),
     ...signInHandlers(deps, replies),
@@ -100,12 +129,23 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     ...entityHandlers(deps),
     ...obligationHandlers(deps),
     ...documentHandlers(deps, { thumbnails, onUpload: () => background.onUpload() }),
+    ...features.letter.handlers,
+    ...features.idCheck.handlers,
+    ...features.firm.handlers,
+    ...features.invoice.handlers,
+    ...features.payment.handlers,
+    ...features.booking.handlers,
+    ...features.call.handlers,
   };
 
-  const app = await buildApp(deps, { handlers, accessTokens, live }, options);
+  const app = await buildApp(
+    deps,
+    { handlers, accessTokens, live, features: Object.values(features) },
+    options,
+  );
   const address = await listen(app, deps.settings);
   deps.url = deps.settings.publicUrl ?? address;
-  const background = startBackground(deps, live, thumbnails);
+  const background = startBackground(deps, live, thumbnails, Object.values(features));
   const setUpLink = await issueSetUpLink(deps);
   void background.catchUp();
 

@@ -13,10 +13,13 @@ export const ERROR_STATUS = {
   not_found: 404,
   conflict: 409,
   stale: 409,
+  file_changed: 409,
+  slot_taken: 409,
   too_large: 413,
   unsupported_file: 415,
   rate_limited: 429,
   internal: 500,
+  gateway_unavailable: 503,
   mail_unavailable: 503,
 } as const;
 

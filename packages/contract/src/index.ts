@@ -1,18 +1,32 @@
+import { bookingRoutes } from './bookings';
+import { callRoutes } from './calls';
 import { documentRoutes } from './documents';
 import { entityRoutes } from './entities';
+import { firmRoutes } from './firm';
+import { idCheckRoutes } from './id-checks';
+import { invoiceRoutes } from './invoices';
+import { letterRoutes } from './letters';
 import { obligationRoutes } from './obligations';
+import { paymentRoutes } from './payments';
 import { peopleRoutes } from './people';
 import { portalRoutes } from './portal';
 import type { RouteInput, RouteOutput } from './route';
 import { signInRoutes } from './sign-in';
 
+export * from './bookings';
+export * from './calls';
 export * from './documents';
 export * from './entities';
 export * from './errors';
 export * from './fields';
+export * from './firm';
+export * from './id-checks';
+export * from './invoices';
+export * from './letters';
 export * from './links';
 export * from './live';
 export * from './obligations';
+export * from './payments';
 export * from './people';
 export * from './portal';
 export * from './route';
@@ -26,6 +40,13 @@ export const routes = {
   ...entityRoutes,
   ...obligationRoutes,
   ...documentRoutes,
+  ...letterRoutes,
+  ...idCheckRoutes,
+  ...firmRoutes,
+  ...invoiceRoutes,
+  ...paymentRoutes,
+  ...bookingRoutes,
+  ...callRoutes,
 };
 
 export type Routes = typeof routes;

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 
 /** What can change. Reads name the topics they show, and writes the topics they change. */
-export const TOPICS = ['portal', 'people', 'entities', 'obligations', 'documents'] as const;
+export const TOPICS = [
+  'portal',
+  'people',
+  'entities',
+  'obligations',
+  'documents',
+  'letters',
+  'idChecks',
+  'firm',
+  'invoices',
+  'slots',
+  'bookings',
+] as const;
 export type Topic = (typeof TOPICS)[number];
 
 /** Says only what changed. The app fetches it again through the checked route. */

@@ -1,3 +1,5 @@
+export * from './bookings';
+export * from './calls';
 export * from './dates';
 export { canMakeUpAccounts, yearEndAfter } from './deadlines/accounts';
 export { usualConfirmationDate } from './deadlines/confirmation';
@@ -8,7 +10,12 @@ export * from './deadlines/series';
 export * from './documents';
 export * from './entities';
 export * from './files';
+export * from './id-checks';
 export * from './identifiers';
+export * from './invoices';
+export * from './letters';
+export * from './money';
 export * from './obligations';
+export * from './payments';
 export * from './people';
 export * from './tasks';

@@ -1,6 +1,7 @@
 import { errorReply, routes } from '@portal/contract';
 import { describe, expect, test } from 'vitest';
-import { ACTORS, buildWorld, GUARDED_CASES, PUBLIC_CASES } from '../testing/access-cases';
+import { GUARDED_CASES, PUBLIC_CASES } from '../testing/access-cases';
+import { ACTORS, buildWorld } from '../testing/access-world';
 import { dumpTables } from '../testing/dump';
 import { openPortal } from '../testing/vitest';
 

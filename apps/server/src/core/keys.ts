@@ -3,8 +3,25 @@ import type { Database } from '../db/schema';
 import { decrypt, encrypt, KEY_BYTES } from './cipher';
 import type { MasterKey } from './master-key';
 
-const SEALING_PURPOSES = ['references', 'jobs', 'replies'] as const;
-const HASHING_PURPOSES = ['referenceIndex', 'audit', 'storedSecrets', 'refreshRotation', 'requests'] as const;
+const SEALING_PURPOSES = [
+  'references',
+  'jobs',
+  'replies',
+  'signing',
+  'idChecks',
+  'invoices',
+  'credentials',
+  'bookings',
+] as const;
+const HASHING_PURPOSES = [
+  'referenceIndex',
+  'audit',
+  'storedSecrets',
+  'refreshRotation',
+  'requests',
+  'checkouts',
+  'calls',
+] as const;
 const PURPOSES = [...SEALING_PURPOSES, ...HASHING_PURPOSES, 'accessTokens', 'files'] as const;
 
 export interface Keys {

@@ -3,7 +3,7 @@ import { LIVE_SIGNED_OUT } from '@portal/contract';
 import { expect, test } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
 import { addObligation } from '../features/obligations';
-import { buildWorld } from '../testing/access-cases';
+import { buildWorld } from '../testing/access-world';
 import { listenAs, openSocket } from '../testing/live-client';
 import { openPortal } from '../testing/vitest';
 import { DAY_MS, SECOND_MS } from './clock';

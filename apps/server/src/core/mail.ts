@@ -3,7 +3,7 @@ import { enqueue, type JobKind } from './jobs';
 import type { Tx } from './transaction';
 
 /** A message as plain text. Its two parts are both made from this, so users' text stays text. */
-export interface Letter {
+export interface Letter extends Pick<Mail, 'attachments' | 'invitation'> {
   to: string;
   firmName: string;
   subject: string;
@@ -61,7 +61,15 @@ export const mailJob: JobKind<Mail> = {
 
 /** Sends after the commit, and keeps trying for as long as the letter is worth reading. */
 export function queueMail(tx: Tx, letter: Letter, usefulForMs: number): Promise<void> {
-  const { to, firmName, subject } = letter;
-  const mail = { to, senderName: firmName, subject, text: asText(letter), html: asHtml(letter) };
+  const { to, firmName, subject, attachments, invitation } = letter;
+  const mail = {
+    to,
+    senderName: firmName,
+    subject,
+    text: asText(letter),
+    html: asHtml(letter),
+    attachments,
+    invitation,
+  };
   return enqueue(tx, mailJob, mail, usefulForMs);
 }

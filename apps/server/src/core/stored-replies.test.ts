@@ -1,7 +1,8 @@
 import { IDEMPOTENCY_HEADER, routes } from '@portal/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { buildWorld, GUARDED_CASES } from '../testing/access-cases';
+import { GUARDED_CASES } from '../testing/access-cases';
+import { buildWorld } from '../testing/access-world';
 import { dumpTables } from '../testing/dump';
 import { openPortal } from '../testing/vitest';
 import { DAY_MS } from './clock';

@@ -1,12 +1,27 @@
 import { sql } from 'kysely';
 import { firstTables } from './migrations/0001-first-tables';
 import { documents } from './migrations/0002-documents';
+import { idChecks } from './migrations/0003-id-checks';
+import { letters } from './migrations/0004-letters';
+import { firmDetails } from './migrations/0005-firm-details';
+import { invoices } from './migrations/0006-invoices';
+import { payments } from './migrations/0007-payments';
+import { bookings } from './migrations/0008-bookings';
 import type { Database, Engine } from './schema';
 
 export type Migrations = Record<string, (engine: Engine) => string[]>;
 
 /** In order. One that has landed is never edited. */
-export const MIGRATIONS: Migrations = { '0001-first-tables': firstTables, '0002-documents': documents };
+export const MIGRATIONS: Migrations = {
+  '0001-first-tables': firstTables,
+  '0002-documents': documents,
+  '0003-id-checks': idChecks,
+  '0004-letters': letters,
+  '0005-firm-details': firmDetails,
+  '0006-invoices': invoices,
+  '0007-payments': payments,
+  '0008-bookings': bookings,
+};
 
 export class NewerDataError extends Error {}
 

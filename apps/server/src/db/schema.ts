@@ -11,12 +11,21 @@ import type {
   Role,
 } from '@portal/domain';
 import type { Generated, Kysely, Selectable } from 'kysely';
+import type { BookingTables } from './tables/bookings';
+import type { Flag, Timestamp } from './tables/columns';
+import type { FirmTables } from './tables/firm';
+import type { IdCheckTables } from './tables/id-checks';
+import type { InvoiceTables } from './tables/invoices';
+import type { LetterTables } from './tables/letters';
+import type { PaymentTables } from './tables/payments';
 
-/** An instant as ISO text in UTC, which sorts the same on both engines. */
-type Timestamp = string;
-type Flag = 0 | 1;
-
-export interface Schema {
+export interface Schema
+  extends IdCheckTables,
+    LetterTables,
+    FirmTables,
+    InvoiceTables,
+    PaymentTables,
+    BookingTables {
   migrations: { name: string };
   /** One row. `outsideWrites` counts commits by commands that ran beside the server. */
   installation: { id: 1; isDemo: Flag; outsideWrites: number };

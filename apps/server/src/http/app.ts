@@ -9,6 +9,7 @@ import type { LiveHub } from '../core/live';
 import { listeningUrl, type Settings } from '../core/settings';
 import { registerApi } from './api';
 import { replyWithError } from './error-replies';
+import type { Feature } from './feature';
 import type { Handlers } from './handler';
 import { acceptOnlyJson } from './input';
 import { registerLiveSocket } from './live-socket';
@@ -25,7 +26,12 @@ export interface PageOptions {
 
 export async function buildApp(
   deps: Dependencies,
-  parts: { handlers: Handlers<Routes>; accessTokens: AccessTokens; live: LiveHub },
+  parts: {
+    handlers: Handlers<Routes>;
+    accessTokens: AccessTokens;
+    live: LiveHub;
+    features: readonly Feature<object>[];
+  },
   { extraRoutes, webDir = WEB_DIR }: PageOptions,
 ): Promise<FastifyInstance> {
   const { trustedProxies } = deps.settings;
@@ -50,9 +56,11 @@ export async function buildApp(
 
   registerApi(app, deps, parts.accessTokens, parts.handlers);
   registerLiveSocket(app, deps, parts.live);
+  for (const { endpoints } of parts.features) await app.register(async (scope) => endpoints?.(scope));
   await app.register(async (pages) => {
     await registerPageHeaders(pages, deps);
     await extraRoutes?.(pages);
+    for (const feature of parts.features) await pages.register(async (scope) => feature.pages?.(scope));
     await registerWebApp(pages, webDir);
   });
   return app;

@@ -1,3 +1,9 @@
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  base64: string;
+}
+
 export interface Mail {
   to: string;
   /** The name shown beside the sending address. */
@@ -5,6 +11,9 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  attachments?: readonly Attachment[];
+  /** An iCalendar message, which mail programs show as an invitation. */
+  invitation?: { method: 'REQUEST' | 'CANCEL'; content: string };
 }
 
 export interface Mailer {

@@ -21,9 +21,15 @@ export function smtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   });
 
   return {
-    async send({ senderName, ...message }) {
+    async send({ senderName, attachments, invitation, ...message }) {
       await transport.sendMail({
         ...message,
+        attachments: attachments?.map(({ base64, ...file }) => ({
+          ...file,
+          content: base64,
+          encoding: 'base64',
+        })),
+        icalEvent: invitation,
         from: { name: senderName, address: fromAddress },
         headers: { 'Auto-Submitted': 'auto-generated' },
       });

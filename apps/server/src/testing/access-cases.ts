@@ -1,86 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import type { InputOf, RouteName, Routes } from '@portal/contract';
+import type { Routes } from '@portal/contract';
+import { bookingCases } from '../features/bookings/testing/access-cases';
+import { callCases } from '../features/calls/testing/access-cases';
+import { firmCases } from '../features/firm/testing/access-cases';
+import { idCheckCases } from '../features/id-checks/testing/access-cases';
+import { invoiceCases } from '../features/invoices/testing/access-cases';
+import { letterCases } from '../features/letters/testing/access-cases';
+import { paymentCases } from '../features/payments/testing/access-cases';
 import { ADMIN_EMAIL, samplePdf, TEST_PASSWORD, type TestPortal } from '.';
-import type { Input } from './api-client';
+import {
+  ANY_STAFF,
+  type CasesFor,
+  ENTITY_VIEWERS,
+  nothing,
+  OWN_STAFF,
+  ofEntity,
+  type PublicCase,
+  type PublicName,
+  SIGNED_IN,
+  type World,
+} from './access-world';
 
-export const ACTORS = [
-  'nobody',
-  'unlinkedClient',
-  'linkedClient',
-  'accountant',
-  'admin',
-  'otherAdmin',
-] as const;
-export type Actor = (typeof ACTORS)[number];
-
-/** Two firms, in which every list has rows that some actor must not see. */
-export async function buildWorld(portal: TestPortal) {
-  const accountant = await portal.addStaff();
-  const linked = await portal.addClient();
-  const unlinked = await portal.addClient();
-  const invited = await portal.addClient({ hasJoined: false });
-  const entity = await portal.addEntity({ clientIds: [linked.id], accountantId: accountant.id });
-  const unlinkedEntity = await portal.addEntity({ clientIds: [unlinked.id] });
-  const obligation = await portal.addObligation({ entityId: entity.id, dueDate: '2027-01-01' });
-  const unlinkedObligation = await portal.addObligation({ entityId: unlinkedEntity.id });
-
-  const attached = { entityId: entity.id, obligationId: obligation.id };
-  const document = await portal.addDocument(attached);
-  const firmOnly = await portal.addDocument({ ...attached, isFirmOnly: true });
-
-  const { id: firmId } = await portal.addFirm('Another Firm');
-  const otherAdmin = await portal.addStaff({ firmId, role: 'admin' });
-  const otherClient = await portal.addClient({ firmId });
-  const otherEntity = await portal.addEntity({ firmId, clientIds: [otherClient.id] });
-  const otherObligation = await portal.addObligation({ entityId: otherEntity.id });
-
-  const linkedIds = [linked.id, linked.personalEntityId, entity.id, obligation.id, document.id, firmOnly.id];
-  const unlinkedIds = [unlinked.id, unlinked.personalEntityId, unlinkedEntity.id, unlinkedObligation.id];
-  const invitedIds = [invited.id, invited.personalEntityId];
-  const otherFirmIds = [firmId, otherAdmin.id, otherClient.id, otherEntity.id, otherObligation.id];
-  const ownFirmIds = [entity.firmId, accountant.id, ...linkedIds, ...unlinkedIds, ...invitedIds];
-
-  const actors: Record<Actor, { email?: string; foreignIds: string[] }> = {
-    nobody: { foreignIds: [...ownFirmIds, ...otherFirmIds] },
-    unlinkedClient: { email: unlinked.email, foreignIds: [...linkedIds, ...invitedIds, ...otherFirmIds] },
-    linkedClient: {
-      email: linked.email,
-      foreignIds: [...unlinkedIds, ...invitedIds, ...otherFirmIds, firmOnly.id],
-    },
-    accountant: { email: accountant.email, foreignIds: otherFirmIds },
-    admin: { email: ADMIN_EMAIL, foreignIds: otherFirmIds },
-    otherAdmin: { email: otherAdmin.email, foreignIds: ownFirmIds },
-  };
-  return { portal, actors, accountant, linked, unlinked, invited, entity, obligation, document };
-}
-
-export type World = Awaited<ReturnType<typeof buildWorld>>;
-
-type PublicName = { [Name in RouteName]: Routes[Name]['roles'] extends 'public' ? Name : never }[RouteName];
-
-/** `rightful` is written out, not read from the contract, so that a wrong role there fails here. */
-type GuardedCase<Name extends RouteName> = {
-  rightful: readonly Actor[];
-  input(world: World, actor: Actor): Promise<Input<Name>> | Input<Name>;
-};
-
-/** What opens a public route is the secret in its body, whoever sends it. */
-type PublicCase<Name extends RouteName> = {
-  needsEmptyPortal?: true;
-  input(portal: TestPortal): Promise<InputOf<Name>> | InputOf<Name>;
-  /** The body's fields, with the secret wrong. */
-  wrongSecret?: object;
-  /** True if the reply rightly names the person whose secret it was. */
-  signsIn?: true;
-};
-
-const SIGNED_IN = ACTORS.filter((actor) => actor !== 'nobody');
-const ANY_STAFF = ['accountant', 'admin', 'otherAdmin'] as const;
-const OWN_STAFF = ['accountant', 'admin'] as const;
-const ENTITY_VIEWERS = ['linkedClient', ...OWN_STAFF] as const;
-
-const nothing = () => ({});
-const ofEntity = ({ entity }: World) => ({ params: { entityId: entity.id } });
 const ofDocument = ({ document }: World) => ({ params: { documentId: document.id } });
 const RECEIPT = { title: 'Receipt', category: 'receipts', taxYear: '2026-27' } as const;
 
@@ -92,7 +32,14 @@ async function newAttachment({ portal, entity, obligation }: World, isAttached: 
 
 const VAT_RETURN = { type: 'vat', periodLabel: 'Quarter to 30 Jun', dueDate: '2027-08-07' } as const;
 
-export const GUARDED_CASES: { [Name in Exclude<RouteName, PublicName>]: GuardedCase<Name> } = {
+export const GUARDED_CASES: CasesFor<Routes> = {
+  ...letterCases,
+  ...idCheckCases,
+  ...firmCases,
+  ...invoiceCases,
+  ...paymentCases,
+  ...bookingCases,
+  ...callCases,
   createLiveTicket: { rightful: SIGNED_IN, input: nothing },
   signOut: { rightful: SIGNED_IN, input: nothing },
   getMe: { rightful: SIGNED_IN, input: nothing },

@@ -7,6 +7,7 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { TaskLists } from '../obligations/task-lists';
 import { useDashboard } from '../obligations/use-dashboard';
+import { OnboardingBanner } from '../onboarding/onboarding-banner';
 import { useCurrentEntity } from '../switcher/current-entity';
 import { Bars } from './bars';
 import { NextUp } from './next-up';
@@ -54,6 +55,7 @@ export function DashboardScreen(): ReactNode {
   const dashboard = useDashboard(entityId);
   return (
     <Screen title="Dashboard">
+      <OnboardingBanner />
       <Loaded from={entity}>
         {() => <Loaded from={dashboard}>{(data) => <Overview key={entityId} {...data} />}</Loaded>}
       </Loaded>

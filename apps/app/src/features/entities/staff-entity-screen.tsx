@@ -60,6 +60,8 @@ export function StaffEntityScreen(): ReactNode {
           <>
             <Button icon="file" label="Documents" href={`/staff/entities/${entityId}/documents`} />
             <Button icon="report" label="Reports" href={`/staff/entities/${entityId}/reports`} />
+            <Button icon="sign" label="Letters" href={`/staff/entities/${entityId}/letters`} />
+            <Button icon="invoice" label="Invoices" href={`/staff/entities/${entityId}/invoices`} />
             <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
           </>
         )

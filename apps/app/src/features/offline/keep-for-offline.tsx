@@ -2,6 +2,8 @@ import { type ReactNode, useEffect } from 'react';
 import { useList, useRead } from '@/state/requests';
 import { entitiesConfirmed } from '@/state/saved-slice';
 import { useAppDispatch } from '@/state/store';
+import { KeepBookings } from '../bookings/keep-bookings';
+import { KeepInvoices } from '../invoices/keep-invoices';
 import { useCurrentEntity } from '../switcher/current-entity';
 
 /** Enough for nearly everyone, without a burst of requests for a client with fifty companies. */
@@ -13,7 +15,7 @@ function KeepEntity({ entityId }: { entityId: string }): ReactNode {
   useRead('getEntity', { params });
   useList('listDocuments', { params, query: {} });
   useList('listDocuments', { params, query: { category: 'report' } });
-  return null;
+  return <KeepInvoices entityId={entityId} />;
 }
 
 /** Keeps a client's main screens fetched, so that they open at once and with no connection. */
@@ -27,5 +29,12 @@ export function KeepForOffline(): ReactNode {
   }, [entities, dispatch]);
 
   const kept = entities.filter((entity, index) => index < MOST_ENTITIES || entity === current);
-  return kept.map(({ id }) => <KeepEntity key={id} entityId={id} />);
+  return (
+    <>
+      <KeepBookings />
+      {kept.map(({ id }) => (
+        <KeepEntity key={id} entityId={id} />
+      ))}
+    </>
+  );
 }

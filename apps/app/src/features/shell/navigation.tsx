@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRead } from '@/state/requests';
-import { Icon, type IconName } from '@/ui/icon';
+import { useIsAdmin } from '@/state/store';
+import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Mark } from '@/ui/mark';
 import { Text } from '@/ui/text';
 import { RADIUS, useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { type Destination, type Destinations, openTo } from './destinations';
 
-export interface Destination {
-  /** The name of its file or folder among the routes. */
-  route: string;
-  href: string;
-  label: string;
-  icon: IconName;
-}
+const NARROW_PHONE = 360;
 
 interface NavigationProps {
-  destinations: readonly Destination[];
+  destinations: Destinations;
   currentRoute: string | undefined;
 }
 
@@ -26,6 +22,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
   const firmName = useRead('getPortal', {}).data?.firmName;
   const me = useRead('getMe', {}).data;
   const backgroundColor = useColours().brand;
+  const links = openTo([...destinations.tabs, ...destinations.others], useIsAdmin());
   return (
     <Column role="navigation" aria-label="Main" gap={4} style={[styles.sidebar, { backgroundColor }]}>
       <Row style={styles.firm}>
@@ -34,7 +31,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
           {firmName}
         </Text>
       </Row>
-      {destinations.map(({ route, href, label, icon }) => {
+      {links.map(({ route, href, label, icon }) => {
         const isCurrent = route === currentRoute;
         const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
         return (
@@ -67,6 +64,11 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
 
 export function BottomTabs({ destinations, currentRoute }: NavigationProps): ReactNode {
   const colours = useColours();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const more: Destination = { route: 'more', href: destinations.moreHref, label: 'More', icon: 'more' };
+  const currentTab = destinations.others.some(({ route }) => route === currentRoute)
+    ? more.route
+    : currentRoute;
   const bar = {
     backgroundColor: colours.surface,
     borderColor: colours.hairline,
@@ -74,8 +76,8 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
   };
   return (
     <Row role="navigation" aria-label="Main" gap={0} style={[styles.tabs, bar]}>
-      {destinations.map(({ route, href, label, icon }) => {
-        const isCurrent = route === currentRoute;
+      {[...destinations.tabs, more].map(({ route, href, label, shortLabel = label, icon }) => {
+        const isCurrent = route === currentTab;
         const colour = isCurrent ? 'accent' : 'muted';
         return (
           <Touchable
@@ -89,7 +91,7 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
               <Icon name={icon} colour={colour} />
             </Column>
             <Text size="caption" strong={isCurrent} colour={colour} maxFontSizeMultiplier={1.4}>
-              {label}
+              {isNarrow ? shortLabel : label}
             </Text>
           </Touchable>
         );

@@ -7,14 +7,16 @@ import { useLiveUpdates } from '@/state/live';
 import { useAppSelector } from '@/state/store';
 import { Column } from '@/ui/layout';
 import { useColours, useWidth } from '@/ui/theme';
+import { CallBar } from '../calls/call-bar';
 import { ScanRecovery } from '../documents/scan-recovery';
 import { OfflineBanner } from '../offline/offline-banner';
+import type { Destinations } from './destinations';
 import { GoHome } from './home';
-import { BottomTabs, type Destination, Sidebar } from './navigation';
+import { BottomTabs, Sidebar } from './navigation';
 import { Toast } from './toast';
 
 interface ShellProps {
-  destinations: readonly Destination[];
+  destinations: Destinations;
   /** Shown above every screen. */
   header?: ReactNode;
   /** Mounted once, for as long as the person is signed in. */
@@ -37,13 +39,14 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
         screenLayout={({ children, navigation }) => (
           // On the web a covered tab would stay in reach of the keyboard.
           <Column role="main" flex={1} style={!navigation.isFocused() && { display: 'none' }}>
+            <CallBar />
             {header}
             <OfflineBanner />
             {children}
           </Column>
         )}
       >
-        {destinations.map(({ route }) => (
+        {destinations.tabs.map(({ route }) => (
           <Tabs.Screen key={route} name={route} />
         ))}
       </Tabs>

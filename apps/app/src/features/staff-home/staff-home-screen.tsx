@@ -12,6 +12,8 @@ import { SearchBar } from '@/ui/search-bar';
 import { EmptyState } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { AddEntity } from '../entities/entity-forms';
+import { IdQueueNotice } from '../id-checks/id-queue-notice';
+import { MoneyToReview } from '../payments/money-to-review';
 import { InviteForm } from '../people/invite-form';
 import { MailNotice } from '../people/mail-notice';
 import { PhoneRow, TableHeader, TableRow } from './client-rows';
@@ -86,6 +88,8 @@ export function StaffHomeScreen(): ReactNode {
   return (
     <Screen title="Clients" actions={actions} maxWidth={1600} hasOwnScroll>
       <MailNotice />
+      <MoneyToReview />
+      <IdQueueNotice />
       <SearchBar label="Search clients" initialText={search} onSearch={setSearch} autoFocus={isWide}>
         <Chips label="Show" options={options} value={view} onChange={setView} />
       </SearchBar>

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function KeepInvoices(_props: { entityId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,62 @@
+import type { IconName } from '@/ui/icon';
+
+export interface Destination {
+  /** The name of its file or folder among the routes. */
+  route: string;
+  href: string;
+  label: string;
+  /** For the tab bar of a phone too narrow for `label`. */
+  shortLabel?: string;
+  icon: IconName;
+  isAdminOnly?: boolean;
+}
+
+/** A sidebar lists them all. A phone has `tabs` and "More", whose screen lists the `others`. */
+export interface Destinations {
+  tabs: readonly Destination[];
+  others: readonly Destination[];
+  moreHref: string;
+}
+
+const CONSULTATIONS = {
+  route: 'consultations',
+  label: 'Consultations',
+  shortLabel: 'Calls',
+  icon: 'video',
+} as const;
+
+export const CLIENT_DESTINATIONS: Destinations = {
+  tabs: [
+    { route: '(due)', href: '/dashboard', label: 'Dashboard', icon: 'dashboard' },
+    { route: 'documents', href: '/documents', label: 'Documents', icon: 'file' },
+    { route: 'invoices', href: '/invoices', label: 'Invoices', icon: 'invoice' },
+    { ...CONSULTATIONS, href: '/consultations' },
+  ],
+  others: [
+    { route: 'reports', href: '/reports', label: 'Reports', icon: 'report' },
+    { route: 'letters', href: '/letters', label: 'Letters', icon: 'sign' },
+    { route: 'id-check', href: '/id-check', label: 'ID check', icon: 'idCard' },
+    { route: 'details', href: '/details', label: 'Details', icon: 'business' },
+    { route: 'account', href: '/account', label: 'Account', icon: 'person' },
+  ],
+  moreHref: '/more',
+};
+
+export const STAFF_DESTINATIONS: Destinations = {
+  tabs: [
+    { route: '(clients)', href: '/staff', label: 'Clients', icon: 'business' },
+    { route: 'id-checks', href: '/staff/id-checks', label: 'ID checks', icon: 'idCard' },
+    { route: 'invoices', href: '/staff/invoices', label: 'Invoices', icon: 'invoice' },
+    { ...CONSULTATIONS, href: '/staff/consultations' },
+  ],
+  others: [
+    { route: 'people', href: '/staff/people', label: 'People', icon: 'people' },
+    { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'settings', isAdminOnly: true },
+    { route: 'account', href: '/staff/account', label: 'Account', icon: 'person' },
+  ],
+  moreHref: '/staff/more',
+};
+
+export function openTo(destinations: readonly Destination[], isAdmin: boolean): Destination[] {
+  return destinations.filter(({ isAdminOnly }) => isAdmin || !isAdminOnly);
+}

@@ -1,0 +1,4 @@
+import type { firmRoutes } from '@portal/contract';
+import type { CasesFor } from '../../../testing/access-world';
+
+export const firmCases: CasesFor<typeof firmRoutes> = {};
