@@ -131,5 +131,11 @@ export async function signIn(email: string) {
   await type('E-mail', email);
   await type('Password', portal.password);
   await tap('Sign in');
-  await screen.findByRole('link', { name: 'Account' });
+  await screen.findByRole('link', { name: 'More' });
+}
+
+/** Opens a destination that is not one of the tabs. */
+export async function openFromMore(name: string) {
+  await tap('More', 'link');
+  await tap(name, 'link');
 }

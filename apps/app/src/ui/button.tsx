@@ -14,6 +14,8 @@ const KINDS = {
   plain: { ink: 'accent', ground: undefined, hover: 'accentWash', edge: undefined },
 } satisfies Record<string, Record<string, Colour | undefined>>;
 
+const DISABLED = { ink: 'muted', ground: 'mutedWash', hover: 'mutedWash', edge: 'mutedWash' } as const;
+
 interface ButtonProps {
   label: string;
   /** Said by a screen reader in place of the label, where many buttons share one. */
@@ -22,6 +24,8 @@ interface ButtonProps {
   icon?: IconName;
   href?: string;
   isBusy?: boolean;
+  /** Say why beside it, and when that will change. */
+  isDisabled?: boolean;
   onPress?(): void;
 }
 
@@ -32,13 +36,15 @@ export function Button({
   icon,
   href,
   isBusy,
+  isDisabled,
   onPress,
 }: ButtonProps): ReactNode {
   const colours = useColours();
-  const { ink, ground, hover, edge } = KINDS[kind];
+  const { ink, ground, hover, edge } = isDisabled ? DISABLED : KINDS[kind];
   return (
     <Touchable
-      href={href}
+      href={isDisabled ? undefined : href}
+      disabled={isDisabled}
       aria-label={fullLabel ?? label}
       aria-busy={isBusy}
       // Still enabled while busy, so that keyboard focus stays on it.

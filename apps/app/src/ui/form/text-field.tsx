@@ -22,6 +22,7 @@ const KINDS = {
   code: { ...literal, autoCapitalize: 'characters', autoComplete: 'one-time-code' },
   reference: { ...literal, autoCapitalize: 'characters', autoComplete: 'off' },
   digits: { ...literal, inputMode: 'numeric', autoComplete: 'off' },
+  decimal: { ...literal, inputMode: 'decimal', autoComplete: 'off' },
   url: { ...literal, inputMode: 'url', autoComplete: 'off' },
 } satisfies Record<string, TextInputProps>;
 
