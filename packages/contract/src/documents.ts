@@ -25,6 +25,7 @@ const document = z.object({
   pageCount: z.number().int().nullable(),
   isFirmOnly: z.boolean(),
   isOpenedByStaff: z.boolean(),
+  isHeld: z.boolean().describe('Kept as evidence, so nobody can change or remove it'),
   obligationIds: z.array(id),
   version,
   createdAt: timestamp,

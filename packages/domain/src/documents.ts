@@ -41,10 +41,12 @@ interface Owned {
   ownerId: string;
   category: DocumentCategory;
   isOpenedByStaff: boolean;
+  isHeld?: boolean;
 }
 
-/** Staff rename and refile anything; a client, only their own uploads. */
+/** Staff rename and refile anything; a client, only their own uploads. Nobody changes evidence. */
 export function mayChangeDocument(person: { userId: string; role: Role }, document: Owned): boolean {
+  if (document.isHeld) return false;
   return isStaff(person.role) || (document.ownerId === person.userId && document.category !== 'report');
 }
 

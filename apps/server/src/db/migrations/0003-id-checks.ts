@@ -1,5 +1,11 @@
 import type { Engine } from '../schema';
 
-export function idChecks(_engine: Engine): string[] {
-  return [];
+export function idChecks(engine: Engine): string[] {
+  const text = engine === 'postgres' ? 'text collate "C"' : 'text';
+  return [
+    `create table "documentHolds" (
+      "documentId" ${text} not null references documents,
+      "holderId" ${text} not null,
+      primary key ("documentId", "holderId"))`,
+  ];
 }

@@ -1,1 +1,4 @@
-export type IdCheckTables = {};
+export interface IdCheckTables {
+  /** `holderId` is the letter or the round of ID that relies on the document. */
+  documentHolds: { documentId: string; holderId: string };
+}

@@ -1,2 +1,11 @@
 export { addDocument } from './add-document';
-export type { Person } from './rows';
+export { holdDocument, releaseDocument } from './holds';
+export {
+  contentPlace,
+  type DocumentRow,
+  findRow as findDocument,
+  type Person,
+  requireDocument,
+  toDocument,
+  toDocuments,
+} from './rows';

@@ -4,6 +4,7 @@ import { ApiError } from '../../core/errors';
 import { enqueue, type JobKind, type NightlyTask } from '../../core/jobs';
 import { type Tx, transact } from '../../core/transaction';
 import { dropAttachments } from './attachments';
+import { requireNotHeld } from './holds';
 import {
   auditDocument,
   contentPlace,
@@ -31,6 +32,7 @@ export async function removeDocument(tx: Tx, person: Person, row: DocumentRow): 
   if (!mayChangeDocument(person, ownershipOf(row))) {
     throw new ApiError('forbidden', 'You can remove only the documents that you uploaded.');
   }
+  await requireNotHeld(tx.db, row, 'removed');
   if (!mayRemoveDocument(person, ownershipOf(row))) {
     throw new ApiError('conflict', 'Your accountant has already opened this. Ask them to remove it.');
   }

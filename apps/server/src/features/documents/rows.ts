@@ -86,6 +86,12 @@ export async function toDocuments(db: Database, rows: readonly DocumentRow[]): P
     .where('obligations.deletedAt', 'is', null)
     .orderBy('obligationId')
     .execute();
+  const holds = await db
+    .selectFrom('documentHolds')
+    .select('documentId')
+    .where('documentId', 'in', ids)
+    .execute();
+  const heldIds = new Set(holds.map((hold) => hold.documentId));
 
   return rows.map((row) => ({
     id: row.id,
@@ -104,6 +110,7 @@ export async function toDocuments(db: Database, rows: readonly DocumentRow[]): P
     pageCount: row.pageCount,
     isFirmOnly: row.isFirmOnly === 1,
     isOpenedByStaff: row.isOpenedByStaff === 1,
+    isHeld: heldIds.has(row.id),
     obligationIds: attachments.filter((link) => link.documentId === row.id).map((link) => link.obligationId),
     version: row.version,
     createdAt: row.createdAt,

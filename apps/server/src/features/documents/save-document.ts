@@ -5,6 +5,7 @@ import { ApiError, fieldError, notFound, requireVersion } from '../../core/error
 import { fold } from '../../core/search';
 import type { Tx } from '../../core/transaction';
 import { attach, dropAttachments, findObligation } from './attachments';
+import { requireNotHeld } from './holds';
 import {
   announce,
   auditDocument,
@@ -118,6 +119,7 @@ export async function changeDocument(
   if (!mayChangeDocument(person, ownershipOf(row))) {
     throw new ApiError('forbidden', 'You can change only the documents that you uploaded.');
   }
+  await requireNotHeld(tx.db, row, 'changed');
   const columns = await checkedColumns(
     tx,
     person,
