@@ -5,6 +5,7 @@ import {
   appFetch,
   bringToFront,
   cacheHolds,
+  openFromMore,
   portal,
   realFetch,
   removeAppFiles,
@@ -129,7 +130,7 @@ test('with 50 companies, each of the two stored secrets is small and readable wh
 test('signing out leaves nothing on the device, and the token dead', async () => {
   await signInNewClient();
   const refreshToken = storedToken();
-  await tap('Account', 'link');
+  await openFromMore('Account');
   await tap('Sign out');
   await signInForm();
 

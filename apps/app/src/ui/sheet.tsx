@@ -14,6 +14,7 @@ interface SheetProps {
   footer?: ReactNode;
   /** For rows that bring their own padding. */
   isFlush?: boolean;
+  dialogWidth?: number;
   children: ReactNode;
 }
 
@@ -41,7 +42,14 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** A sheet on a phone and a dialog on a wide screen. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, footer, isFlush, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isFlush,
+  dialogWidth = 560,
+  children,
+}: SheetProps): ReactNode {
   const { isWide } = useWidth();
   const insets = useSafeAreaInsets();
   useCountAsOpenSheet();
@@ -55,7 +63,13 @@ export function Sheet({ title, onClose, footer, isFlush, children }: SheetProps)
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.ground, ground, isWide && styles.wideGround]}>
-        <Card style={isWide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }]}>
+        <Card
+          style={
+            isWide
+              ? [styles.dialog, { width: dialogWidth }]
+              : [styles.sheet, { paddingBottom: insets.bottom }]
+          }
+        >
           <SheetHeader title={title} onClose={onClose} />
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -118,7 +132,7 @@ export function Confirm({ title, message, confirmLabel, onConfirm, onClose }: Co
 const styles = StyleSheet.create({
   ground: { flex: 1, justifyContent: 'flex-end' },
   wideGround: { justifyContent: 'flex-start', alignItems: 'center', paddingTop: 64 },
-  dialog: { zIndex: 1, width: 560, flexShrink: 1, marginBottom: 32 },
+  dialog: { zIndex: 1, maxWidth: '96%', flexShrink: 1, marginBottom: 32 },
   sheet: { zIndex: 1, flexShrink: 1, borderWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: { paddingLeft: 16, padding: 8 },
   body: { padding: 16, paddingTop: 4, gap: 16 },

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { portal, restartApp, signIn, tap } from '@/testing/phone';
+import { openFromMore, portal, restartApp, signIn, tap } from '@/testing/phone';
 
 test('check 1: a client with no obligations sees the empty state and no ring', async () => {
   const company = await portal.run('addEntity');
@@ -46,6 +46,6 @@ test('one tap switches company, a change by staff arrives live, and the choice o
   await screen.findByText('You are up to date');
 
   restartApp();
-  await tap('Details', 'link');
+  await openFromMore('Details');
   await waitFor(() => expect(screen.getByText('01234567')).toBeOnTheScreen());
 });

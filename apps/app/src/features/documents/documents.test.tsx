@@ -10,6 +10,7 @@ import {
   goOffline,
   goOnline,
   openApp,
+  openFromMore,
   portal,
   restartApp,
   signIn,
@@ -174,7 +175,7 @@ test('a report opens and is shared under its title', async () => {
     category: 'report',
   });
   await signIn(client.email);
-  await tap('Reports', 'link');
+  await openFromMore('Reports');
   await tap('Tax return 2025/26', 'link');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Download' })).not.toBeBusy());
   await tap('Download');

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { portal, signIn, tap, type } from '@/testing/phone';
+import { openFromMore, portal, signIn, tap, type } from '@/testing/phone';
 
 const ADMIN = 'admin@example.test';
 
@@ -57,7 +57,7 @@ test('the admin invites a client to a business, and finds them under People', as
   await screen.findByText('An invitation is on its way to jo@example.test.');
   await tap('Done');
 
-  await tap('People', 'link');
+  await openFromMore('People');
   await tap('jo@example.test', 'link');
   expect(await screen.findByRole('button', { name: 'Unlink Jo Example from Damson Ltd' })).toBeOnTheScreen();
 });

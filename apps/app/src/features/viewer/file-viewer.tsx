@@ -15,9 +15,11 @@ interface FileViewerProps {
   mime: AcceptedMime;
   /** Another array is taken for another file, so keep the same one between renders. */
   bytes: Uint8Array;
+  /** Called once the end of a PDF has been shown. */
+  onEnd?(): void;
 }
 
-function Viewer({ title, mime, bytes }: FileViewerProps): ReactNode {
+function Viewer({ title, mime, bytes, onEnd }: FileViewerProps): ReactNode {
   const colours = useColours();
   const [problem, setProblem] = useState<ViewProblem | null>(null);
   const [password, setPassword] = useState<string>();
@@ -47,6 +49,7 @@ function Viewer({ title, mime, bytes }: FileViewerProps): ReactNode {
           zoom={zoom}
           onZoom={setZoom}
           onPage={(page, pageCount) => setPlace(isPdf ? `Page ${page} of ${pageCount}` : 'Picture')}
+          onEnd={onEnd}
           onProblem={setProblem}
         />
         {place === null && (

@@ -9,7 +9,12 @@ export const PAGE_STYLES = `
   position: absolute; inset: 0; overflow: auto; display: grid; outline-offset: -2px;
   touch-action: pan-x pan-y; overscroll-behavior: contain;
 }
-.file-frame.of-pages { scrollbar-gutter: stable; }
+.file-frame.of-pages { scrollbar-gutter: stable; grid-template-rows: 1fr; }
+.file-frame .end-marker {
+  justify-self: center; min-height: 44px; margin-bottom: ${GUTTER}px; padding: 0 16px; border: 0; border-radius: 22px;
+  background: white; color: #55616d; font: 13px system-ui, sans-serif;
+}
+.file-frame > div:empty + .end-marker { display: none; }
 .file-frame > div { display: grid; gap: ${GUTTER}px; padding: ${GUTTER}px; justify-items: center; align-content: start; }
 .file-frame:not(.of-pages) > div { align-content: center; }
 .file-frame :is(.page, img) { background: white; outline: 1px solid rgb(0 0 0 / 12%); }

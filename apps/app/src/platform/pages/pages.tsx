@@ -46,7 +46,10 @@ export function Pages(props: PagesProps): ReactNode {
       lastPage = page;
     }
 
-    show({ frame, signal, title, mime, password, onPage }).then(follow, fail);
+    show({ frame, signal, title, mime, password, onPage, onEnd: () => latest().onEnd?.() }).then(
+      follow,
+      fail,
+    );
     return () => {
       observer.disconnect();
       showing.abort();
@@ -59,6 +62,10 @@ export function Pages(props: PagesProps): ReactNode {
     resize.current?.(props.zoom);
   }, [props.zoom]);
 
+  function goToEnd(): void {
+    frameRef.current?.scrollTo({ top: frameRef.current.scrollHeight });
+  }
+
   const className = props.mime === 'application/pdf' ? 'file-frame of-pages' : 'file-frame';
   return (
     <>
@@ -66,6 +73,11 @@ export function Pages(props: PagesProps): ReactNode {
       {/* biome-ignore lint/a11y/noNoninteractiveTabindex: the arrow keys scroll it only when it has focus. */}
       <div ref={frameRef} role="document" aria-label={props.title} tabIndex={0} className={className}>
         <div />
+        {props.onEnd && (
+          <button type="button" className="end-marker" onFocus={goToEnd} onClick={goToEnd}>
+            End of the document
+          </button>
+        )}
       </div>
     </>
   );

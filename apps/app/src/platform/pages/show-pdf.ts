@@ -15,6 +15,8 @@ const MAX_FIT_PX = 900;
 const PAGES_MEASURED = 20;
 /** During a pinch the pages are stretched, and drawn again once it has rested for this long. */
 const REDRAW_DELAY_MS = 200;
+/** The end marker and its gutters, which need not be in view. */
+const END_SLACK_PX = 44 + 2 * GUTTER;
 
 type ReadResource = (name: string) => Promise<Uint8Array>;
 
@@ -52,6 +54,25 @@ async function widestPagePx(pdf: PDFDocumentProxy): Promise<number> {
   );
 }
 
+/** Pages are drawn only once they have been sized to the frame, so a short letter is never judged at the wrong size. */
+function watchForEnd(eventBus: EventBus, { frame, onEnd }: Stage, pageCount: number): void {
+  let state: 'drawing' | 'drawn' | 'over' = 'drawing';
+
+  function check(): void {
+    const hiddenPx = frame.scrollHeight - frame.scrollTop - frame.clientHeight;
+    if (state !== 'drawn' || frame.clientHeight === 0 || hiddenPx > END_SLACK_PX) return;
+    state = 'over';
+    onEnd?.();
+  }
+
+  eventBus.on('updateviewarea', check);
+  eventBus.on('pagerendered', ({ pageNumber, error }: { pageNumber: number; error: unknown }) => {
+    if (error) state = 'over';
+    else if (state === 'drawing' && pageNumber === pageCount) state = 'drawn';
+    check();
+  });
+}
+
 /** Draws the pages in and near view, each under its text. With no scripting manager, a PDF's scripts never run. */
 export async function showPdf(bytes: Uint8Array, stage: Stage, readResource: ReadResource): Promise<Resize> {
   const { frame, signal, onPage } = stage;
@@ -75,6 +96,8 @@ export async function showPdf(bytes: Uint8Array, stage: Stage, readResource: Rea
   const laidOut = new Promise((resolve) => eventBus.on('pagesinit', resolve));
   viewer.setDocument(pdf);
   await laidOut;
+
+  watchForEnd(eventBus, stage, pdf.numPages);
 
   function reportPage(): void {
     // Short pages at the end never reach the top of the frame.

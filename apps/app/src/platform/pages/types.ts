@@ -18,6 +18,8 @@ export interface ViewProps {
   onZoom(zoom: number): void;
   /** Called once the file is showing, and whenever another page comes into view. */
   onPage(page: number, pageCount: number): void;
+  /** Called once, when a PDF's last page has been drawn and its foot is in view. Giving it adds an end marker. */
+  onEnd?(): void;
   onProblem(problem: ViewProblem): void;
 }
 
@@ -28,7 +30,7 @@ export interface FilePagesProps extends ViewProps {
 /** A place in the scrolling frame, from its top left corner. */
 export type Point = [x: number, y: number];
 
-export interface Stage extends Pick<ViewProps, 'title' | 'mime' | 'password' | 'onPage'> {
+export interface Stage extends Pick<ViewProps, 'title' | 'mime' | 'password' | 'onPage' | 'onEnd'> {
   /** Scrolls, and has one child for the pages. */
   frame: HTMLDivElement;
   /** Ends the showing, and frees what it held. */

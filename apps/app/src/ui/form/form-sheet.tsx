@@ -13,6 +13,9 @@ interface FormSheetProps<Values extends FieldValues> {
   submitLabel: string;
   /** For a form that holds something of value before anything is typed, such as a scan. */
   isPrecious?: boolean;
+  dialogWidth?: number;
+  /** Takes the place of Cancel. */
+  secondary?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -46,14 +49,14 @@ export function FormSheet<Values extends FieldValues>(props: FormSheetProps<Valu
         </Text>
       )}
       <SheetButtons
-        secondary={<Button label="Cancel" onPress={close} />}
+        secondary={props.secondary ?? <Button label="Cancel" onPress={close} />}
         primary={<SubmitButton form={form} label={submitLabel} />}
       />
     </>
   );
 
   return (
-    <Sheet title={title} onClose={close} footer={footer}>
+    <Sheet title={title} onClose={close} footer={footer} dialogWidth={props.dialogWidth}>
       {children}
     </Sheet>
   );
