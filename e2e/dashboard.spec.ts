@@ -1,4 +1,16 @@
-import { ADMIN_EMAIL, button, expect, heading, link, PHONE, signIn, switchTo, test, text } from './fixtures';
+import {
+  ADMIN_EMAIL,
+  button,
+  expect,
+  goTo,
+  heading,
+  link,
+  PHONE,
+  signIn,
+  switchTo,
+  test,
+  text,
+} from './fixtures';
 
 const ring = (page) => page.getByRole('img', { name: /^\d+ done/ });
 
@@ -70,7 +82,7 @@ test('the switcher lists Personal, shows what is overdue elsewhere and remembers
   await expect(link(page, 'Pay corporation tax by 1 Jul')).toBeVisible();
   await expect(text(page, 'VAT')).toHaveCount(0);
 
-  await link(page, 'Details').click();
+  await goTo(page, 'Details');
   await page.reload();
   await expect(text(page, '01234567')).toBeVisible();
 });
@@ -100,7 +112,7 @@ test('Back retraces tabs and tasks', async ({ page, portal }) => {
 
   await link(page, 'Submit VAT return by 7 Aug').click();
   await expect(heading(page, 'Submit VAT return')).toBeVisible();
-  await link(page, 'Account').click();
+  await goTo(page, 'Account');
   await expect(heading(page, 'Account')).toBeVisible();
   await page.goBack();
   await expect(heading(page, 'Submit VAT return')).toBeVisible();

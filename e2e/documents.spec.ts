@@ -5,6 +5,7 @@ import {
   button,
   expect,
   field,
+  goTo,
   heading,
   link,
   PHONE,
@@ -184,7 +185,7 @@ test('staff keep a report firm-only, publish it, and download a filtered ZIP', a
   await expect(button(theirs, 'Publish')).toHaveCount(0);
 
   await signIn(page, ADMIN_EMAIL, { path: `/staff/entities/${company.id}` });
-  await link(page, 'Reports').click();
+  await goTo(page, 'Reports');
   await button(page, 'Publish').click();
   await pick(page, pdfFile('Accounts 2026.pdf'));
   await page.getByRole('checkbox', { name: /Firm only/ }).click();

@@ -5,6 +5,7 @@ import {
   button,
   expect,
   field,
+  goTo,
   heading,
   link,
   PHONE,
@@ -101,7 +102,7 @@ test('signing out warns of unsent work, and then leaves nothing on the device', 
   await context.setOffline(true);
   await queue(page, pdfFile('Lease.pdf'));
 
-  await link(page, /^Account$/).click();
+  await goTo(page, 'Account');
   await button(page, 'Sign out').click();
   await expect(text(page, '1 item has not reached your firm yet')).toBeVisible();
   await button(page, 'Delete and sign out').click();

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import AxeBuilder from '@axe-core/playwright';
 import { pdfFile, pick } from './files';
-import { test as base, button, expect, field, fill, heading, link, PHONE, text } from './fixtures';
+import { test as base, button, expect, field, fill, goTo, heading, link, PHONE, text } from './fixtures';
 
 const test = base.extend<object, { demoUrl: string }>({
   demoUrl: [
@@ -88,7 +88,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
           .first()
           .click();
         await look(page, 'obligation', heading(page, 'What this is'));
-        await link(page, /^Reports$/).click();
+        await goTo(page, 'Reports');
         await look(page, 'reports', page.getByTestId('thumbnail').filter({ visible: true }));
         await link(page, /^Documents$/).click();
         await look(page, 'documents', page.getByTestId('thumbnail').filter({ visible: true }));
@@ -97,9 +97,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
           .first()
           .click();
         await look(page, 'document', button(page, 'Zoom in'));
-        await link(page, 'Details').click();
+        await goTo(page, 'Details');
         await look(page, 'details', text(page, 'Company number'));
-        await link(page, /^Account$/).click();
+        await goTo(page, 'Account');
         await look(page, 'account', button(page, 'Sign out'));
 
         await page.goto(`${demoUrl}/documents`);
@@ -143,7 +143,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await look(page, 'staff-obligation', heading(page, 'What this is'));
         await lookAtSheet(page, button(page, 'Delete'), 'delete');
 
-        await link(page, 'People').click();
+        await goTo(page, 'People');
         await look(page, 'people', link(page, 'admin@demo.test'));
         await field(page, 'Search people').fill('client@demo');
         await link(page, 'client@demo.test').click();

@@ -74,9 +74,13 @@ export function Pages(props: PagesProps): ReactNode {
       <div ref={frameRef} role="document" aria-label={props.title} tabIndex={0} className={className}>
         <div />
         {props.onEnd && (
-          <button type="button" className="end-marker" onFocus={goToEnd} onClick={goToEnd}>
-            End of the document
-          </button>
+          <input
+            type="button"
+            value="End of the document"
+            className="end-marker"
+            onFocus={goToEnd}
+            onClick={goToEnd}
+          />
         )}
       </div>
     </>
