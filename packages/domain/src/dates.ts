@@ -24,6 +24,16 @@ export const MONTH_NAMES: readonly string[] = [
   'December',
 ];
 
+export const WEEKDAY_NAMES: readonly string[] = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
+
 function fromPlain(date: Temporal.PlainDate): CalendarDate {
   return date.toString() as CalendarDate;
 }
@@ -42,20 +52,60 @@ export function isCalendarDate(text: string): text is CalendarDate {
   return dateFromParts(dateParts(text as CalendarDate)) === text;
 }
 
-const inLondon = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/London',
-  day: '2-digit',
-  month: '2-digit',
-  year: 'numeric',
-});
+export const LONDON = 'Europe/London';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const zoneFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** What the calendar and the 24-hour clock read in a time zone at an instant. */
+export function wallClock(instant: Date, timeZone: string): { date: CalendarDate; time: string } {
+  const format =
+    zoneFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      day: '2-digit',
+      month: '2-digit',
+      year: 'numeric',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  zoneFormats.set(timeZone, format);
+  const [day, month, year, hour, minute] = format.format(instant).split(/\D+/);
+  return { date: `${year}-${month}-${day}` as CalendarDate, time: `${hour}:${minute}` };
+}
 
 /** The date in London at an instant. Today, overdue and the tax year are all judged there. */
 export function londonDate(instant: Date): CalendarDate {
-  return inLondon.format(instant).split('/').reverse().join('-') as CalendarDate;
+  return wallClock(instant, LONDON).date;
+}
+
+/** A zone lookup is slow beside the slots that it serves, and a day's answer never changes. */
+const londonDays = new Map<CalendarDate, { startMs: number; endMs: number }>();
+
+/**
+ * The instant at which London's clocks read so many minutes past midnight. They change between 01:00 and 02:00,
+ * so earlier times count from the day's start and later ones from its end. A skipped time is the change itself.
+ */
+export function londonInstant(date: CalendarDate, minute: number): Date {
+  const startOf = (day: CalendarDate): number =>
+    Temporal.PlainDate.from(day).toZonedDateTime(LONDON).epochMilliseconds;
+  const day = londonDays.get(date) ?? { startMs: startOf(date), endMs: startOf(addDays(date, 1)) };
+  londonDays.set(date, day);
+  const fromStartMs = day.startMs + Math.min(minute, 60) * MINUTE_MS;
+  const fromEndMs = day.endMs - DAY_MS + minute * MINUTE_MS;
+  return new Date(minute <= 60 ? fromStartMs : Math.max(fromStartMs, fromEndMs));
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(date: CalendarDate): number {
+  return new Date(date).getUTCDay() || 7;
 }
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {
-  return fromPlain(Temporal.PlainDate.from(date).add({ days }));
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10) as CalendarDate;
 }
 
 /** Keeps the day number, capped at the length of the month it lands in. */

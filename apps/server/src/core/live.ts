@@ -17,6 +17,8 @@ export interface Notice {
   event: LiveEvent | null;
   /** Every member of staff of this firm hears it. */
   staffOf?: string;
+  /** Every client and member of staff of this firm hears it. */
+  everyoneOf?: string;
   userIds?: readonly string[];
   isForEveryone?: boolean;
   /** Keeps it from the entity's clients. */
@@ -111,6 +113,9 @@ export class LiveHub {
       : [];
     const userIds = new Set([...(notice.userIds ?? []), ...links.map((link) => link.userId)]);
     return ({ userId, firmId, role }) =>
-      notice.isForEveryone || userIds.has(userId) || (isStaff(role) && firmId === notice.staffOf);
+      notice.isForEveryone ||
+      firmId === notice.everyoneOf ||
+      userIds.has(userId) ||
+      (isStaff(role) && firmId === notice.staffOf);
   }
 }

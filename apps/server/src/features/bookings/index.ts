@@ -1,0 +1,1 @@
+export { type BookingRow, requireBooking } from './rows';

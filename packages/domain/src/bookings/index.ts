@@ -1,0 +1,4 @@
+export * from './availability';
+export * from './rules';
+export * from './slots';
+export * from './wording';
