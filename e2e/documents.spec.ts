@@ -5,7 +5,6 @@ import {
   button,
   expect,
   field,
-  goTo,
   heading,
   link,
   PHONE,
@@ -185,7 +184,7 @@ test('staff keep a report firm-only, publish it, and download a filtered ZIP', a
   await expect(button(theirs, 'Publish')).toHaveCount(0);
 
   await signIn(page, ADMIN_EMAIL, { path: `/staff/entities/${company.id}` });
-  await goTo(page, 'Reports');
+  await link(page, 'Reports').click();
   await button(page, 'Publish').click();
   await pick(page, pdfFile('Accounts 2026.pdf'));
   await page.getByRole('checkbox', { name: /Firm only/ }).click();
