@@ -14,6 +14,7 @@ function project(platform) {
     setupFilesAfterEnv: [
       '<rootDir>/src/testing/stand-ins.tsx',
       '<rootDir>/src/testing/capture-stand-ins.tsx',
+      '<rootDir>/src/testing/call-stand-ins.ts',
     ],
   };
 }
