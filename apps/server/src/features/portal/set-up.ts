@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import type { Dependencies } from '../../core/dependencies';
 import { findFirm } from '../../core/firm';
 import { transact } from '../../core/transaction';
+import { firmCertificate } from '../letters';
 import { createUser } from '../people';
 import {
   cancelLinks,
@@ -36,6 +37,7 @@ export async function finishSetUp(
   return transact(deps, null, async (tx) => {
     await useUpLink(tx, 'setUp', link);
     const firm = await setUpFirm(tx, firmName);
+    await firmCertificate(tx, firm.id);
     const { user } = await createUser(tx, firm.id, { role: 'admin', name, email, passwordHash });
     return startSession(tx, user);
   });

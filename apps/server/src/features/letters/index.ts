@@ -1,0 +1,2 @@
+export { letterStepFor } from './list-letters';
+export { firmCertificate } from './sealing/firm-certificate';

@@ -1,0 +1,107 @@
+import type { Letter, Page } from '@portal/contract';
+import { isStaff, type LetterKind, type LetterStep, letterStepAmong } from '@portal/domain';
+import type { SelectQueryBuilder } from 'kysely';
+import { requireEntity, visibleTo } from '../../core/access';
+import type { Dependencies } from '../../core/dependencies';
+import { invalidCursor } from '../../core/paging';
+import type { Database, Schema } from '../../db/schema';
+import type { Person } from '../documents';
+import { toLetters } from './replies';
+import { withSigners } from './rows';
+
+type Letters = SelectQueryBuilder<Schema, 'letters', object>;
+
+interface Paging {
+  cursor?: string;
+  limit: number;
+}
+
+async function pageOf(
+  deps: Dependencies,
+  letters: Letters,
+  { cursor, limit }: Paging,
+): Promise<Page<Letter>> {
+  if (cursor && !/^\d{1,15}$/.test(cursor)) throw invalidCursor();
+  const rows = await (cursor ? letters.where('sequence', '<', Number(cursor)) : letters)
+    .selectAll()
+    .orderBy('sequence', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: await toLetters(deps, rows.slice(0, limit)),
+    nextCursor: last ? String(last.sequence) : null,
+  };
+}
+
+export async function listLetters(
+  deps: Dependencies,
+  person: Person,
+  entityId: string,
+  query: Paging & { kind?: LetterKind; obligationId?: string; documentId?: string },
+): Promise<Page<Letter>> {
+  await requireEntity(deps.db, person, entityId);
+  let letters = deps.db.selectFrom('letters').where('entityId', '=', entityId);
+  for (const column of ['kind', 'obligationId', 'documentId'] as const) {
+    const wanted = query[column];
+    if (wanted) letters = letters.where(column, '=', wanted);
+  }
+  return pageOf(deps, letters, query);
+}
+
+function lettersOfClient(db: Database, client: Person): Letters {
+  return db
+    .selectFrom('letters')
+    .where('entityId', 'in', db.selectFrom('entities').select('id').where(visibleTo(client)));
+}
+
+function waitingForClient(db: Database, client: Person): Letters {
+  const theirs = db
+    .selectFrom('letterSigners')
+    .select('letterId')
+    .where('userId', '=', client.userId)
+    .where('removedAt', 'is', null)
+    .where('state', '=', 'waiting');
+  return lettersOfClient(db, client).where('id', 'in', theirs);
+}
+
+/** Those that cannot be finished until staff answer a signer or name another. */
+function waitingForFirm(db: Database, firmId: string): Letters {
+  return db.selectFrom('letters').where(({ exists, selectFrom }) =>
+    exists(
+      selectFrom('letterSigners as signer')
+        .innerJoin('users', 'users.id', 'signer.userId')
+        .leftJoin('entityClients as link', (join) =>
+          join.onRef('link.userId', '=', 'signer.userId').onRef('link.entityId', '=', 'letters.entityId'),
+        )
+        .select('signer.userId')
+        .whereRef('signer.letterId', '=', 'letters.id')
+        .where('users.firmId', '=', firmId)
+        .where('signer.removedAt', 'is', null)
+        .where('signer.state', '!=', 'signed')
+        .where((eb) => eb('signer.state', '=', 'declined').or('link.userId', 'is', null)),
+    ),
+  );
+}
+
+export function listWaitingLetters(
+  deps: Dependencies,
+  person: Person,
+  paging: Paging,
+): Promise<Page<Letter>> {
+  const letters = isStaff(person.role)
+    ? waitingForFirm(deps.db, person.firmId)
+    : waitingForClient(deps.db, person);
+  return pageOf(deps, letters.where('status', '=', 'sent'), paging);
+}
+
+/** The letter step of a client's onboarding checklist. */
+export async function letterStepFor(db: Database, client: Person): Promise<LetterStep> {
+  const rows = await lettersOfClient(db, client)
+    .selectAll()
+    .where('kind', '=', 'engagement')
+    .where('closedAt', 'is', null)
+    .orderBy('sequence', 'desc')
+    .execute();
+  return letterStepAmong(await withSigners(db, rows), client.userId);
+}

@@ -1,0 +1,99 @@
+import { MAX_LETTER_PAGES } from '@portal/domain';
+import pLimit from 'p-limit';
+import type { Piscina } from 'piscina';
+import { SECOND_MS } from '../../../core/clock';
+import type { Dependencies } from '../../../core/dependencies';
+import { fieldError, messageOf } from '../../../core/errors';
+import { transact } from '../../../core/transaction';
+import type { CertificateFacts } from './certificate-facts';
+import { type FirmCertificate, firmCertificate } from './firm-certificate';
+import type { Refusal, SealResult, SealTask } from './seal-worker';
+
+const TRIAL_LIMIT_S = 30;
+
+/** Far longer, so that what passed its trial still seals on a busy day. */
+const SEAL_LIMIT_S = 300;
+
+const PRINT_IT = 'Open it, print it to a new PDF, and send that.';
+
+const REFUSALS: Record<Refusal | 'slow', string> = {
+  locked: 'This PDF needs a password, so it cannot be signed. Save a copy without one, and send that.',
+  cut_short: 'This PDF is cut short, so pages may be missing. Save or download it again, and send that.',
+  damaged: `This PDF is damaged, or built in a way that cannot be sealed. ${PRINT_IT}`,
+  too_long: `This PDF has more than ${MAX_LETTER_PAGES} pages, the most that can be signed.`,
+  not_pages: `This PDF is a dynamic form or a portfolio, which only some readers can show. ${PRINT_IT}`,
+  slow: `This PDF is too complex to seal in ${TRIAL_LIMIT_S} seconds. ${PRINT_IT}`,
+};
+
+/** Joins a PDF to its certificate and seals it, in a worker thread that ends when idle. */
+export class Sealer {
+  #pool: Promise<Piscina<SealTask, SealResult>> | undefined;
+
+  /** Files queue here, where their time limit has not begun. */
+  readonly #inTurn = pLimit(1);
+
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly trialLimitMs = TRIAL_LIMIT_S * SECOND_MS,
+  ) {}
+
+  /** Seals the PDF for nobody, checks the result, and throws it away. Returns the number of pages. */
+  async tryOut(firmId: string, title: string, original: Uint8Array): Promise<number> {
+    const [firm, { drawTrialCertificate }] = await Promise.all([
+      this.#certificateOf(firmId),
+      import('./certificate-page'),
+    ]);
+    const pages = await drawTrialCertificate(title, firm.firmName, this.deps.clock.now());
+    const result = await this.#run({ original, pages, firm, isTrial: true }).catch((error: Error) => {
+      if (error.name !== 'AbortError') throw error;
+      return { refusal: 'slow', cause: 'the time ran out' } as const;
+    });
+    if ('pageCount' in result) return result.pageCount;
+    if (result.cause) this.deps.log.warn(`A PDF failed its trial sealing: ${result.cause}`);
+    throw fieldError('documentId', REFUSALS[result.refusal], 'unsupported_file');
+  }
+
+  async seal(facts: CertificateFacts, original: Uint8Array): Promise<Uint8Array> {
+    const [firm, { drawCertificate }] = await Promise.all([
+      this.#certificateOf(facts.firmId),
+      import('./certificate-page'),
+    ]);
+    const pages = await drawCertificate(facts, firm, this.deps.clock.now());
+    const result = await this.#run({ original, pages, firm, isTrial: false });
+    if ('bytes' in result) return result.bytes;
+    throw new Error(`Letter ${facts.letter.id} could not be sealed: ${result.cause ?? result.refusal}`);
+  }
+
+  async close(): Promise<void> {
+    await (await this.#pool)?.destroy();
+  }
+
+  #certificateOf(firmId: string): Promise<FirmCertificate> {
+    return transact(this.deps, null, (tx) => firmCertificate(tx, firmId));
+  }
+
+  #run(task: Omit<SealTask, 'now' | 'maxPages'>): Promise<SealResult> {
+    const limitMs = task.isTrial ? this.trialLimitMs : SEAL_LIMIT_S * SECOND_MS;
+    return this.#inTurn(async () =>
+      (await this.#startPool()).run(
+        { ...task, now: this.deps.clock.now(), maxPages: MAX_LETTER_PAGES },
+        { signal: AbortSignal.timeout(limitMs) },
+      ),
+    );
+  }
+
+  #startPool(): Promise<Piscina<SealTask, SealResult>> {
+    this.#pool ??= import('piscina').then(({ Piscina }) =>
+      new Piscina<SealTask, SealResult>({
+        filename: new URL('./seal-worker.js', import.meta.url).href,
+        execArgv: [],
+        minThreads: 0,
+        maxThreads: 1,
+        idleTimeout: 60 * SECOND_MS,
+        resourceLimits: { maxOldGenerationSizeMb: 1024 },
+        // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
+      }).on('error', (error) => this.deps.log.warn(`The sealing worker stopped: ${messageOf(error)}`)),
+    );
+    return this.#pool;
+  }
+}

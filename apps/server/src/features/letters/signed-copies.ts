@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { fileNameFor, SIGNER_STATE_NAMES } from '@portal/domain';
+import { DAY_MS } from '../../core/clock';
+import type { Dependencies } from '../../core/dependencies';
+import { ApiError } from '../../core/errors';
+import type { FilePlace } from '../../core/files';
+import { enqueue, type JobKind } from '../../core/jobs';
+import { type Tx, transact } from '../../core/transaction';
+import type { Row } from '../../db/schema';
+import type { Download } from '../../http/download';
+import { readOriginal } from './original';
+import { type LetterRecord, recordChange } from './rows';
+import { certificateFacts } from './sealing/certificate-facts';
+import type { Sealer } from './sealing/sealer';
+
+type CopyRow = Row<'signedCopies'>;
+
+const SEAL_JOB = { kind: 'sealSignedCopy' };
+const KEEP_TRYING_MS = 30 * DAY_MS;
+
+function placeOf({ id, storageKey }: CopyRow): FilePlace {
+  return { storageKey, recordId: id };
+}
+
+/** Commits with the last signature, so a crash before the sealing loses nothing. */
+export async function orderSignedCopy(tx: Tx, firmId: string, letter: LetterRecord): Promise<void> {
+  const id = randomUUID();
+  const added = await tx.db
+    .insertInto('signedCopies')
+    .values({
+      id,
+      letterId: letter.id,
+      signatureCount: letter.signers.length,
+      storageKey: [firmId, letter.entityId, 'signed', id].join('/'),
+      sizeBytes: 0,
+    })
+    // A signer who was added and then taken off again leaves the earlier copy right.
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (added) await enqueue(tx, SEAL_JOB as JobKind<string>, id, KEEP_TRYING_MS);
+}
+
+/** A copy is sealed once: by its job, or sooner for someone who asks for it. */
+export class SignedCopies {
+  readonly #inHand = new Map<string, Promise<CopyRow>>();
+
+  readonly job: JobKind<string> = {
+    ...SEAL_JOB,
+    run: async (_deps, id) => {
+      await this.#sealed(id);
+    },
+  };
+
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly sealer: Sealer,
+  ) {}
+
+  async download(letter: LetterRecord): Promise<Download> {
+    const { id } = await this.deps.db
+      .selectFrom('signedCopies')
+      .select('id')
+      .where('letterId', '=', letter.id)
+      .orderBy('signatureCount', 'desc')
+      .executeTakeFirstOrThrow(() => new ApiError('not_found', 'There is no signed copy of this.'));
+    const copy = await this.#sealed(id);
+    // In front, since a long title is cut short.
+    const name = `${SIGNER_STATE_NAMES[letter.kind].signed} - ${letter.title}`;
+    return {
+      mime: 'application/pdf',
+      fileName: fileNameFor(name, 'application/pdf'),
+      sizeBytes: copy.sizeBytes,
+      bytes: await this.deps.files.open(placeOf(copy), copy.checksum),
+    };
+  }
+
+  #sealed(id: string): Promise<CopyRow> {
+    const work = this.#inHand.get(id) ?? this.#sealIfNeeded(id).finally(() => this.#inHand.delete(id));
+    this.#inHand.set(id, work);
+    return work;
+  }
+
+  async #sealIfNeeded(id: string): Promise<CopyRow> {
+    const { deps } = this;
+    const copy = await deps.db
+      .selectFrom('signedCopies')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    if (copy.checksum) return copy;
+
+    const facts = await certificateFacts(deps, copy);
+    const { letter, firmId } = facts;
+    const bytes = await this.sealer.seal(facts, await readOriginal(deps, letter));
+    const file = await deps.files.stage(placeOf(copy), [bytes]);
+    const columns = { checksum: file.checksum, sizeBytes: bytes.length };
+    await transact(deps, null, async (tx) => {
+      await file.publish();
+      await tx.db.updateTable('signedCopies').set(columns).where('id', '=', id).execute();
+      await recordChange(tx, firmId, letter, 'letter.sealed', id);
+    }).finally(file.discard);
+    return { ...copy, ...columns };
+  }
+}

@@ -1,0 +1,3 @@
+export * from './signature';
+export * from './states';
+export * from './wording';
