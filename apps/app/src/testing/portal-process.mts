@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '@portal/server/testing';
+import { addBooking } from '../../../server/src/features/bookings/testing/add-booking';
 
 // The real server, in a process of its own because Jest's has React Native's globals.
 const portal = await startTestPortal();
@@ -18,6 +19,7 @@ const commands = {
       .update(Buffer.from(await reply.arrayBuffer()))
       .digest('hex');
   },
+  addBooking: (options) => addBooking(portal, options),
   advanceClock: portal.clock.advance,
   callAsAdmin: (name, input) => portal.as(ADMIN_EMAIL).call(name, input),
 };
