@@ -9,6 +9,7 @@ import { TaskLists } from '../obligations/task-lists';
 import { useDashboard } from '../obligations/use-dashboard';
 import { OnboardingBanner } from '../onboarding/onboarding-banner';
 import { useCurrentEntity } from '../switcher/current-entity';
+import { ApprovalsToGive } from '../letters/waiting-letters';
 import { Bars } from './bars';
 import { NextUp } from './next-up';
 import { Ring } from './ring';
@@ -56,6 +57,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Screen title="Dashboard">
       <OnboardingBanner />
+      <ApprovalsToGive />
       <Loaded from={entity}>
         {() => <Loaded from={dashboard}>{(data) => <Overview key={entityId} {...data} />}</Loaded>}
       </Loaded>

@@ -13,6 +13,7 @@ import { Screen } from '@/ui/screen';
 import { Confirm, Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { DocumentSigning } from '../letters/approvals';
 import { FileViewer } from '../viewer/file-viewer';
 import { addedOn, filedAs } from './document-row';
 import { EditDocument } from './edit-document';
@@ -72,10 +73,12 @@ function Opened({ document, listHref }: { document: Document; listHref: string }
   const { run } = useAction();
   const [sheet, setSheet] = useState<'edit' | 'remove'>();
   const close = (): void => setSheet(undefined);
+  const isSignable = document.category === 'letter' || document.category === 'report';
   const mayChange = mayChangeDocument(useIdentity(), document);
   return (
     <>
       <Row wrap gap={8}>
+        {isSignable && <DocumentSigning document={document} />}
         <Button
           icon="download"
           label="Download"

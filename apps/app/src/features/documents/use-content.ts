@@ -1,16 +1,29 @@
-import { useCallback, useEffect, useState } from 'react';
+import type { InputOf, RouteName, Routes } from '@portal/contract';
+import { useEffect, useState } from 'react';
 import type { Read } from '@/state/requests';
 import { useSession } from '@/state/store';
 import type { Result } from '@/state/transport';
 
-/** A document's bytes, held only while its screen is open and never saved on the device. */
-export function useContent(documentId: string): Read<Uint8Array> {
+type FileRoute = { [Name in RouteName]: Routes[Name] extends { gives: unknown } ? Name : never }[RouteName];
+
+/** A file's bytes, held only while its screen is open and never saved on the device. */
+export function useBytes<Name extends FileRoute>(name: Name, input: InputOf<Name>): Read<Uint8Array> {
   const session = useSession();
-  const [result, setResult] = useState<Result<Uint8Array>>();
-  const load = useCallback(() => {
-    setResult(undefined);
-    session.call('getContent', { params: { documentId } }).then(setResult);
-  }, [session, documentId]);
-  useEffect(load, [load]);
-  return { data: result?.data, error: result?.error, retry: load };
+  const [tries, setTries] = useState(0);
+  const [answer, setAnswer] = useState<{ to: string; result: Result<Uint8Array> }>();
+  const request = JSON.stringify({ name, input, tries });
+  useEffect(() => {
+    let isWanted = true;
+    const { name, input } = JSON.parse(request);
+    session.call<FileRoute>(name, input).then((result) => isWanted && setAnswer({ to: request, result }));
+    return () => {
+      isWanted = false;
+    };
+  }, [session, request]);
+  const result = answer?.to === request ? answer.result : undefined;
+  return { data: result?.data, error: result?.error, retry: () => setTries(tries + 1) };
+}
+
+export function useContent(documentId: string): Read<Uint8Array> {
+  return useBytes('getContent', { params: { documentId } });
 }

@@ -6,6 +6,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Attachments } from '../documents/attachments';
+import { ObligationApprovals } from '../letters/approvals';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useFollowEntity } from '../switcher/follow-entity';
 import { ObligationFacts } from './obligation-facts';
@@ -33,6 +34,7 @@ export function ClientObligationScreen(): ReactNode {
       <Loaded from={obligation}>
         {(data) => (
           <>
+            <ObligationApprovals obligation={data} />
             <ObligationFacts obligation={data} today={data.today}>
               <Attachments obligation={data} />
             </ObligationFacts>

@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Attachments } from '../documents/attachments';
+import { ObligationApprovals } from '../letters/approvals';
 import { about } from './about';
 import { MarkDone } from './mark-done';
 import { ObligationFacts } from './obligation-facts';
@@ -75,6 +76,7 @@ export function StaffObligationScreen(): ReactNode {
         {(data) => (
           <>
             <Actions obligation={data} />
+            <ObligationApprovals obligation={data} />
             <ObligationFacts obligation={data} today={data.today} isForStaff>
               <Attachments obligation={data} />
             </ObligationFacts>

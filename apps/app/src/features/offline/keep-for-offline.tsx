@@ -15,6 +15,7 @@ function KeepEntity({ entityId }: { entityId: string }): ReactNode {
   useRead('getEntity', { params });
   useList('listDocuments', { params, query: {} });
   useList('listDocuments', { params, query: { category: 'report' } });
+  useList('listLetters', { params, query: {} });
   return <KeepInvoices entityId={entityId} />;
 }
 

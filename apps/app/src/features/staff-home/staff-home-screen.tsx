@@ -14,6 +14,7 @@ import { useWidth } from '@/ui/theme';
 import { AddEntity } from '../entities/entity-forms';
 import { IdQueueNotice } from '../id-checks/id-queue-notice';
 import { MoneyToReview } from '../payments/money-to-review';
+import { LettersToReview } from '../letters/waiting-letters';
 import { InviteForm } from '../people/invite-form';
 import { MailNotice } from '../people/mail-notice';
 import { PhoneRow, TableHeader, TableRow } from './client-rows';
@@ -90,6 +91,7 @@ export function StaffHomeScreen(): ReactNode {
       <MailNotice />
       <MoneyToReview />
       <IdQueueNotice />
+      <LettersToReview />
       <SearchBar label="Search clients" initialText={search} onSearch={setSearch} autoFocus={isWide}>
         <Chips label="Show" options={options} value={view} onChange={setView} />
       </SearchBar>

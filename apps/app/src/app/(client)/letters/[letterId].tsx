@@ -1,0 +1,1 @@
+export { ClientLetterScreen as default } from '@/features/letters/letter-screen';

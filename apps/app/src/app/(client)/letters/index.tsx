@@ -1,0 +1,1 @@
+export { ClientLettersScreen as default } from '@/features/letters/letters-screen';

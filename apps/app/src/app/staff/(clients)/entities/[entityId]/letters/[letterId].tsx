@@ -1,0 +1,1 @@
+export { StaffLetterScreen as default } from '@/features/letters/letter-screen';

@@ -1,0 +1,1 @@
+export { StaffLettersScreen as default } from '@/features/letters/letters-screen';

@@ -1,0 +1,109 @@
+import type { Letter } from '@portal/contract';
+import { isStaff, maySignLetter } from '@portal/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { type Read, useRead } from '@/state/requests';
+import { useIdentity } from '@/state/store';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { Sheet } from '@/ui/sheet';
+import { Loaded } from '@/ui/states';
+import { useWidth } from '@/ui/theme';
+import { useFollowEntity } from '../switcher/follow-entity';
+import { Downloads } from './downloads';
+import { LetterToSign } from './letter-to-sign';
+import { ReadOnlyCopy } from './read-only-copy';
+import { Signers } from './signers';
+import { StaffActions } from './staff-actions';
+import { LetterBadge, particularsOf } from './standing';
+import { letterPath, lettersPath, WORDS } from './wording';
+
+const ASIDE_WIDTH = 340;
+const PHONE_VIEWER_HEIGHT = 520;
+
+function About({ letter }: { letter: Letter }): ReactNode {
+  const { role } = useIdentity();
+  const { replacedById, entityId } = letter;
+  return (
+    <Column gap={20}>
+      <Row wrap gap={8}>
+        {replacedById && (
+          <Button kind="primary" label="Open the new version" href={letterPath(role, { id: replacedById, entityId })} />
+        )}
+        <Downloads letter={letter} />
+        {isStaff(role) && <StaffActions letter={letter} />}
+      </Row>
+      {letter.signers.length > 0 && <Signers letter={letter} />}
+    </Column>
+  );
+}
+
+/** While it is being read on a phone, the letter has the whole screen and the rest waits in a sheet. */
+function AboutInSheet({ letter }: { letter: Letter }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button kind="plain" icon="info" label="Details" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={WORDS[letter.kind].kind} onClose={() => setIsOpen(false)}>
+          <About letter={letter} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function Opened({ letter, listHref }: { letter: Letter; listHref: string }): ReactNode {
+  const { isVeryWide } = useWidth();
+  const { documentId } = letter;
+  const isToSign = maySignLetter(letter, useIdentity().userId) && documentId !== null;
+  const fillsScreen = documentId !== null && (isVeryWide || isToSign);
+  const isStacked = !fillsScreen;
+  return (
+    <Screen
+      title={letter.title}
+      subtitle={`${letter.entityName} · ${particularsOf(letter)}`}
+      back={{ label: 'Letters', href: listHref }}
+      actions={isToSign && !isVeryWide ? <AboutInSheet letter={letter} /> : <LetterBadge letter={letter} />}
+      maxWidth={fillsScreen ? 1400 : 840}
+      hasOwnScroll={fillsScreen}
+    >
+      {isStacked && <About letter={letter} />}
+      <Row gap={24} align="stretch" style={fillsScreen ? { flex: 1, marginBottom: 8 } : documentId !== null && { height: PHONE_VIEWER_HEIGHT }}>
+        <Column flex={1}>
+          {isToSign ? <LetterToSign letter={letter} documentId={documentId} /> : <ReadOnlyCopy letter={letter} />}
+        </Column>
+        {fillsScreen && isVeryWide && (
+          <ScrollView style={{ width: ASIDE_WIDTH, flexGrow: 0 }}>
+            <About letter={letter} />
+          </ScrollView>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+function LetterScreen(props: { letter: Read<Letter>; listHref: string }): ReactNode {
+  const { letter, listHref } = props;
+  if (letter.data) return <Opened key={letter.data.id} letter={letter.data} listHref={listHref} />;
+  return (
+    <Screen title="Letter" back={{ label: 'Letters', href: listHref }}>
+      <Loaded from={letter}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+export function ClientLetterScreen(): ReactNode {
+  const { letterId } = useLocalSearchParams<{ letterId: string }>();
+  const letter = useRead('getLetter', { params: { letterId } });
+  useFollowEntity(letter.data?.entityId, '/letters');
+  return <LetterScreen letter={letter} listHref="/letters" />;
+}
+
+export function StaffLetterScreen(): ReactNode {
+  const { letterId, entityId } = useLocalSearchParams<{ letterId: string; entityId: string }>();
+  const letter = useRead('getLetter', { params: { letterId } });
+  return <LetterScreen letter={letter} listHref={lettersPath(useIdentity().role, entityId)} />;
+}
