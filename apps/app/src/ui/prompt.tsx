@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './icon';
+import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, type Tone } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
@@ -21,6 +22,22 @@ export function Prompt({ icon, label, tone = 'warning', ...press }: PromptProps)
       </Text>
       <Icon name="forward" size={16} />
     </Touchable>
+  );
+}
+
+/** Side by side where they fit. With none to show it is lifted out of the flow, so that it adds no gap. */
+export function Prompts({ children }: { children: ReactNode }): ReactNode {
+  const [isEmpty, setIsEmpty] = useState(true);
+  return (
+    <Row
+      wrap
+      gap={8}
+      align="stretch"
+      onLayout={({ nativeEvent }) => setIsEmpty(nativeEvent.layout.height === 0)}
+      style={isEmpty && { position: 'absolute' }}
+    >
+      {children}
+    </Row>
   );
 }
 

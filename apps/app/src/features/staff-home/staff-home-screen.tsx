@@ -7,6 +7,7 @@ import { useIsAdmin } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { LongList } from '@/ui/long-list';
+import { Prompts } from '@/ui/prompt';
 import { Screen } from '@/ui/screen';
 import { SearchBar } from '@/ui/search-bar';
 import { EmptyState } from '@/ui/states';
@@ -89,9 +90,11 @@ export function StaffHomeScreen(): ReactNode {
   return (
     <Screen title="Clients" actions={actions} maxWidth={1600} hasOwnScroll>
       <MailNotice />
+      <Prompts>
       <MoneyToReview />
       <IdQueueNotice />
       <LettersToReview />
+      </Prompts>
       <SearchBar label="Search clients" initialText={search} onSearch={setSearch} autoFocus={isWide}>
         <Chips label="Show" options={options} value={view} onChange={setView} />
       </SearchBar>
