@@ -2,7 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { samplePdf } from '@portal/server/testing';
 import { sample } from './capture-fixtures';
 import { storedDocuments } from './files';
-import { ADMIN_EMAIL, button, expect, field, goTo, heading, link, PHONE, signIn, test, text } from './fixtures';
+import {
+  ADMIN_EMAIL,
+  button,
+  expect,
+  field,
+  goTo,
+  heading,
+  link,
+  PHONE,
+  signIn,
+  test,
+  text,
+} from './fixtures';
 import { lookEveryWay } from './look';
 
 const FOUR_PAGES = samplePdf('Our terms of engagement', { pageCount: 4 });
@@ -13,7 +25,11 @@ async function alder(portal) {
   const admin = portal.as(ADMIN_EMAIL);
   async function send(bytes = FOUR_PAGES) {
     const details = { entityId: company.id, category: 'letter', title: 'Engagement letter', bytes };
-    const body = { kind: 'engagement', documentId: (await portal.addDocument(details)).id, signerIds: [jo.id] };
+    const body = {
+      kind: 'engagement',
+      documentId: (await portal.addDocument(details)).id,
+      signerIds: [jo.id],
+    };
     return admin.call('sendLetter', { params: { letterId: randomUUID() }, body });
   }
   const reread = ({ id }) => admin.call('getLetter', { params: { letterId: id } });
@@ -26,7 +42,10 @@ const dialog = (page) => page.getByRole('dialog');
 async function scroll(page, share = 1) {
   await expect(text(page, /^Page \d+ of/)).toBeVisible();
   await frame(page).locator('canvas').first().waitFor();
-  await frame(page).evaluate((box, share) => box.scrollTo(0, (box.scrollHeight - box.clientHeight) * share), share);
+  await frame(page).evaluate(
+    (box, share) => box.scrollTo(0, (box.scrollHeight - box.clientHeight) * share),
+    share,
+  );
 }
 
 async function draw(page) {
@@ -49,7 +68,10 @@ async function choose(page, name, buffer) {
 test.describe('on a phone', () => {
   test.use({ viewport: PHONE });
 
-  test('check 11: Sign stays inactive until the end, and signing gives a timestamp', async ({ page, portal }) => {
+  test('check 11: Sign stays inactive until the end, and signing gives a timestamp', async ({
+    page,
+    portal,
+  }) => {
     const { jo, send, reread } = await alder(portal);
     const letter = await send();
     await signIn(page, jo.email);
@@ -87,7 +109,10 @@ test.describe('on a phone', () => {
     await lookEveryWay(page, 'letter-signed');
   });
 
-  test('row 26: the gate opens for a letter that fits, and by keyboard, but never after a failed load', async ({ page, portal }) => {
+  test('row 26: the gate opens for a letter that fits, and by keyboard, but never after a failed load', async ({
+    page,
+    portal,
+  }) => {
     const { jo, send } = await alder(portal);
     const short = await send(sample('pdf20-simple.pdf'));
     const long = await send(sample('pdf-latex-4-pages.pdf'));
@@ -155,7 +180,9 @@ test('staff send a letter, change who signs, and record a paper signature', asyn
   await expect(text(page, 'Waiting to be signed')).toBeVisible();
 
   await button(page, 'Add a signer').click();
-  await dialog(page).getByRole('button', { name: /Sam Specimen/ }).click();
+  await dialog(page)
+    .getByRole('button', { name: /Sam Specimen/ })
+    .click();
   await button(page, 'Options for Jo Example').click();
   await button(page, 'Record a paper signature').click();
   await choose(page, 'Scan.pdf', samplePdf('Signed by hand'));
@@ -192,7 +219,9 @@ test('a client queries a report, and approves its new version', async ({ page, p
   await button(theirs, 'Send query').click();
 
   await button(page, '1 letter or report needs your answer').click();
-  await dialog(page).getByRole('link', { name: /^VAT return/ }).click();
+  await dialog(page)
+    .getByRole('link', { name: /^VAT return/ })
+    .click();
   await expect(text(page, '“The van is missing.”')).toBeVisible();
   await button(page, 'New version').click();
   await choose(page, 'Corrected.pdf', samplePdf('VAT due: 900'));

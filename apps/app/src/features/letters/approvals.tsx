@@ -16,7 +16,8 @@ export function ObligationApprovals({ obligation }: { obligation: Obligation }):
   const letters = useList('listLetters', { params: { entityId }, query: { obligationId } }).data;
   const current = letters?.filter(isCurrentLetter) ?? [];
   const [isSending, setIsSending] = useState(false);
-  const mayAsk = isStaff(useIdentity().role) && status !== 'done' && action === 'file' && letters && current.length === 0;
+  const mayAsk =
+    isStaff(useIdentity().role) && status !== 'done' && action === 'file' && letters && current.length === 0;
   return (
     <>
       {current.length > 0 && (
@@ -29,7 +30,14 @@ export function ObligationApprovals({ obligation }: { obligation: Obligation }):
           <Button icon="sign" label={WORDS.approval.send} onPress={() => setIsSending(true)} />
         </Row>
       )}
-      {isSending && <SendLetter kind="approval" entityId={entityId} obligationId={obligationId} onClose={() => setIsSending(false)} />}
+      {isSending && (
+        <SendLetter
+          kind="approval"
+          entityId={entityId}
+          obligationId={obligationId}
+          onClose={() => setIsSending(false)}
+        />
+      )}
     </>
   );
 }
@@ -45,7 +53,8 @@ export function DocumentSigning({ document }: { document: Document }): ReactNode
 
   const [latest] = letters;
   const standing = latest && standingOf(latest, userId);
-  const maySend = isStaff(role) && mime === 'application/pdf' && !isFirmOnly && !letters.some(isCurrentLetter);
+  const maySend =
+    isStaff(role) && mime === 'application/pdf' && !isFirmOnly && !letters.some(isCurrentLetter);
   return (
     <>
       {latest && standing && (
@@ -56,8 +65,12 @@ export function DocumentSigning({ document }: { document: Document }): ReactNode
           href={letterPath(role, latest)}
         />
       )}
-      {maySend && <Button kind="primary" icon="sign" label={WORDS[kind].send} onPress={() => setIsSending(true)} />}
-      {isSending && <SendLetter kind={kind} entityId={entityId} document={document} onClose={() => setIsSending(false)} />}
+      {maySend && (
+        <Button kind="primary" icon="sign" label={WORDS[kind].send} onPress={() => setIsSending(true)} />
+      )}
+      {isSending && (
+        <SendLetter kind={kind} entityId={entityId} document={document} onClose={() => setIsSending(false)} />
+      )}
     </>
   );
 }

@@ -31,10 +31,18 @@ export function Downloads({ letter }: { letter: Letter }): ReactNode {
   return (
     <>
       {signatureKey && (
-        <Download label="Signed copy" title={`${title} (signed)`} load={() => session.call('getSignedCopy', { params: { letterId } })} />
+        <Download
+          label="Signed copy"
+          title={`${title} (signed)`}
+          load={() => session.call('getSignedCopy', { params: { letterId } })}
+        />
       )}
       {documentId && (
-        <Download label="Original" title={title} load={() => session.call('getContent', { params: { documentId } })} />
+        <Download
+          label="Original"
+          title={title}
+          load={() => session.call('getContent', { params: { documentId } })}
+        />
       )}
     </>
   );

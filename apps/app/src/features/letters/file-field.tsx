@@ -11,7 +11,9 @@ import { Text } from '@/ui/text';
 import { prepareFiles, type ReadyFile } from '../capture/prepare-file';
 
 /** Holds one picked file, as a `ReadyFile`. */
-export function FileField<Values extends FieldValues>(props: FieldOf<Values> & { onPick?(file: ReadyFile): void }): ReactNode {
+export function FileField<Values extends FieldValues>(
+  props: FieldOf<Values> & { onPick?(file: ReadyFile): void },
+): ReactNode {
   const { form, name, onPick, ...frame } = props;
   const { field, fieldState } = useController({ control: form.control, name });
   const { run, isBusy } = useAction();
@@ -30,8 +32,15 @@ export function FileField<Values extends FieldValues>(props: FieldOf<Values> & {
   return (
     <Field {...frame} error={fieldState.error?.message}>
       <Row>
-        <Button icon="file" label={file ? 'Change file' : 'Choose a file'} isBusy={isBusy} onPress={() => run(pick)} />
-        {file && <Text size="small" numberOfLines={2}>{`${file.name}, ${formatSize(file.bytes.length)}`}</Text>}
+        <Button
+          icon="file"
+          label={file ? 'Change file' : 'Choose a file'}
+          isBusy={isBusy}
+          onPress={() => run(pick)}
+        />
+        {file && (
+          <Text size="small" numberOfLines={2}>{`${file.name}, ${formatSize(file.bytes.length)}`}</Text>
+        )}
       </Row>
     </Field>
   );

@@ -23,7 +23,12 @@ export function LetterRow({ letter, namesEntity, onPress }: LetterRowProps): Rea
       onPress={onPress}
       title={letter.title}
       subtitle={namesEntity ? letter.entityName : particularsOf(letter)}
-      leading={<IconTile icon={letter.kind === 'approval' ? 'report' : 'sign'} tone={standingOf(letter, userId).tone} />}
+      leading={
+        <IconTile
+          icon={letter.kind === 'approval' ? 'report' : 'sign'}
+          tone={standingOf(letter, userId).tone}
+        />
+      }
       trailing={<Icon name="forward" />}
     >
       <Row style={{ marginTop: 4 }}>

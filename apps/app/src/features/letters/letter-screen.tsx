@@ -30,7 +30,11 @@ function About({ letter }: { letter: Letter }): ReactNode {
     <Column gap={20}>
       <Row wrap gap={8}>
         {replacedById && (
-          <Button kind="primary" label="Open the new version" href={letterPath(role, { id: replacedById, entityId })} />
+          <Button
+            kind="primary"
+            label="Open the new version"
+            href={letterPath(role, { id: replacedById, entityId })}
+          />
         )}
         <Downloads letter={letter} />
         {isStaff(role) && <StaffActions letter={letter} />}
@@ -71,9 +75,19 @@ function Opened({ letter, listHref }: { letter: Letter; listHref: string }): Rea
       hasOwnScroll={fillsScreen}
     >
       {isStacked && <About letter={letter} />}
-      <Row gap={24} align="stretch" style={fillsScreen ? { flex: 1, marginBottom: 8 } : documentId !== null && { height: PHONE_VIEWER_HEIGHT }}>
+      <Row
+        gap={24}
+        align="stretch"
+        style={
+          fillsScreen ? { flex: 1, marginBottom: 8 } : documentId !== null && { height: PHONE_VIEWER_HEIGHT }
+        }
+      >
         <Column flex={1}>
-          {isToSign ? <LetterToSign letter={letter} documentId={documentId} /> : <ReadOnlyCopy letter={letter} />}
+          {isToSign ? (
+            <LetterToSign letter={letter} documentId={documentId} />
+          ) : (
+            <ReadOnlyCopy letter={letter} />
+          )}
         </Column>
         {fillsScreen && isVeryWide && (
           <ScrollView style={{ width: ASIDE_WIDTH, flexGrow: 0 }}>

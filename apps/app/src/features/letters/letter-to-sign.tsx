@@ -46,7 +46,12 @@ export function LetterToSign({ letter, documentId }: { letter: Letter; documentI
       <Column flex={1}>
         <Loaded from={content}>
           {(bytes) => (
-            <FileViewer title={letter.title} mime="application/pdf" bytes={bytes} onEnd={() => setReadToEnd(bytes)} />
+            <FileViewer
+              title={letter.title}
+              mime="application/pdf"
+              bytes={bytes}
+              onEnd={() => setReadToEnd(bytes)}
+            />
           )}
         </Loaded>
       </Column>
@@ -56,8 +61,19 @@ export function LetterToSign({ letter, documentId }: { letter: Letter; documentI
           {reason ?? `Ready to ${words.sign.toLowerCase()}.`}
         </Text>
         <Row gap={8}>
-          <Button kind="plain" label={words.decline} isDisabled={!isReachable} onPress={() => setSheet('decline')} />
-          <Button kind="primary" icon="sign" label={words.sign} isDisabled={reason !== null} onPress={() => setSheet('sign')} />
+          <Button
+            kind="plain"
+            label={words.decline}
+            isDisabled={!isReachable}
+            onPress={() => setSheet('decline')}
+          />
+          <Button
+            kind="primary"
+            icon="sign"
+            label={words.sign}
+            isDisabled={reason !== null}
+            onPress={() => setSheet('sign')}
+          />
         </Row>
       </Row>
       {sheet === 'sign' && hash && <SignForm letter={letter} docHash={hash} onClose={close} />}

@@ -27,7 +27,10 @@ export function ClientLettersScreen(): ReactNode {
     <Screen title="Letters and approvals" maxWidth={840} hasOwnScroll>
       <Loaded from={useCurrentEntity()}>
         {({ id }) => (
-          <LetterList entityId={id} advice="When your firm sends a letter to sign or a report to approve, it appears here." />
+          <LetterList
+            entityId={id}
+            advice="When your firm sends a letter to sign or a report to approve, it appears here."
+          />
         )}
       </Loaded>
     </Screen>

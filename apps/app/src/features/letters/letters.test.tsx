@@ -16,7 +16,11 @@ function draw(points) {
 test('check 11: Sign stays inactive until the end, and signing gives a timestamp', async () => {
   const company = await portal.run('addEntity', { name: 'Alder Ltd' });
   const client = await portal.run('addClient', { entityIds: [company.id] });
-  const document = await portal.run('addDocument', { entityId: company.id, category: 'letter', title: 'Our terms' });
+  const document = await portal.run('addDocument', {
+    entityId: company.id,
+    category: 'letter',
+    title: 'Our terms',
+  });
   const params = { letterId: randomUUID() };
   const body = { kind: 'engagement', documentId: document.id, signerIds: [client.id] };
   await portal.run('callAsAdmin', 'sendLetter', { params, body });

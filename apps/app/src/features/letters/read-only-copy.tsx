@@ -7,11 +7,20 @@ import { useBytes, useContent } from '../documents/use-content';
 import { FileViewer } from '../viewer/file-viewer';
 
 function Pdf({ title, from }: { title: string; from: Read<Uint8Array> }): ReactNode {
-  return <Loaded from={from}>{(bytes) => <FileViewer title={title} mime="application/pdf" bytes={bytes} />}</Loaded>;
+  return (
+    <Loaded from={from}>
+      {(bytes) => <FileViewer title={title} mime="application/pdf" bytes={bytes} />}
+    </Loaded>
+  );
 }
 
 function SignedCopy({ letter }: { letter: Letter }): ReactNode {
-  return <Pdf title={`${letter.title}, signed copy`} from={useBytes('getSignedCopy', { params: { letterId: letter.id } })} />;
+  return (
+    <Pdf
+      title={`${letter.title}, signed copy`}
+      from={useBytes('getSignedCopy', { params: { letterId: letter.id } })}
+    />
+  );
 }
 
 function Original({ title, documentId }: { title: string; documentId: string }): ReactNode {
@@ -35,7 +44,11 @@ export function ReadOnlyCopy({ letter }: { letter: Letter }): ReactNode {
   }
   return (
     <Card flex={1}>
-      {signatureKey ? <SignedCopy key={signatureKey} letter={letter} /> : <Original title={title} documentId={documentId} />}
+      {signatureKey ? (
+        <SignedCopy key={signatureKey} letter={letter} />
+      ) : (
+        <Original title={title} documentId={documentId} />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,11 @@
 import { type Document, type Entity, type Letter, newLetter } from '@portal/contract';
-import { isCurrentLetter, LETTER_CATEGORIES, type LetterKind, taskName, titleFromFileName } from '@portal/domain';
+import {
+  isCurrentLetter,
+  LETTER_CATEGORIES,
+  type LetterKind,
+  taskName,
+  titleFromFileName,
+} from '@portal/domain';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
@@ -36,10 +42,13 @@ interface SendLetterProps {
 
 function sending(needsFile: boolean, clientIds: readonly string[]) {
   return z.object({
-    file: z.custom<ReadyFile | null>((file) => !needsFile || (file as ReadyFile | null)?.mime === 'application/pdf', {
-      error: 'Choose a PDF.',
-      abort: false,
-    }),
+    file: z.custom<ReadyFile | null>(
+      (file) => !needsFile || (file as ReadyFile | null)?.mime === 'application/pdf',
+      {
+        error: 'Choose a PDF.',
+        abort: false,
+      },
+    ),
     title: newLetter.shape.title.unwrap(),
     signerIds: z
       .record(z.string(), z.boolean())
@@ -67,7 +76,9 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
     defaults: {
       file: null,
       title: document?.title ?? replaces?.title ?? (kind === 'engagement' ? words.kind : ''),
-      signerIds: Object.fromEntries(entity.clientIds.map((id) => [id, isNamed(id) || entity.clientIds.length === 1])),
+      signerIds: Object.fromEntries(
+        entity.clientIds.map((id) => [id, isNamed(id) || entity.clientIds.length === 1]),
+      ),
       obligationId: props.obligationId ?? replaces?.obligationId ?? document?.obligationIds[0],
       replacesId: replaces?.id,
     },
@@ -77,7 +88,9 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
         send({ params: { letterId }, body: { ...rest, kind, documentId, obligationId: obligation?.id } });
       const place = obligation ? targetForObligation(obligation) : targetForEntity(entityId);
       const details = { ...place, category: LETTER_CATEGORIES[kind], title: rest.title };
-      const letter = await (file ? fileAtOnce(file, details, sendDocument) : sendDocument(document?.id ?? ''));
+      const letter = await (file
+        ? fileAtOnce(file, details, sendDocument)
+        : sendDocument(document?.id ?? ''));
       toast('Sent');
       onClose();
       router.navigate(letterPath(role, letter));
@@ -89,7 +102,12 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
   const earlier = letters.filter((letter) => letter.kind === kind && isCurrentLetter(letter));
 
   return (
-    <FormSheet title={replaces ? 'Send a new version' : words.send} form={form} submitLabel="Send" onClose={onClose}>
+    <FormSheet
+      title={replaces ? 'Send a new version' : words.send}
+      form={form}
+      submitLabel="Send"
+      onClose={onClose}
+    >
       {!document && (
         <FileField
           form={form}
@@ -99,7 +117,10 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
         />
       )}
       <TextField form={form} name="title" label="Title" />
-      <Field label={`Who must ${words.sign.toLowerCase()} for ${entity.name}`} error={(signersError?.root ?? signersError)?.message as string | undefined}>
+      <Field
+        label={`Who must ${words.sign.toLowerCase()} for ${entity.name}`}
+        error={(signersError?.root ?? signersError)?.message as string | undefined}
+      >
         {entity.clients.map(({ id, name }) => (
           <CheckField key={id} form={form} name={`signerIds.${id}`} label={name} />
         ))}
@@ -110,7 +131,10 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
             label="Deadline that waits for it"
             options={[
               { value: undefined, label: 'None' },
-              ...openTasks.map((task) => ({ value: task.id, label: `${taskName(task)}, ${task.periodLabel}` })),
+              ...openTasks.map((task) => ({
+                value: task.id,
+                label: `${taskName(task)}, ${task.periodLabel}`,
+              })),
             ]}
             value={obligationId}
             onChange={(id) => form.setValue('obligationId', id)}
@@ -121,7 +145,10 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
         <Field label="New version of" isOptional>
           <Select
             label="New version of"
-            options={[{ value: undefined, label: 'Nothing: it stands alone' }, ...earlier.map(({ id, title }) => ({ value: id, label: title }))]}
+            options={[
+              { value: undefined, label: 'Nothing: it stands alone' },
+              ...earlier.map(({ id, title }) => ({ value: id, label: title })),
+            ]}
             value={replacesId}
             onChange={(id) => form.setValue('replacesId', id)}
           />
@@ -142,7 +169,9 @@ export function SendLetter(props: SendLetterProps): ReactNode {
   return (
     <Sheet title={WORDS[props.kind].send} onClose={props.onClose}>
       <Loaded from={entity}>
-        {({ name }) => <Text>{`No client is linked to ${name} yet, so there is nobody to ask. An admin can link one on its page.`}</Text>}
+        {({ name }) => (
+          <Text>{`No client is linked to ${name} yet, so there is nobody to ask. An admin can link one on its page.`}</Text>
+        )}
       </Loaded>
     </Sheet>
   );

@@ -74,7 +74,13 @@ export function SignForm({ letter, docHash, onClose }: SignFormProps): ReactNode
             onStroke={(stroke) => redraw([...form.getValues('strokes'), stroke])}
           />
           <Row justify="flex-end">
-            <Button kind="plain" icon="erase" label="Clear" fullLabel="Clear the signature" onPress={() => redraw([])} />
+            <Button
+              kind="plain"
+              icon="erase"
+              label="Clear"
+              fullLabel="Clear the signature"
+              onPress={() => redraw([])}
+            />
           </Row>
         </Field>
       ) : (

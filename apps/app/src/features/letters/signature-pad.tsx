@@ -9,7 +9,11 @@ import { RADIUS, useColours } from '@/ui/theme';
 const LEAST_STEP = 2;
 
 /** Keeps a browser from scrolling, or selecting text, under the pen. */
-const UNDER_THE_PEN = { touchAction: 'none', userSelect: 'none', cursor: 'crosshair' } as unknown as ViewStyle;
+const UNDER_THE_PEN = {
+  touchAction: 'none',
+  userSelect: 'none',
+  cursor: 'crosshair',
+} as unknown as ViewStyle;
 
 interface SignaturePadProps {
   strokes: readonly SignatureStroke[];
@@ -85,6 +89,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },
-  line: { position: 'absolute', left: 16, right: 16, bottom: '22%', borderBottomWidth: 1, pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    bottom: '22%',
+    borderBottomWidth: 1,
+    pointerEvents: 'none',
+  },
   ink: { position: 'absolute', pointerEvents: 'none' },
 });

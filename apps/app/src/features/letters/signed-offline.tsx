@@ -14,7 +14,11 @@ import { useFiledAtOnce } from './use-filed-at-once';
 
 const onPaper = z.object({ signedOn: paperSigning.shape.signedOn, scan: z.custom<ReadyFile | null>() });
 
-export function PaperSignatureForm(props: { letter: Letter; signer: LetterSigner; onClose(): void }): ReactNode {
+export function PaperSignatureForm(props: {
+  letter: Letter;
+  signer: LetterSigner;
+  onClose(): void;
+}): ReactNode {
   const { letter, signer, onClose } = props;
   const record = useWrite('recordPaperSignature');
   const fileAtOnce = useFiledAtOnce();
@@ -23,14 +27,25 @@ export function PaperSignatureForm(props: { letter: Letter; signer: LetterSigner
     defaults: { signedOn: londonDate(new Date()), scan: null },
     async onSubmit({ signedOn, scan }) {
       const send = (scanDocumentId?: string): Promise<Letter> =>
-        record({ params: { letterId: letter.id, userId: signer.userId }, body: { signedOn, scanDocumentId } });
-      const details = { ...targetForEntity(letter.entityId, 'letter'), title: `Paper signature of ${signer.name}` };
+        record({
+          params: { letterId: letter.id, userId: signer.userId },
+          body: { signedOn, scanDocumentId },
+        });
+      const details = {
+        ...targetForEntity(letter.entityId, 'letter'),
+        title: `Paper signature of ${signer.name}`,
+      };
       await (scan ? fileAtOnce(scan, details, send) : send());
       onClose();
     },
   });
   return (
-    <FormSheet title={`${signer.name} signed on paper`} form={form} submitLabel="Record signature" onClose={onClose}>
+    <FormSheet
+      title={`${signer.name} signed on paper`}
+      form={form}
+      submitLabel="Record signature"
+      onClose={onClose}
+    >
       <DateField form={form} name="signedOn" label="Date signed" />
       <FileField form={form} name="scan" label="Scan of the signed page" isOptional />
       <Text size="small" colour="muted">
@@ -50,7 +65,8 @@ export function SignedElsewhereForm({ entityId, onClose }: { entityId: string; o
   return (
     <FormSheet title="Signed elsewhere" form={form} submitLabel="Record it" onClose={onClose}>
       <Text size="small" colour="muted">
-        For an existing client whose engagement letter you already hold. They will not be asked to sign another.
+        For an existing client whose engagement letter you already hold. They will not be asked to sign
+        another.
       </Text>
       <DateField form={form} name="signedOn" label="Date signed" />
     </FormSheet>

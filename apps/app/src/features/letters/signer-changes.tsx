@@ -17,7 +17,11 @@ interface ChangeProps {
   onClose(): void;
 }
 
-export function ChooseSigner({ letter, insteadOf, onClose }: ChangeProps & { insteadOf?: LetterSigner }): ReactNode {
+export function ChooseSigner({
+  letter,
+  insteadOf,
+  onClose,
+}: ChangeProps & { insteadOf?: LetterSigner }): ReactNode {
   const entity = useRead('getEntity', { params: { entityId: letter.entityId } });
   const add = useWrite('addLetterSigner');
   const { run } = useAction();
@@ -36,7 +40,13 @@ export function ChooseSigner({ letter, insteadOf, onClose }: ChangeProps & { ins
             <SectionNote>{`Everyone linked to ${letter.entityName} is named already. An admin can link another client.`}</SectionNote>
           ) : (
             others.map(({ id, name, email }) => (
-              <ListRow key={id} title={name} subtitle={email} leading={<Avatar name={name} isPerson />} onPress={() => choose(id)} />
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={email}
+                leading={<Avatar name={name} isPerson />}
+                onPress={() => choose(id)}
+              />
             ))
           );
         }}
@@ -78,7 +88,8 @@ export function SignerMenu({ letter, signer, onClose }: ChangeProps & { signer: 
   );
   return (
     <Sheet title={signer.name} onClose={onClose} isFlush>
-      {signer.state === 'declined' && option('Ask again', 'send', () => run(() => askAgain({ params, body: {} }).then(onClose)))}
+      {signer.state === 'declined' &&
+        option('Ask again', 'send', () => run(() => askAgain({ params, body: {} }).then(onClose)))}
       {option('Record a paper signature', 'sign', () => setStep('paper'))}
       {option('Ask someone else instead', 'people', () => setStep('change'))}
       {others.length > 0 && option(`Take off this ${noun}`, 'remove', () => setStep('remove'))}

@@ -37,13 +37,19 @@ export function Signers({ letter }: { letter: Letter }): ReactNode {
       trailing={signer.state === 'signed' && <Icon name="done" colour={letter.closedAt ? 'muted' : 'good'} />}
       action={
         mayChange &&
-        signer.state !== 'signed' && <IconButton label={`Options for ${signer.name}`} icon="more" onPress={() => setChosen(signer)} />
+        signer.state !== 'signed' && (
+          <IconButton label={`Options for ${signer.name}`} icon="more" onPress={() => setChosen(signer)} />
+        )
       }
     >
       {signer.state === 'declined' && <Text size="small" selectable>{`“${signer.declineReason}”`}</Text>}
       {signer.scanDocumentId && (
         <Row style={{ marginLeft: -12 }}>
-          <Button kind="plain" label="See the scan" href={`${shelfPath(role, letter.entityId, 'documents')}/${signer.scanDocumentId}`} />
+          <Button
+            kind="plain"
+            label="See the scan"
+            href={`${shelfPath(role, letter.entityId, 'documents')}/${signer.scanDocumentId}`}
+          />
         </Row>
       )}
     </ListRow>
@@ -55,11 +61,19 @@ export function Signers({ letter }: { letter: Letter }): ReactNode {
       action={
         isStaff(role) &&
         mayAddLetterSigner(letter) && (
-          <Button kind="plain" icon="add" label="Add" fullLabel="Add a signer" onPress={() => setIsAdding(true)} />
+          <Button
+            kind="plain"
+            icon="add"
+            label="Add"
+            fullLabel="Add a signer"
+            onPress={() => setIsAdding(true)}
+          />
         )
       }
     >
-      <Divided items={letter.signers.map((signer) => ({ ...signer, id: signer.userId }))}>{row}</Divided>
+      <Divided items={letter.signers.map((signer) => ({ ...signer, id: signer.userId }))}>
+        {(signer) => row(signer)}
+      </Divided>
       {isAdding && <ChooseSigner letter={letter} onClose={() => setIsAdding(false)} />}
       {chosen && <SignerMenu letter={letter} signer={chosen} onClose={() => setChosen(undefined)} />}
     </Section>

@@ -15,11 +15,15 @@ export function StaffActions({ letter }: { letter: Letter }): ReactNode {
   const close = (): void => setSheet(undefined);
   return (
     <>
-      {isCurrentLetter(letter) && <Button icon="upload" label="New version" onPress={() => setSheet('replace')} />}
+      {isCurrentLetter(letter) && (
+        <Button icon="upload" label="New version" onPress={() => setSheet('replace')} />
+      )}
       {mayWithdrawLetter(letter) && (
         <Button icon="cancelled" label="Withdraw" isBusy={isBusy} onPress={() => setSheet('withdraw')} />
       )}
-      {sheet === 'replace' && <SendLetter kind={letter.kind} entityId={letter.entityId} replaces={letter} onClose={close} />}
+      {sheet === 'replace' && (
+        <SendLetter kind={letter.kind} entityId={letter.entityId} replaces={letter} onClose={close} />
+      )}
       {sheet === 'withdraw' && (
         <Confirm
           title={`Withdraw “${letter.title}”?`}

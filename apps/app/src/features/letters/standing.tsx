@@ -18,11 +18,13 @@ export function standingOf({ kind, status, signers, documentId }: Letter, userId
   const words = WORDS[kind];
   if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'muted', icon: 'cancelled' };
   if (status === 'replaced') return { label: 'Replaced by a new version', tone: 'muted', icon: 'cancelled' };
-  if (status === 'signed') return { label: documentId ? words.signed : 'Signed elsewhere', tone: 'good', icon: 'done' };
+  if (status === 'signed')
+    return { label: documentId ? words.signed : 'Signed elsewhere', tone: 'good', icon: 'done' };
 
   const mine = signers.find((signer) => signer.userId === userId);
   if (mine?.state === 'waiting') return { label: words.waitingForYou, tone: 'warning', icon: 'sign' };
-  if (signers.some(({ state }) => state === 'declined')) return { label: words.declined, tone: 'warning', icon: 'question' };
+  if (signers.some(({ state }) => state === 'declined'))
+    return { label: words.declined, tone: 'warning', icon: 'question' };
   if (signers.some(({ state, isLinked }) => state !== 'signed' && !isLinked)) {
     return { label: 'Needs another signer', tone: 'warning', icon: 'alert' };
   }

@@ -11,7 +11,8 @@ import { LetterRow } from './letter-row';
 export function ApprovalsToGive(): ReactNode {
   const { userId } = useIdentity();
   const waiting = useList('listWaitingLetters', { query: {} }).data?.filter(
-    ({ kind, signers }) => kind === 'approval' && signers.some((signer) => signer.userId === userId && signer.state === 'waiting'),
+    ({ kind, signers }) =>
+      kind === 'approval' && signers.some((signer) => signer.userId === userId && signer.state === 'waiting'),
   );
   if (!waiting?.length) return null;
   return (
@@ -33,12 +34,18 @@ export function LettersToReview(): ReactNode {
     <>
       <Prompt
         icon="question"
-        label={items.length === 1 ? '1 letter or report needs your answer' : `${count} letters or reports need your answer`}
+        label={
+          items.length === 1
+            ? '1 letter or report needs your answer'
+            : `${count} letters or reports need your answer`
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title="Declined, queried or stuck" onClose={close} isFlush>
-          <Divided items={items}>{(letter) => <LetterRow letter={letter} namesEntity onPress={close} />}</Divided>
+          <Divided items={items}>
+            {(letter) => <LetterRow letter={letter} namesEntity onPress={close} />}
+          </Divided>
           {letters.hasMore && <Button kind="plain" label="Show more" onPress={letters.loadMore} />}
         </Sheet>
       )}

@@ -1,5 +1,5 @@
 import type { Letter } from '@portal/contract';
-import { formatDate, isStaff, LONDON, type LetterKind, type Role, wallClock } from '@portal/domain';
+import { formatDate, isStaff, type LetterKind, LONDON, type Role, wallClock } from '@portal/domain';
 
 /** An engagement letter and a report go through the same steps, in different words. */
 export const WORDS = {
@@ -27,7 +27,8 @@ export const WORDS = {
     send: 'Ask for approval',
     waitingForYou: 'Waiting for your approval',
     waiting: 'Waiting for approval',
-    consent: 'By approving, you confirm that this report is complete and correct, and that your firm may file it.',
+    consent:
+      'By approving, you confirm that this report is complete and correct, and that your firm may file it.',
   },
 } as const satisfies Record<LetterKind, Record<string, string>>;
 

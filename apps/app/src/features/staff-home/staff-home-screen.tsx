@@ -14,8 +14,8 @@ import { EmptyState } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { AddEntity } from '../entities/entity-forms';
 import { IdQueueNotice } from '../id-checks/id-queue-notice';
-import { MoneyToReview } from '../payments/money-to-review';
 import { LettersToReview } from '../letters/waiting-letters';
+import { MoneyToReview } from '../payments/money-to-review';
 import { InviteForm } from '../people/invite-form';
 import { MailNotice } from '../people/mail-notice';
 import { PhoneRow, TableHeader, TableRow } from './client-rows';
@@ -91,9 +91,9 @@ export function StaffHomeScreen(): ReactNode {
     <Screen title="Clients" actions={actions} maxWidth={1600} hasOwnScroll>
       <MailNotice />
       <Prompts>
-      <MoneyToReview />
-      <IdQueueNotice />
-      <LettersToReview />
+        <MoneyToReview />
+        <IdQueueNotice />
+        <LettersToReview />
       </Prompts>
       <SearchBar label="Search clients" initialText={search} onSearch={setSearch} autoFocus={isWide}>
         <Chips label="Show" options={options} value={view} onChange={setView} />
