@@ -1,6 +1,6 @@
 const TESTS = '\\.test\\.tsx?$|/testing/';
 const PHONE_MODULES =
-  'node_modules/(expo-(?!router/|status-bar/)[^/]+|@shopify/react-native-skia|@react-native-community/[^/]+)/';
+  'node_modules/(expo-(?!router/|status-bar/)[^/]+|@shopify/react-native-skia|@react-native-community/[^/]+|react-native-(webrtc|notify-kit|incall-manager))/';
 
 /**
  * @param {string} name

@@ -10,14 +10,10 @@ jest.mock('react-native-webrtc', () => require('./calls/webrtc'));
 const PERMISSIONS = {
   'android.permission.RECORD_AUDIO': 'microphone',
   'android.permission.CAMERA': 'camera',
-  'android.permission.POST_NOTIFICATIONS': 'notifications',
 };
 
 PermissionsAndroid.check = async (permission) => device.allowed[PERMISSIONS[permission]] ?? false;
-PermissionsAndroid.request = async (permission) => {
-  device.log.push(`${PERMISSIONS[permission]} prompt`);
-  return (await PermissionsAndroid.check(permission)) ? 'granted' : 'denied';
-};
+PermissionsAndroid.requestMultiple = async (permissions) => void device.extrasAskedFor.push(...permissions);
 
 NativeModules.NotifeeApiModule = notifyKitModule;
 NativeModules.ScreenCapturePickerViewManager = { show: showBroadcastPicker };

@@ -10,6 +10,9 @@ import { freePort } from './free-port';
 
 export const SHIPPED_COTURN_FILE = new URL('../../../../deploy/turnserver.conf', import.meta.url);
 
+/** The process stays with the test's own user, ports and folder. */
+const REPLACED = /^(listening-port|tls-listening-port|cert|pkey|proc-user|proc-group|syslog)\b/;
+
 export interface Coturn {
   port: number;
   tlsPort: number;
@@ -19,6 +22,8 @@ export interface Coturn {
   url: string;
   /** For `PORTAL_TURN_SECRET`. */
   secret: string;
+  /** What it has logged. */
+  log(): string;
   /** Starts it again, on the same ports. */
   start(): Promise<void>;
   stop(): Promise<void>;
@@ -55,11 +60,10 @@ export async function startCoturn(options: CoturnOptions = {}): Promise<Coturn> 
   const [port, tlsPort] = await Promise.all([freePort(), freePort()]);
   const secret = randomBytes(32).toString('hex');
   const pem = selfSignedPem();
-  // The process stays with the test's own user, and its files in its own folder.
-  const shipped = readFileSync(SHIPPED_COTURN_FILE, 'utf8').replace(
-    /^(listening-port|tls-listening-port|cert|pkey|proc-user|proc-group|syslog)\b.*$/gm,
-    '',
-  );
+  const shipped = readFileSync(SHIPPED_COTURN_FILE, 'utf8')
+    .split('\n')
+    .filter((line) => !REPLACED.test(line) && !(relaysToLoopback && line.startsWith('denied-peer-ip=127.')));
+  let output = '';
   let running: { process: ChildProcess; closed: Promise<unknown> } | undefined;
 
   function settings(folder: string): string[] {
@@ -74,16 +78,15 @@ export async function startCoturn(options: CoturnOptions = {}): Promise<Coturn> 
       `userdb=${join(folder, 'users')}`,
       'log-file=stdout',
       ...(hasSecret ? [`static-auth-secret=${secret}`] : []),
-      ...(relaysToLoopback ? ['allow-loopback-peers', 'allowed-peer-ip=127.0.0.1'] : []),
+      ...(relaysToLoopback ? ['allow-loopback-peers'] : []),
     ];
   }
 
   async function start(): Promise<void> {
     const folder = mkdtempSync(join(tmpdir(), 'portal-coturn-'));
     writeFileSync(join(folder, 'tls.pem'), pem);
-    writeFileSync(join(folder, 'turnserver.conf'), [shipped, ...settings(folder), ''].join('\n'));
+    writeFileSync(join(folder, 'turnserver.conf'), [...shipped, ...settings(folder), ''].join('\n'));
     const child = spawn('turnserver', ['-c', join(folder, 'turnserver.conf')], { cwd: folder });
-    let output = '';
     for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
     await once(child, 'spawn');
     const closed = once(child, 'close').then(() => rmSync(folder, { recursive: true, force: true }));
@@ -100,5 +103,14 @@ export async function startCoturn(options: CoturnOptions = {}): Promise<Coturn> 
   }
 
   await start();
-  return { port, tlsPort, certificate: pem, url: `turn:127.0.0.1:${port}`, secret, start, stop };
+  return {
+    port,
+    tlsPort,
+    certificate: pem,
+    url: `turn:127.0.0.1:${port}`,
+    secret,
+    log: () => output,
+    start,
+    stop,
+  };
 }

@@ -109,11 +109,12 @@ if (Platform.OS === 'android') {
     expect(device.log).toEqual(['audio started', 'service started: microphone, camera']);
   });
 
-  test('leave to notify is asked for once the service is running, and is not needed', async () => {
-    device.allowed.notifications = false;
-    hold();
-    await settle();
-    expect(device.log.slice(1)).toEqual(['service started: microphone, camera', 'notifications prompt']);
+  test('notifications and Bluetooth are asked for with the microphone, before the call needs them', async () => {
+    await openDevices();
+    expect(device.extrasAskedFor).toEqual([
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.BLUETOOTH_CONNECT',
+    ]);
   });
 
   test('with no device allowed, no service is started or stopped', async () => {

@@ -8,7 +8,7 @@ import notifications, {
 } from 'react-native-notify-kit';
 import type { OngoingCall } from './types';
 
-const { RECORD_AUDIO, CAMERA, POST_NOTIFICATIONS } = PermissionsAndroid.PERMISSIONS;
+const { RECORD_AUDIO, CAMERA, POST_NOTIFICATIONS, BLUETOOTH_CONNECT } = PermissionsAndroid.PERMISSIONS;
 const MICROPHONE_SERVICE = ServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE;
 const CAMERA_SERVICE = ServiceType.FOREGROUND_SERVICE_TYPE_CAMERA;
 
@@ -18,6 +18,11 @@ let lastChange: Promise<void> = Promise.resolve();
 
 export function serviceKeepsCamera(): boolean {
   return runningTypes.includes(CAMERA_SERVICE);
+}
+
+/** A call works without these, but its notification is hidden and a Bluetooth headset is ignored. */
+export async function askForCallExtras(): Promise<void> {
+  await PermissionsAndroid.requestMultiple([POST_NOTIFICATIONS, BLUETOOTH_CONNECT]);
 }
 
 /** Android 14 kills an app whose service names a device that it may not use. */
@@ -68,13 +73,6 @@ export function runCallService({ title, onLeave, onReturn }: OngoingCall): () =>
     await showService(title, types);
   }
 
-  /** The service runs whatever the answer. The prompt's closing brings the app back, which shows the notification. */
-  async function askToNotify(): Promise<void> {
-    if (!isOver && !(await PermissionsAndroid.check(POST_NOTIFICATIONS))) {
-      void PermissionsAndroid.request(POST_NOTIFICATIONS);
-    }
-  }
-
   async function stop(): Promise<void> {
     const wasRunning = runningTypes.length > 0;
     runningTypes = [];
@@ -97,7 +95,6 @@ export function runCallService({ title, onLeave, onReturn }: OngoingCall): () =>
   const stopListening = notifications.onForegroundEvent(onEvent);
   const appState = AppState.addEventListener('change', (state) => state === 'active' && queue(start));
   queue(start);
-  queue(askToNotify);
 
   return () => {
     isOver = true;

@@ -1,6 +1,7 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { mediaDevices, permissions } from 'react-native-webrtc';
 import type { CameraSettings } from '../camera.types';
+import { askForCallExtras } from './call-service';
 import { cameraConstraints } from './constraints';
 import { captureOf } from './phone-capture';
 import type { Capture, DeviceOutcome, Devices, Facing } from './types';
@@ -18,6 +19,7 @@ async function countCameras(): Promise<number> {
 export async function openMicrophone(): Promise<DeviceOutcome> {
   try {
     if (!(await permissions.request({ name: 'microphone' }))) return { outcome: 'denied' };
+    if (Platform.OS === 'android') await askForCallExtras();
     return { outcome: 'opened', capture: captureOf(await mediaDevices.getUserMedia({ audio: true })) };
   } catch {
     return { outcome: 'failed' };

@@ -12,7 +12,6 @@ export function captureOf(phoneStream: PhoneStream): Capture {
     close() {
       if (isClosed) return;
       isClosed = true;
-      // Not `track.stop()` first: Android ends its screen-capture service only when a running track is released.
       phoneStream.release();
     },
   };

@@ -89,13 +89,13 @@ if (Platform.OS === 'ios') {
 
   test('the wait for an answer does not run out while the prompt is up', async () => {
     device.screen = 'refuse';
-    setAppState('inactive');
     const answered = jest.fn();
     void captureScreen({ onStopped }).then(answered);
-    await jest.advanceTimersByTimeAsync(20_000);
+    setAppState('inactive');
+    await jest.advanceTimersByTimeAsync(60_000);
     expect(answered).not.toHaveBeenCalled();
     setAppState('active');
-    await jest.runAllTimersAsync();
+    await jest.advanceTimersByTimeAsync(6000);
     expect(answered).toHaveBeenCalledWith({ outcome: 'refused' });
   });
 }

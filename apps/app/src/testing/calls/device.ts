@@ -1,7 +1,8 @@
 /** The pretend phone behind the call stand-ins. Tests set it up, and read what the app did to it. */
 function freshPhone() {
   return {
-    allowed: { microphone: true, camera: true, notifications: true },
+    allowed: { microphone: true, camera: true },
+    extrasAskedFor: [] as string[],
     cameras: 2,
     /** What the person and the system do when asked to share. `no-frames` and `no-connection` are iOS faults. */
     screen: 'accept' as 'accept' | 'refuse' | 'fail' | 'no-frames' | 'no-connection',

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
+import { setAppState } from './app-state';
 import { device } from './device';
 import { MediaStream, openSource } from './media';
 
@@ -21,6 +22,8 @@ const mark = (name) => new File(appGroupFolder(), name).create();
 export function showBroadcastPicker() {
   if (mountedPickers === 0) throw new Error('Invalid broadcast picker view');
   device.log.push('screen prompt');
+  setAppState('inactive');
+  setAppState('active');
   if (device.screen !== 'refuse') mark('broadcast-started');
 }
 
