@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { simpleParser } from 'mailparser';
+import { type ParsedMail, type StructuredHeader, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 export interface ReceivedMail {
@@ -14,6 +14,9 @@ export interface ReceivedMail {
   /** The part of the link after the #. */
   token: string;
   code: string;
+  attachments: { filename: string; contentType: string; bytes: Buffer }[];
+  /** The text/calendar part, with the method that its header names. */
+  invitation: { method: string; content: string } | null;
 }
 
 export interface Mailbox {
@@ -28,6 +31,17 @@ export interface Mailbox {
 
 const WAIT_MS = 15_000;
 
+function partsOf({ attachments }: ParsedMail): Pick<ReceivedMail, 'attachments' | 'invitation'> {
+  const calendar = attachments.find((part) => part.contentType === 'text/calendar');
+  const type = calendar?.headers.get('content-type') as StructuredHeader | undefined;
+  return {
+    attachments: attachments
+      .filter((part) => part !== calendar)
+      .map(({ filename = '', contentType, content }) => ({ filename, contentType, bytes: content })),
+    invitation: calendar ? { method: type?.params.method ?? '', content: calendar.content.toString() } : null,
+  };
+}
+
 /** A real SMTP server on loopback. */
 export async function startMailbox(): Promise<Mailbox> {
   const arrivals = new EventEmitter();
@@ -37,12 +51,23 @@ export async function startMailbox(): Promise<Mailbox> {
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, done) {
-      const { subject = '', text = '', html, from } = await simpleParser(stream);
+      const parsed = await simpleParser(stream);
+      const { subject = '', text = '', html, from } = parsed;
       if (mailbox.isRefusing) return done(Object.assign(new Error('Try later'), { responseCode: 451 }));
       const [link = '', token = ''] = /^https?:\S+#(\S+)$/m.exec(text) ?? [];
       const [code = ''] = /^[A-Z0-9]{4}-[A-Z0-9]{4}$/m.exec(text) ?? [];
       const to = envelope.rcptTo.map(({ address }) => address);
-      mailbox.unread.push({ to, from: from?.text ?? '', subject, text, html: html || '', link, token, code });
+      mailbox.unread.push({
+        to,
+        from: from?.text ?? '',
+        subject,
+        text,
+        html: html || '',
+        link,
+        token,
+        code,
+        ...partsOf(parsed),
+      });
       arrivals.emit('mail');
       done();
     },

@@ -1,5 +1,16 @@
 import type { Engine } from '../schema';
 
-export function firmDetails(_engine: Engine): string[] {
-  return [];
+export function firmDetails(engine: Engine): string[] {
+  const text = engine === 'postgres' ? 'text collate "C"' : 'text';
+  return [
+    `create table "firmLogos" (
+      id ${text} primary key,
+      "firmId" ${text} not null references firms,
+      "sealedPng" ${text} not null)`,
+    `create table "firmDetails" (
+      "firmId" ${text} primary key references firms,
+      "sealedDetails" ${text},
+      "logoId" ${text} references "firmLogos",
+      version integer not null)`,
+  ];
 }

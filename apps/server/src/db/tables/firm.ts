@@ -1,1 +1,11 @@
-export type FirmTables = {};
+export interface FirmTables {
+  /** A replaced logo stays, for the invoices that were issued under it. */
+  firmLogos: { id: string; firmId: string; sealedPng: string };
+  firmDetails: {
+    firmId: string;
+    /** JSON. Null while there is only a logo. */
+    sealedDetails: string | null;
+    logoId: string | null;
+    version: number;
+  };
+}

@@ -1,0 +1,2 @@
+export { readFirmDetails, saveFirmDetails } from './details';
+export { readLogo, saveLogo } from './logo';

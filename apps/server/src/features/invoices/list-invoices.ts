@@ -1,0 +1,105 @@
+import type { InvoicePage, InvoiceTab, ParsedInput, Routes } from '@portal/contract';
+import { type CalendarDate, isStaff, type Pence } from '@portal/domain';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import { visibleTo } from '../../core/access';
+import { todayAt } from '../../core/clock';
+import type { Dependencies } from '../../core/dependencies';
+import { invalidCursor } from '../../core/paging';
+import { containsWord, searchWords } from '../../core/search';
+import type { Database, Schema } from '../../db/schema';
+import { readFirmDetails } from '../firm';
+import { LISTED_COLUMNS, toInvoice } from './replies';
+import type { Viewer } from './rows';
+
+type Invoices = SelectQueryBuilder<Schema, 'invoices', object>;
+
+/** The zeros are written out, or the partial indexes could not be used. */
+export const IS_OWED = sql<SqlBool>`"balancePence" > 0`;
+const IS_REFUND_DUE = sql<SqlBool>`"refundDuePence" > 0`;
+
+/** The sum of the balances that meet a condition. PostgreSQL would give an uncast sum as text. */
+export function balanceWhere(condition: Expression<SqlBool>): RawBuilder<Pence> {
+  return sql<Pence>`cast(coalesce(sum("balancePence") filter (where ${condition}), 0) as bigint)`;
+}
+
+function inTab(invoices: Invoices, tab: InvoiceTab | undefined, today: CalendarDate): Invoices {
+  switch (tab) {
+    case undefined:
+      return invoices;
+    case 'unpaid':
+      return invoices.where(IS_OWED);
+    case 'overdue':
+      return invoices.where(IS_OWED).where('dueDate', '<', today);
+    case 'paid':
+      return invoices.where('status', 'in', ['paid', 'void']);
+    case 'refund_due':
+      return invoices.where(IS_REFUND_DUE);
+  }
+}
+
+function visibleInvoices(db: Database, viewer: Viewer): Invoices {
+  const invoices = db.selectFrom('invoices');
+  return isStaff(viewer.role)
+    ? invoices.where('invoices.firmId', '=', viewer.firmId)
+    : invoices.where('entityId', 'in', db.selectFrom('entities').select('id').where(visibleTo(viewer)));
+}
+
+/** Starts from the few entities or the one number that match, and not from the firm's every invoice. */
+function matchingInvoices(db: Database, viewer: Viewer, search: string): Invoices {
+  let named = db.selectFrom('entities').select('id').where(visibleTo(viewer));
+  for (const word of searchWords(search)) named = named.where(containsWord('searchText', word));
+  const [, digits] = /^#?(?:inv[\s-]*)?(\d{1,9})$/i.exec(search) ?? [];
+  if (!digits) return db.selectFrom('invoices').where('entityId', 'in', named);
+  const ids = visibleInvoices(db, viewer)
+    .select('id')
+    .where('sequence', '=', Number(digits))
+    .union(db.selectFrom('invoices').select('id').where('entityId', 'in', named));
+  return db.selectFrom('invoices').where('invoices.id', 'in', ids);
+}
+
+/** With an `entityId`, the caller has checked access to it. */
+export async function listInvoices(
+  deps: Dependencies,
+  viewer: Viewer,
+  {
+    entityId,
+    tab,
+    search,
+    cursor,
+    limit,
+  }: ParsedInput<Routes['listInvoices']>['query'] & { entityId?: string },
+): Promise<InvoicePage> {
+  if (cursor && !/^\d{1,9}$/.test(cursor)) throw invalidCursor();
+  const { db, keys } = deps;
+  const today = todayAt(deps.clock.now());
+  const all = entityId
+    ? db.selectFrom('invoices').where('entityId', '=', entityId)
+    : visibleInvoices(db, viewer);
+
+  let listed = search ? matchingInvoices(db, viewer, search) : all;
+  if (search && entityId) listed = listed.where('entityId', '=', entityId);
+  if (cursor) listed = listed.where('sequence', '<', Number(cursor));
+  const rows = await inTab(listed, tab, today)
+    .select([...LISTED_COLUMNS, 'sequence', 'sealedLines'])
+    .select(sql<string>`(select name from entities where entities.id = invoices."entityId")`.as('entityName'))
+    .orderBy('sequence', 'desc')
+    .limit(limit + 1)
+    .execute();
+
+  const owed = await all
+    .where(IS_OWED)
+    .select((eb) => [
+      eb.fn.countAll<number>().as('count'),
+      balanceWhere(IS_OWED).as('balancePence'),
+      balanceWhere(eb('dueDate', '<', today)).as('overduePence'),
+    ])
+    .executeTakeFirstOrThrow();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => toInvoice(keys, row)),
+    nextCursor: last ? String(last.sequence) : null,
+    owed,
+    bankAccount: (await readFirmDetails(deps, viewer.firmId)).bankAccount,
+    today,
+  };
+}

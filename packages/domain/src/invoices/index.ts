@@ -1,0 +1,6 @@
+export * from './ageing';
+export * from './bank-account';
+export * from './credit';
+export * from './lines';
+export * from './repeats';
+export * from './standing';
