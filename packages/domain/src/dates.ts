@@ -83,7 +83,7 @@ export function londonDate(instant: Date): CalendarDate {
 }
 
 /** A zone lookup is slow beside the slots that it serves, and a day's answer never changes. */
-const londonDays = new Map<CalendarDate, { startMs: number; endMs: number }>();
+const dayBounds = new Map<CalendarDate, { startMs: number; endMs: number }>();
 
 /**
  * The instant at which London's clocks read so many minutes past midnight. They change between 01:00 and 02:00,
@@ -92,8 +92,8 @@ const londonDays = new Map<CalendarDate, { startMs: number; endMs: number }>();
 export function londonInstant(date: CalendarDate, minute: number): Date {
   const startOf = (day: CalendarDate): number =>
     Temporal.PlainDate.from(day).toZonedDateTime(LONDON).epochMilliseconds;
-  const day = londonDays.get(date) ?? { startMs: startOf(date), endMs: startOf(addDays(date, 1)) };
-  londonDays.set(date, day);
+  const day = dayBounds.get(date) ?? { startMs: startOf(date), endMs: startOf(addDays(date, 1)) };
+  dayBounds.set(date, day);
   const fromStartMs = day.startMs + Math.min(minute, 60) * MINUTE_MS;
   const fromEndMs = day.endMs - DAY_MS + minute * MINUTE_MS;
   return new Date(minute <= 60 ? fromStartMs : Math.max(fromStartMs, fromEndMs));

@@ -56,3 +56,8 @@ export function timeOffSpan({ firstDay, from, lastDay, until }: TimeOff): TimeSp
     end: londonInstant(lastDay, minuteOfDay(until)).toISOString(),
   };
 }
+
+/** From the start of one London day to the end of another. */
+export function londonDays(firstDay: CalendarDate, lastDay: CalendarDate): TimeSpan {
+  return timeOffSpan({ firstDay, from: '00:00', lastDay, until: '24:00' });
+}

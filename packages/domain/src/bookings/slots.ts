@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, londonDate, londonInstant, weekdayOf } from '../dates';
-import { type Availability, minuteOfDay, type SlotLength, timeOffSpan } from './availability';
+import { type Availability, londonDays, minuteOfDay, type SlotLength, timeOffSpan } from './availability';
 import { spansOverlap, type TimeSpan } from './rules';
 
 export const BOOKING_HORIZON_DAYS = 365;
@@ -57,7 +57,7 @@ export function freeSlotFinder(diary: Diary, now: Date): (day: CalendarDate) => 
   const earliest = new Date(Math.max(noticeEnds.getTime(), now.getTime() + 1)).toISOString();
   const busy = [...diary.booked, ...diary.timeOff.map(timeOffSpan)];
   return (day) => {
-    const wholeDay = timeOffSpan({ firstDay: day, from: '00:00', lastDay: day, until: '24:00' });
+    const wholeDay = londonDays(day, day);
     const busyThatDay = busy.filter((span) => spansOverlap(span, wholeDay));
     return weeklySlotsOn(diary, day).filter(
       (slot) => slot.start >= earliest && !busyThatDay.some((span) => spansOverlap(span, slot)),

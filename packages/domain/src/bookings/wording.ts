@@ -9,7 +9,7 @@ export const BOOKING_STATUS_NAMES: Record<BookingStatus, string> = {
 };
 
 export function tooLateToChange(firmName: string): string {
-  return `It is less than ${CHANGE_NOTICE_HOURS} hours until this consultation. To cancel or move it, please contact ${firmName}.`;
+  return `Please contact ${firmName} to cancel or move this consultation. It can be done here only until ${CHANGE_NOTICE_HOURS} hours before the start.`;
 }
 
 /** "Tue 23 Mar 2027", without the year when it is `today`'s. */

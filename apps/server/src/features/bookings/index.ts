@@ -1,1 +1,3 @@
-export { type BookingRow, requireBooking } from './rows';
+export { saveAvailability } from './availability';
+export { cancelBookingsAbout } from './cancel-booking';
+export { type BookingRow, insertBooking, requireBooking } from './rows';

@@ -120,3 +120,8 @@ export async function updateBooking(
   await recordChange(tx, row, action);
   return { ...row, ...columns };
 }
+
+export async function firmNameOf(db: Database, { firmId }: Pick<BookingRow, 'firmId'>): Promise<string> {
+  return (await db.selectFrom('firms').select('name').where('id', '=', firmId).executeTakeFirstOrThrow())
+    .name;
+}

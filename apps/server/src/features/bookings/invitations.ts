@@ -1,0 +1,74 @@
+import { CHANGE_NOTICE_HOURS, formatSpan, JOIN_EARLY_MIN, LONDON } from '@portal/domain';
+import { requirePerson } from '../../core/access';
+import type { Dependencies } from '../../core/dependencies';
+import { enqueue, type JobKind } from '../../core/jobs';
+import { type Letter, queueMail } from '../../core/mail';
+import { type Tx, transact } from '../../core/transaction';
+import { calendarFile, calendarMethod, consultationLink, type Side } from './calendar-file';
+import { type BookingRow, firmNameOf } from './rows';
+
+type Change = 'booked' | 'moved' | 'cancelled';
+
+const NEWS: Record<Change, string> = {
+  booked: 'is booked for',
+  moved: 'has moved to',
+  cancelled: 'is cancelled. It was booked for',
+};
+
+function closingFor(change: Change, side: Side): string {
+  if (change === 'cancelled') {
+    return side === 'client' ? 'You can book another time in the portal.' : 'You need do nothing more.';
+  }
+  const joining = `It is a video call in the portal. You can join from ${JOIN_EARLY_MIN} minutes before the start.`;
+  if (side === 'staff') return joining;
+  return `${joining} You can move or cancel it there until ${CHANGE_NOTICE_HOURS} hours before. Declining in your calendar does not cancel it.`;
+}
+
+async function invitationFor(
+  deps: Dependencies,
+  row: BookingRow,
+  change: Change,
+  side: Side,
+): Promise<Letter> {
+  const reader = await requirePerson(
+    deps.db,
+    row.firmId,
+    side === 'client' ? row.clientId : row.accountantId,
+  );
+  const other = side === 'client' ? row.accountantName : row.clientName;
+  const when = `${formatSpan(row, LONDON)} UK time`;
+  const link = consultationLink(deps.url, side, row.id);
+  return {
+    to: reader.email,
+    firmName: await firmNameOf(deps.db, row),
+    subject: `Consultation ${change}: ${when}`,
+    opening: [`Hello ${reader.name},`, `Your consultation with ${other} ${NEWS[change]} ${when}.`],
+    button: change === 'cancelled' ? undefined : { label: 'Open the consultation', link },
+    closing: closingFor(change, side),
+    invitation: { method: calendarMethod(row), content: await calendarFile(deps, row, side) },
+  };
+}
+
+function timeLeftMs(tx: Tx, row: BookingRow): number {
+  return Date.parse(row.end) - tx.now.getTime();
+}
+
+/** Writes both letters outside the booking's own transaction. Each is then sent, and retried, by itself. */
+export const invitationsJob: JobKind<{ row: BookingRow; change: Change }> = {
+  kind: 'booking-invitations',
+  async run(deps, { row, change }) {
+    if (!deps.mailer) return;
+    const letters = [
+      await invitationFor(deps, row, change, 'client'),
+      await invitationFor(deps, row, change, 'staff'),
+    ];
+    await transact(deps, null, async (tx) => {
+      for (const letter of letters) await queueMail(tx, letter, timeLeftMs(tx, row));
+    });
+  },
+};
+
+/** Nobody is written to about a consultation whose time is over. */
+export async function queueInvitations(tx: Tx, row: BookingRow, change: Change): Promise<void> {
+  if (timeLeftMs(tx, row) > 0) await enqueue(tx, invitationsJob, { row, change }, timeLeftMs(tx, row));
+}
