@@ -1,0 +1,1 @@
+export { ConsultationList as default } from '@/features/bookings/routes';

@@ -1,0 +1,1 @@
+export { ConsultationListLayout as default } from '@/features/bookings/routes';

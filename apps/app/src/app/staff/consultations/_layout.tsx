@@ -1,0 +1,1 @@
+export { ConsultationsLayout as default } from '@/features/bookings/routes';
