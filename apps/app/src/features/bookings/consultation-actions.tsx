@@ -75,14 +75,6 @@ export function CalendarButton({ booking, time }: BookingProps): ReactNode {
   return <Button icon="book" label="Add to calendar" isBusy={isBusy} onPress={() => run(save)} />;
 }
 
-function Note({ children }: { children: string }): ReactNode {
-  return (
-    <Text size="caption" colour="muted">
-      {children}
-    </Text>
-  );
-}
-
 export function ClientActions(props: BookingProps): ReactNode {
   const { booking, time } = props;
   const firmName = useRead('getPortal', {}).data?.firmName ?? 'your accountant';
@@ -96,9 +88,9 @@ export function ClientActions(props: BookingProps): ReactNode {
         <Button icon="hours" label="Move" href={`/consultations/move/${booking.id}`} isDisabled={isOffline} />
         <CancelButton {...props} isDisabled={isOffline} />
       </Row>
-      <Note>
+      <Text size="caption" colour="muted">
         {`You can move or cancel it until ${instantWords(changeDeadline(booking), time)}${isOffline ? ', once you are back online' : ''}.`}
-      </Note>
+      </Text>
     </Column>
   );
 }
@@ -132,7 +124,11 @@ export function StaffActions(props: BookingProps): ReactNode {
         <CancelButton {...props} isDisabled={isOffline} />
         <Button kind="plain" label="Open client" href={`/staff/entities/${booking.entityId}`} />
       </Row>
-      {isOffline && <Note>You can cancel it once you are back online.</Note>}
+      {isOffline && (
+        <Text size="caption" colour="muted">
+          You can cancel it once you are back online.
+        </Text>
+      )}
     </Column>
   );
 }

@@ -4,6 +4,7 @@ import {
   type CalendarDate,
   dateParts,
   lastBookableDay,
+  latest,
   MONTH_NAMES,
   wallClock,
   zoneLabel,
@@ -71,10 +72,8 @@ export function SlotPicker({ accountant, time, onPick }: SlotPickerProps): React
   const hairline = useColours().hairline;
   const [chosenMonth, setMonth] = useState<CalendarDate>();
   const [chosenDay, setDay] = useState<CalendarDate>();
-  const firstFree = accountant.nextFreeAt
-    ? wallClock(new Date(accountant.nextFreeAt), time.zone).date
-    : time.today;
-  const month = chosenMonth ?? monthOf(firstFree > time.today ? firstFree : time.today);
+  const firstFree = accountant.nextFreeAt ? wallClock(new Date(accountant.nextFreeAt), time.zone).date : null;
+  const month = chosenMonth ?? monthOf(latest([firstFree, time.today]) ?? time.today);
   const free = useFreeDays(accountant.id, month, time);
   // Fetched ahead, so that turning the page is instant.
   useFreeDays(accountant.id, addMonths(month, 1), time);

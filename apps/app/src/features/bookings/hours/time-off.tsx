@@ -44,7 +44,7 @@ function TimeOffSheet({
   const form = useForm({
     schema: timeOff,
     defaults: { from: '00:00', until: '24:00' },
-    async onSubmit(period) {
+    async onSubmit(period): Promise<void> {
       if (new Date(timeOffSpan(period).end) <= now)
         return form.setError('lastDay', { message: 'This is already over. Check the year.' });
       await onAdd(period);
