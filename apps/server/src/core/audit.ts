@@ -23,7 +23,7 @@ function chainHash(keys: Keys, previousHash: string, row: Omit<Row<'auditLog'>, 
 type ChainEnd = Pick<Row<'auditLog'>, 'sequence' | 'hash'>;
 
 const START: ChainEnd = { sequence: 0, hash: '' };
-const chainEnds = new WeakMap<Tx, ChainEnd>();
+const chainEnds = new WeakMap<Database, ChainEnd>();
 
 async function readChainEnd(db: Database): Promise<ChainEnd> {
   const last = db.selectFrom('auditLog').select(['sequence', 'hash']).orderBy('sequence', 'desc').limit(1);
@@ -31,7 +31,7 @@ async function readChainEnd(db: Database): Promise<ChainEnd> {
 }
 
 export async function audit(tx: Tx, entry: AuditEntry): Promise<void> {
-  const previous = chainEnds.get(tx) ?? (await readChainEnd(tx.db));
+  const previous = chainEnds.get(tx.db) ?? (await readChainEnd(tx.db));
   const fields = {
     sequence: previous.sequence + 1,
     at: tx.now.toISOString(),
@@ -43,7 +43,7 @@ export async function audit(tx: Tx, entry: AuditEntry): Promise<void> {
   };
   const row = { ...fields, hash: chainHash(tx.keys, previous.hash, fields) };
   await tx.db.insertInto('auditLog').values(row).execute();
-  chainEnds.set(tx, row);
+  chainEnds.set(tx.db, row);
 }
 
 /** The sequence number of the first row that was altered or follows a gap, or null if the chain holds. */
