@@ -1,5 +1,7 @@
 export { issueCreditNote, voidInvoice } from './corrections';
 export { issueInvoice } from './issue-invoice';
+export { issueDueOf } from './issue-repeats';
 export { recordPayment, setProcessing } from './ledger';
 export { createRepeatingInvoice } from './repeating';
+export { selectRepeats } from './repeating-rows';
 export { findInvoice, type InvoiceRow, requireInvoice } from './rows';
