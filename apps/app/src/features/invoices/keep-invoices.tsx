@@ -1,5 +1,21 @@
 import type { ReactNode } from 'react';
+import { useCurrentEntity } from '../switcher/current-entity';
+import { useAccount, useInvoices } from './use-invoices';
 
-export function KeepInvoices(_props: { entityId: string }): ReactNode {
+function KeepLists({ entityId }: { entityId?: string }): ReactNode {
+  useAccount(entityId);
+  useInvoices(entityId, { tab: 'unpaid' });
+  useInvoices(entityId, { tab: 'paid' });
   return null;
+}
+
+/** Keeps an entity's invoices fetched, so that they open at once and with no connection. */
+export function KeepInvoices({ entityId }: { entityId: string }): ReactNode {
+  const hasOthers = useCurrentEntity().entities.length > 1;
+  return (
+    <>
+      <KeepLists entityId={entityId} />
+      {hasOthers && <KeepLists />}
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { ClientInvoiceScreen as default } from '@/features/invoices/detail/client-invoice-screen';

@@ -1,0 +1,1 @@
+export { ClientInvoicesLayout as default } from '@/features/invoices/routes';

@@ -1,0 +1,1 @@
+export { ClientInvoiceList as default } from '@/features/invoices/routes';

@@ -1,0 +1,1 @@
+export { StaffInvoicesLayout as default } from '@/features/invoices/routes';

@@ -1,0 +1,1 @@
+export { StaffInvoiceScreen as default } from '@/features/invoices/detail/staff-invoice-screen';

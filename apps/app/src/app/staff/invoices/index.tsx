@@ -1,0 +1,1 @@
+export { StaffInvoiceList as default } from '@/features/invoices/routes';

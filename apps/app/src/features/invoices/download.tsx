@@ -1,0 +1,40 @@
+import type { InputOf, RouteName, Routes } from '@portal/contract';
+import type { ComponentProps, ReactNode } from 'react';
+import { saveFile } from '@/platform/save-file';
+import { useSession } from '@/state/store';
+import { useAction } from '@/state/use-action';
+import { Button } from '@/ui/button';
+
+type FileRoute = { [Name in RouteName]: Routes[Name] extends { gives: unknown } ? Name : never }[RouteName];
+
+interface Download<Name extends FileRoute> {
+  route: Name;
+  input: InputOf<Name>;
+  fileName: `${string}.${'pdf' | 'csv'}`;
+}
+
+/** Fetches a file and hands it to the person. It rejects with an `ApiError`. */
+export function useDownload(): <Name extends FileRoute>(download: Download<Name>) => Promise<void> {
+  const session = useSession();
+  return async ({ route, input, fileName }) => {
+    const { data, error } = await session.call(route, input);
+    if (error) throw error;
+    await saveFile(fileName, fileName.endsWith('.pdf') ? 'application/pdf' : 'text/csv', data as Uint8Array);
+  };
+}
+
+export function DownloadButton<Name extends FileRoute>(
+  props: Download<Name> & Pick<ComponentProps<typeof Button>, 'label' | 'fullLabel' | 'kind'>,
+): ReactNode {
+  const { route, input, fileName, ...button } = props;
+  const download = useDownload();
+  const { run, isBusy } = useAction();
+  return (
+    <Button
+      {...button}
+      icon="download"
+      isBusy={isBusy}
+      onPress={() => run(() => download({ route, input, fileName }))}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import { type PricedLines, priceLines, pricingProblem } from '@portal/domain';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { TextField } from '@/ui/form/text-field';
+import { type Form, useForm } from '@/ui/form/use-form';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Money } from '@/ui/money';
+import { Text } from '@/ui/text';
+import { TARGET, useWidth } from '@/ui/theme';
+import { Totals } from '../priced-lines';
+import { type Draft, type DraftFields, draftSchema, type InvoiceDefaults, type TypedDraft } from './draft';
+import { Abreast, TimingFields } from './draft-fields';
+import { EDITOR_WIDTH, LinesEditor } from './lines-editor';
+import { ReviewSheet } from './review-sheet';
+import { readableLines } from './typed-lines';
+
+interface PricingProps {
+  form: Form<TypedDraft>;
+  hasVat: boolean;
+}
+
+function usePriced({ form, hasVat }: PricingProps): PricedLines {
+  return priceLines(readableLines(useWatch({ control: form.control, name: 'lines' })), hasVat);
+}
+
+// Components of their own, so that a key press draws only its line and the totals again.
+function RunningTotals(props: PricingProps): ReactNode {
+  const { isWide } = useWidth();
+  return (
+    <Column style={isWide && { alignSelf: 'flex-end', width: 324, marginRight: TARGET + 8 }}>
+      <Totals priced={usePriced(props)} />
+    </Column>
+  );
+}
+
+function TotalInView(props: PricingProps): ReactNode {
+  return (
+    <Row wrap style={{ flexGrow: 1, alignContent: 'center', columnGap: 8, rowGap: 0, paddingRight: 8 }}>
+      <Text size="small" colour="muted">
+        Total
+      </Text>
+      <Money strong amount={usePriced(props).totalPence} />
+    </Row>
+  );
+}
+
+/** The editor may open on what the device saved. Fields not yet touched follow the fresh values when they come. */
+function useFreshStart({ resetField, getFieldState }: Form<TypedDraft>, start: DraftFields): void {
+  const { billingAddress, dueDate, taxPoint } = start;
+  useEffect(() => {
+    const fresh = { billingAddress, dueDate, taxPoint };
+    for (const name of ['billingAddress', 'dueDate', 'taxPoint'] as const) {
+      if (!getFieldState(name).isDirty) resetField(name, { defaultValue: fresh[name] });
+    }
+  }, [billingAddress, dueDate, taxPoint, resetField, getFieldState]);
+}
+
+interface InvoiceEditorProps {
+  title: string;
+  defaults: InvoiceDefaults;
+  start: DraftFields;
+  /** Sends what was reviewed. After a rejection the form shows why, with everything still typed. */
+  onSend(draft: Draft, changed: Partial<Draft>): Promise<void>;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+export function InvoiceEditor({
+  title,
+  defaults,
+  start,
+  onSend,
+  onClose,
+  children,
+}: InvoiceEditorProps): ReactNode {
+  const hasVat = defaults.isVatRegistered;
+  const { isWide } = useWidth();
+  const [review, setReview] = useState<{ draft: Draft; changed: Partial<Draft> }>();
+  const form = useForm({
+    schema: draftSchema,
+    defaults: start,
+    async onSubmit(draft, changed) {
+      const problem = pricingProblem(priceLines(draft.lines, hasVat));
+      if (problem) throw new Error(problem);
+      setReview({ draft, changed });
+    },
+  });
+  useFreshStart(form, start);
+
+  function backWith(error: unknown): void {
+    setReview(undefined);
+    form.showFailure(error);
+  }
+
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      submitLabel="Review"
+      secondary={<TotalInView form={form} hasVat={hasVat} />}
+      dialogWidth={EDITOR_WIDTH}
+      onClose={onClose}
+    >
+      {children}
+      <LinesEditor form={form} hasVat={hasVat} autoFocus={isWide} onDone={form.submit} />
+      <RunningTotals form={form} hasVat={hasVat} />
+      <Divider />
+      <Abreast>
+        <TextField form={form} name="billingAddress" label="Billing address" kind="paragraph" />
+        <TextField form={form} name="note" label="Note on the invoice" kind="paragraph" isOptional />
+      </Abreast>
+      <TimingFields form={form} hasVat={hasVat} isRunning={start.interval !== 'once'} />
+      {review && (
+        <ReviewSheet
+          draft={review.draft}
+          priced={priceLines(review.draft.lines, hasVat)}
+          defaults={defaults}
+          onConfirm={() => onSend(review.draft, review.changed).then(onClose, backWith)}
+          onBack={() => setReview(undefined)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,171 @@
+import { priceLines, VAT_RATE_LABELS, VAT_RATES } from '@portal/domain';
+import { type ReactNode, useId } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { IconButton } from '@/ui/button';
+import { Field, useInputStyle } from '@/ui/form/field';
+import { Card, Column, Row } from '@/ui/layout';
+import { Money } from '@/ui/money';
+import { Select } from '@/ui/select';
+import { Text } from '@/ui/text';
+import { TARGET, useWidth } from '@/ui/theme';
+import { readableLines, type TypedLine } from './typed-lines';
+
+export interface WithLines {
+  lines: TypedLine[];
+}
+
+export type LinePart = 'desc' | 'quantity' | 'unitPricePence';
+
+const PARTS: Record<LinePart, { label: string; input: TextInputProps }> = {
+  desc: { label: 'Description', input: {} },
+  quantity: { label: 'Quantity', input: { inputMode: 'decimal', selectTextOnFocus: true } },
+  unitPricePence: {
+    label: 'Price',
+    // A discount needs the minus sign, which the decimal keypad lacks.
+    input: { keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }) },
+  },
+};
+
+const VAT_OPTIONS = VAT_RATES.map((value) => ({ value, label: VAT_RATE_LABELS[value] }));
+
+interface LineProps {
+  control: Control<WithLines>;
+  index: number;
+}
+
+function LineInput(
+  props: LineProps & { part: LinePart; autoFocus?: boolean; onEnter(part: LinePart): void },
+): ReactNode {
+  const { control, index, part } = props;
+  const { field, fieldState } = useController({ control, name: `lines.${index}.${part}` });
+  const { label, input } = PARTS[part];
+  const noteId = useId();
+  return (
+    <Field label={useWidth().isWide ? undefined : label} error={fieldState.error?.message} noteId={noteId}>
+      <TextInput
+        {...input}
+        ref={field.ref}
+        aria-label={`${label}, line ${index + 1}`}
+        aria-invalid={fieldState.invalid}
+        aria-describedby={noteId}
+        autoComplete="off"
+        autoCorrect={part === 'desc'}
+        autoFocus={props.autoFocus}
+        enterKeyHint="next"
+        // react-native-web does not know `submitBehavior`.
+        blurOnSubmit={false}
+        value={field.value}
+        onChangeText={field.onChange}
+        // Passing through an empty field is not a mistake yet.
+        onBlur={() => field.value && field.onBlur()}
+        onSubmitEditing={() => props.onEnter(part)}
+        style={[useInputStyle(fieldState.invalid), part !== 'desc' && styles.figure]}
+      />
+    </Field>
+  );
+}
+
+function VatChoice({ control, index }: LineProps): ReactNode {
+  const { field } = useController({ control, name: `lines.${index}.vatRate` });
+  return (
+    <Field label={useWidth().isWide ? undefined : 'VAT'}>
+      <Select
+        label={`VAT, line ${index + 1}`}
+        options={VAT_OPTIONS}
+        value={field.value ?? '20'}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}
+
+function LineAmount({ control, index }: LineProps): ReactNode {
+  const line = useWatch({ control, name: `lines.${index}` });
+  const [priced] = priceLines(readableLines(line ? [line] : []), false).lines;
+  return priced && <Money size="small" strong amount={priced.amountPence} />;
+}
+
+export function LineHeadings({ hasVat }: { hasVat: boolean }): ReactNode {
+  const headings = [
+    { name: 'Description', style: styles.desc },
+    { name: 'Quantity', style: [styles.quantity, styles.figure] },
+    { name: hasVat ? 'Price before VAT' : 'Price', style: [styles.price, styles.figure] },
+    ...(hasVat ? [{ name: 'VAT', style: styles.vat }] : []),
+    { name: 'Amount', style: [styles.amount, styles.figure] },
+  ];
+  return (
+    <Row aria-hidden gap={8} style={{ paddingRight: TARGET + 8, marginBottom: -4 }}>
+      {headings.map(({ name, style }) => (
+        <Text key={name} size="small" strong style={style}>
+          {name}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+interface LineRowProps extends LineProps {
+  hasVat: boolean;
+  autoFocus: boolean;
+  onEnter(part: LinePart): void;
+  /** Not given for the only line. */
+  onRemove?(): void;
+}
+
+/** One row of a table on a wide screen, and a card on a phone. */
+export function LineRow({ hasVat, autoFocus, onEnter, onRemove, ...line }: LineRowProps): ReactNode {
+  const { isWide } = useWidth();
+  const desc = <LineInput {...line} part="desc" autoFocus={autoFocus} onEnter={onEnter} />;
+  const quantity = <LineInput {...line} part="quantity" onEnter={onEnter} />;
+  const price = <LineInput {...line} part="unitPricePence" onEnter={onEnter} />;
+  const remove = onRemove && (
+    <IconButton label={`Remove line ${line.index + 1}`} icon="remove" onPress={onRemove} />
+  );
+
+  if (isWide) {
+    return (
+      <Row gap={8} align="flex-start">
+        <Column style={styles.desc}>{desc}</Column>
+        <Column style={styles.quantity}>{quantity}</Column>
+        <Column style={styles.price}>{price}</Column>
+        {hasVat && (
+          <Column style={styles.vat}>
+            <VatChoice {...line} />
+          </Column>
+        )}
+        <Row justify="flex-end" style={[styles.amount, { minHeight: TARGET }]}>
+          <LineAmount {...line} />
+        </Row>
+        <Column style={{ width: TARGET }}>{remove}</Column>
+      </Row>
+    );
+  }
+  return (
+    <Card padding={12} gap={8}>
+      {desc}
+      <Row gap={8} align="flex-start">
+        <Column flex={3}>{quantity}</Column>
+        <Column flex={5}>{price}</Column>
+        {hasVat && (
+          <Column flex={4}>
+            <VatChoice {...line} />
+          </Column>
+        )}
+      </Row>
+      <Row justify="space-between" style={Boolean(remove) && { margin: -12, marginTop: -4, marginRight: 0 }}>
+        <Column>{remove}</Column>
+        <LineAmount {...line} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  desc: { flex: 1 },
+  quantity: { width: 80 },
+  price: { width: 132 },
+  vat: { width: 132 },
+  amount: { width: 104 },
+  figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Option } from './chips';
+import { Row } from './layout';
+import { Text } from './text';
+import { useColours } from './theme';
+import { Touchable } from './touchable';
+
+interface TabsProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+/** Chooses which part of a screen shows under it. */
+export function Tabs<Value extends string>({ label, options, value, onChange }: TabsProps<Value>): ReactNode {
+  const colours = useColours();
+  return (
+    <Row
+      role="tablist"
+      aria-label={label}
+      wrap
+      gap={0}
+      style={[styles.bar, { borderColor: colours.hairline }]}
+    >
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        const colour = isChosen ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChange(option.value)}
+            box={[styles.tab, { borderColor: isChosen ? colours.accent : 'transparent' }]}
+          >
+            <Text size="small" strong colour={colour}>
+              {option.label}
+            </Text>
+            {Boolean(option.count) && (
+              <Text size="small" figure colour={colour}>
+                {option.count?.toLocaleString('en-GB')}
+              </Text>
+            )}
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderBottomWidth: 1 },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    marginBottom: -1,
+    borderBottomWidth: 2,
+  },
+});
