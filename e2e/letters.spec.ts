@@ -36,7 +36,7 @@ async function alder(portal) {
   return { company, jo, send, reread };
 }
 
-const frame = (page) => page.getByRole('document').filter({ visible: true });
+const frame = (page) => page.getByRole('main').getByRole('document').filter({ visible: true });
 const dialog = (page) => page.getByRole('dialog');
 
 async function scroll(page, share = 1) {
@@ -177,7 +177,7 @@ test('staff send a letter, change who signs, and record a paper signature', asyn
   await lookEveryWay(page, 'send-letter');
   await choose(page, 'Terms.pdf', FOUR_PAGES);
   await button(page, 'Send').click();
-  await expect(text(page, 'Waiting to be signed')).toBeVisible();
+  await expect(text(page, 'Waiting for 1 signature')).toBeVisible();
 
   await button(page, 'Add a signer').click();
   await dialog(page)
@@ -205,7 +205,7 @@ test('a client queries a report, and approves its new version', async ({ page, p
   await button(page, 'Ask for approval').click();
   await choose(page, 'VAT return.pdf', samplePdf('VAT due: 1,200'));
   await button(page, 'Send').click();
-  await expect(text(page, 'Waiting for approval')).toBeVisible();
+  await expect(text(page, 'Waiting for 1 approval')).toBeVisible();
   await goTo(page, 'Clients');
 
   const theirs = await anotherBrowser();

@@ -1,5 +1,5 @@
 import type { Letter } from '@portal/contract';
-import { isStaff, maySignLetter } from '@portal/domain';
+import { isStaff, LETTER_KIND_NAMES, maySignLetter } from '@portal/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -18,7 +18,7 @@ import { ReadOnlyCopy } from './read-only-copy';
 import { Signers } from './signers';
 import { StaffActions } from './staff-actions';
 import { LetterBadge, particularsOf } from './standing';
-import { letterPath, lettersPath, WORDS } from './wording';
+import { letterPath, lettersPath } from './wording';
 
 const ASIDE_WIDTH = 340;
 const PHONE_VIEWER_HEIGHT = 520;
@@ -51,7 +51,7 @@ function AboutInSheet({ letter }: { letter: Letter }): ReactNode {
     <>
       <Button kind="plain" icon="info" label="Details" onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title={WORDS[letter.kind].kind} onClose={() => setIsOpen(false)}>
+        <Sheet title={LETTER_KIND_NAMES[letter.kind]} onClose={() => setIsOpen(false)}>
           <About letter={letter} />
         </Sheet>
       )}

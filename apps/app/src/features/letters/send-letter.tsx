@@ -2,6 +2,7 @@ import { type Document, type Entity, type Letter, newLetter } from '@portal/cont
 import {
   isCurrentLetter,
   LETTER_CATEGORIES,
+  LETTER_KIND_NAMES,
   type LetterKind,
   taskName,
   titleFromFileName,
@@ -75,7 +76,7 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
     schema: sending(!document, entity.clientIds),
     defaults: {
       file: null,
-      title: document?.title ?? replaces?.title ?? (kind === 'engagement' ? words.kind : ''),
+      title: document?.title ?? replaces?.title ?? (kind === 'engagement' ? LETTER_KIND_NAMES[kind] : ''),
       signerIds: Object.fromEntries(
         entity.clientIds.map((id) => [id, isNamed(id) || entity.clientIds.length === 1]),
       ),

@@ -1,5 +1,10 @@
 import { type Letter, letterDeclining, letterSigning } from '@portal/contract';
-import { type SignatureStroke, signatureProblem } from '@portal/domain';
+import {
+  SIGNER_STATE_NAMES,
+  SIGNING_STATEMENTS,
+  type SignatureStroke,
+  signatureProblem,
+} from '@portal/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useWrite } from '@/state/requests';
@@ -48,7 +53,7 @@ export function SignForm({ letter, docHash, onClose }: SignFormProps): ReactNode
     async onSubmit({ signerName, method, strokes }) {
       const signature = method === 'drawn' ? { method, strokes } : { method };
       await sign({ params: { letterId: letter.id }, body: { docHash, signerName, signature } });
-      toast(`${words.signed}. Thank you.`);
+      toast(`${SIGNER_STATE_NAMES[letter.kind].signed}. Thank you.`);
       onClose();
     },
   });
@@ -90,8 +95,11 @@ export function SignForm({ letter, docHash, onClose }: SignFormProps): ReactNode
           </Text>
         </Column>
       )}
-      <Text size="small" colour="muted">
-        {`${words.consent} Your name, the time, your network address and your kind of device are kept with “${letter.title}”.`}
+      <Text size="small" strong>
+        {SIGNING_STATEMENTS[letter.kind]}
+      </Text>
+      <Text size="caption" colour="muted">
+        {`Your name, the time, your network address and your kind of device are kept with “${letter.title}”.`}
       </Text>
     </FormSheet>
   );

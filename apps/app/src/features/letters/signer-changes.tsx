@@ -63,7 +63,7 @@ export function SignerMenu({ letter, signer, onClose }: ChangeProps & { signer: 
   const { run } = useAction();
   const params = { letterId: letter.id, userId: signer.userId };
   const others = letter.signers.filter(({ userId }) => userId !== signer.userId);
-  const { noun, signed } = WORDS[letter.kind];
+  const { noun } = WORDS[letter.kind];
 
   if (step === 'paper') return <PaperSignatureForm letter={letter} signer={signer} onClose={onClose} />;
   if (step === 'change') return <ChooseSigner letter={letter} insteadOf={signer} onClose={onClose} />;
@@ -73,7 +73,7 @@ export function SignerMenu({ letter, signer, onClose }: ChangeProps & { signer: 
         title={`Take ${signer.name} off this ${noun}?`}
         message={
           hasEveryoneSigned(others)
-            ? `Everyone else has signed, so the ${noun} will then count as ${signed.toLowerCase()}.`
+            ? `Everyone else has signed, so the ${noun} will then be complete.`
             : 'Signatures already given are kept.'
         }
         confirmLabel="Take off"

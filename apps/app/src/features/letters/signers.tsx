@@ -1,5 +1,5 @@
 import type { Letter, LetterSigner } from '@portal/contract';
-import { formatDate, isStaff, mayAddLetterSigner } from '@portal/domain';
+import { formatDate, isStaff, mayAddLetterSigner, SIGNER_STATE_NAMES } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useIdentity } from '@/state/store';
 import { Avatar } from '@/ui/avatar';
@@ -14,13 +14,13 @@ import { ChooseSigner, SignerMenu } from './signer-changes';
 import { londonMoment, WORDS } from './wording';
 
 function progressOf({ kind, status }: Letter, signer: LetterSigner): string {
-  const { signed, declined } = WORDS[kind];
+  const { waiting, signed, declined } = SIGNER_STATE_NAMES[kind];
   const { state, method, signedAt, signedOn, declinedAt } = signer;
   if (method === 'paper' && signedOn) return `${signed} on paper, ${formatDate(signedOn)}`;
   if (signedAt) return `${signed} ${londonMoment(signedAt)}`;
   if (state === 'declined' && declinedAt) return `${declined} ${londonMoment(declinedAt)}`;
   if (status !== 'sent') return `Not ${signed.toLowerCase()}`;
-  return signer.isLinked ? `Not ${signed.toLowerCase()} yet` : 'No longer has access';
+  return signer.isLinked ? waiting : 'No longer has access';
 }
 
 export function Signers({ letter }: { letter: Letter }): ReactNode {

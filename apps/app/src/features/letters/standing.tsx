@@ -1,34 +1,22 @@
 import type { Letter } from '@portal/contract';
-import { formatDate, londonDate } from '@portal/domain';
+import { formatDate, letterStanding, londonDate } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
 import type { IconName } from '@/ui/icon';
 import type { Tone } from '@/ui/theme';
-import { WORDS } from './wording';
 
-export interface Standing {
-  label: string;
-  tone: Tone;
-  icon: IconName;
-}
+const LOOKS = {
+  yours: { tone: 'warning', icon: 'sign' },
+  others: { tone: 'accent', icon: 'clock' },
+  declined: { tone: 'warning', icon: 'question' },
+  done: { tone: 'good', icon: 'done' },
+  closed: { tone: 'muted', icon: 'cancelled' },
+} as const;
 
-/** Where a letter stands, as this person should hear it. */
-export function standingOf({ kind, status, signers, documentId }: Letter, userId: string): Standing {
-  const words = WORDS[kind];
-  if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'muted', icon: 'cancelled' };
-  if (status === 'replaced') return { label: 'Replaced by a new version', tone: 'muted', icon: 'cancelled' };
-  if (status === 'signed')
-    return { label: documentId ? words.signed : 'Signed elsewhere', tone: 'good', icon: 'done' };
-
-  const mine = signers.find((signer) => signer.userId === userId);
-  if (mine?.state === 'waiting') return { label: words.waitingForYou, tone: 'warning', icon: 'sign' };
-  if (signers.some(({ state }) => state === 'declined'))
-    return { label: words.declined, tone: 'warning', icon: 'question' };
-  if (signers.some(({ state, isLinked }) => state !== 'signed' && !isLinked)) {
-    return { label: 'Needs another signer', tone: 'warning', icon: 'alert' };
-  }
-  return { label: mine ? 'Waiting for the others' : words.waiting, tone: 'accent', icon: 'clock' };
+export function standingOf(letter: Letter, userId: string): { label: string; tone: Tone; icon: IconName } {
+  const { label, tone } = letterStanding(letter, userId);
+  return { label, ...LOOKS[tone] };
 }
 
 export function LetterBadge({ letter }: { letter: Letter }): ReactNode {

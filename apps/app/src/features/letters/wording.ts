@@ -5,30 +5,17 @@ import { formatDate, isStaff, type LetterKind, LONDON, type Role, wallClock } fr
 export const WORDS = {
   engagement: {
     noun: 'letter',
-    kind: 'Engagement letter',
     sign: 'Sign',
-    signed: 'Signed',
     decline: 'Decline',
-    declined: 'Declined',
     signers: 'Signers',
     send: 'Send for signature',
-    waitingForYou: 'Waiting for your signature',
-    waiting: 'Waiting to be signed',
-    consent: 'By signing, you agree to the terms of this letter.',
   },
   approval: {
     noun: 'report',
-    kind: 'Approval before filing',
     sign: 'Approve',
-    signed: 'Approved',
     decline: 'Query',
-    declined: 'Queried',
     signers: 'Approvers',
     send: 'Ask for approval',
-    waitingForYou: 'Waiting for your approval',
-    waiting: 'Waiting for approval',
-    consent:
-      'By approving, you confirm that this report is complete and correct, and that your firm may file it.',
   },
 } as const satisfies Record<LetterKind, Record<string, string>>;
 
