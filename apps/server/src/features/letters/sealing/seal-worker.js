@@ -12,7 +12,7 @@ import { looksTheSame } from './compare-pages.js';
  * @property {number} maxPages
  * @property {boolean} isTrial
  *
- * @typedef {'locked' | 'cut_short' | 'damaged' | 'too_long' | 'not_pages'} Refusal
+ * @typedef {'locked' | 'restricted' | 'cut_short' | 'damaged' | 'too_long' | 'not_pages'} Refusal
  * @typedef {{ bytes: Uint8Array, pageCount: number } | { refusal: Refusal, cause?: string }} SealResult
  */
 
@@ -32,6 +32,7 @@ function isCutShort(file) {
  */
 function refusalOf(pdf, maxPages) {
   if (pdf.isEncrypted && !pdf.isAuthenticated) return 'locked';
+  if (!pdf.hasOwnerAccess() && !pdf.getPermissions().modify) return 'restricted';
   const catalog = pdf.getCatalog();
   if (catalog.has('Collection') || catalog.getBool('NeedsRendering')?.value) return 'not_pages';
   if (pdf.getPageCount() === 0) return 'damaged';

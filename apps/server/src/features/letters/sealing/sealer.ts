@@ -18,6 +18,8 @@ const PRINT_IT = 'Open it, print it to a new PDF, and send that.';
 
 const REFUSALS: Record<Refusal | 'slow', string> = {
   locked: 'This PDF needs a password, so it cannot be signed. Save a copy without one, and send that.',
+  restricted:
+    'This PDF is locked against changes, so a certificate cannot be added. Save a copy without protection, and send that.',
   cut_short: 'This PDF is cut short, so pages may be missing. Save or download it again, and send that.',
   damaged: `This PDF is damaged, or built in a way that cannot be sealed. ${PRINT_IT}`,
   too_long: `This PDF has more than ${MAX_LETTER_PAGES} pages, the most that can be signed.`,
