@@ -199,6 +199,19 @@ test('the mailbox shows mail with working links, and keeps people’s text as te
   expect(page).not.toContain('<b>');
 });
 
+test('the client has a signed letter, one to sign, and accounts to approve for a deadline', async () => {
+  const client = await (await startDemo({ args: ['--clients', '3'] })).as('client@demo.test');
+  const { items: waiting } = await client.call('listWaitingLetters');
+  expect(waiting).toMatchObject([
+    { kind: 'approval', obligationId: expect.any(String) },
+    { kind: 'engagement', pageCount: 3 },
+  ]);
+  const params = { entityId: waiting[0].entityId };
+  const [signed] = (await client.call('listLetters', { params, query: { kind: 'engagement' } })).items;
+  const copy = await client.call('getSignedCopy', { params: { letterId: signed.id } });
+  expect(copy.toString('latin1')).toContain('/ETSI.CAdES.detached');
+});
+
 test('the client has documents and reports with thumbnails, and ID that the co-director cannot see', async () => {
   const demo = await startDemo({ args: ['--clients', '3'] });
   const documentsOf = async (email) => {
@@ -211,11 +224,11 @@ test('the client has documents and reports with thumbnails, and ID that the co-d
   const own = await documentsOf('client@demo.test');
   const categories = (documents) => new Set(documents.map(({ category }) => category));
   expect(categories(own)).toEqual(
-    new Set(['receipts', 'bank', 'payroll', 'report', 'id', 'address', 'tax_return']),
+    new Set(['receipts', 'bank', 'payroll', 'report', 'letter', 'id', 'address', 'tax_return']),
   );
-  expect(own.filter(({ obligationIds }) => obligationIds.length > 0)).toHaveLength(4);
+  expect(own.filter(({ obligationIds }) => obligationIds.length > 0)).toHaveLength(5);
   expect(categories(await documentsOf('director@demo.test'))).toEqual(
-    new Set(['receipts', 'bank', 'payroll', 'report']),
+    new Set(['receipts', 'bank', 'payroll', 'report', 'letter']),
   );
   const all = await documentsOf('accountant@demo.test');
   expect(all.filter(({ isFirmOnly }) => isFirmOnly)).toHaveLength(1);

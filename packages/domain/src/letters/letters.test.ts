@@ -65,7 +65,7 @@ test('taps alone are not a signature', () => {
 
 test('a name has two letters, in any script', () => {
   expect(['Al', '王明', 'محمد', 'J. O'].filter(isSignerName)).toHaveLength(4);
-  expect(['A', 'A.', '..', '12', 'A\u200b', 'e\u0301'].filter(isSignerName)).toEqual([]);
+  expect(['A', 'A.', '..', '12', 'Al\ud800', 'A\u200b', 'e\u0301'].filter(isSignerName)).toEqual([]);
 });
 
 test.each([

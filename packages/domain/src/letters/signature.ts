@@ -43,7 +43,8 @@ export function signatureProblem(strokes: Strokes): string | null {
 
 /** Counts letters, so that spaces, dots and invisible characters cannot stand in for a name. */
 export function isSignerName(name: string): boolean {
-  return (name.match(/\p{L}/gu)?.length ?? 0) >= MIN_SIGNER_NAME_LENGTH;
+  // Half of a surrogate pair could not be stored as it was typed.
+  return !/\p{Cs}/u.test(name) && (name.match(/\p{L}/gu)?.length ?? 0) >= MIN_SIGNER_NAME_LENGTH;
 }
 
 /** Curves from midpoint to midpoint, which takes the corners off a finger's samples. */

@@ -1,2 +1,6 @@
 export { letterStepFor } from './list-letters';
+export { requireLetter } from './rows';
 export { firmCertificate } from './sealing/firm-certificate';
+export { keepLetter } from './send-letter';
+export { signLetter } from './sign-letter';
+export { markSignedElsewhere } from './signed-elsewhere';

@@ -212,6 +212,7 @@ test('set-up makes the firm’s certificate, and seals its key', async () => {
   const token = /[\w-]{40,}/.exec(portal.setUpLink)[0];
   const body = {
     token,
+    hasSavedKey: true,
     firmName: 'New Firm',
     name: 'First Admin',
     email: 'first@example.test',

@@ -90,7 +90,6 @@ test('twenty signers with long and awkward names flow on to more pages', async (
     'नमस्ते ไทย',
     'שרה (כהן)',
     `ab${'\u0301'.repeat(100)}`,
-    'ab\ud800',
     ') Tj ET (ab \\',
   ];
   for (const [at, signer] of signers.entries())
@@ -201,5 +200,14 @@ test('a firm that changes its name seals under the new one', async () => {
   await desk.portal.deps.db.updateTable('firms').set({ name: 'Glyndŵr, Smith + "Co"' }).execute();
   const copy = await copyOf(desk, await desk.ann.sign(await desk.sent([desk.ann])));
   expect(copy.signatures()).toEqual(VALID);
-  expect(copy.signatures()[0]).toContain('Common Name: Glyndŵr, Smith + "Co"');
+  // pdfsig escapes the quotes.
+  expect(copy.signatures()[0]).toContain('Common Name: Glyndŵr, Smith + \\"Co\\"');
+  const rows = await desk.portal.deps.db
+    .selectFrom('firmCertificates')
+    .selectAll()
+    .orderBy('firmName')
+    .execute();
+  const nameIn = ({ certificate }) =>
+    new X509Certificate(Buffer.from(certificate, 'base64')).toLegacyObject().subject.CN;
+  expect(rows.map(nameIn)).toEqual(['Example & Co', 'Glyndŵr, Smith + "Co"']);
 });

@@ -15,6 +15,8 @@ import {
   type Pdf,
   startPdf,
   type TextBox,
+  widthOfLine,
+  wrapText,
 } from '../../../core/pdf';
 import type { CertificateFacts, Signing } from './certificate-facts';
 import type { FirmCertificate } from './firm-certificate';
@@ -30,7 +32,7 @@ const VALUE = { size: 8.5 };
 const NAME = { size: 12, weight: 'strong' } as const;
 
 const METHODS = {
-  drawn: 'Drawn signature and typed name, while signed in to the portal',
+  drawn: 'Drawn signature, while signed in to the portal',
   typed: 'Typed signature, while signed in to the portal',
   paper: 'On paper',
 };
@@ -103,8 +105,11 @@ function drawHeading(pdf: Pdf, facts: CertificateFacts, firmName: string): numbe
 /** A typed name shrinks to fit the pad. */
 function drawTyped(pdf: Pdf, text: string, top: number, largest: number, colour: string): void {
   const box = { x: PAGE.left + 8, width: PAD.width - 16, align: 'center', colour } as const;
+  const fits = (size: number): boolean =>
+    heightOfText(pdf, text, { ...box, size }) <= PAD.height - 12 &&
+    wrapText(pdf, text, { ...box, size }).every((line) => widthOfLine(pdf, line, { size }) <= box.width);
   let size = largest;
-  while (size > 3 && heightOfText(pdf, text, { ...box, size }) > PAD.height - 12) size -= 1;
+  while (size > 3 && !fits(size)) size -= 1;
   drawText(pdf, text, {
     ...box,
     size,
@@ -135,7 +140,7 @@ function drawPad(pdf: Pdf, signing: Signing, top: number): void {
 
 function factsOf(signing: Signing, signedLabel: string): Fact[] {
   const at = formatInstant(signing.signedAt ?? '');
-  const account: Fact = ['Account', `${signing.accountName}\n${signing.email}`];
+  const account: Fact = ['Account', `${signing.accountName}, ${signing.email}`];
   if (signing.method === 'paper') {
     return [
       [signedLabel, signing.signedOn ? formatDate(signing.signedOn) : ''],
@@ -162,8 +167,14 @@ function drawSigning(pdf: Pdf, signing: Signing, signedLabel: string, after: num
   const height = heightOfText(pdf, name, { ...column, ...NAME }) + 4 + heightOfFacts(pdf, facts, column);
   const top = roomFor(pdf, height + 2 * GAP, after);
   drawRule(pdf, top);
+  // Stacked accents in one name must not reach another signer's record.
+  pdf
+    .save()
+    .rect(PAGE.left, top, PAGE.width, height + 2 * GAP)
+    .clip();
   drawPad(pdf, signing, top + GAP);
   const y = drawText(pdf, name, { ...column, ...NAME, y: top + GAP - 2 });
+  pdf.restore();
   return drawFacts(pdf, facts, column, y + 4) + GAP - ROW_GAP;
 }
 
@@ -171,10 +182,10 @@ function drawSeal(pdf: Pdf, { firmName, certificate }: FirmCertificate, now: Dat
   const full = { x: PAGE.left, width: PAGE.width };
   const facts: Fact[] = [
     ['Sealed', `${formatInstant(now)}, by ${firmName}`],
-    ['Seal SHA-256', createHash('sha256').update(certificate).digest('hex')],
+    ['Fingerprint', createHash('sha256').update(certificate).digest('hex')],
   ];
   const note =
-    'This file carries the firm’s digital seal, which shows any change made since. The firm made its own certificate, so a PDF reader will call it unknown: compare its fingerprint with the one above. The document is also attached to this file exactly as it was sent. Times are London’s, by the firm’s server.';
+    'This file carries the firm’s digital seal, which shows any change made since. The firm made the seal itself, so a PDF reader will not know who it belongs to: if in doubt, compare this file with the copy in the firm’s portal. The document is attached exactly as it was sent, and has the SHA-256 given at the top. Times are London’s, by the firm’s server.';
   const height = heightOfFacts(pdf, facts, full) + heightOfText(pdf, note, { ...full, ...LABEL });
   const top = roomFor(pdf, height + 2 * GAP, after);
   drawRule(pdf, top);

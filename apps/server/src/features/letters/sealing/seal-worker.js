@@ -22,7 +22,7 @@ import { looksTheSame } from './compare-pages.js';
  */
 function isCutShort(file) {
   const end = file.lastIndexOf('%%EOF');
-  return end === -1 || /\d+\s+\d+\s+obj/.test(file.toString('latin1', end));
+  return end === -1 || /\d\s+obj/.test(file.toString('latin1', end));
 }
 
 /**

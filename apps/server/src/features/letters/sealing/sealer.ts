@@ -24,7 +24,7 @@ const REFUSALS: Record<Refusal | 'slow', string> = {
   damaged: `This PDF is damaged, or built in a way that cannot be sealed. ${PRINT_IT}`,
   too_long: `This PDF has more than ${MAX_LETTER_PAGES} pages, the most that can be signed.`,
   not_pages: `This PDF is a dynamic form or a portfolio, which only some readers can show. ${PRINT_IT}`,
-  slow: `This PDF is too complex to seal in ${TRIAL_LIMIT_S} seconds. ${PRINT_IT}`,
+  slow: `This PDF is too complex to seal. ${PRINT_IT}`,
 };
 
 /** Joins a PDF to its certificate and seals it, in a worker thread that ends when idle. */
@@ -46,10 +46,12 @@ export class Sealer {
       import('./certificate-page'),
     ]);
     const pages = await drawTrialCertificate(title, firm.firmName, this.deps.clock.now());
-    const result = await this.#run({ original, pages, firm, isTrial: true }).catch((error: Error) => {
-      if (error.name !== 'AbortError') throw error;
-      return { refusal: 'slow', cause: 'the time ran out' } as const;
-    });
+    const result = await this.#run({ original, pages, firm, isTrial: true }).catch(
+      (error: NodeJS.ErrnoException) => {
+        if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+        return { refusal: 'slow', cause: error.message } as const;
+      },
+    );
     if ('pageCount' in result) return result.pageCount;
     if (result.cause) this.deps.log.warn(`A PDF failed its trial sealing: ${result.cause}`);
     throw fieldError('documentId', REFUSALS[result.refusal], 'unsupported_file');
