@@ -6,7 +6,7 @@ import { EVERYONE, type Route, STAFF } from './route';
 const category = z.enum(DOCUMENT_CATEGORIES, 'Choose a category.');
 const taxYear = z.string('Choose a tax year.').refine(isTaxYear, 'Write the tax year like 2025-26.');
 
-const document = z.object({
+export const documentReply = z.object({
   id,
   entityId: id,
   ownerId: id,
@@ -30,7 +30,7 @@ const document = z.object({
   version,
   createdAt: timestamp,
 });
-export type Document = z.infer<typeof document>;
+export type Document = z.infer<typeof documentReply>;
 
 export const documentDetails = z.object({
   entityId: id,
@@ -65,7 +65,7 @@ export const documentRoutes = {
     roles: EVERYONE,
     params: entityParams,
     query: filters.extend(pageQuery),
-    output: page(document),
+    output: page(documentReply),
     shows: ['documents', 'entities'],
   },
   downloadDocuments: {
@@ -84,7 +84,7 @@ export const documentRoutes = {
     summary: 'One document’s details',
     roles: EVERYONE,
     params,
-    output: document,
+    output: documentReply,
     shows: ['documents', 'entities'],
   },
   createDocument: {
@@ -95,7 +95,7 @@ export const documentRoutes = {
     roles: EVERYONE,
     params,
     body: newDocument,
-    output: document,
+    output: documentReply,
     errors: ['conflict'],
     changes: [],
     offline: 'queued',
@@ -108,7 +108,7 @@ export const documentRoutes = {
     roles: EVERYONE,
     params,
     takes: ACCEPTED_MIMES,
-    output: document,
+    output: documentReply,
     errors: ['too_large', 'unsupported_file', 'conflict'],
     changes: ['documents', 'obligations'],
     offline: 'queued',
@@ -139,7 +139,7 @@ export const documentRoutes = {
     roles: EVERYONE,
     params,
     body: documentDetails.partial().extend({ version }),
-    output: document,
+    output: documentReply,
     errors: ['stale', 'conflict'],
     changes: ['documents', 'obligations'],
     offline: 'queued',

@@ -1,0 +1,3 @@
+export { approveRound, recordCheckedElsewhere, rejectRound } from './decide-round';
+export { changeRiskRecord } from './risk-record';
+export { submitRound } from './submit-round';
