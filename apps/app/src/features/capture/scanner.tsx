@@ -14,7 +14,7 @@ import { CameraHelp } from './camera-help';
 import { forgetScan, noteScan } from './interrupted-scan';
 import { PageReview } from './page-review';
 import type { ReadyFile } from './prepare-file';
-import { ScannerFrame } from './scanner-frame';
+import { FullSheet } from './full-sheet';
 import { MAX_PAGES } from './use-pages';
 import { useScan } from './use-scan';
 
@@ -131,7 +131,8 @@ export function Scanner({ context, onDone, onPickInstead, onClose }: ScannerProp
   const cameraTitle =
     step.name === 'camera' && (step.isRetake ? `Retake page ${pages.index + 1}` : `Scan page ${count + 1}`);
   return (
-    <ScannerFrame
+    <FullSheet
+ name="Scan"
       title={cameraTitle || (isReviewing && count > 0 ? 'Check your scan' : 'Scan')}
       closeLabel={cameraTitle && count > 0 ? 'Back to pages' : 'Close'}
       // iOS cannot present the camera until the view under it has been presented.
@@ -140,6 +141,6 @@ export function Scanner({ context, onDone, onPickInstead, onClose }: ScannerProp
       footer={isReviewing && footer}
     >
       {body()}
-    </ScannerFrame>
+    </FullSheet>
   );
 }

@@ -5,7 +5,7 @@ import type { TurnedPicture } from './join-pages';
 
 export const MAX_PAGES = 30;
 
-export interface ScannedPage extends TurnedPicture {
+export interface ScannedPage extends Picture, Pick<TurnedPicture, 'turnDegrees'> {
   id: number;
   /** A data address, so that no plain copy is written for the preview. */
   uri: string;

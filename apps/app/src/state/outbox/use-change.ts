@@ -32,12 +32,12 @@ export function useChange<Name extends QueuedName>(
   const toast = useToast();
   return async (input, { entityId, label, done }) => {
     const id = randomUuid();
-    const { documentId, obligationId } = { ...(input as Call['input']).params } as Record<
+    const { documentId, obligationId, userId } = { ...(input as Call['input']).params } as Record<
       string,
       string | undefined
     >;
     // A write that makes a new record depends on no other.
-    const recordId = name.startsWith('create') ? id : (documentId ?? obligationId ?? entityId ?? id);
+    const recordId = name.startsWith('create') ? id : (documentId ?? obligationId ?? userId ?? entityId ?? id);
     const result = await outbox.change({ id, name, input, label, entityId, recordId }).catch(noRoom);
     if (result?.error) throw result.error;
     toast(result ? done : 'Saved on this device. It will be sent as soon as it can be.');

@@ -6,24 +6,27 @@ import { useCountAsOpenSheet } from '@/ui/open-sheets';
 import { SheetFooter, SheetHeader } from '@/ui/sheet';
 import { useColours, useWidth } from '@/ui/theme';
 
-interface ScannerFrameProps {
+interface FullSheetProps {
+  /** What a screen reader calls it, whichever title is showing. */
+  name: string;
   title: string;
-  closeLabel: string;
-  onShow(): void;
+  closeLabel?: string;
+  onShow?(): void;
   onClose(): void;
-  footer: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The whole screen on a phone, and a tall dialog on a wide one. */
-export function ScannerFrame({
+export function FullSheet({
+  name,
   title,
   closeLabel,
   onShow,
   onClose,
   footer,
   children,
-}: ScannerFrameProps): ReactNode {
+}: FullSheetProps): ReactNode {
   const { isWide } = useWidth();
   useCountAsOpenSheet();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -33,7 +36,7 @@ export function ScannerFrame({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label="Scan"
+      aria-label={name}
       onShow={onShow}
       onRequestClose={onClose}
     >

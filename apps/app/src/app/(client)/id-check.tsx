@@ -1,0 +1,1 @@
+export { IdCheckScreen as default } from '@/features/id-checks/id-check-screen';

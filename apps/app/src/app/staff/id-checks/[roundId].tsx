@@ -1,0 +1,1 @@
+export { IdRoundScreen as default } from '@/features/id-checks/id-round-screen';

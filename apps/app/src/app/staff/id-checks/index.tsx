@@ -1,0 +1,1 @@
+export { IdQueueScreen as default } from '@/features/id-checks/id-queue-screen';
