@@ -12,7 +12,9 @@ const slotDocuments = z.object({ id: documentReply.nullable(), address: document
 const myIdCheck = z.object({
   id: id.nullable().describe('The latest round. Null until there has been one'),
   userId: id,
-  entityId: id.describe('Your Personal entity. Upload a document of category `id` or `address` there to fill a slot'),
+  entityId: id.describe(
+    'Your Personal entity. Upload a document of category `id` or `address` there to fill a slot',
+  ),
   status,
   idDocId: id.nullable(),
   addressDocId: id.nullable(),

@@ -15,7 +15,9 @@ export async function joinPages(pictures: readonly TurnedPicture[]): Promise<Rea
   const { PDFDocument, degrees } = await loadPdfWriter();
   const pdf = await PDFDocument.create({ updateMetadata: false });
   for (const picture of pictures) {
-    const image = await (picture.mime === 'image/png' ? pdf.embedPng(picture.bytes) : pdf.embedJpg(picture.bytes));
+    const image = await (picture.mime === 'image/png'
+      ? pdf.embedPng(picture.bytes)
+      : pdf.embedJpg(picture.bytes));
     const { width, height } = image.scaleToFit(A4_LONG_EDGE_PT, A4_LONG_EDGE_PT);
     const page = pdf.addPage([width, height]);
     page.drawImage(image, { width, height });

@@ -11,10 +11,10 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
 import { CameraHelp } from './camera-help';
+import { FullSheet } from './full-sheet';
 import { forgetScan, noteScan } from './interrupted-scan';
 import { PageReview } from './page-review';
 import type { ReadyFile } from './prepare-file';
-import { FullSheet } from './full-sheet';
 import { MAX_PAGES } from './use-pages';
 import { useScan } from './use-scan';
 
@@ -132,7 +132,7 @@ export function Scanner({ context, onDone, onPickInstead, onClose }: ScannerProp
     step.name === 'camera' && (step.isRetake ? `Retake page ${pages.index + 1}` : `Scan page ${count + 1}`);
   return (
     <FullSheet
- name="Scan"
+      name="Scan"
       title={cameraTitle || (isReviewing && count > 0 ? 'Check your scan' : 'Scan')}
       closeLabel={cameraTitle && count > 0 ? 'Back to pages' : 'Close'}
       // iOS cannot present the camera until the view under it has been presented.

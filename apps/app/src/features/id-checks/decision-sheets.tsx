@@ -9,10 +9,20 @@ import { useForm } from '@/ui/form/use-form';
 import { RiskFields } from './risk-fields';
 
 const USUAL_REASONS = [
-  { label: 'Hard to read', value: 'We could not read all of it. Please take it again in good light, with all four corners showing.' },
+  {
+    label: 'Hard to read',
+    value: 'We could not read all of it. Please take it again in good light, with all four corners showing.',
+  },
   { label: 'ID expired', value: 'Your photo ID has expired. Please send one that is in date.' },
-  { label: 'Proof too old', value: 'Your proof of address is too old. Please send one from the last 3 months.' },
-  { label: 'Details differ', value: 'The name or address does not match what we have for you. Please send one that does, or tell us what has changed.' },
+  {
+    label: 'Proof too old',
+    value: 'Your proof of address is too old. Please send one from the last 3 months.',
+  },
+  {
+    label: 'Details differ',
+    value:
+      'The name or address does not match what we have for you. Please send one that does, or tell us what has changed.',
+  },
 ];
 
 interface DecisionProps {
@@ -21,7 +31,12 @@ interface DecisionProps {
   onClose(): void;
 }
 
-export function ApproveSheet({ round, risk, onDecided, onClose }: DecisionProps & { risk: RiskRecord | undefined }): ReactNode {
+export function ApproveSheet({
+  round,
+  risk,
+  onDecided,
+  onClose,
+}: DecisionProps & { risk: RiskRecord | undefined }): ReactNode {
   const approve = useWrite('approveIdRound');
   const toast = useToast();
   const form = useForm({
@@ -34,7 +49,12 @@ export function ApproveSheet({ round, risk, onDecided, onClose }: DecisionProps 
     },
   });
   return (
-    <FormSheet title={`Approve ${round.userName}’s ID`} form={form} submitLabel="Approve ID" onClose={onClose}>
+    <FormSheet
+      title={`Approve ${round.userName}’s ID`}
+      form={form}
+      submitLabel="Approve ID"
+      onClose={onClose}
+    >
       <RiskFields form={form} />
     </FormSheet>
   );
@@ -64,7 +84,13 @@ export function RejectSheet({ round, onDecided, onClose }: DecisionProps): React
   return (
     <FormSheet title={`Reject ${round.userName}’s ID`} form={form} submitLabel="Reject ID" onClose={onClose}>
       <Chips label="Usual reasons" options={USUAL_REASONS} value={reason} onChange={choose} />
-      <TextField form={form} name="reason" label="Reason" kind="paragraph" hint="They will see this, and can send new documents." />
+      <TextField
+        form={form}
+        name="reason"
+        label="Reason"
+        kind="paragraph"
+        hint="They will see this, and can send new documents."
+      />
     </FormSheet>
   );
 }

@@ -40,7 +40,9 @@ function Standing({ check }: { check: MyIdCheck }): ReactNode {
       </Notice>
     );
   }
-  const why = check.isRenewal ? 'Your firm needs to see your ID again.' : 'Your firm must confirm who you are.';
+  const why = check.isRenewal
+    ? 'Your firm needs to see your ID again.'
+    : 'Your firm must confirm who you are.';
   return <Text size="small" colour="muted">{`${why} Only you and your firm can see these.`}</Text>;
 }
 
@@ -68,7 +70,9 @@ function Submit({ slots }: { slots: Record<IdSlot, Slot> }): ReactNode {
         label="Submit for checking"
         isDisabled={problem !== null}
         isBusy={isBusy}
-        onPress={() => id && address && run(() => submit({ body: { idDocId: id.id, addressDocId: address.id } }))}
+        onPress={() =>
+          id && address && run(() => submit({ body: { idDocId: id.id, addressDocId: address.id } }))
+        }
       />
       <Text size="small" colour="muted" centred={!isWide} aria-live="polite">
         {problem ?? 'Check that both are sharp and easy to read.'}
@@ -89,7 +93,13 @@ function Check({ check }: { check: MyIdCheck }): ReactNode {
       {(isOpen || check.idDocId) && (
         <Row align="stretch" style={!isWide && { flexDirection: 'column' }}>
           {ID_SLOTS.map((name) => (
-            <SlotCard key={name} slot={slots[name]} entityId={check.entityId} isOpen={isOpen} isNext={name === next} />
+            <SlotCard
+              key={name}
+              slot={slots[name]}
+              entityId={check.entityId}
+              isOpen={isOpen}
+              isNext={name === next}
+            />
           ))}
         </Row>
       )}
@@ -101,7 +111,11 @@ function Check({ check }: { check: MyIdCheck }): ReactNode {
 export function IdCheckScreen(): ReactNode {
   const check = useRead('getMyIdCheck', {});
   return (
-    <Screen title="ID check" actions={check.data && <IdStatusBadge status={check.data.status} />} maxWidth={880}>
+    <Screen
+      title="ID check"
+      actions={check.data && <IdStatusBadge status={check.data.status} />}
+      maxWidth={880}
+    >
       <Loaded from={check}>{(data) => <Check key={data.id} check={data} />}</Loaded>
     </Screen>
   );

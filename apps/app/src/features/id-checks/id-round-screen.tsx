@@ -30,7 +30,11 @@ function Documents({ documents }: Pick<Round, 'documents'>): ReactNode {
           document && (
             <Column key={document.id} gap={8} flex={isWide ? 1 : undefined}>
               <Heading level={2}>{CATEGORY_NAMES[slot]}</Heading>
-              <Card role="group" aria-label={CATEGORY_NAMES[slot]} style={isWide ? { flex: 1 } : { height: STACKED_HEIGHT }}>
+              <Card
+                role="group"
+                aria-label={CATEGORY_NAMES[slot]}
+                style={isWide ? { flex: 1 } : { height: STACKED_HEIGHT }}
+              >
                 <StoredFile document={document} title={CATEGORY_NAMES[slot]} />
               </Card>
             </Column>
@@ -64,7 +68,9 @@ function Actions({ round }: { round: Round }): ReactNode {
         <IdStatusBadge status={round.status} />
       )}
       <Button kind="plain" label="History" href={`/staff/people/${round.userId}`} />
-      {sheet === 'approve' && <ApproveSheet round={round} risk={risk} onDecided={onDecided} onClose={onClose} />}
+      {sheet === 'approve' && (
+        <ApproveSheet round={round} risk={risk} onDecided={onDecided} onClose={onClose} />
+      )}
       {sheet === 'reject' && <RejectSheet round={round} onDecided={onDecided} onClose={onClose} />}
     </>
   );

@@ -19,7 +19,12 @@ import { IdStatusBadge } from './status-badge';
 function RoundRow({ round }: { round: IdRound }): ReactNode {
   const href = round.idDocId ? `/staff/id-checks/${round.id}` : undefined;
   return (
-    <ListRow href={href} title={roundSummary(round)} subtitle={round.reason ?? undefined} trailing={href && <Icon name="forward" />} />
+    <ListRow
+      href={href}
+      title={roundSummary(round)}
+      subtitle={round.reason ?? undefined}
+      trailing={href && <Icon name="forward" />}
+    />
   );
 }
 
@@ -66,13 +71,23 @@ export function PersonIdCheck({ userId }: { userId: string }): ReactNode {
         <Loaded from={history}>
           {({ status, rounds }) => (
             <>
-              <Row wrap justify="space-between" style={{ minHeight: 52, paddingLeft: 16, paddingRight: 4, rowGap: 0 }}>
+              <Row
+                wrap
+                justify="space-between"
+                style={{ minHeight: 52, paddingLeft: 16, paddingRight: 4, rowGap: 0 }}
+              >
                 <IdStatusBadge status={status} />
-                {areIdSlotsOpen(status) && <Button kind="plain" label="Checked elsewhere" onPress={() => setSheet('elsewhere')} />}
-                {status === 'approved' && <Button kind="plain" label="Ask for fresh ID" onPress={() => setSheet('renew')} />}
+                {areIdSlotsOpen(status) && (
+                  <Button kind="plain" label="Checked elsewhere" onPress={() => setSheet('elsewhere')} />
+                )}
+                {status === 'approved' && (
+                  <Button kind="plain" label="Ask for fresh ID" onPress={() => setSheet('renew')} />
+                )}
               </Row>
               <Divider />
-              {rounds.length === 0 && <SectionNote>Their checklist asks them for photo ID and proof of address.</SectionNote>}
+              {rounds.length === 0 && (
+                <SectionNote>Their checklist asks them for photo ID and proof of address.</SectionNote>
+              )}
               <Divided items={rounds}>{(round) => <RoundRow round={round} />}</Divided>
             </>
           )}
@@ -80,11 +95,17 @@ export function PersonIdCheck({ userId }: { userId: string }): ReactNode {
       </Section>
       <Section
         title="Risk (staff only)"
-        action={risk.data && <Button kind="plain" icon="shield" label="Assess risk" onPress={() => setSheet('risk')} />}
+        action={
+          risk.data && (
+            <Button kind="plain" icon="shield" label="Assess risk" onPress={() => setSheet('risk')} />
+          )
+        }
       >
         <Loaded from={risk}>{(data) => <Risk risk={data} />}</Loaded>
       </Section>
-      {sheet === 'elsewhere' && risk.data && <CheckedElsewhereSheet userId={userId} risk={risk.data} onClose={close} />}
+      {sheet === 'elsewhere' && risk.data && (
+        <CheckedElsewhereSheet userId={userId} risk={risk.data} onClose={close} />
+      )}
       {sheet === 'risk' && risk.data && <RiskSheet userId={userId} risk={risk.data} onClose={close} />}
       {sheet === 'renew' && (
         <Confirm

@@ -30,7 +30,12 @@ export function CheckedElsewhereSheet({ userId, risk, onClose }: PersonSheetProp
   });
   return (
     <FormSheet title="ID checked elsewhere" form={form} submitLabel="Record check" onClose={onClose}>
-      <DateField form={form} name="checkedOn" label="Checked on" hint="For ID that the firm has seen outside the portal." />
+      <DateField
+        form={form}
+        name="checkedOn"
+        label="Checked on"
+        hint="For ID that the firm has seen outside the portal."
+      />
       <RiskFields form={form} />
     </FormSheet>
   );
@@ -52,7 +57,14 @@ export function RiskSheet({ userId, risk, onClose }: PersonSheetProps): ReactNod
   return (
     <FormSheet title="Risk and review" form={form} submitLabel="Save" onClose={onClose}>
       <RiskFields form={form} />
-      <TextField form={form} name="notes" label="Notes" kind="paragraph" hint="Only staff see these." isOptional />
+      <TextField
+        form={form}
+        name="notes"
+        label="Notes"
+        kind="paragraph"
+        hint="Only staff see these."
+        isOptional
+      />
     </FormSheet>
   );
 }

@@ -9,8 +9,11 @@ export function dayOf(timestamp: string): string {
 export function roundSummary(round: IdRound): string {
   const { status, checkedOn, reviewerName, submittedAt } = round;
   if (!checkedOn) {
-    return submittedAt ? `Submitted on ${dayOf(submittedAt)}` : `Fresh check started on ${dayOf(round.startedAt)}`;
+    return submittedAt
+      ? `Submitted on ${dayOf(submittedAt)}`
+      : `Fresh check started on ${dayOf(round.startedAt)}`;
   }
-  if (round.isCheckedElsewhere) return `Checked elsewhere on ${formatDate(checkedOn)}, recorded by ${reviewerName}`;
+  if (round.isCheckedElsewhere)
+    return `Checked elsewhere on ${formatDate(checkedOn)}, recorded by ${reviewerName}`;
   return `${status === 'approved' ? 'Approved' : 'Rejected'} by ${reviewerName} on ${formatDate(checkedOn)}`;
 }

@@ -13,10 +13,14 @@ import { type SlotTarget, useSlotCapture } from './use-slot-capture';
 import type { Slot } from './use-slots';
 
 const GUIDES: Record<IdSlot, { icon: IconName; advice: string }> = {
-  id: { icon: 'idCard', advice: 'A passport, driving licence or national ID card that is in date. Show all four corners.' },
+  id: {
+    icon: 'idCard',
+    advice: 'A passport, driving licence or national ID card that is in date. Show all four corners.',
+  },
   address: {
     icon: 'home',
-    advice: 'A bank statement or utility bill (not mobile) from the last 3 months, or a council tax bill from the last 12.',
+    advice:
+      'A bank statement or utility bill (not mobile) from the last 3 months, or a council tax bill from the last 12.',
   },
 };
 
@@ -36,8 +40,15 @@ export function SlotCard({ slot, entityId, isOpen, isNext }: SlotCardProps): Rea
   const capture = useSlotCapture(() => setIsReplacing(false));
   const isFilled = Boolean(unsent ?? document);
   const replaced = unsent ?? (document && mayRemoveDocument(me, document) ? document : undefined);
-  const target: SlotTarget = { entityId, slot: name, replaces: replaced && { id: replaced.id, isUnsent: replaced === unsent } };
-  const labelled = (label: string): { label: string; fullLabel: string } => ({ label, fullLabel: `${label}: ${title}` });
+  const target: SlotTarget = {
+    entityId,
+    slot: name,
+    replaces: replaced && { id: replaced.id, isUnsent: replaced === unsent },
+  };
+  const labelled = (label: string): { label: string; fullLabel: string } => ({
+    label,
+    fullLabel: `${label}: ${title}`,
+  });
 
   const sources = (
     <>
@@ -46,31 +57,61 @@ export function SlotCard({ slot, entityId, isOpen, isNext }: SlotCardProps): Rea
       </Text>
       <Row wrap gap={8} style={{ marginTop: 'auto' }}>
         <Column style={{ flexGrow: 1 }}>
-          <Button {...labelled('Take photo')} kind={isNext ? 'primary' : 'secondary'} icon="camera" onPress={() => capture.scan(target)} />
+          <Button
+            {...labelled('Take photo')}
+            kind={isNext ? 'primary' : 'secondary'}
+            icon="camera"
+            onPress={() => capture.scan(target)}
+          />
         </Column>
         <Column style={{ flexGrow: 1 }}>
-          <Button {...labelled('Choose file')} icon="file" isBusy={capture.isPreparing} onPress={() => capture.pick(target, pickFiles)} />
+          <Button
+            {...labelled('Choose file')}
+            icon="file"
+            isBusy={capture.isPreparing}
+            onPress={() => capture.pick(target, pickFiles)}
+          />
         </Column>
         {pickPhotos && (
           <Column style={{ flexGrow: 1 }}>
-            <Button {...labelled('Photo library')} icon="image" onPress={() => pickPhotos && capture.pick(target, pickPhotos)} />
+            <Button
+              {...labelled('Photo library')}
+              icon="image"
+              onPress={() => pickPhotos && capture.pick(target, pickPhotos)}
+            />
           </Column>
         )}
       </Row>
-      {!isFilled && keepRejected && <Button {...labelled('Use the one I sent before')} kind="plain" onPress={keepRejected} />}
+      {!isFilled && keepRejected && (
+        <Button {...labelled('Use the one I sent before')} kind="plain" onPress={keepRejected} />
+      )}
     </>
   );
 
   return (
-    <Card role="group" aria-label={title} gap={8} padding={16} flex={useWidth().isWide ? 1 : undefined} style={{ paddingTop: 8 }}>
+    <Card
+      role="group"
+      aria-label={title}
+      gap={8}
+      padding={16}
+      flex={useWidth().isWide ? 1 : undefined}
+      style={{ paddingTop: 8 }}
+    >
       <Row gap={8} style={{ minHeight: TARGET }}>
-        <Icon name={document && !unsent ? 'done' : GUIDES[name].icon} colour={document && !unsent ? 'good' : 'accent'} />
+        <Icon
+          name={document && !unsent ? 'done' : GUIDES[name].icon}
+          colour={document && !unsent ? 'good' : 'accent'}
+        />
         <Heading level={2} style={{ flexGrow: 1 }}>
           {title}
         </Heading>
         {isOpen && isFilled && (
           <Column style={{ marginRight: -12 }}>
-            <Button {...labelled(isReplacing ? 'Keep' : 'Replace')} kind="plain" onPress={() => setIsReplacing(!isReplacing)} />
+            <Button
+              {...labelled(isReplacing ? 'Keep' : 'Replace')}
+              kind="plain"
+              onPress={() => setIsReplacing(!isReplacing)}
+            />
           </Column>
         )}
       </Row>

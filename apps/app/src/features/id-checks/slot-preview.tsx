@@ -21,7 +21,9 @@ import { FileViewer } from '../viewer/file-viewer';
 export function StoredFile({ document, title }: { document: Document; title: string }): ReactNode {
   const mime = document.mime ?? 'application/pdf';
   return (
-    <Loaded from={useContent(document.id)}>{(bytes) => <FileViewer title={title} mime={mime} bytes={bytes} />}</Loaded>
+    <Loaded from={useContent(document.id)}>
+      {(bytes) => <FileViewer title={title} mime={mime} bytes={bytes} />}
+    </Loaded>
   );
 }
 
@@ -49,13 +51,26 @@ export function UnsentPreview({ entry, title }: { entry: UploadEntry; title: str
 /** A picture of the first page, which opens the whole document. */
 export function SlotPreview({ document, title }: { document: Document; title: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { currentData: uri } = api.useThumbnailQuery(document.thumbnail === 'ready' ? document.id : skipToken);
+  const { currentData: uri } = api.useThumbnailQuery(
+    document.thumbnail === 'ready' ? document.id : skipToken,
+  );
   return (
     <>
-      <Touchable aria-label={`View: ${title}`} onPress={() => setIsOpen(true)} ground="mutedWash" box={styles.frame}>
+      <Touchable
+        aria-label={`View: ${title}`}
+        onPress={() => setIsOpen(true)}
+        ground="mutedWash"
+        box={styles.frame}
+      >
         <Column align="center" justify="center" style={styles.picture}>
           {uri ? (
-            <Image aria-hidden testID="slot-preview" source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+            <Image
+              aria-hidden
+              testID="slot-preview"
+              source={{ uri }}
+              resizeMode="contain"
+              style={StyleSheet.absoluteFill}
+            />
           ) : (
             <Icon name={document.thumbnail === 'locked' ? 'lock' : 'file'} size={32} />
           )}

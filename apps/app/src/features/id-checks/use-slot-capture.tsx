@@ -3,13 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { type LocalFile, pickFiles } from '@/platform/pick-files';
 import { useChange, useUpload } from '@/state/outbox/use-change';
 import { useOutbox } from '@/state/store';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
 import { forgetScan } from '../capture/interrupted-scan';
 import { joinPages } from '../capture/join-pages';
 import { prepareFiles, type ReadyFile } from '../capture/prepare-file';
 import { Scanner } from '../capture/scanner';
-import { Button } from '@/ui/button';
-import { Notice } from '@/ui/notice';
-import { Sheet } from '@/ui/sheet';
 
 const MOST_PICTURES = 10;
 
@@ -118,7 +118,9 @@ export function useSlotCapture(onFilled?: () => void): SlotCapture {
       <Sheet
         title="Nothing was added"
         onClose={close}
-        footer={<Button kind="primary" label="Pick another file" onPress={() => pick(step.target, pickFiles)} />}
+        footer={
+          <Button kind="primary" label="Pick another file" onPress={() => pick(step.target, pickFiles)} />
+        }
       >
         <Notice tone="bad">{step.message}</Notice>
       </Sheet>

@@ -24,7 +24,9 @@ export function useSlots(check: MyIdCheck): Record<IdSlot, Slot> {
     const isKeeping = kept !== undefined && !check.slots[kept];
     return {
       name,
-      unsent: uploads.findLast(({ input: { body } }) => body.entityId === check.entityId && body.category === name),
+      unsent: uploads.findLast(
+        ({ input: { body } }) => body.entityId === check.entityId && body.category === name,
+      ),
       document: check.slots[name] ?? (kept === name ? rejected : null),
       keepRejected: rejected && !isKeeping ? () => setKept(name) : undefined,
     };

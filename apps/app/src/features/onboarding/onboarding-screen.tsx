@@ -34,7 +34,13 @@ function Checklist({ steps }: { steps: Step[] }): ReactNode {
       <Card>
         <Divided items={steps}>
           {({ title, note, icon, href, state }) => (
-            <ListRow href={href} title={title} subtitle={note} leading={<Icon name={icon} colour="accent" />} trailing={<Badge {...BADGES[state]} />} />
+            <ListRow
+              href={href}
+              title={title}
+              subtitle={note}
+              leading={<Icon name={icon} colour="accent" />}
+              trailing={<Badge {...BADGES[state]} />}
+            />
           )}
         </Divided>
       </Card>
@@ -46,7 +52,11 @@ function Checklist({ steps }: { steps: Step[] }): ReactNode {
         </Notice>
       )}
       <Column align={isWide ? 'flex-start' : 'stretch'}>
-        <Button kind="primary" label={next ? 'Continue' : 'Go to dashboard'} href={next?.href ?? '/dashboard'} />
+        <Button
+          kind="primary"
+          label={next ? 'Continue' : 'Go to dashboard'}
+          href={next?.href ?? '/dashboard'}
+        />
       </Column>
     </>
   );

@@ -13,7 +13,10 @@ export function StepBar({ steps }: { steps: readonly Step[] }): ReactNode {
         <Column
           key={id}
           flex={1}
-          style={[{ height: 4, borderRadius: 2 }, index < doneCount ? { backgroundColor: good } : { backgroundColor: border, opacity: 0.35 }]}
+          style={[
+            { height: 4, borderRadius: 2 },
+            index < doneCount ? { backgroundColor: good } : { backgroundColor: border, opacity: 0.35 },
+          ]}
         />
       ))}
     </Row>

@@ -39,14 +39,26 @@ function letterStep({ state, letterId }: Onboarding['letter']): Step {
 
 function uploadStep(onboarding: Onboarding, slot: IdSlot): Step {
   const { idStatus } = onboarding;
-  const step = { ...UPLOADS[slot], id: slot, href: '/id-check', prompt: UPLOADS[slot].title, state: 'to_do' } as const;
+  const step = {
+    ...UPLOADS[slot],
+    id: slot,
+    href: '/id-check',
+    prompt: UPLOADS[slot].title,
+    state: 'to_do',
+  } as const;
   if (onboarding[slot] === 'done') {
-    return { ...step, state: 'done', note: idStatus === 'approved' ? 'Approved' : 'Your firm is checking it' };
+    return {
+      ...step,
+      state: 'done',
+      note: idStatus === 'approved' ? 'Approved' : 'Your firm is checking it',
+    };
   }
   if (onboarding[slot] === 'added') {
     return { ...step, note: 'Added, but not submitted yet', prompt: 'Finish your ID check' };
   }
-  return idStatus === 'rejected' ? { ...step, note: 'Not accepted. See why', prompt: 'Your ID was not accepted' } : step;
+  return idStatus === 'rejected'
+    ? { ...step, note: 'Not accepted. See why', prompt: 'Your ID was not accepted' }
+    : step;
 }
 
 export function stepsOf(onboarding: Onboarding): Step[] {

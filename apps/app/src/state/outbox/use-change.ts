@@ -37,7 +37,9 @@ export function useChange<Name extends QueuedName>(
       string | undefined
     >;
     // A write that makes a new record depends on no other.
-    const recordId = name.startsWith('create') ? id : (documentId ?? obligationId ?? userId ?? entityId ?? id);
+    const recordId = name.startsWith('create')
+      ? id
+      : (documentId ?? obligationId ?? userId ?? entityId ?? id);
     const result = await outbox.change({ id, name, input, label, entityId, recordId }).catch(noRoom);
     if (result?.error) throw result.error;
     toast(result ? done : 'Saved on this device. It will be sent as soon as it can be.');

@@ -35,7 +35,10 @@ test('of two staff deciding at once, one succeeds and the other is told who did'
   expect([approval.status, rejection.status].sort()).toEqual([204, 409]);
   const [loser, status, name] =
     approval.status === 204 ? [rejection, 'approved', 'Sam Sample'] : [approval, 'rejected', 'Test Admin'];
-  expect(loser.body).toMatchObject({ code: 'stale', message: expect.stringContaining(`${name} has already ${status}`) });
+  expect(loser.body).toMatchObject({
+    code: 'stale',
+    message: expect.stringContaining(`${name} has already ${status}`),
+  });
   expect(await mine()).toMatchObject({ status });
   expect([...(await audited('id_check.approved')), ...(await audited('id_check.rejected'))]).toHaveLength(1);
 });
@@ -46,7 +49,9 @@ test('approving a round that was since rejected and replaced approves nothing', 
   await portal.admin.call('rejectIdRound', { params, body: { reason: 'Blurred' } });
   await submit();
 
-  expect(await staff.refusal('approveIdRound', { params, body: { rating: 'low' } })).toMatchObject({ code: 'stale' });
+  expect(await staff.refusal('approveIdRound', { params, body: { rating: 'low' } })).toMatchObject({
+    code: 'stale',
+  });
   expect(await mine()).toMatchObject({ status: 'submitted' });
   expect(await staff.call('getRiskRecord', ofPerson)).toMatchObject({ rating: null });
 });
@@ -63,12 +68,15 @@ test('an expired ID or a past review date stops an approval, and leaves the roun
 
 test('a client checked elsewhere is not asked for ID', async () => {
   const { portal, client, staff, coDirector, ofPerson, history } = await checking();
-  const record = (checkedOn, person = ofPerson) => staff.send('recordIdCheckedElsewhere', { ...person, body: { checkedOn } });
+  const record = (checkedOn, person = ofPerson) =>
+    staff.send('recordIdCheckedElsewhere', { ...person, body: { checkedOn } });
   expect((await record('2027-01-16')).body).toMatchObject({ fields: { checkedOn: expect.any(String) } });
 
   expect((await record('2024-03-01')).status).toBe(204);
   expect((await record('2024-03-01')).status).toBe(409);
-  expect(await history()).toMatchObject([{ status: 'approved', isCheckedElsewhere: true, checkedOn: '2024-03-01' }]);
+  expect(await history()).toMatchObject([
+    { status: 'approved', isCheckedElsewhere: true, checkedOn: '2024-03-01' },
+  ]);
   expect(await client.call('getOnboarding')).toMatchObject({ id: 'done', address: 'done' });
 
   await submitId(portal, coDirector);
@@ -78,7 +86,10 @@ test('a client checked elsewhere is not asked for ID', async () => {
 test('the review date starts one fresh check, with empty slots, and the old round stays', async () => {
   const { portal, client, staff, ofPerson, submit, fill, mine, history } = await checking();
   const { params, ...old } = await submit();
-  await staff.call('approveIdRound', { params, body: { idExpiresOn: '2030-01-01', reviewOn: '2027-01-17', rating: 'low' } });
+  await staff.call('approveIdRound', {
+    params,
+    body: { idExpiresOn: '2030-01-01', reviewOn: '2027-01-17', rating: 'low' },
+  });
   const unused = await fill();
   async function nextDay() {
     portal.clock.advance(DAY_MS);
@@ -88,7 +99,11 @@ test('the review date starts one fresh check, with empty slots, and the old roun
   await nextDay();
   expect(await mine()).toMatchObject({ status: 'approved' });
   await nextDay();
-  expect(await mine()).toMatchObject({ status: 'not_started', isRenewal: true, slots: { id: null, address: null } });
+  expect(await mine()).toMatchObject({
+    status: 'not_started',
+    isRenewal: true,
+    slots: { id: null, address: null },
+  });
   await portal.restart();
   expect(await history()).toMatchObject([{ status: 'not_started' }, { status: 'approved', ...old }]);
   for (const body of [old, unused]) {
@@ -100,7 +115,11 @@ test('the review date starts one fresh check, with empty slots, and the old roun
   await staff.call('approveIdRound', { params: (await submit()).params, body: {} });
   await nextDay();
   expect(await history()).toMatchObject([{ status: 'approved' }, { status: 'approved', ...old }]);
-  expect(await staff.call('getRiskRecord', ofPerson)).toMatchObject({ rating: 'low', idExpiresOn: null, reviewOn: null });
+  expect(await staff.call('getRiskRecord', ofPerson)).toMatchObject({
+    rating: 'low',
+    idExpiresOn: null,
+    reviewOn: null,
+  });
 });
 
 test('staff can ask for fresh ID at once, but not while a check is under way', async () => {

@@ -24,7 +24,8 @@ async function decide(
     const { name } = await requirePerson(tx.db, staff.firmId, round.reviewedBy);
     throw new ApiError('stale', `${name} has already ${round.status} this, so your decision was not saved.`);
   }
-  if (round.status !== 'submitted') throw new ApiError('stale', 'Nothing has been submitted for this check yet.');
+  if (round.status !== 'submitted')
+    throw new ApiError('stale', 'Nothing has been submitted for this check yet.');
 
   await tx.db
     .updateTable('idRounds')
@@ -35,21 +36,37 @@ async function decide(
   return round;
 }
 
-async function recordApproval(tx: Tx, client: Client, approval: IdApproval, checkedOn: CalendarDate): Promise<void> {
+async function recordApproval(
+  tx: Tx,
+  client: Client,
+  approval: IdApproval,
+  checkedOn: CalendarDate,
+): Promise<void> {
   const { idExpiresOn = null } = approval;
   if (idExpiresOn && idExpiresOn < checkedOn) {
-    throw fieldError('idExpiresOn', 'This ID had expired by the day of the check. Check the date, or ask for one that is in date.');
+    throw fieldError(
+      'idExpiresOn',
+      'This ID had expired by the day of the check. Check the date, or ask for one that is in date.',
+    );
   }
   await changeRiskRecord(tx, client, { ...approval, idExpiresOn });
 }
 
-export async function approveRound(tx: Tx, staff: Person, roundId: string, approval: IdApproval): Promise<void> {
+export async function approveRound(
+  tx: Tx,
+  staff: Person,
+  roundId: string,
+  approval: IdApproval,
+): Promise<void> {
   const round = await decide(tx, staff, roundId, { status: 'approved', sealedReason: null });
   await recordApproval(tx, round, approval, tx.today);
 }
 
 export async function rejectRound(tx: Tx, staff: Person, roundId: string, reason: string): Promise<void> {
-  await decide(tx, staff, roundId, { status: 'rejected', sealedReason: tx.keys.seal('idChecks', roundId, reason) });
+  await decide(tx, staff, roundId, {
+    status: 'rejected',
+    sealedReason: tx.keys.seal('idChecks', roundId, reason),
+  });
 }
 
 export async function recordCheckedElsewhere(
@@ -64,7 +81,11 @@ export async function recordCheckedElsewhere(
   if (latest?.status === 'submitted') {
     throw new ApiError('conflict', 'They have submitted their documents. Approve or reject those first.');
   }
-  const round = await saveNextRound(tx, client, latest, { status: 'approved', reviewedBy: staff.userId, checkedOn });
+  const round = await saveNextRound(tx, client, latest, {
+    status: 'approved',
+    reviewedBy: staff.userId,
+    checkedOn,
+  });
   await recordRound(tx, round, 'id_check.checked_elsewhere');
   await recordApproval(tx, client, approval, checkedOn);
 }

@@ -46,7 +46,8 @@ export function idCheckFeature(deps: Dependencies): Feature<typeof idCheckRoutes
       rejectIdRound: ({ caller, params, body }) =>
         transact(deps, caller.userId, (tx) => rejectRound(tx, caller, params.roundId, body.reason)),
 
-      getIdHistory: async ({ caller, params }) => getHistory(deps, await requireClient(db, caller, params.userId)),
+      getIdHistory: async ({ caller, params }) =>
+        getHistory(deps, await requireClient(db, caller, params.userId)),
 
       renewIdCheck: ({ caller, params }) =>
         transact(deps, caller.userId, async (tx) => {

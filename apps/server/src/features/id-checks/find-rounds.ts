@@ -3,7 +3,15 @@ import type { SelectQueryBuilder } from 'kysely';
 import { notFound } from '../../core/errors';
 import { invalidCursor } from '../../core/paging';
 import type { Database, Schema } from '../../db/schema';
-import { type Client, documentsOfRound, inSlots, type Reader, type RoundRow, reasonOf, statusOf } from './rounds';
+import {
+  type Client,
+  documentsOfRound,
+  inSlots,
+  type Reader,
+  type RoundRow,
+  reasonOf,
+  statusOf,
+} from './rounds';
 
 type NamedRow = RoundRow & { userName: string | null; reviewerName: string | null };
 type Rounds<Selected = object> = SelectQueryBuilder<Schema, 'idRounds', Selected>;
@@ -70,7 +78,12 @@ export async function countQueue(db: Database, firmId: string): Promise<number> 
 export async function getRound(reader: Reader, firmId: string, id: string): Promise<OutputOf<'getIdRound'>> {
   const { db } = reader;
   const row = await withNames(roundsOf(db, firmId)).where('id', '=', id).executeTakeFirstOrThrow(notFound);
-  const next = await queueOf(db, firmId).select('id').where('id', '!=', id).orderBy('sequence').limit(1).executeTakeFirst();
+  const next = await queueOf(db, firmId)
+    .select('id')
+    .where('id', '!=', id)
+    .orderBy('sequence')
+    .limit(1)
+    .executeTakeFirst();
   return {
     ...toRound(reader, row),
     documents: await inSlots(db, await documentsOfRound(db, row)),

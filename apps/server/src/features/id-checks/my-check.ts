@@ -5,7 +5,15 @@ import { notFound } from '../../core/errors';
 import type { Database } from '../../db/schema';
 import type { DocumentRow } from '../documents';
 import { letterStepFor } from '../letters';
-import { documentsOfRound, inSlots, latestRound, type Reader, type RoundRow, reasonOf, statusOf } from './rounds';
+import {
+  documentsOfRound,
+  inSlots,
+  latestRound,
+  type Reader,
+  type RoundRow,
+  reasonOf,
+  statusOf,
+} from './rounds';
 
 async function personalEntityId(db: Database, userId: string): Promise<string> {
   const personal = db.selectFrom('entities').select('id').where('ownerId', '=', userId);

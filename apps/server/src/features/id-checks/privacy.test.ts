@@ -39,15 +39,31 @@ test('a co-director cannot reach another person’s ID by any route, list, thumb
     userId: [person.id],
     roundId: [params.roundId],
   };
-  const [seenByStaff, seenByDirector] = [await everythingReadable(staff, ids), await everythingReadable(director, ids)];
-  for (const secret of [idDocId, addressDocId, params.roundId, 'Passport', 'Blurred', 'getThumbnail', 'downloadDocuments']) {
+  const [seenByStaff, seenByDirector] = [
+    await everythingReadable(staff, ids),
+    await everythingReadable(director, ids),
+  ];
+  for (const secret of [
+    idDocId,
+    addressDocId,
+    params.roundId,
+    'Passport',
+    'Blurred',
+    'getThumbnail',
+    'downloadDocuments',
+  ]) {
     expect(seenByStaff).toContain(secret);
     expect(seenByDirector).not.toContain(secret);
   }
-  expect(await director.refusal('submitIdCheck', { body: { idDocId, addressDocId } })).toMatchObject({ status: 404 });
+  expect(await director.refusal('submitIdCheck', { body: { idDocId, addressDocId } })).toMatchObject({
+    status: 404,
+  });
 
   const intoCompany = { version: 1, entityId: company.id, category: 'other' };
-  const refiling = await staff.refusal('updateDocument', { params: { documentId: idDocId }, body: intoCompany });
+  const refiling = await staff.refusal('updateDocument', {
+    params: { documentId: idDocId },
+    body: intoCompany,
+  });
   expect(refiling).toMatchObject({ code: 'conflict' });
 });
 
@@ -67,12 +83,17 @@ test('a client never sees or hears of their risk record, and it is sealed in the
     userId: [person.id],
     roundId: [params.roundId],
   };
-  const [seenByStaff, seenByClient] = [await everythingReadable(staff, ids), await everythingReadable(client, ids)];
+  const [seenByStaff, seenByClient] = [
+    await everythingReadable(staff, ids),
+    await everythingReadable(client, ids),
+  ];
   for (const secret of ['medium', 'Unexplained cash', '2029-09-09']) {
     expect(seenByStaff).toContain(secret);
     expect(seenByClient).not.toContain(secret);
   }
-  expect(JSON.stringify(await dumpTables(portal.deps.db))).not.toMatch(/medium|Unexplained cash|Blurred passport/);
+  expect(JSON.stringify(await dumpTables(portal.deps.db))).not.toMatch(
+    /medium|Unexplained cash|Blurred passport/,
+  );
 });
 
 test('each time that staff view ID, as a file, a thumbnail or in a ZIP, it is in the audit log', async () => {
@@ -86,6 +107,9 @@ test('each time that staff view ID, as a file, a thumbnail or in a ZIP, it is in
   await staff.call('downloadDocuments', { params: { entityId: person.personalEntityId }, query: {} });
 
   expect(await audited('document.viewed')).toEqual(
-    [idDocId, idDocId, addressDocId, idDocId, addressDocId].map((subjectId) => ({ actorId: accountant.id, subjectId })),
+    [idDocId, idDocId, addressDocId, idDocId, addressDocId].map((subjectId) => ({
+      actorId: accountant.id,
+      subjectId,
+    })),
   );
 });

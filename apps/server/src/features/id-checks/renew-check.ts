@@ -10,7 +10,11 @@ const BATCH_SIZE = 100;
 export async function renewCheck(tx: Tx, client: Client): Promise<boolean> {
   const latest = await latestRound(tx.db, client.userId);
   if (latest?.status !== 'approved') return false;
-  await recordRound(tx, await saveNextRound(tx, client, latest, { status: 'not_started' }), 'id_check.renewed');
+  await recordRound(
+    tx,
+    await saveNextRound(tx, client, latest, { status: 'not_started' }),
+    'id_check.renewed',
+  );
   return true;
 }
 

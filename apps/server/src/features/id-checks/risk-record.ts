@@ -26,11 +26,15 @@ export async function changeRiskRecord(
   if (changes.reviewOn && changes.reviewOn <= tx.today) {
     throw fieldError('reviewOn', 'Choose a date after today.');
   }
-  if (Object.entries(changes).every(([name, value]) => before[name as keyof RiskDetails] === value)) return before;
+  if (Object.entries(changes).every(([name, value]) => before[name as keyof RiskDetails] === value))
+    return before;
 
   const record = { ...before, ...changes, version: before.version + 1 };
   const { rating, notes, ...plain } = record;
-  const columns = { ...plain, sealedAssessment: tx.keys.seal('idChecks', userId, JSON.stringify({ rating, notes })) };
+  const columns = {
+    ...plain,
+    sealedAssessment: tx.keys.seal('idChecks', userId, JSON.stringify({ rating, notes })),
+  };
   await tx.db
     .insertInto('riskRecords')
     .values({ userId, ...columns })

@@ -30,7 +30,11 @@ export function reasonOf({ keys }: Reader, { id, sealedReason }: RoundRow): stri
 
 export async function documentsOfRound(db: Database, round: RoundRow): Promise<DocumentRow[]> {
   if (!round.idDocId || !round.addressDocId) return [];
-  return db.selectFrom('documents').selectAll().where('id', 'in', [round.idDocId, round.addressDocId]).execute();
+  return db
+    .selectFrom('documents')
+    .selectAll()
+    .where('id', 'in', [round.idDocId, round.addressDocId])
+    .execute();
 }
 
 export async function inSlots(db: Database, rows: DocumentRow[]): Promise<Record<IdSlot, Document | null>> {

@@ -38,11 +38,17 @@ test('submitting needs two different, finished documents of the right kinds', as
 
   expect(await refused({ idDocId })).toContain('Add your proof of address.');
   expect(await refused({ idDocId, addressDocId: idDocId })).toContain('two different documents');
-  expect(await refused({ idDocId: await copy('id'), addressDocId: await copy('address') })).toContain('two different documents');
+  expect(await refused({ idDocId: await copy('id'), addressDocId: await copy('address') })).toContain(
+    'two different documents',
+  );
   expect(await refused({ idDocId: addressDocId, addressDocId: idDocId })).toContain('filed as “Photo ID”');
   expect(await refused({ idDocId, addressDocId: unfinished.id })).toContain('has not finished uploading');
   await portal.catchUp();
-  await portal.deps.db.updateTable('documents').set({ thumbnail: 'locked' }).where('id', '=', addressDocId).execute();
+  await portal.deps.db
+    .updateTable('documents')
+    .set({ thumbnail: 'locked' })
+    .where('id', '=', addressDocId)
+    .execute();
   expect(await refused({ idDocId, addressDocId })).toContain('proof of address needs a password');
   expect(await history()).toEqual([]);
 });
@@ -92,6 +98,8 @@ test('an approved check is read-only', async () => {
   const { params, ...sent } = await submit();
   await staff.call('approveIdRound', { params, body: {} });
 
-  expect((await client.refusal('submitIdCheck', { body: await fill() })).message).toContain('already approved');
+  expect((await client.refusal('submitIdCheck', { body: await fill() })).message).toContain(
+    'already approved',
+  );
   expect(await mine()).toMatchObject({ status: 'approved', checkedOn: '2027-01-15', ...sent });
 });

@@ -53,7 +53,12 @@ export async function submitRound(tx: Tx, client: Person, submission: Submission
   if (problem) throw new ApiError('invalid_input', problem);
 
   const submittedAt = tx.now.toISOString();
-  const round = await saveNextRound(tx, client, latest, { status: 'submitted', idDocId, addressDocId, submittedAt });
+  const round = await saveNextRound(tx, client, latest, {
+    status: 'submitted',
+    idDocId,
+    addressDocId,
+    submittedAt,
+  });
   for (const row of [id, address]) await holdDocument(tx, client.firmId, row, round.id);
   await recordRound(tx, round, 'id_check.submitted');
   return round;

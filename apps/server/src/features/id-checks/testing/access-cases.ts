@@ -34,7 +34,10 @@ export const idCheckCases: CasesFor<typeof idCheckRoutes> = {
   },
   countIdQueue: { rightful: ANY_STAFF, input: nothing },
   getIdRound: { rightful: OWN_STAFF, input: (world) => ofNewRound(world) },
-  approveIdRound: { rightful: OWN_STAFF, input: async (world) => ({ ...(await ofNewRound(world)), body: {} }) },
+  approveIdRound: {
+    rightful: OWN_STAFF,
+    input: async (world) => ({ ...(await ofNewRound(world)), body: {} }),
+  },
   rejectIdRound: {
     rightful: OWN_STAFF,
     input: async (world) => ({ ...(await ofNewRound(world)), body: { reason: 'Blurred' } }),

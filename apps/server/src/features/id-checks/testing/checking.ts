@@ -24,6 +24,11 @@ export async function checking() {
     mine: () => client.call('getMyIdCheck'),
     history: async () => (await portal.admin.call('getIdHistory', ofPerson)).rounds,
     audited: (action: string) =>
-      portal.deps.db.selectFrom('auditLog').select(['actorId', 'subjectId']).where('action', '=', action).orderBy('sequence').execute(),
+      portal.deps.db
+        .selectFrom('auditLog')
+        .select(['actorId', 'subjectId'])
+        .where('action', '=', action)
+        .orderBy('sequence')
+        .execute(),
   };
 }
