@@ -1,9 +1,22 @@
 import { samplePdf } from '@portal/server/testing';
+import { identityCardPhoto } from '../apps/server/src/demo/paper';
 import { submitId } from '../apps/server/src/features/id-checks/testing/rounds';
 import { addLetter, signing } from '../apps/server/src/features/letters/testing/add-letter';
-import { identityCardPhoto } from '../apps/server/src/demo/paper';
 import { readDevice } from './device';
-import { ADMIN_EMAIL, button, expect, field, fill, goTo, heading, link, PHONE, signIn, test, text } from './fixtures';
+import {
+  ADMIN_EMAIL,
+  button,
+  expect,
+  field,
+  fill,
+  goTo,
+  heading,
+  link,
+  PHONE,
+  signIn,
+  test,
+  text,
+} from './fixtures';
 import { lookEveryWay } from './look';
 
 test.use({
@@ -21,7 +34,11 @@ async function choose(page, slot: string, name: string, buffer: Buffer) {
   await expect(page.getByRole('group', { name: slot }).getByTestId('slot-preview')).toBeVisible();
 }
 
-test('check 12: staff reject an ID check, the client sees why with both slots open, and approval ends onboarding', async ({ page, portal, anotherBrowser }) => {
+test('check 12: staff reject an ID check, the client sees why with both slots open, and approval ends onboarding', async ({
+  page,
+  portal,
+  anotherBrowser,
+}) => {
   test.slow();
   const client = await portal.addClient({ name: 'Jo Example' });
   await page.setViewportSize(PHONE);
@@ -51,12 +68,14 @@ test('check 12: staff reject an ID check, the client sees why with both slots op
   await button(staff, 'Reject ID').click();
   await expect(heading(staff, 'Nothing is waiting')).toBeVisible();
 
-  await expect(page.getByRole('alert').filter({ hasText: 'Your proof of address is too old.' })).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'Your proof of address is too old.' }),
+  ).toBeVisible();
   await expect(button(page, /^Take photo/)).toHaveCount(2);
   await lookEveryWay(page, 'id-check-rejected');
   await button(page, 'Use the one I sent before: Photo ID').click();
   await button(page, 'Take photo: Proof of address').click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Take/ }).click();
+  await button(page, 'Take photo').click();
   await button(page, 'Use 1 page').click();
   await button(page, 'Submit for checking').click();
 
@@ -74,7 +93,10 @@ test('check 12: staff reject an ID check, the client sees why with both slots op
   await expect(link(page, 'steps done')).toHaveCount(0);
 });
 
-test('staff who decide second are told so, and a person’s page keeps the history and the risk record', async ({ page, portal }) => {
+test('staff who decide second are told so, and a person’s page keeps the history and the risk record', async ({
+  page,
+  portal,
+}) => {
   const client = await portal.addClient({ name: 'Jo Example' });
   const { params } = await submitId(portal, client);
   const colleague = await portal.addStaff({ name: 'Sam Sample' });
@@ -97,7 +119,13 @@ test('staff who decide second are told so, and a person’s page keeps the histo
   await field(page, 'Notes').fill('Takes a lot of cash.');
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  for (const words of ['Checked elsewhere on 1 Dec 2026', 'Too dark to read.', '4 May 2031', 'Medium', 'Takes a lot of cash.']) {
+  for (const words of [
+    'Checked elsewhere on 1 Dec 2026',
+    'Too dark to read.',
+    '4 May 2031',
+    'Medium',
+    'Takes a lot of cash.',
+  ]) {
     await expect(text(page, words)).toBeVisible();
   }
   await lookEveryWay(page, 'person-id-check');

@@ -1,6 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { cachedFiles, camera, photo, picker } from '@/testing/capture-stand-ins';
-import { cacheHolds, goOffline, goOnline, openApp, openFromMore, portal, signIn, storedFiles, tap, type } from '@/testing/phone';
+import {
+  cacheHolds,
+  goOffline,
+  goOnline,
+  openApp,
+  openFromMore,
+  portal,
+  signIn,
+  storedFiles,
+  tap,
+  type,
+} from '@/testing/phone';
 
 const asAdmin = (name, input) => portal.run('callAsAdmin', name, input);
 const submitButton = () => screen.getByRole('button', { name: 'Submit for checking' });

@@ -7,7 +7,11 @@ import { checking } from './testing/checking';
 /** Calls every read in the contract with every mix of the given ids, and gives the replies that succeed. */
 async function everythingReadable(api, ids: Record<string, string[]>) {
   const replies = [];
-  for (const [name, route] of Object.entries(routes).filter(([, { method }]) => method === 'GET')) {
+  // The OpenAPI document names every route and rating, and holds no data.
+  const reads = Object.entries(routes).filter(
+    ([name, { method }]) => method === 'GET' && name !== 'getOpenApi',
+  );
+  for (const [name, route] of reads) {
     const mixes = Object.keys(route.params?.shape ?? {}).reduce(
       (known, key) => known.flatMap((params) => (ids[key] ?? []).map((id) => ({ ...params, [key]: id }))),
       [{}],
