@@ -40,12 +40,13 @@ test('check 6: of two clients who confirm one slot, one is booked and the other 
     await fill(each, { Topic: topic });
   }
   // Both confirmations are on their way before either arrives, and this page's comes second.
-  const { promise: isRivalBooked, resolve } = Promise.withResolvers();
-  await page.route('**/api/bookings', (route) => isRivalBooked.then(() => route.continue()), { times: 1 });
+  const held = new Promise((resolve) => page.route('**/api/bookings', resolve));
   await button(page, 'Confirm').click();
+  const request = await held;
   await button(other, 'Confirm').click();
   await expect(text(other, /^Booked$/)).toBeVisible();
-  resolve();
+  await request.continue();
+  await page.unroute('**/api/bookings');
   await expect(page.getByRole('alert')).toContainText('Slot no longer available');
   await lookEveryWay(page, 'book-slot-taken');
 

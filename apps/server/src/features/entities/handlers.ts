@@ -4,6 +4,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { requireVersion } from '../../core/errors';
 import { transact } from '../../core/transaction';
 import type { Handlers } from '../../http/handler';
+import { cancelBookingsAbout } from '../bookings';
 import { checkDates, checkedEdits } from './check-facts';
 import { assignAccountant, linkClient, unlinkClient } from './links';
 import { countEntities, listEntities } from './list-entities';
@@ -43,6 +44,7 @@ export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes
       transact(deps, caller.userId, async (tx) => {
         const entity = await requireEntity(tx.db, caller, params.entityId);
         await unlinkClient(tx, entity, await requirePerson(tx.db, caller.firmId, params.userId));
+        await cancelBookingsAbout(tx, entity.id, params.userId);
       }),
   };
 }
