@@ -19,7 +19,8 @@ import { invoiceFeature } from './features/invoices/feature';
 import { letterFeature } from './features/letters/feature';
 import { obligationHandlers } from './features/obligations/handlers';
 import { markOverdue } from './features/obligations/mark-overdue';
-import { type PaymentOptions, paymentFeature } from './features/payments/feature';
+import { paymentFeature } from './features/payments/feature';
+import type { PaymentOptions } from './features/payments/gateways';
 import { peopleHandlers } from './features/people/handlers';
 import { portalHandlers } from './features/portal/handlers';
 import { issueSetUpLink } from './features/portal/set-up';
@@ -113,12 +114,13 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
   const live = new LiveHub(deps.db, deps.clock);
   const replies = sessionReplies(deps, accessTokens);
   const thumbnails = new Thumbnails(deps);
+  const payment = paymentFeature(deps, options.payments);
   const features = {
     letter: letterFeature(deps),
     idCheck: idCheckFeature(deps),
     firm: firmFeature(deps),
-    invoice: invoiceFeature(deps),
-    payment: paymentFeature(deps, options.payments),
+    invoice: invoiceFeature(deps, { closeCheckout: payment.closeCheckout }),
+    payment,
     booking: bookingFeature(deps),
     call: callFeature(deps),
   };

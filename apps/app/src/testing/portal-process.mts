@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '@portal/server/testing';
 import { addBooking } from '../../../server/src/features/bookings/testing/add-booking';
+import { connectStandIn } from '../../../server/src/features/payments/testing/connect';
 
 // The real server, in a process of its own because Jest's has React Native's globals.
 const portal = await startTestPortal();
@@ -20,6 +21,10 @@ const commands = {
       .digest('hex');
   },
   addBooking: (options) => addBooking(portal, options),
+  connectStripe: () => connectStandIn(portal),
+  payAtGateway: portal.gateway.pay,
+  holdWebhooks: portal.gateway.holdWebhooks,
+  releaseWebhooks: portal.gateway.releaseWebhooks,
   advanceClock: portal.clock.advance,
   callAsAdmin: (name, input) => portal.as(ADMIN_EMAIL).call(name, input),
 };

@@ -5,12 +5,15 @@ import { runPortal } from '../cli/program';
 import { MINUTE_MS } from '../core/clock';
 import { type Dependencies, openDependencies } from '../core/dependencies';
 import { type Env, readSettings } from '../core/settings';
+import { type GatewayKind, startTestGateway, type TestGateway } from '../features/payments/testing/gateway';
+import { registerLocalCheckout } from '../ports/local-gateway/checkout-page';
 import { type Server, type ServerOptions, startServer } from '../server';
 import { type ApiClient, apiClient } from './api-client';
 import { type TestClock, testClock } from './clock';
 import { type Factories, factories, TEST_PASSWORD } from './factories';
 import { type Mailbox, type ReceivedMail, startMailbox } from './mailbox';
 
+export { STRIPE_KEYS } from '../ports/testing/stripe-stand-in';
 export { samplePdf } from './sample-pdf';
 export type { ApiClient, ReceivedMail };
 export { TEST_PASSWORD };
@@ -27,6 +30,8 @@ export interface TestPortalOptions extends Pick<ServerOptions, 'webDir'> {
   empty?: boolean;
   /** The only settings it sees. The process's own are ignored. */
   env?: Env;
+  /** `local` takes payments as the demo does. Otherwise it takes none until STRIPE_KEYS connect it to a stand-in. */
+  gateway?: GatewayKind;
 }
 
 export interface TestPortal extends Factories {
@@ -37,6 +42,7 @@ export interface TestPortal extends Factories {
   readonly setUpLink: string;
   readonly deps: Dependencies;
   mailbox: Mailbox;
+  gateway: TestGateway;
   /** What the server has logged. */
   logged: string[];
   /** The oldest unread mail to an address, waiting for one if need be. */
@@ -61,6 +67,14 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
   const dataDir = join(folder, 'data');
   const clock = testClock(now);
   const mailbox = await startMailbox();
+  const gateway = await startTestGateway(options.gateway ?? 'stripe', clock, () => url);
+  const serverOptions: ServerOptions = {
+    webDir,
+    payments: gateway.options,
+    extraRoutes(app) {
+      if (gateway.options.local) app.register(async (scope) => registerLocalCheckout(scope, gateway.ledger));
+    },
+  };
   const logged: string[] = [];
   const env = {
     // The clock stands still, so a minute's allowance has to last the whole test.
@@ -83,10 +97,10 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     clock.advance(1);
     await make.addStaff({ role: 'admin', name: 'Test Admin', email: ADMIN_EMAIL });
   }
-  let server: Server | null = await startServer(deps, { webDir });
+  let server: Server | null = await startServer(deps, serverOptions);
   await server.catchUp();
 
-  const url = server.address;
+  const url: string = server.address;
   const anonymous = apiClient(url, async () => ({}));
   const signIns = new Map<string, { atMs: number; token: Promise<string> }>();
 
@@ -113,6 +127,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     dataDir,
     clock,
     mailbox,
+    gateway,
     logged,
     anonymous,
     get setUpLink() {
@@ -137,11 +152,12 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     async restart() {
       await stop();
       deps = await open(Number(new URL(url).port));
-      server = await startServer(deps, { webDir });
+      server = await startServer(deps, serverOptions);
       await server.catchUp();
     },
     async close() {
       await stop();
+      await gateway.close();
       await mailbox.close();
       await rm(folder, { recursive: true, force: true });
     },

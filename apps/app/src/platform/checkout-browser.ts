@@ -1,0 +1,25 @@
+import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
+
+let isOpen = false;
+
+/** The system's in-app browser, since wallets do not work in a web view. */
+export const checkoutBrowser = {
+  /** Where checkout leads afterwards. The `app` also stays running underneath it. */
+  returnTo: 'app' as 'app' | 'web',
+
+  /** How it closed is ignored: iOS says "cancel" even after a payment, and Android answers at once. */
+  async open(url: string): Promise<void> {
+    isOpen = true;
+    try {
+      // As part of the app's own task, the link back to the app closes it on Android.
+      await openBrowserAsync(url, { dismissButtonStyle: 'close', createTask: false });
+    } finally {
+      isOpen = false;
+    }
+  },
+
+  /** Only iOS can. */
+  close(): void {
+    if (isOpen) void dismissBrowser();
+  },
+};

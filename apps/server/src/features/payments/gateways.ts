@@ -1,0 +1,56 @@
+import type { Dependencies } from '../../core/dependencies';
+import type { Database } from '../../db/schema';
+import type { PaymentProvider } from '../../ports/payments';
+import type { StripeAddress } from '../../ports/stripe';
+
+export const LOCAL_GATEWAY_ID = 'local';
+
+/** `portal serve` gives neither. */
+export interface PaymentOptions {
+  /** Takes every payment in place of Stripe. */
+  local?: PaymentProvider;
+  stripeAddress?: StripeAddress;
+}
+
+export interface PaymentDependencies extends PaymentOptions {
+  deps: Dependencies;
+}
+
+/** Where the firm's new checkouts go, if anywhere. */
+export async function currentGateway(
+  { local }: PaymentOptions,
+  db: Database,
+  firmId: string,
+): Promise<{ id: string; isLive: 0 | 1 } | undefined> {
+  if (local) return { id: LOCAL_GATEWAY_ID, isLive: 0 };
+  return db
+    .selectFrom('stripeAccounts')
+    .select(['id', 'isLive'])
+    .where('firmId', '=', firmId)
+    .where('isCurrent', '=', 1)
+    .executeTakeFirst();
+}
+
+/** Every gateway that can still be asked or heard from, which includes one that is being disconnected. */
+export async function gatewayIds({ deps, local }: PaymentDependencies): Promise<string[]> {
+  if (local) return [LOCAL_GATEWAY_ID];
+  const accounts = deps.db.selectFrom('stripeAccounts').select('id').where('sealedKeys', 'is not', null);
+  return (await accounts.execute()).map(({ id }) => id);
+}
+
+export async function providerOf(payments: PaymentDependencies, gatewayId: string): Promise<PaymentProvider> {
+  const { deps, local, stripeAddress } = payments;
+  if (local) return local;
+  const account = await deps.db
+    .selectFrom('stripeAccounts')
+    .select('sealedKeys')
+    .where('id', '=', gatewayId)
+    .executeTakeFirst();
+  if (!account?.sealedKeys) throw new Error('Its keys have been removed.');
+  const { stripeProvider } = await import('../../ports/stripe');
+  return stripeProvider(
+    JSON.parse(deps.keys.unseal(gatewayId, account.sealedKeys)),
+    deps.clock,
+    stripeAddress,
+  );
+}

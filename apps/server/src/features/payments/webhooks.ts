@@ -1,0 +1,54 @@
+import type { FastifyInstance } from 'fastify';
+import { ApiError } from '../../core/errors';
+import { transact } from '../../core/transaction';
+import { BadSignatureError, type GatewayEvent } from '../../ports/payments';
+import { receiveEvent } from './apply-event';
+import { gatewayIds, type PaymentDependencies, providerOf } from './gateways';
+
+export const WEBHOOK_PATHS = { stripe: '/api/webhooks/stripe', local: '/api/webhooks/local' } as const;
+
+const MAX_WEBHOOK_BYTES = 1024 * 1024;
+
+/** Shows the admin that the address and signing secret are right. */
+function noteWebhook({ deps }: PaymentDependencies, gatewayId: string): Promise<void> {
+  return transact(deps, null, async (tx) => {
+    const account = await tx.db
+      .updateTable('stripeAccounts')
+      .set({ lastWebhookAt: tx.now.toISOString() })
+      .where('id', '=', gatewayId)
+      .returning('firmId')
+      .executeTakeFirst();
+    if (account) tx.notices.push({ event: { topic: 'firm' }, staffOf: account.firmId });
+  });
+}
+
+/** Answers 204 only after the commit, so the gateway sends again whatever fails. */
+export function registerWebhook(app: FastifyInstance, payments: PaymentDependencies): void {
+  // The signature is over the very bytes that were sent.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  const path = WEBHOOK_PATHS[payments.local ? 'local' : 'stripe'];
+  app.post<{ Body: Buffer | undefined }>(
+    path,
+    { bodyLimit: MAX_WEBHOOK_BYTES },
+    async ({ body, headers }, reply) => {
+      let isSigned = false;
+      for (const gatewayId of await gatewayIds(payments)) {
+        const provider = await providerOf(payments, gatewayId);
+        let event: GatewayEvent | null;
+        try {
+          event = provider.readWebhook(body ?? Buffer.alloc(0), headers);
+        } catch (error) {
+          if (error instanceof BadSignatureError) continue;
+          throw error;
+        }
+        isSigned = true;
+        if (event) await receiveEvent(payments, gatewayId, event);
+        await noteWebhook(payments, gatewayId);
+      }
+      if (!isSigned) throw new ApiError('invalid_input', 'The signature is wrong or too old.');
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,57 @@
+import type { IncomingHttpHeaders } from 'node:http';
+
+export interface CheckoutRequest {
+  /** Also the idempotency key: the same request again gives the same session. */
+  attemptId: string;
+  invoiceId: string;
+  invoiceNumber: string;
+  payerName: string;
+  payeeName: string;
+  amountPence: number;
+  expiresAt: string;
+  successUrl: string;
+  /** Only a link back. The session stays payable until it is expired. */
+  cancelUrl: string;
+}
+
+/** `complete` means that the form was finished. Only an event says that money moved. */
+export type SessionStatus = 'open' | 'complete' | 'expired';
+
+export interface OfSession {
+  attemptId: string;
+  sessionId: string;
+}
+
+/** `amountPence` is in the smallest unit of `currency`, which is an upper-case ISO code. */
+export interface OfMoney {
+  paymentRef: string;
+  amountPence: number;
+  currency: string;
+}
+
+export type Happening =
+  | ({ kind: 'paid' } & OfSession & OfMoney)
+  /** `pending` is a finished form whose method takes time, and `failed` is that method's refusal. */
+  | ({ kind: 'pending' | 'failed' | 'expired' } & OfSession)
+  /** One card was refused. The session stays open for another. */
+  | { kind: 'declined'; attemptId: string }
+  /** The amount is all that has been refunded so far. */
+  | ({ kind: 'refunded' } & OfMoney)
+  | ({ kind: 'disputed'; disputeId: string; outcome: 'open' | 'won' | 'lost' } & OfMoney);
+
+/** Events may be repeated, late, out of order or lost, and two ids may tell of one happening. */
+export type GatewayEvent = Happening & { id: string; at: string };
+
+export class BadSignatureError extends Error {}
+
+/** Any call may fail, even after it has taken effect. */
+export interface PaymentProvider {
+  createSession(request: CheckoutRequest): Promise<{ sessionId: string; url: string }>;
+  /** Rejects unless the session was open, without saying whether it was paid or had expired. */
+  expireSession(sessionId: string): Promise<void>;
+  sessionStatus(sessionId: string): Promise<SessionStatus>;
+  /** The gateway's own record of what it has sent, oldest first. */
+  listEvents(since: Date): Promise<GatewayEvent[]>;
+  /** Null for an event that is of no concern. Throws `BadSignatureError` unless the gateway sent it lately. */
+  readWebhook(body: Buffer, headers: IncomingHttpHeaders): GatewayEvent | null;
+}
