@@ -16,7 +16,7 @@ import type { Sealer } from './sealing/sealer';
 type CopyRow = Row<'signedCopies'>;
 
 const SEAL_JOB = { kind: 'sealSignedCopy' };
-const KEEP_TRYING_MS = 30 * DAY_MS;
+const KEEP_TRYING_MS = 365 * DAY_MS;
 
 function placeOf({ id, storageKey }: CopyRow): FilePlace {
   return { storageKey, recordId: id };
