@@ -18,6 +18,8 @@ import {
 import { lookEveryWay } from './look';
 import { banner } from './offline-steps';
 
+test.use({ serviceWorkers: 'allow', permissions: ['clipboard-read', 'clipboard-write'] });
+
 function issue(portal, entityId: string, desc: string, unitPricePence: number, more = {}) {
   return addInvoice(portal, { entityId, lines: [{ desc, unitPricePence }], ...more });
 }
@@ -72,7 +74,6 @@ test('a client’s invoices change live, and can be read with no connection', as
 }) => {
   const { alder, client, accounts } = await clientOfTwo(portal);
 
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.setViewportSize(PHONE);
   await signIn(page, client.email, { path: '/invoices' });
   await expect(link(page, /^INV-0001/)).toContainText('Overdue');
@@ -93,7 +94,7 @@ test('a client’s invoices change live, and can be read with no connection', as
     .poll(async () => (await readDevice(page)).opened)
     .toMatch(/entities\/[^/]+\/invoices\?tab=paid"[^/]*"status":"void"/);
 
-  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   await context.setOffline(true);
   await page.reload();

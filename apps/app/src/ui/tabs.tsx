@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Option } from './chips';
 import { Row } from './layout';
 import { Text } from './text';
-import { useColours } from './theme';
+import { useColours, useWidth } from './theme';
 import { Touchable } from './touchable';
 
 interface TabsProps<Value> {
@@ -16,13 +16,14 @@ interface TabsProps<Value> {
 /** Chooses which part of a screen shows under it. */
 export function Tabs<Value extends string>({ label, options, value, onChange }: TabsProps<Value>): ReactNode {
   const colours = useColours();
+  const { isWide } = useWidth();
   return (
     <Row
       role="tablist"
       aria-label={label}
       wrap
       gap={0}
-      style={[styles.bar, { borderColor: colours.hairline }]}
+      style={isWide ? { borderBottomWidth: 1, borderColor: colours.hairline } : { marginVertical: -8 }}
     >
       {options.map((option) => {
         const isChosen = option.value === value;
@@ -51,7 +52,6 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
 }
 
 const styles = StyleSheet.create({
-  bar: { borderBottomWidth: 1 },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

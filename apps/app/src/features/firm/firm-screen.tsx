@@ -8,6 +8,7 @@ import { Screen } from '@/ui/screen';
 import { Facts, Section, SectionNote } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
 import { TwoColumns } from '@/ui/two-columns';
+import { GatewaySettings } from '../payments/gateway-settings';
 import { FirmForm } from './firm-form';
 import { FirmLogo } from './firm-logo';
 
@@ -66,7 +67,12 @@ function Settings(): ReactNode {
       {(firm) => (
         <>
           <TwoColumns
-            main={<Details firm={firm} onEdit={() => setIsEditing(true)} />}
+            main={
+              <>
+                <Details firm={firm} onEdit={() => setIsEditing(true)} />
+                <GatewaySettings />
+              </>
+            }
             aside={<FirmLogo logoId={firm.logoId} />}
           />
           {isEditing && <FirmForm firm={firm} onClose={() => setIsEditing(false)} />}

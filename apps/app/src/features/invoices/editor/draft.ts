@@ -22,14 +22,14 @@ export type Draft = z.output<typeof draftSchema>;
 export type TypedDraft = z.input<typeof draftSchema>;
 
 /** The fields of both kinds, so that changing how it repeats loses nothing. */
-export type DraftFields = TypedDraft &
+export type StartingDraft = TypedDraft &
   Omit<z.input<typeof single>, 'interval'> &
   Omit<z.input<typeof series>, 'interval'>;
 
 export function startingDraft(
   defaults: InvoiceDefaults,
   from?: { lines: readonly DraftLine[]; note: string },
-): DraftFields {
+): StartingDraft {
   const { billingAddress, today, paymentTermsDays: days } = defaults;
   return {
     billingAddress,

@@ -2,15 +2,14 @@ import { type PricedLines, priceLines, pricingProblem } from '@portal/domain';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormSheet } from '@/ui/form/form-sheet';
-import { TextField } from '@/ui/form/text-field';
 import { type Form, useForm } from '@/ui/form/use-form';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Money } from '@/ui/money';
 import { Text } from '@/ui/text';
 import { TARGET, useWidth } from '@/ui/theme';
 import { Totals } from '../priced-lines';
-import { type Draft, type DraftFields, draftSchema, type InvoiceDefaults, type TypedDraft } from './draft';
-import { Abreast, TimingFields } from './draft-fields';
+import { type Draft, draftSchema, type InvoiceDefaults, type StartingDraft, type TypedDraft } from './draft';
+import { DraftFields } from './draft-fields';
 import { EDITOR_WIDTH, LinesEditor } from './lines-editor';
 import { ReviewSheet } from './review-sheet';
 import { readableLines } from './typed-lines';
@@ -46,20 +45,25 @@ function TotalInView(props: PricingProps): ReactNode {
 }
 
 /** The editor may open on what the device saved. Fields not yet touched follow the fresh values when they come. */
-function useFreshStart({ resetField, getFieldState }: Form<TypedDraft>, start: DraftFields): void {
-  const { billingAddress, dueDate, taxPoint } = start;
+function useFreshStart(
+  { register, resetField, getFieldState }: Form<TypedDraft>,
+  start: StartingDraft,
+): void {
+  const { billingAddress, dueDate, taxPoint, nextOn, paymentTermsDays } = start;
   useEffect(() => {
-    const fresh = { billingAddress, dueDate, taxPoint };
-    for (const name of ['billingAddress', 'dueDate', 'taxPoint'] as const) {
+    const fresh = { billingAddress, dueDate, taxPoint, nextOn, paymentTermsDays };
+    for (const name of Object.keys(fresh) as (keyof typeof fresh)[]) {
+      // A field that has not been on show is otherwise unknown to the form.
+      register(name);
       if (!getFieldState(name).isDirty) resetField(name, { defaultValue: fresh[name] });
     }
-  }, [billingAddress, dueDate, taxPoint, resetField, getFieldState]);
+  }, [billingAddress, dueDate, taxPoint, nextOn, paymentTermsDays, register, resetField, getFieldState]);
 }
 
 interface InvoiceEditorProps {
   title: string;
   defaults: InvoiceDefaults;
-  start: DraftFields;
+  start: StartingDraft;
   /** Sends what was reviewed. After a rejection the form shows why, with everything still typed. */
   onSend(draft: Draft, changed: Partial<Draft>): Promise<void>;
   onClose(): void;
@@ -106,11 +110,7 @@ export function InvoiceEditor({
       <LinesEditor form={form} hasVat={hasVat} autoFocus={isWide} onDone={form.submit} />
       <RunningTotals form={form} hasVat={hasVat} />
       <Divider />
-      <Abreast>
-        <TextField form={form} name="billingAddress" label="Billing address" kind="paragraph" />
-        <TextField form={form} name="note" label="Note on the invoice" kind="paragraph" isOptional />
-      </Abreast>
-      <TimingFields form={form} hasVat={hasVat} isRunning={start.interval !== 'once'} />
+      <DraftFields form={form} hasVat={hasVat} isRunning={start.interval !== 'once'} />
       {review && (
         <ReviewSheet
           draft={review.draft}

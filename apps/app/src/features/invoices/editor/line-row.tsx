@@ -8,7 +8,7 @@ import { Card, Column, Row } from '@/ui/layout';
 import { Money } from '@/ui/money';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
-import { TARGET, useWidth } from '@/ui/theme';
+import { TARGET, useColours, useWidth } from '@/ui/theme';
 import { readableLines, type TypedLine } from './typed-lines';
 
 export interface WithLines {
@@ -19,7 +19,7 @@ export type LinePart = 'desc' | 'quantity' | 'unitPricePence';
 
 const PARTS: Record<LinePart, { label: string; input: TextInputProps }> = {
   desc: { label: 'Description', input: {} },
-  quantity: { label: 'Quantity', input: { inputMode: 'decimal', selectTextOnFocus: true } },
+  quantity: { label: 'Quantity', input: { inputMode: 'decimal', placeholder: '1' } },
   unitPricePence: {
     label: 'Price',
     // A discount needs the minus sign, which the decimal keypad lacks.
@@ -34,9 +34,13 @@ interface LineProps {
   index: number;
 }
 
-function LineInput(
-  props: LineProps & { part: LinePart; autoFocus?: boolean; onEnter(part: LinePart): void },
-): ReactNode {
+interface Keys {
+  /** The line's inputs, for the editor to focus. */
+  onInput(part: LinePart, input: TextInput | null): void;
+  onEnter(part: LinePart): void;
+}
+
+function LineInput(props: LineProps & Keys & { part: LinePart; autoFocus?: boolean }): ReactNode {
   const { control, index, part } = props;
   const { field, fieldState } = useController({ control, name: `lines.${index}.${part}` });
   const { label, input } = PARTS[part];
@@ -45,10 +49,14 @@ function LineInput(
     <Field label={useWidth().isWide ? undefined : label} error={fieldState.error?.message} noteId={noteId}>
       <TextInput
         {...input}
-        ref={field.ref}
+        ref={(node) => {
+          field.ref(node);
+          props.onInput(part, node);
+        }}
         aria-label={`${label}, line ${index + 1}`}
         aria-invalid={fieldState.invalid}
         aria-describedby={noteId}
+        placeholderTextColor={useColours().muted}
         autoComplete="off"
         autoCorrect={part === 'desc'}
         autoFocus={props.autoFocus}
@@ -91,7 +99,7 @@ export function LineHeadings({ hasVat }: { hasVat: boolean }): ReactNode {
     { name: 'Description', style: styles.desc },
     { name: 'Quantity', style: [styles.quantity, styles.figure] },
     { name: hasVat ? 'Price before VAT' : 'Price', style: [styles.price, styles.figure] },
-    ...(hasVat ? [{ name: 'VAT', style: styles.vat }] : []),
+    ...(hasVat ? [{ name: 'VAT', style: [styles.vat, { paddingLeft: 12 }] }] : []),
     { name: 'Amount', style: [styles.amount, styles.figure] },
   ];
   return (
@@ -105,20 +113,19 @@ export function LineHeadings({ hasVat }: { hasVat: boolean }): ReactNode {
   );
 }
 
-interface LineRowProps extends LineProps {
+interface LineRowProps extends LineProps, Keys {
   hasVat: boolean;
   autoFocus: boolean;
-  onEnter(part: LinePart): void;
   /** Not given for the only line. */
   onRemove?(): void;
 }
 
 /** One row of a table on a wide screen, and a card on a phone. */
-export function LineRow({ hasVat, autoFocus, onEnter, onRemove, ...line }: LineRowProps): ReactNode {
+export function LineRow({ hasVat, autoFocus, onRemove, ...line }: LineRowProps): ReactNode {
   const { isWide } = useWidth();
-  const desc = <LineInput {...line} part="desc" autoFocus={autoFocus} onEnter={onEnter} />;
-  const quantity = <LineInput {...line} part="quantity" onEnter={onEnter} />;
-  const price = <LineInput {...line} part="unitPricePence" onEnter={onEnter} />;
+  const desc = <LineInput {...line} part="desc" autoFocus={autoFocus} />;
+  const quantity = <LineInput {...line} part="quantity" />;
+  const price = <LineInput {...line} part="unitPricePence" />;
   const remove = onRemove && (
     <IconButton label={`Remove line ${line.index + 1}`} icon="remove" onPress={onRemove} />
   );

@@ -1,6 +1,7 @@
 import { MAX_INVOICE_LINES } from '@portal/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, useFieldArray } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { Button } from '@/ui/button';
 import { Field } from '@/ui/form/field';
 import type { Form } from '@/ui/form/use-form';
@@ -31,6 +32,10 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
   const { isWide } = useWidth();
   const isFull = fields.length >= MAX_INVOICE_LINES;
 
+  // The form's own `setFocus` waits a turn, in which a quick typist's next keys land in the old field.
+  const inputs = useRef(new Map<string, TextInput | null>()).current;
+  const focus = (index: number, part: LinePart): void => inputs.get(`${fields[index]?.id} ${part}`)?.focus();
+
   function addLine(): void {
     const vatRate = form.getValues(`lines.${fields.length - 1}.vatRate`);
     append(blankLine(vatRate), { focusName: `lines.${fields.length}.desc` });
@@ -39,9 +44,9 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
   function moveOn(index: number, from: LinePart): void {
     const isLast = index === fields.length - 1;
     if (isLast && index > 0 && isBlank(form.getValues(`lines.${index}`))) onDone();
-    else if (from === 'desc') form.setFocus(`lines.${index}.quantity`);
-    else if (from === 'quantity') form.setFocus(`lines.${index}.unitPricePence`);
-    else if (!isLast) form.setFocus(`lines.${index + 1}.desc`);
+    else if (from === 'desc') focus(index, 'quantity');
+    else if (from === 'quantity') focus(index, 'unitPricePence');
+    else if (!isLast) focus(index + 1, 'desc');
     else if (!isFull) addLine();
   }
 
@@ -61,6 +66,7 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
             index={index}
             hasVat={hasVat}
             autoFocus={autoFocus && index === 0}
+            onInput={(part, input) => inputs.set(`${id} ${part}`, input)}
             onEnter={(part) => moveOn(index, part)}
             onRemove={fields.length > 1 ? () => removeOrAsk(index) : undefined}
           />

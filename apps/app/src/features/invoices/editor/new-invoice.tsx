@@ -45,7 +45,7 @@ export function NewInvoice({ entityId, copyOf, listHref, onClose }: NewInvoicePr
     <WithDefaults entityId={entityId} title="New invoice" onClose={onClose}>
       {(defaults) => (
         <InvoiceEditor
-          title={`Invoice ${defaults.customerName}`}
+          title={`New invoice to ${defaults.customerName}`}
           defaults={defaults}
           start={startingDraft(defaults, copyOf)}
           onSend={(draft, changed) => send(draft, changed, defaults)}

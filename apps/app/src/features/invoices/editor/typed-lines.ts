@@ -1,15 +1,21 @@
 import { draftLine } from '@portal/contract';
-import { type DraftLine, parsePence, parseQuantity, plainPounds, type VatRate } from '@portal/domain';
+import { type DraftLine, plainPounds, type VatRate } from '@portal/domain';
 import { z } from 'zod';
 import { typedPence, typedQuantity } from '@/ui/form/typed-numbers';
 
-const filledLine = draftLine.extend({ quantity: typedQuantity, unitPricePence: typedPence });
+/** A quantity left blank is 1, so the usual line needs none and another is never typed beside a 1. */
+const quantityOrOne = z
+  .string()
+  .transform((text) => text.trim() || '1')
+  .pipe(typedQuantity);
+const filledLine = draftLine.extend({ quantity: quantityOrOne, unitPricePence: typedPence });
+const figures = filledLine.omit({ desc: true });
 
 /** A line as it stands in the editor, with its numbers still text. */
 export type TypedLine = Required<z.input<typeof filledLine>>;
 
 export function blankLine(vatRate: VatRate | null): TypedLine {
-  return { desc: '', quantity: '1', unitPricePence: '', vatRate: vatRate ?? '20' };
+  return { desc: '', quantity: '', unitPricePence: '', vatRate: vatRate ?? '20' };
 }
 
 export function isBlank({ desc, unitPricePence }: TypedLine): boolean {
@@ -20,7 +26,7 @@ export function asTyped({ desc, quantity, unitPricePence, vatRate }: DraftLine):
   return {
     ...blankLine(vatRate),
     desc,
-    quantity: String(quantity),
+    quantity: quantity === 1 ? '' : String(quantity),
     unitPricePence: plainPounds(unitPricePence),
   };
 }
@@ -28,11 +34,8 @@ export function asTyped({ desc, quantity, unitPricePence, vatRate }: DraftLine):
 /** The lines whose figures can be read so far, for running totals. */
 export function readableLines(lines: readonly TypedLine[]): DraftLine[] {
   return lines.flatMap((line) => {
-    const quantity = parseQuantity(line.quantity).value;
-    const unitPricePence = parsePence(line.unitPricePence).value;
-    return quantity === undefined || unitPricePence === undefined
-      ? []
-      : [{ ...line, quantity, unitPricePence }];
+    const { data } = figures.safeParse(line);
+    return data ? [{ ...data, desc: line.desc }] : [];
   });
 }
 

@@ -5,6 +5,7 @@ import { useChange } from '@/state/outbox/use-change';
 import { useList } from '@/state/requests';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { LongList } from '@/ui/long-list';
 import { Money } from '@/ui/money';
@@ -62,7 +63,12 @@ export function RepeatingView({ entityId }: { entityId: string | undefined }): R
           <ListRow
             title={entityId ? linesInBrief(series.lines) : series.entityName}
             subtitle={entityId ? undefined : linesInBrief(series.lines)}
-            trailing={<Money strong amount={series.totalPence} />}
+            trailing={
+              <>
+                <Money strong amount={series.totalPence} />
+                <Icon name="edit" colour="accent" size={16} />
+              </>
+            }
             onPress={() => setSheet({ name: 'edit', series })}
             action={
               <Button
