@@ -73,9 +73,16 @@ export async function saveFirmDetails(
     paymentTermsDays,
     invoiceFooter,
   };
-  // Where clients' money goes gets an audit row of its own.
+  // Where clients' money goes gets an audit row of its own, and their open screens show it at once.
   if (JSON.stringify(details.bankAccount) !== JSON.stringify(before.bankAccount)) {
     await audit(tx, { action: 'firm.bank_account_changed', firmId, subjectId: firmId });
+    const clients = await tx.db
+      .selectFrom('users')
+      .select('id')
+      .where('firmId', '=', firmId)
+      .where('role', '=', 'client')
+      .execute();
+    tx.notices.push({ event: { topic: 'firm' }, userIds: clients.map(({ id }) => id) });
   }
   return changeFirmRow(tx, firmId, 'firm.details_changed', {
     sealedDetails: tx.keys.seal('invoices', firmId, JSON.stringify(details)),

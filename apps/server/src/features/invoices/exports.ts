@@ -7,11 +7,11 @@ import {
   DEBT_AGES,
   INVOICE_STANDING_LABELS,
   invoiceStanding,
-  londonDate,
   type Pence,
   pence,
   plainPounds,
 } from '@portal/domain';
+import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
 import type { Download } from '../../http/download';
 import { listDebtors } from './aged-debt';
@@ -53,7 +53,7 @@ async function* inBatches<Row extends { sequence: number }>(
 
 const INVOICE_HEADER = [
   ...['Type', 'Number', 'Client', 'Issue date', 'Tax point', 'Due date', 'Status', 'Net', 'VAT', 'Total'],
-  ...['Paid', 'Credited', 'Balance', 'Paid on', 'Payment reference', 'Credits invoice'],
+  ...['Paid', 'Credited', 'Balance', 'Last paid on', 'Payment reference', 'Credits invoice'],
 ];
 
 /** Void invoices count as nothing and credit notes as less than nothing, so each money column can be summed. */
@@ -69,6 +69,15 @@ function invoiceBatches(db: Database, firmId: string, filters: Filters, today: C
     .innerJoin('entities', 'entities.id', 'invoices.entityId')
     .select(LISTED_COLUMNS.filter((column) => column !== 'id'))
     .select(['sequence', 'entities.name'])
+    .select((eb) =>
+      eb
+        .selectFrom('invoicePayments')
+        .select(eb.fn.max<CalendarDate | null>(sql`"paidOn"`).as('day'))
+        .whereRef('invoiceId', '=', 'invoices.id')
+        .where('method', '!=', 'refund')
+        .where('reversedAt', 'is', null)
+        .as('lastPaidOn'),
+    )
     .orderBy('sequence')
     .limit(BATCH_SIZE);
   query = filters.entityId
@@ -83,7 +92,7 @@ function invoiceBatches(db: Database, firmId: string, filters: Filters, today: C
       INVOICE_STANDING_LABELS[invoiceStanding(row, today)],
       ...totalCells(row, row.status === 'void' ? 0 : 1),
       ...[row.paidPence, row.creditedPence, pence(row.balancePence - row.refundDuePence)].map(plainPounds),
-      ...[row.paidAt ? londonDate(new Date(row.paidAt)) : '', textCell(row.paymentRef ?? ''), ''],
+      ...[row.lastPaidOn ?? '', textCell(row.paymentRef ?? ''), ''],
     ],
   );
 }

@@ -7,6 +7,7 @@ import { fieldError } from '../../core/errors';
 import type { Feature } from '../../http/feature';
 import type { Handlers } from '../../http/handler';
 import { agedDebt } from './aged-debt';
+import { announceOverdue } from './announce-overdue';
 import { type CloseCheckout, corrector } from './checkout-guard';
 import { issueCreditNote, voidInvoice } from './corrections';
 import { exportAgedDebt, exportInvoices } from './exports';
@@ -108,5 +109,5 @@ export function invoiceFeature(
       return exportInvoices(db, caller.firmId, query, today());
     },
   };
-  return { handlers, jobs: [receiptJob], nightly: [issueDueRepeats] };
+  return { handlers, jobs: [receiptJob], nightly: [issueDueRepeats, announceOverdue] };
 }

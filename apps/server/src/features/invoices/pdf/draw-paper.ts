@@ -15,7 +15,7 @@ import { BODY, LABEL, MUTED, PAGE, Sheet } from './sheet';
 const LOGO_FRAME: [number, number] = [170, 48];
 const PARTY_WIDTH = 165;
 const FACTS_LEFT = 410;
-const FOOTER_BOX = { x: PAGE.left, width: 370, size: 7.5, colour: PDF_COLOURS.muted };
+const FOOTER_BOX = { x: PAGE.left, width: 395, size: 7.5, colour: PDF_COLOURS.muted };
 const FOOT = PAGE.height - 36;
 const TONES = { plain: PDF_COLOURS.text, done: '#1B6B47', void: '#B3261E' };
 

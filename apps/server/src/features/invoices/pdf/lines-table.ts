@@ -50,9 +50,9 @@ function totalRows(paper: Paper): { row: Labelled; isGrand: boolean }[] {
 }
 
 function drawTotals(sheet: Sheet, rows: ReturnType<typeof totalRows>): void {
-  for (const { row, isGrand } of rows) {
+  for (const [index, { row, isGrand }] of rows.entries()) {
     const grand = { size: 11.5, weight: 'strong' } as const;
-    if (isGrand) sheet.rule(TOTALS_LEFT);
+    if (isGrand && index > 0) sheet.rule(TOTALS_LEFT);
     const y = sheet.y + (isGrand ? 6 : 0);
     const labelWidth = PAGE.right - TOTALS_LEFT - VALUE_WIDTH + 25;
     drawText(sheet.pdf, row[0], { x: TOTALS_LEFT, y, width: labelWidth, ...(isGrand ? grand : MUTED) });
