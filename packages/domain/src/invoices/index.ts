@@ -4,3 +4,4 @@ export * from './credit';
 export * from './lines';
 export * from './repeats';
 export * from './standing';
+export * from './vat-number';

@@ -1,3 +1,4 @@
+import { formatVatNumber } from '@portal/domain';
 import {
   drawText,
   finishPdf,
@@ -44,10 +45,6 @@ function drawParty(pdf: Pdf, x: number, y: number, label: string, name: string, 
   const belowLabel = drawText(pdf, label, { ...box, y, ...LABEL }) + 3;
   const belowName = drawText(pdf, name, { ...box, y: belowLabel, size: 10.5, weight: 'strong' });
   return drawText(pdf, rest, { ...box, y: belowName + 1, ...BODY });
-}
-
-function formatVatNumber(digits: string): string {
-  return `GB ${digits.replace(/^(\d{3})(\d{4})(\d{2})/, '$1 $2 $3 ').trim()}`;
 }
 
 function drawParties(sheet: Sheet, { supplier, customer, facts }: Paper): void {
