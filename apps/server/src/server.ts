@@ -7,7 +7,10 @@ import { JobRunner } from './core/jobs';
 import { LiveHub, type Notice } from './core/live';
 import { mailJob } from './core/mail';
 import { deleteOldReplies } from './core/stored-replies';
+import { accountFeature } from './features/account/feature';
+import { auditLogFeature } from './features/audit-log/feature';
 import { bookingFeature } from './features/bookings/feature';
+import { calendarFeedFeature } from './features/calendar-feeds/feature';
 import { callFeature } from './features/calls/feature';
 import { documentHandlers } from './features/documents/handlers';
 import { removeFilesJob, sweepUploads } from './features/documents/remove-document';
@@ -16,7 +19,9 @@ import { entityHandlers } from './features/entities/handlers';
 import { firmFeature } from './features/firm/feature';
 import { idCheckFeature } from './features/id-checks/feature';
 import { invoiceFeature } from './features/invoices/feature';
+import { leaverFeature } from './features/leavers/feature';
 import { letterFeature } from './features/letters/feature';
+import { notificationFeature } from './features/notifications/feature';
 import { obligationHandlers } from './features/obligations/handlers';
 import { markOverdue } from './features/obligations/mark-overdue';
 import { paymentFeature } from './features/payments/feature';
@@ -123,6 +128,11 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     payment,
     booking: bookingFeature(deps),
     call: callFeature(deps),
+    account: accountFeature(deps),
+    notification: notificationFeature(deps),
+    leaver: leaverFeature(deps),
+    auditLog: auditLogFeature(deps),
+    calendarFeed: calendarFeedFeature(deps),
   };
   const handlers = {
     ...portalHandlers(deps, { replies, live, demo: options.demo ?? null }),
@@ -138,6 +148,11 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     ...features.payment.handlers,
     ...features.booking.handlers,
     ...features.call.handlers,
+    ...features.account.handlers,
+    ...features.notification.handlers,
+    ...features.leaver.handlers,
+    ...features.auditLog.handlers,
+    ...features.calendarFeed.handlers,
   };
 
   const app = await buildApp(

@@ -1,11 +1,16 @@
+import { accountRoutes } from './account';
+import { auditLogRoutes } from './audit-log';
 import { bookingRoutes } from './bookings';
+import { calendarFeedRoutes } from './calendar-feeds';
 import { callRoutes } from './calls';
 import { documentRoutes } from './documents';
 import { entityRoutes } from './entities';
 import { firmRoutes } from './firm';
 import { idCheckRoutes } from './id-checks';
 import { invoiceRoutes } from './invoices';
+import { leaverRoutes } from './leavers';
 import { letterRoutes } from './letters';
+import { notificationRoutes } from './notifications';
 import { obligationRoutes } from './obligations';
 import { paymentRoutes } from './payments';
 import { peopleRoutes } from './people';
@@ -13,7 +18,10 @@ import { portalRoutes } from './portal';
 import type { RouteInput, RouteOutput } from './route';
 import { signInRoutes } from './sign-in';
 
+export * from './account';
+export * from './audit-log';
 export * from './bookings';
+export * from './calendar-feeds';
 export * from './calls';
 export * from './documents';
 export * from './entities';
@@ -22,9 +30,11 @@ export * from './fields';
 export * from './firm';
 export * from './id-checks';
 export * from './invoices';
+export * from './leavers';
 export * from './letters';
 export * from './links';
 export * from './live';
+export * from './notifications';
 export * from './obligations';
 export * from './payments';
 export * from './people';
@@ -47,6 +57,11 @@ export const routes = {
   ...paymentRoutes,
   ...bookingRoutes,
   ...callRoutes,
+  ...accountRoutes,
+  ...notificationRoutes,
+  ...leaverRoutes,
+  ...auditLogRoutes,
+  ...calendarFeedRoutes,
 };
 
 export type Routes = typeof routes;

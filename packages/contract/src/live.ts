@@ -13,6 +13,8 @@ export const TOPICS = [
   'invoices',
   'slots',
   'bookings',
+  'account',
+  'notifications',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

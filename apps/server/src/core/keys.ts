@@ -12,6 +12,7 @@ const SEALING_PURPOSES = [
   'invoices',
   'credentials',
   'bookings',
+  'notifications',
 ] as const;
 const HASHING_PURPOSES = [
   'referenceIndex',

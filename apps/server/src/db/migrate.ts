@@ -7,6 +7,10 @@ import { firmDetails } from './migrations/0005-firm-details';
 import { invoices } from './migrations/0006-invoices';
 import { payments } from './migrations/0007-payments';
 import { bookings } from './migrations/0008-bookings';
+import { accountSecurity } from './migrations/0009-account-security';
+import { notifications } from './migrations/0010-notifications';
+import { leavers } from './migrations/0011-leavers';
+import { feedsAndAccent } from './migrations/0012-feeds-and-accent';
 import type { Database, Engine } from './schema';
 
 export type Migrations = Record<string, (engine: Engine) => string[]>;
@@ -21,6 +25,10 @@ export const MIGRATIONS: Migrations = {
   '0006-invoices': invoices,
   '0007-payments': payments,
   '0008-bookings': bookings,
+  '0009-account-security': accountSecurity,
+  '0010-notifications': notifications,
+  '0011-leavers': leavers,
+  '0012-feeds-and-accent': feedsAndAccent,
 };
 
 export class NewerDataError extends Error {}

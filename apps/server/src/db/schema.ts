@@ -11,12 +11,16 @@ import type {
   Role,
 } from '@portal/domain';
 import type { Generated, Kysely, Selectable } from 'kysely';
+import type { AccountTables } from './tables/account';
 import type { BookingTables } from './tables/bookings';
+import type { CalendarFeedTables } from './tables/calendar-feeds';
 import type { Flag, Timestamp } from './tables/columns';
 import type { FirmTables } from './tables/firm';
 import type { IdCheckTables } from './tables/id-checks';
 import type { InvoiceTables } from './tables/invoices';
+import type { LeaverTables } from './tables/leavers';
 import type { LetterTables } from './tables/letters';
+import type { NotificationTables } from './tables/notifications';
 import type { PaymentTables } from './tables/payments';
 
 export interface Schema
@@ -25,7 +29,11 @@ export interface Schema
     FirmTables,
     InvoiceTables,
     PaymentTables,
-    BookingTables {
+    BookingTables,
+    AccountTables,
+    NotificationTables,
+    LeaverTables,
+    CalendarFeedTables {
   migrations: { name: string };
   /** One row. `outsideWrites` counts commits by commands that ran beside the server. */
   installation: { id: 1; isDemo: Flag; outsideWrites: number };

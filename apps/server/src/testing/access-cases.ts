@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Routes } from '@portal/contract';
+import { accountCases } from '../features/account/testing/access-cases';
+import { auditLogCases } from '../features/audit-log/testing/access-cases';
 import { bookingCases } from '../features/bookings/testing/access-cases';
+import { calendarFeedCases } from '../features/calendar-feeds/testing/access-cases';
 import { callCases } from '../features/calls/testing/access-cases';
 import { firmCases } from '../features/firm/testing/access-cases';
 import { idCheckCases } from '../features/id-checks/testing/access-cases';
 import { invoiceCases } from '../features/invoices/testing/access-cases';
+import { leaverCases } from '../features/leavers/testing/access-cases';
 import { letterCases } from '../features/letters/testing/access-cases';
+import { notificationCases } from '../features/notifications/testing/access-cases';
 import { paymentCases } from '../features/payments/testing/access-cases';
 import { ADMIN_EMAIL, samplePdf, TEST_PASSWORD, type TestPortal } from '.';
 import {
@@ -40,6 +45,11 @@ export const GUARDED_CASES: CasesFor<Routes> = {
   ...paymentCases,
   ...bookingCases,
   ...callCases,
+  ...accountCases,
+  ...notificationCases,
+  ...leaverCases,
+  ...auditLogCases,
+  ...calendarFeedCases,
   createLiveTicket: { rightful: SIGNED_IN, input: nothing },
   signOut: { rightful: SIGNED_IN, input: nothing },
   getMe: { rightful: SIGNED_IN, input: nothing },
