@@ -14,6 +14,8 @@ export interface Settings {
   databaseUrl: string | null;
   masterKey: string | null;
   mail: { smtpUrl: string; from: string } | null;
+  /** The firm's TURN server. With `isAlwaysUsed`, calls never connect directly. */
+  turn: { urls: string[]; secret: string; isAlwaysUsed: boolean } | null;
   requestsPerMinute: number;
   /** Whose X-Forwarded-For header is believed. */
   trustedProxies: string[];
@@ -35,6 +37,16 @@ const proxy = z.union(
   'must be “none”, or IP addresses, ranges or “loopback” with commas between',
 );
 
+const TURN_HINT =
+  'must look like turn:turn.example.com:3478 or turns:turn.example.com:443, with commas between';
+/** RFC 7065. A browser refuses to start a call at all if it is given one that it cannot read. */
+const TURN_URL = /^turns?:(?:[a-zA-Z\d.-]+|\[[a-fA-F\d:]+\])(?::(\d{1,5}))?(?:\?transport=(?:udp|tcp))?$/;
+const turnUrl = z.string().refine((url) => {
+  const match = TURN_URL.exec(url);
+  const port = Number(match?.[1] ?? 3478);
+  return match && port >= 1 && port <= 65_535;
+}, TURN_HINT);
+
 const variables = z
   .object({
     PORTAL_URL: z
@@ -51,6 +63,14 @@ const variables = z
       error: 'must look like smtp://user:password@host:587',
     }),
     PORTAL_MAIL_FROM: z.email('must be one e-mail address, such as portal@example.com'),
+    PORTAL_TURN_URLS: z
+      .string()
+      .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+      .pipe(z.array(turnUrl).min(1, TURN_HINT)),
+    PORTAL_TURN_SECRET: z
+      .string()
+      .min(32, 'must be 32 characters or more. Make one with: openssl rand -hex 32'),
+    PORTAL_TURN_ONLY: z.stringbool('must be “true” or “false”'),
     PORTAL_RATE_LIMIT: z.coerce.number(RATE_HINT).int(RATE_HINT).min(1, RATE_HINT),
     PORTAL_TRUST_PROXY: z
       .string()
@@ -59,7 +79,7 @@ const variables = z
   })
   .partial();
 
-/** A demo must never reach the practice's database, key or mail server. */
+/** A demo must never reach the practice's database, key, mail server or TURN server. */
 const DEMO_VARIABLES = ['PORTAL_URL', 'PORTAL_RATE_LIMIT', 'PORTAL_TRUST_PROXY'];
 
 export interface SettingsOptions {
@@ -71,6 +91,15 @@ export interface SettingsOptions {
 
 export const DEFAULT_PORT = 3000;
 export const DEFAULT_HOST = '127.0.0.1';
+
+function turnFrom(set: z.infer<typeof variables>): Settings['turn'] {
+  const { PORTAL_TURN_URLS: urls, PORTAL_TURN_SECRET: secret, PORTAL_TURN_ONLY: isAlwaysUsed = false } = set;
+  if (urls && secret) return { urls, secret, isAlwaysUsed };
+  if (urls) throw new CommandError('PORTAL_TURN_URLS needs PORTAL_TURN_SECRET, coturn’s static-auth-secret.');
+  if (!secret && !isAlwaysUsed) return null;
+  const name = secret ? 'PORTAL_TURN_SECRET' : 'PORTAL_TURN_ONLY';
+  throw new CommandError(`${name} needs PORTAL_TURN_URLS, the addresses of the TURN server.`);
+}
 
 export function readSettings(options: SettingsOptions, env: Env): Settings {
   const given = Object.entries(env)
@@ -91,6 +120,7 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     databaseUrl: set.DATABASE_URL ?? null,
     masterKey: set.PORTAL_KEY ?? null,
     mail: smtpUrl && from ? { smtpUrl, from } : null,
+    turn: turnFrom(set),
     requestsPerMinute: set.PORTAL_RATE_LIMIT ?? 1200,
     trustedProxies: set.PORTAL_TRUST_PROXY ?? (set.PORTAL_URL?.startsWith('https:') ? ['loopback'] : []),
   };

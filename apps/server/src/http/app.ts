@@ -46,9 +46,9 @@ export async function buildApp(
   app.setErrorHandler((error, _request, reply) => replyWithError(deps.log, error, reply));
   acceptOnlyJson(app);
   limitBodyTime(app);
-  // The app sends nothing on the socket. A phone that has gone quiet would hold up a polite goodbye.
+  // A phone that has gone quiet would hold up a polite goodbye.
   await app.register(websocket, {
-    options: { maxPayload: 1024 },
+    options: { maxPayload: MAX_BODY_BYTES },
     preClose: async () => {
       for (const socket of app.websocketServer.clients) socket.terminate();
     },

@@ -5,6 +5,8 @@ import { notSignedIn } from '../core/errors';
 import type { LiveHub } from '../core/live';
 import { requireOwnOrigin } from './origin';
 
+const MAX_MESSAGE_BYTES = 1024;
+
 export function registerLiveSocket(app: FastifyInstance, deps: Dependencies, live: LiveHub): void {
   app.get<{ Querystring: { ticket?: unknown } }>(
     LIVE_PATH,
@@ -17,6 +19,8 @@ export function registerLiveSocket(app: FastifyInstance, deps: Dependencies, liv
       },
     },
     (socket, { caller }) => {
+      // The app sends nothing on this socket.
+      socket.on('message', (data: Buffer) => data.length > MAX_MESSAGE_BYTES && socket.terminate());
       if (caller) live.add(caller, socket);
     },
   );

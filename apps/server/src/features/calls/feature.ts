@@ -1,7 +1,54 @@
 import type { callRoutes } from '@portal/contract';
+import { JOIN_EARLY_MIN, joinWindow } from '@portal/domain';
+import { MINUTE_MS, SECOND_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
+import { ApiError } from '../../core/errors';
+import { RateLimit } from '../../core/rate-limit';
 import type { Feature } from '../../http/feature';
+import type { BookingRow } from '../bookings';
+import { requireOwnBooking } from './call-access';
+import { CallTokens } from './call-tokens';
+import { isLivePass } from './live-pass';
+import { Rooms } from './rooms';
+import { registerSignalling } from './signalling-socket';
+import { relayFor } from './turn-credentials';
 
-export function callFeature(_deps: Dependencies): Feature<typeof callRoutes> {
-  return { handlers: {} };
+function requireJoinable(booking: BookingRow, now: Date, isLive: boolean): void {
+  if (booking.status === 'cancelled') throw new ApiError('forbidden', 'This consultation was cancelled.');
+  const window = joinWindow(booking, now);
+  if (window === 'early') {
+    throw new ApiError('conflict', `You can join from ${JOIN_EARLY_MIN} minutes before the start.`);
+  }
+  if (window === 'closed' && !isLive) throw new ApiError('conflict', 'This consultation has ended.');
+}
+
+export function callFeature(deps: Dependencies): Feature<typeof callRoutes> {
+  const tokens = new CallTokens(deps.clock);
+  const rooms = new Rooms(deps);
+  const requests = new RateLimit(deps.clock, {
+    limit: Math.ceil(deps.settings.requestsPerMinute / 20),
+    windowMs: MINUTE_MS,
+  });
+
+  return {
+    handlers: {
+      async createCallToken({ caller, params: { bookingId }, body: { joinId, isResuming, livePass } }) {
+        const { userId, sessionId } = caller;
+        requests.take(userId);
+        const booking = await requireOwnBooking(deps.db, caller, bookingId);
+        const isLive = rooms.isLive(bookingId) || isLivePass(deps, { bookingId, userId }, livePass);
+        requireJoinable(booking, deps.clock.now(), isLive);
+        return {
+          callId: booking.id,
+          token: tokens.issue({ sessionId, bookingId, joinId, isResuming }),
+          relay: relayFor(deps, userId, booking.end),
+        };
+      },
+    },
+    endpoints: (app) => registerSignalling(app, deps, tokens, rooms),
+    sweeps: [
+      { name: 'Checking who is in calls', everyMs: SECOND_MS, run: () => rooms.removeThoseWithoutAccess() },
+      { name: 'Pinging calls', everyMs: 20 * SECOND_MS, run: async () => rooms.keepAlive() },
+    ],
+  };
 }
