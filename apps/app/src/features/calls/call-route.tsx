@@ -1,0 +1,1 @@
+export { CallScreen as CallRoute } from './call-screen';

@@ -1,0 +1,87 @@
+import { startCoturn } from '../apps/server/src/testing/coturn';
+import { measureCall } from './call-probe';
+import { CALL_BROWSER, expectMediaBothWays, join, openLobbies } from './call-steps';
+import { test as base, button, expect, text } from './fixtures';
+import { openPathTo } from './network-path';
+
+/** The first try and three more take 32 seconds. */
+const GIVES_UP_WITHIN_MS = 50_000;
+
+const test = base.extend({
+  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's needs from this pattern
+  async coturn({}, use) {
+    const coturn = await startCoturn();
+    await use(coturn);
+    await coturn.stop();
+  },
+  async paths({ coturn }, use) {
+    const paths = [await openPathTo(coturn.port), await openPathTo(coturn.port)];
+    await use(paths);
+    for (const path of paths) path.close();
+  },
+  // coturn judges credentials by the real time.
+  portalOptions: ({ coturn }, use) =>
+    use({
+      now: new Date(),
+      env: { PORTAL_TURN_URLS: coturn.url, PORTAL_TURN_SECRET: coturn.secret, PORTAL_TURN_ONLY: 'true' },
+    }),
+});
+
+test.use(CALL_BROWSER);
+test.slow();
+
+test('row 49: with coturn stopped a relayed call says so in a set time, and with it running it connects', async ({
+  portal,
+  coturn,
+  page: guest,
+  anotherBrowser,
+}) => {
+  const host = await anotherBrowser();
+  await openLobbies(portal, guest, host);
+  await coturn.stop();
+  await join(host, guest);
+  for (const page of [guest, host]) {
+    await expect(text(page, 'The call has lost its connection')).toBeVisible({ timeout: GIVES_UP_WITHIN_MS });
+  }
+
+  await coturn.start();
+  await button(guest, 'Reconnect').click();
+  await expectMediaBothWays(guest, host);
+  for (const page of [guest, host])
+    expect((await page.evaluate(measureCall)).route).toEqual(['relay', 'relay']);
+});
+
+test('row 48: media returns both ways after either side changes network, or both, and otherwise there is Reconnect', async ({
+  portal,
+  paths,
+  page: guest,
+  anotherBrowser,
+}) => {
+  const host = await anotherBrowser();
+  const [guestPath, hostPath] = paths;
+  await openLobbies(portal, guest, host, [guestPath.port, hostPath.port]);
+  await join(host, guest);
+  await expectMediaBothWays(guest, host);
+
+  for (const dropped of [[guestPath], [hostPath], paths]) {
+    const before = await guest.evaluate(measureCall);
+    for (const path of dropped) path.changeNetwork();
+    await expect
+      .poll(async () => (await guest.evaluate(measureCall)).iceName, { timeout: GIVES_UP_WITHIN_MS })
+      .not.toBe(before.iceName);
+    await expectMediaBothWays(guest, host, GIVES_UP_WITHIN_MS);
+  }
+  for (const page of [guest, host])
+    expect(await page.evaluate(measureCall)).toMatchObject({ connectionCount: 1 });
+
+  let tries = 0;
+  guest.on('request', (request) => request.url().endsWith('/call-token') && tries++);
+  guestPath.setDown(true);
+  await expect(text(guest, 'Reconnecting… try 3 of 3')).toBeVisible({ timeout: GIVES_UP_WITHIN_MS });
+  for (const page of [guest, host]) await expect(button(page, 'Reconnect')).toBeVisible();
+  expect(tries).toBe(3);
+
+  guestPath.setDown(false);
+  await button(host, 'Reconnect').click();
+  await expectMediaBothWays(guest, host);
+});
