@@ -104,7 +104,7 @@ test('two people meet, mute, share a screen and look at other screens while they
   await link(guest, /Return to the call/).click();
   await expectToMove(guest, 'Alex Accountant’s camera');
 
-  await goTo(host, 'Account');
+  await goTo(host, 'Settings');
   await button(host, 'Sign out').click();
   await expect(text(guest, 'They have left the call.')).toBeVisible();
   await capturing(host).toEqual([]);

@@ -102,7 +102,7 @@ test('signing out warns of unsent work, and then leaves nothing on the device', 
   await context.setOffline(true);
   await queue(page, pdfFile('Lease.pdf'));
 
-  await goTo(page, 'Account');
+  await goTo(page, 'Settings');
   await button(page, 'Sign out').click();
   await expect(text(page, '1 item has not reached your firm yet')).toBeVisible();
   await button(page, 'Delete and sign out').click();

@@ -99,7 +99,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await look(page, 'document', button(page, 'Zoom in'));
         await goTo(page, 'Details');
         await look(page, 'details', text(page, 'Company number'));
-        await goTo(page, 'Account');
+        await goTo(page, 'Settings');
         await look(page, 'account', button(page, 'Sign out'));
 
         await page.goto(`${demoUrl}/documents`);

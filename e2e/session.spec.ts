@@ -118,7 +118,7 @@ test('signing out ends every tab, and the next person sees nothing of the last',
   await tab.goto('/');
   await expect(task(tab)).toBeVisible();
 
-  await link(page, 'Account').click();
+  await link(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await expect(heading(tab, 'Sign in')).toBeVisible();
   await expect.poll(() => context.cookies()).toEqual([]);
@@ -138,7 +138,7 @@ test('signing out with no connection ends every tab, and reaches the server late
   const tab = await context.newPage();
   await tab.goto('/');
   await expect(task(tab)).toBeVisible();
-  await link(page, 'Account').click();
+  await link(page, 'Settings').click();
   await context.setOffline(true);
   await button(page, 'Sign out').click();
   await expect(heading(page, 'Sign in')).toBeVisible();

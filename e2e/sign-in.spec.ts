@@ -119,7 +119,7 @@ test('an invitation survives a scanner, and letter case makes no second account'
   await jo.goto(mail.link);
   await field(jo, 'New password').fill(TEST_PASSWORD);
   await button(jo, 'Join the portal').click();
-  await link(jo, 'Account').click();
+  await link(jo, 'Settings').click();
   await button(jo, 'Sign out').click();
   await signIn(jo, 'jo.bloggs@example.com', { path: portal.url });
   await expect(heading(jo, 'Clients')).toBeVisible();

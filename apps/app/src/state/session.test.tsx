@@ -130,7 +130,7 @@ test('with 50 companies, each of the two stored secrets is small and readable wh
 test('signing out leaves nothing on the device, and the token dead', async () => {
   await signInNewClient();
   const refreshToken = storedToken();
-  await openFromMore('Account');
+  await openFromMore('Settings');
   await tap('Sign out');
   await signInForm();
 

@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/features/account/account-screen';
+export { SettingsScreen as default } from '@/features/account/settings-screen';

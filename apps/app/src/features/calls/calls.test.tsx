@@ -118,7 +118,7 @@ test('the controls change what is sent, a drop is mended, and signing out ends t
   await screen.findByRole('img', { name: 'Alex Accountant’s camera' });
   expect(device.connections.map(({ iceRestarts }) => iceRestarts).sort()).toEqual([0, 1]);
 
-  await openFromMore('Account');
+  await openFromMore('Settings');
   await screen.findByText('In a call with Alex Accountant');
   await tap('Unmute');
   await hostSees({ isMuted: false, video: 'camera' });

@@ -124,7 +124,7 @@ test('staff open both documents from the queue, and reject with a reason', async
   await openFromMore('ID check');
   await screen.findByText('Not started');
   await submit();
-  await openFromMore('Account');
+  await openFromMore('Settings');
   await tap('Sign out');
   await screen.findByLabelText('E-mail');
   screen.unmount();

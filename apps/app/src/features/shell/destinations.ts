@@ -37,7 +37,7 @@ export const CLIENT_DESTINATIONS: Destinations = {
     { route: 'letters', href: '/letters', label: 'Letters', icon: 'sign' },
     { route: 'id-check', href: '/id-check', label: 'ID check', icon: 'idCard' },
     { route: 'details', href: '/details', label: 'Details', icon: 'business' },
-    { route: 'account', href: '/account', label: 'Account', icon: 'person' },
+    { route: 'account', href: '/account', label: 'Settings', icon: 'settings' },
   ],
   moreHref: '/more',
 };
@@ -51,8 +51,8 @@ export const STAFF_DESTINATIONS: Destinations = {
   ],
   others: [
     { route: 'people', href: '/staff/people', label: 'People', icon: 'people' },
-    { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'settings', isAdminOnly: true },
-    { route: 'account', href: '/staff/account', label: 'Account', icon: 'person' },
+    { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'bank', isAdminOnly: true },
+    { route: 'account', href: '/staff/account', label: 'Settings', icon: 'settings' },
   ],
   moreHref: '/staff/more',
 };

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { Column } from '@/ui/layout';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { SignOutButton } from './sign-out-button';
+
+export function ThisDeviceSection(): ReactNode {
+  return (
+    <Section title="This device">
+      <Column padding={16} gap={12} align="flex-start">
+        <Text size="small" colour="muted">
+          You stay signed in until you sign out. Signing out also clears your records from this device.
+        </Text>
+        <SignOutButton />
+      </Column>
+    </Section>
+  );
+}
