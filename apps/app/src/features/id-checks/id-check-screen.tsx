@@ -43,7 +43,12 @@ function Standing({ check }: { check: MyIdCheck }): ReactNode {
   const why = check.isRenewal
     ? 'Your firm needs to see your ID again.'
     : 'Your firm must confirm who you are.';
-  return <Text size="small" colour="muted">{`${why} Only you and your firm can see these.`}</Text>;
+  return (
+    <Text
+      size="small"
+      colour="muted"
+    >{`${why} These are filed under Personal, where only you and your firm can see them.`}</Text>
+  );
 }
 
 function Submit({ slots }: { slots: Record<IdSlot, Slot> }): ReactNode {

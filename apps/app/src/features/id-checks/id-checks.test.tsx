@@ -131,7 +131,8 @@ test('staff open both documents from the queue, and reject with a reason', async
 
   await signIn((await portal.run('addStaff')).email);
   await tap(/ID checks? to review/, 'link');
-  await tap(/Jo Example.*Submitted/, 'link');
+  await screen.findByText('Longest wait first');
+  await tap('Jo Example', 'link');
   await screen.findByRole('document', { name: 'Photo ID' });
   await screen.findByRole('document', { name: 'Proof of address' });
   await tap('Reject');

@@ -11,7 +11,7 @@ import { Loaded } from '@/ui/states';
 import { Heading } from '@/ui/text';
 import { useWidth } from '@/ui/theme';
 import { ApproveSheet, RejectSheet } from './decision-sheets';
-import { roundSummary } from './round-words';
+import { roundDecider, roundSummary } from './round-words';
 import { StoredFile } from './slot-preview';
 import { IdStatusBadge } from './status-badge';
 
@@ -80,6 +80,7 @@ export function IdRoundScreen(): ReactNode {
   const { roundId } = useLocalSearchParams<{ roundId: string }>();
   const round = useRead('getIdRound', { params: { roundId } });
   const { data } = round;
+  const decider = data && roundDecider(data);
   return (
     <Screen
       title={data?.userName ?? 'ID check'}
@@ -89,18 +90,8 @@ export function IdRoundScreen(): ReactNode {
       maxWidth={1800}
       hasOwnScroll={useWidth().isWide}
     >
-      <Loaded from={round}>
-        {({ reason, documents }) => (
-          <>
-            {reason && (
-              <Notice tone="muted" title="Reason given">
-                {reason}
-              </Notice>
-            )}
-            <Documents documents={documents} />
-          </>
-        )}
-      </Loaded>
+      {decider && <Notice tone="muted">{decider}</Notice>}
+      <Loaded from={round}>{({ documents }) => <Documents documents={documents} />}</Loaded>
     </Screen>
   );
 }

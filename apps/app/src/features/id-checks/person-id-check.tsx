@@ -13,7 +13,7 @@ import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { CheckedElsewhereSheet, RiskSheet } from './person-sheets';
-import { roundSummary } from './round-words';
+import { roundDecider, roundSummary } from './round-words';
 import { IdStatusBadge } from './status-badge';
 
 function RoundRow({ round }: { round: IdRound }): ReactNode {
@@ -22,7 +22,7 @@ function RoundRow({ round }: { round: IdRound }): ReactNode {
     <ListRow
       href={href}
       title={roundSummary(round)}
-      subtitle={round.reason ?? undefined}
+      subtitle={roundDecider(round)}
       trailing={href && <Icon name="forward" />}
     />
   );
@@ -74,7 +74,7 @@ export function PersonIdCheck({ userId }: { userId: string }): ReactNode {
               <Row
                 wrap
                 justify="space-between"
-                style={{ minHeight: 52, paddingLeft: 16, paddingRight: 4, rowGap: 0 }}
+                style={{ minHeight: 52, paddingLeft: 16, paddingRight: 4, rowGap: 0, alignContent: 'center' }}
               >
                 <IdStatusBadge status={status} />
                 {areIdSlotsOpen(status) && (

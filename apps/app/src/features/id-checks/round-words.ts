@@ -1,19 +1,25 @@
 import type { IdRound } from '@portal/contract';
-import { formatDate, londonDate } from '@portal/domain';
+import { formatDate, ID_STATUS_NAMES, londonDate } from '@portal/domain';
 
 export function dayOf(timestamp: string): string {
   return formatDate(londonDate(new Date(timestamp)));
 }
 
 /** The last thing that happened in a round, for staff. */
-export function roundSummary(round: IdRound): string {
-  const { status, checkedOn, reviewerName, submittedAt } = round;
-  if (!checkedOn) {
-    return submittedAt
-      ? `Submitted on ${dayOf(submittedAt)}`
-      : `Fresh check started on ${dayOf(round.startedAt)}`;
-  }
-  if (round.isCheckedElsewhere)
-    return `Checked elsewhere on ${formatDate(checkedOn)}, recorded by ${reviewerName}`;
-  return `${status === 'approved' ? 'Approved' : 'Rejected'} by ${reviewerName} on ${formatDate(checkedOn)}`;
+export function roundSummary({
+  status,
+  isCheckedElsewhere,
+  checkedOn,
+  submittedAt,
+  startedAt,
+}: IdRound): string {
+  if (checkedOn)
+    return `${isCheckedElsewhere ? 'Checked elsewhere' : ID_STATUS_NAMES[status]} on ${formatDate(checkedOn)}`;
+  return submittedAt ? `Submitted on ${dayOf(submittedAt)}` : `Fresh check started on ${dayOf(startedAt)}`;
+}
+
+/** Who decided it, and the reason that they gave. */
+export function roundDecider({ isCheckedElsewhere, reviewerName, reason }: IdRound): string | undefined {
+  if (!reviewerName) return undefined;
+  return `${isCheckedElsewhere ? 'Recorded by' : 'By'} ${reviewerName}${reason ? `: “${reason}”` : ''}`;
 }

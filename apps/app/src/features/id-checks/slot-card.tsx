@@ -20,7 +20,7 @@ const GUIDES: Record<IdSlot, { icon: IconName; advice: string }> = {
   address: {
     icon: 'home',
     advice:
-      'A bank statement or utility bill (not mobile) from the last 3 months, or a council tax bill from the last 12.',
+      'A bank statement or utility bill (not mobile) from the last 3 months, or this year’s council tax bill.',
   },
 };
 
@@ -40,11 +40,7 @@ export function SlotCard({ slot, entityId, isOpen, isNext }: SlotCardProps): Rea
   const capture = useSlotCapture(() => setIsReplacing(false));
   const isFilled = Boolean(unsent ?? document);
   const replaced = unsent ?? (document && mayRemoveDocument(me, document) ? document : undefined);
-  const target: SlotTarget = {
-    entityId,
-    slot: name,
-    replaces: replaced && { id: replaced.id, isUnsent: replaced === unsent },
-  };
+  const target: SlotTarget = { entityId, slot: name, replacesId: replaced?.id };
   const labelled = (label: string): { label: string; fullLabel: string } => ({
     label,
     fullLabel: `${label}: ${title}`,
@@ -55,7 +51,7 @@ export function SlotCard({ slot, entityId, isOpen, isNext }: SlotCardProps): Rea
       <Text size="small" colour="muted">
         {replaced ? 'The new one takes its place, and this one is deleted.' : GUIDES[name].advice}
       </Text>
-      <Row wrap gap={8} style={{ marginTop: 'auto' }}>
+      <Row wrap gap={8} style={{ marginTop: 'auto', paddingTop: 4 }}>
         <Column style={{ flexGrow: 1 }}>
           <Button
             {...labelled('Take photo')}
@@ -83,7 +79,9 @@ export function SlotCard({ slot, entityId, isOpen, isNext }: SlotCardProps): Rea
         )}
       </Row>
       {!isFilled && keepRejected && (
-        <Button {...labelled('Use the one I sent before')} kind="plain" onPress={keepRejected} />
+        <Column style={{ marginTop: -4, marginBottom: -8 }}>
+          <Button {...labelled('Use the one I sent before')} kind="plain" onPress={keepRejected} />
+        </Column>
       )}
     </>
   );

@@ -18,7 +18,7 @@ export interface SlotTarget {
   entityId: string;
   slot: IdSlot;
   /** What is in the slot now, to be deleted once the new file is safe. */
-  replaces?: { id: string; isUnsent: boolean };
+  replacesId?: string;
 }
 
 export interface SlotCapture {
@@ -64,11 +64,12 @@ export function useSlotCapture(onFilled?: () => void): SlotCapture {
     setStep(undefined);
   }
 
-  async function dropReplaced({ entityId, slot, replaces }: SlotTarget): Promise<void> {
-    if (!replaces) return;
-    if (replaces.isUnsent) return outbox.discard(replaces.id);
+  async function dropReplaced({ entityId, slot, replacesId }: SlotTarget): Promise<void> {
+    if (!replacesId) return;
+    // Asked now, since it may have arrived while the camera was open.
+    if (await outbox.fileOf(replacesId)) return outbox.discard(replacesId);
     const label = `Remove the earlier ${CATEGORY_NAMES[slot]}`;
-    await remove({ params: { documentId: replaces.id } }, { entityId, label, done: 'Replaced' });
+    await remove({ params: { documentId: replacesId } }, { entityId, label, done: 'Replaced' });
   }
 
   async function fill(target: SlotTarget, getFile: () => Promise<ReadyFile | null>): Promise<void> {

@@ -21,7 +21,7 @@ const LETTER_NOTES = {
 };
 
 const UPLOADS = {
-  id: { title: 'Upload photo ID', icon: 'idCard', note: 'A passport, driving licence or ID card' },
+  id: { title: 'Upload photo ID', icon: 'idCard', note: 'A passport or driving licence' },
   address: { title: 'Upload proof of address', icon: 'home', note: 'A recent bank statement or bill' },
 } as const;
 

@@ -17,6 +17,9 @@ export interface Wording {
   done: string;
 }
 
+/** The first of these in a write's path names the record that it is for. */
+const RECORD_PARAMS = ['documentId', 'obligationId', 'invoiceId', 'repeatingInvoiceId', 'userId'];
+
 function noRoom(): never {
   throw { code: 'internal', message: 'This device could not store it. Free some space and try again.' };
 }
@@ -32,14 +35,10 @@ export function useChange<Name extends QueuedName>(
   const toast = useToast();
   return async (input, { entityId, label, done }) => {
     const id = randomUuid();
-    const { documentId, obligationId, userId } = { ...(input as Call['input']).params } as Record<
-      string,
-      string | undefined
-    >;
+    const params = { ...(input as Call['input']).params } as Record<string, string | undefined>;
+    const named = RECORD_PARAMS.map((param) => params[param]).find(Boolean);
     // A write that makes a new record depends on no other.
-    const recordId = name.startsWith('create')
-      ? id
-      : (documentId ?? obligationId ?? userId ?? entityId ?? id);
+    const recordId = name.startsWith('create') ? id : (named ?? entityId ?? id);
     const result = await outbox.change({ id, name, input, label, entityId, recordId }).catch(noRoom);
     if (result?.error) throw result.error;
     toast(result ? done : 'Saved on this device. It will be sent as soon as it can be.');
