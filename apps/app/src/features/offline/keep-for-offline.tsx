@@ -25,6 +25,8 @@ export function KeepForOffline(): ReactNode {
   const dispatch = useAppDispatch();
   useRead('getMe', {});
   useRead('getPortal', {});
+  useRead('getOnboarding', {});
+  useRead('getMyIdCheck', {});
   useEffect(() => {
     if (entities.length > 0) dispatch(entitiesConfirmed(entities.map(({ id }) => id)));
   }, [entities, dispatch]);

@@ -12,10 +12,7 @@ import { nextStepOf, progressOf, stepsOf } from './steps';
 export function OnboardingBanner(): ReactNode {
   const onboarding = useRead('getOnboarding', {}).data;
   const steps = onboarding ? stepsOf(onboarding) : [];
-  const isFinished = steps.every(({ state }) => state === 'done');
-  // Fetched ahead, so that the ID screen opens at once and with no connection.
-  useRead('getMyIdCheck', isFinished ? null : {});
-  if (isFinished) return null;
+  if (steps.every(({ state }) => state === 'done')) return null;
 
   const next = nextStepOf(steps);
   const tone = next ? (onboarding?.idStatus === 'rejected' ? 'warning' : 'accent') : 'muted';
