@@ -188,9 +188,10 @@ test('staff send a letter, change who signs, and record a paper signature', asyn
     .click();
   await button(page, 'Options for Jo Example').click();
   await button(page, 'Record a paper signature').click();
+  await field(page, 'Date signed').fill('2027-01-15');
   await choose(page, 'Scan.pdf', samplePdf('Signed by hand'));
   await button(page, 'Record signature').click();
-  await expect(text(page, /^Signed on paper/)).toBeVisible();
+  await expect(text(page, 'Signed on paper, 15 Jan 2027')).toBeVisible();
   await lookEveryWay(page, 'staff-letter');
 
   await button(page, 'Options for Sam Specimen').click();
