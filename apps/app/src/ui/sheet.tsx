@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from './button';
@@ -41,6 +41,9 @@ export function SheetFooter({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Tells a sheet that another has opened over it. */
+const CoverSheet = createContext<(isCovered: boolean) => void>(() => {});
+
 /** A sheet on a phone and a dialog on a wide screen. It is open for as long as it is mounted. */
 export function Sheet({
   title,
@@ -53,6 +56,12 @@ export function Sheet({
   const { isWide } = useWidth();
   const insets = useSafeAreaInsets();
   useCountAsOpenSheet();
+  const [isCovered, setIsCovered] = useState(false);
+  const coverOuter = use(CoverSheet);
+  useEffect(() => {
+    coverOuter(true);
+    return () => coverOuter(false);
+  }, [coverOuter]);
   const ground = { backgroundColor: useColours().scrim, paddingTop: insets.top + 24 };
   return (
     <Modal
@@ -60,6 +69,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.ground, ground, isWide && styles.wideGround]}>
@@ -75,7 +85,7 @@ export function Sheet({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={isFlush ? styles.flush : styles.body}
           >
-            {children}
+            <CoverSheet value={setIsCovered}>{children}</CoverSheet>
           </ScrollView>
           <SheetFooter>{footer}</SheetFooter>
         </Card>

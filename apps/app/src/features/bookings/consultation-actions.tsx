@@ -122,7 +122,6 @@ export function StaffActions(props: BookingProps): ReactNode {
         {outcomeButton('completed', 'done')}
         {outcomeButton('no_show', 'noVideo')}
         <CancelButton {...props} isDisabled={isOffline} />
-        <Button kind="plain" label="Open client" href={`/staff/entities/${booking.entityId}`} />
       </Row>
       {isOffline && (
         <Text size="caption" colour="muted">

@@ -47,7 +47,10 @@ export function ConsultationRow({ isCurrent, ...props }: BookingProps & { isCurr
         )}
       </ListRow>
       {!isWide && join && (
-        <Row justify="space-between" style={{ paddingLeft: 76, paddingRight: 16, paddingBottom: 12 }}>
+        <Row
+          justify="space-between"
+          style={{ paddingLeft: 76, paddingRight: 16, paddingTop: 4, paddingBottom: 12 }}
+        >
           {note}
           {join.button}
         </Row>

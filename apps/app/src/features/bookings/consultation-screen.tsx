@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { isWithdrawn } from '@/state/api';
 import { type Read, useRead } from '@/state/requests';
+import { Button } from '@/ui/button';
 import { DateLeaf } from '@/ui/date-leaf';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -73,8 +74,16 @@ export function ConsultationScreen(): ReactNode {
   const time = useViewerTime();
   const read = useBooking(bookingId);
   const Actions = side.isStaffSide ? StaffActions : ClientActions;
+  const openClient = side.isStaffSide && read.data && (
+    <Button kind="plain" icon="business" label="Open client" href={`/staff/entities/${read.data.entityId}`} />
+  );
   return (
-    <Screen title="Consultation" back={{ label: 'Consultations', href: side.listPath }} maxWidth={720}>
+    <Screen
+      title="Consultation"
+      actions={openClient}
+      back={{ label: 'Consultations', href: side.listPath }}
+      maxWidth={720}
+    >
       <Loaded from={read}>
         {(booking) => (
           <>

@@ -1,13 +1,14 @@
 import { timeOfDay } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { Chips } from '@/ui/chips';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/ui/layout';
 import { SelectButton } from '@/ui/select';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { RADIUS } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 
-const TIMES = Array.from({ length: 49 }, (_, index) => timeOfDay(index * 30)).map((time) => ({
-  value: time,
-  label: time,
-}));
+const TIMES = Array.from({ length: 49 }, (_, index) => timeOfDay(index * 30));
 
 interface TimeSelectProps {
   label: string;
@@ -29,14 +30,29 @@ export function TimeSelect({ label, isEnd, value, onChange }: TimeSelectProps): 
       <SelectButton label={label} shown={value} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <Chips
-            label={label}
-            options={isEnd ? TIMES.slice(1) : TIMES.slice(0, -1)}
-            value={value}
-            onChange={choose}
-          />
+          <Row role="radiogroup" aria-label={label} wrap gap={0}>
+            {(isEnd ? TIMES.slice(1) : TIMES.slice(0, -1)).map((time) => (
+              <Touchable
+                key={time}
+                role="radio"
+                aria-checked={time === value}
+                onPress={() => choose(time)}
+                ground={time === value ? 'accent' : undefined}
+                hoverGround={time === value ? 'accent' : 'hover'}
+                box={styles.time}
+              >
+                <Text figure strong={time === value} colour={time === value ? 'onAccent' : 'text'}>
+                  {time}
+                </Text>
+              </Touchable>
+            ))}
+          </Row>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  time: { minWidth: '25%', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+});
