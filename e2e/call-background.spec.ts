@@ -47,6 +47,7 @@ test('check 8: sound flows both ways for a minute while the tab is hidden, and t
   await guest.locator('input[aria-label="Password"]').fill(TEST_PASSWORD);
   await guest.locator('[aria-label="Sign in"]').click();
   await guest.waitForSelector('::-p-text(Microphone on)');
+  await guest.waitForSelector('::-p-text(Nobody can see)');
   await guest.locator('[aria-label="Join call"]').click();
   await Promise.all([expectToHear(guest), expectToHear(host)]);
 

@@ -7,7 +7,7 @@ export const CALL_ARGS = [
 ];
 
 /**
- * Runs in the page before the app. It keeps each peer connection, asks the camera for a small picture,
+ * Runs in the page before the app. It keeps each peer connection, asks for small pictures,
  * and can send TURN traffic to another port.
  */
 export function watchConnections(turnPort?: number) {
@@ -22,6 +22,8 @@ export function watchConnections(turnPort?: number) {
   const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = ({ audio, video }) =>
     open({ audio, video: video && { ...video, width: 320, height: 180 } });
+  const share = navigator.mediaDevices.getDisplayMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getDisplayMedia = () => share({ video: { width: 640, frameRate: 5 } });
   window.connections = [];
   window.RTCPeerConnection = class extends RTCPeerConnection {
     constructor(config) {

@@ -43,11 +43,7 @@ test('two people meet, mute, share a screen and look at other screens while they
   await openLobbies(portal, guest, host);
   await expectToMove(guest, 'Your camera');
 
-  await guest.route('**/call-token', (route) => route.abort(), { times: 1 });
   await join(guest);
-  await expect(text(guest, 'Can’t start call, retry')).toBeVisible();
-  await lookEveryWay(guest, 'call-lobby');
-  await button(guest, 'Retry').click();
   await expect(text(guest, 'Waiting for Alex Accountant…')).toBeVisible();
 
   await join(host);
@@ -146,7 +142,7 @@ test('a call runs on past its end time and through a restart of the server', asy
   await expectMediaBothWays(guest, host);
 });
 
-test('with the camera refused a call works by sound, and a second device takes it over', async ({
+test('a call survives a refused camera and a failed token, and a second device takes it over', async ({
   portal,
   page: guest,
   anotherBrowser,
@@ -160,9 +156,13 @@ test('with the camera refused a call works by sound, and a second device takes i
   await openLobby(guest, client.email, `/call/${booking.id}`);
   await expect(text(guest, 'The camera is not allowed')).toBeVisible();
   await expect(text(guest, /The call works with sound only\. Open this site’s settings/)).toBeVisible();
-  await lookEveryWay(guest, 'call-no-camera');
+  await guest.route('**/call-token', (route) => route.abort(), { times: 1 });
+  await join(guest);
+  await expect(text(guest, 'Can’t start call, retry')).toBeVisible();
+  await lookEveryWay(guest, 'call-lobby');
+  await button(guest, 'Retry').click();
   await openLobby(host, accountant.email, `/staff/call/${booking.id}`);
-  await join(host, guest);
+  await join(host);
   await Promise.all([expectToHear(guest), expectToHear(host)]);
 
   for (const page of [guest, host]) {
