@@ -31,6 +31,7 @@ import { portalHandlers } from './features/portal/handlers';
 import { issueSetUpLink } from './features/portal/set-up';
 import { signInHandlers } from './features/sign-in/handlers';
 import { deleteExpiredLinks } from './features/sign-in/one-time-links';
+import { Proofs } from './features/sign-in/proofs';
 import { sessionReplies } from './features/sign-in/session-replies';
 import { buildApp, listen, type PageOptions } from './http/app';
 import type { Feature } from './http/feature';
@@ -118,6 +119,7 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
   const accessTokens = new AccessTokens(deps.keys.accessTokenKey, deps.clock);
   const live = new LiveHub(deps.db, deps.clock);
   const replies = sessionReplies(deps, accessTokens);
+  const proofs = new Proofs(deps);
   const thumbnails = new Thumbnails(deps);
   const payment = paymentFeature(deps, options.payments);
   const features = {
@@ -128,15 +130,15 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     payment,
     booking: bookingFeature(deps),
     call: callFeature(deps),
-    account: accountFeature(deps),
+    account: accountFeature(deps, proofs),
     notification: notificationFeature(deps),
     leaver: leaverFeature(deps),
     auditLog: auditLogFeature(deps),
     calendarFeed: calendarFeedFeature(deps),
   };
   const handlers = {
-    ...portalHandlers(deps, { replies, live, demo: options.demo ?? null }),
-    ...signInHandlers(deps, replies),
+    ...portalHandlers(deps, { replies, proofs, live, demo: options.demo ?? null }),
+    ...signInHandlers(deps, replies, proofs),
     ...peopleHandlers(deps),
     ...entityHandlers(deps),
     ...obligationHandlers(deps),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { line, newPassword, secret } from './fields';
 import { personDetails } from './people';
 import { EVERYONE, type Route } from './route';
-import { signedIn } from './sign-in';
+import { arrival, signedIn } from './sign-in';
 
 const portal = z.object({
   firmName: z.string().nullable().describe('Null until the firm is set up'),
@@ -21,6 +21,7 @@ export const firmSetUp = personDetails.extend({
   firmName: line('Enter your firm’s name.'),
   password: newPassword,
   hasSavedKey: z.boolean().refine(Boolean, 'Save a copy of the key, then tick this box.'),
+  requiresTwoFactor: z.boolean().optional().describe('Of all staff, starting with this admin'),
 });
 
 export const portalRoutes = {
@@ -64,7 +65,7 @@ export const portalRoutes = {
     path: '/api/set-up',
     summary: 'Make the firm and its first admin, and sign in',
     roles: 'public',
-    body: firmSetUp.extend({ token: secret }),
+    body: firmSetUp.extend({ token: secret, deviceName: arrival.deviceName }),
     output: signedIn,
     errors: ['link_expired'],
     changes: ['portal'],

@@ -12,6 +12,8 @@ interface BaseRoute {
   path: `/api/${string}`;
   summary: string;
   roles: readonly Role[] | 'public';
+  /** Open to staff who must first set up two-factor sign-in. Any other route refuses them. */
+  isOpenBeforeEnrolment?: true;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { email, newPassword, secret } from './fields';
+import { email, line, newPassword, secret } from './fields';
 import { user } from './people';
 import { EVERYONE, type Route } from './route';
 
@@ -15,15 +15,36 @@ export const credentials = z.object({
   password: z.string('Enter your password.').min(1, 'Enter your password.').max(200),
 });
 
-const CODE_HINT = 'Enter the 8 letters and digits from the e-mail.';
+/** Spaces, dashes and small letters are forgiven. */
+function typedCode(form: RegExp, hint: string): z.ZodString {
+  return z
+    .string(hint)
+    .max(40, hint)
+    .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
+    .regex(form, hint);
+}
 
-export const signInCode = z
-  .string(CODE_HINT)
-  .max(40, CODE_HINT)
-  .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
-  .regex(/^[A-Z0-9]{8}$/, CODE_HINT);
+export const signInCode = typedCode(/^[A-Z0-9]{8}$/, 'Enter the 8 letters and digits from the e-mail.');
 
-const passwordChoice = z.object({ token: secret, password: newPassword });
+export const authenticatorCode = typedCode(/^\d{6}$/, 'Enter the 6 digits from your authenticator app.');
+
+export const RECOVERY_CODE_LENGTH = 12;
+
+export const secondFactor = typedCode(
+  new RegExp(`^(\\d{6}|[A-Z0-9]{${RECOVERY_CODE_LENGTH}})$`),
+  'Enter the 6 digits from your authenticator app, or a whole recovery code.',
+);
+
+/** What every way in takes. */
+export const arrival = {
+  secondFactor: secondFactor
+    .optional()
+    .describe('After `second_factor_needed`, which uses nothing up, repeat the request with this'),
+  deviceName: line('Name the device.', 80).optional().describe('Otherwise taken from User-Agent'),
+};
+const SECOND_FACTOR_ERRORS = ['second_factor_needed', 'wrong_code'] as const;
+
+const passwordChoice = z.object({ token: secret, password: newPassword, ...arrival });
 
 const open = { method: 'POST', roles: 'public', changes: [], offline: 'blocked' } as const;
 
@@ -32,9 +53,9 @@ export const signInRoutes = {
     ...open,
     path: '/api/sessions',
     summary: 'Sign in with a password',
-    body: credentials,
+    body: credentials.extend(arrival),
     output: signedIn,
-    errors: ['wrong_credentials'],
+    errors: ['wrong_credentials', ...SECOND_FACTOR_ERRORS],
   },
   refreshSession: {
     ...open,
@@ -45,6 +66,7 @@ export const signInRoutes = {
       requestId: secret
         .optional()
         .describe('Saved before sending, so that a lost reply can be asked for again'),
+      deviceName: arrival.deviceName,
     }),
     output: signedIn.nullable(),
     errors: ['not_signed_in', 'forbidden'],
@@ -54,6 +76,7 @@ export const signInRoutes = {
     path: '/api/sessions/current',
     summary: 'End this session',
     roles: EVERYONE,
+    isOpenBeforeEnrolment: true,
     changes: [],
     offline: 'blocked',
   },
@@ -71,17 +94,22 @@ export const signInRoutes = {
     ...open,
     path: '/api/sessions/link',
     summary: 'Sign in with a link’s token, and either the asking device’s secret or the e-mailed code',
-    body: z.object({ token: secret, deviceSecret: secret.optional(), code: signInCode.optional() }),
+    body: z.object({
+      token: secret,
+      deviceSecret: secret.optional(),
+      code: signInCode.optional(),
+      ...arrival,
+    }),
     output: signedIn,
-    errors: ['link_expired', 'code_needed', 'wrong_code', 'not_invited'],
+    errors: ['link_expired', 'code_needed', 'not_invited', ...SECOND_FACTOR_ERRORS],
   },
   signInWithCode: {
     ...open,
     path: '/api/sessions/code',
     summary: 'Sign in with an address and the code that was e-mailed to it',
-    body: z.object({ email, code: signInCode }),
+    body: z.object({ email, code: signInCode, ...arrival }),
     output: signedIn,
-    errors: ['wrong_code', 'not_invited'],
+    errors: ['not_invited', ...SECOND_FACTOR_ERRORS],
   },
   requestPasswordReset: {
     ...open,
@@ -96,7 +124,7 @@ export const signInRoutes = {
     summary: 'Choose a new password, end every other session and sign in',
     body: passwordChoice,
     output: signedIn,
-    errors: ['link_expired'],
+    errors: ['link_expired', ...SECOND_FACTOR_ERRORS],
   },
   previewInvitation: {
     ...open,
@@ -112,6 +140,6 @@ export const signInRoutes = {
     summary: 'Choose a password and sign in for the first time',
     body: passwordChoice,
     output: signedIn,
-    errors: ['link_expired'],
+    errors: ['link_expired', ...SECOND_FACTOR_ERRORS],
   },
 } as const satisfies Record<string, Route>;

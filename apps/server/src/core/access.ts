@@ -16,13 +16,28 @@ const selectCaller = compileOnce((db, sessionId: string) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id as sessionId', 'sessions.userId', 'users.firmId', 'users.role'])
+    .select([
+      'sessions.id as sessionId',
+      'sessions.userId',
+      'users.firmId',
+      'users.role',
+      'sessions.mustEnrol',
+    ])
     .where('sessions.id', '=', sessionId),
 );
 
 /** Undefined once the session has ended. */
-export async function findCaller(db: Database, sessionId: string): Promise<Caller | undefined> {
+export async function findSession(
+  db: Database,
+  sessionId: string,
+): Promise<(Caller & Pick<Row<'sessions'>, 'mustEnrol'>) | undefined> {
   return (await selectCaller(db, sessionId))[0];
+}
+
+/** Undefined once the session has ended, and while all that it may do is set up two-factor sign-in. */
+export async function findCaller(db: Database, sessionId: string): Promise<Caller | undefined> {
+  const session = await findSession(db, sessionId);
+  return session?.mustEnrol ? undefined : session;
 }
 
 type Viewer = Pick<Caller, 'userId' | 'firmId' | 'role'>;

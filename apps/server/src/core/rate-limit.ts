@@ -7,7 +7,8 @@ export class RateLimitError extends ApiError {
 
   constructor(waitMs: number, advice: string) {
     const minutes = Math.ceil(waitMs / MINUTE_MS);
-    const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+    const inMinutes = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+    const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : inMinutes;
     super('rate_limited', `That was too many attempts. Try again in ${wait}${advice}.`);
     this.retryAfterSeconds = Math.ceil(waitMs / SECOND_MS);
   }

@@ -78,6 +78,9 @@ export interface Schema
     previousTokenHash: string | null;
     /** A JSON array: the requests that were given the current token. */
     requestHashes: string;
+    deviceName: string | null;
+    /** Set while the firm requires two-factor sign-in of this person, and they have not set it up. */
+    mustEnrol: Flag;
     rotatedAt: Timestamp;
     createdAt: Timestamp;
   };

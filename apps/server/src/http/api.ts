@@ -8,7 +8,7 @@ import {
 } from '@portal/contract';
 import type { Role } from '@portal/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { type Caller, findCaller } from '../core/access';
+import { type Caller, findSession } from '../core/access';
 import type { AccessTokens } from '../core/access-tokens';
 import { MINUTE_MS } from '../core/clock';
 import type { Dependencies } from '../core/dependencies';
@@ -43,11 +43,17 @@ export function registerApi(
     windowMs: MINUTE_MS,
   });
 
-  async function admit(request: FastifyRequest, roles: readonly Role[]): Promise<void> {
+  async function admit(request: FastifyRequest, route: Route, roles: readonly Role[]): Promise<void> {
     const { authorization = '' } = request.headers;
     const sessionId = BEARER.test(authorization) && (await accessTokens.sessionIdOf(authorization.slice(7)));
-    const caller = sessionId && (await findCaller(deps.db, sessionId));
+    const caller = sessionId && (await findSession(deps.db, sessionId));
     if (!caller) throw notSignedIn();
+    if (caller.mustEnrol && !route.isOpenBeforeEnrolment) {
+      throw new ApiError(
+        'two_factor_required',
+        'Your firm requires two-factor sign-in. Set it up to carry on.',
+      );
+    }
     if (!roles.includes(caller.role))
       throw new ApiError('forbidden', 'Your account is not allowed to do this.');
     userRequests.take(caller.userId);
@@ -82,7 +88,7 @@ export function registerApi(
       // HEAD would decrypt a file, and count as opening it.
       exposeHeadRoute: !route.gives,
       async onRequest(request) {
-        if (roles !== 'public') await admit(request, roles);
+        if (roles !== 'public') await admit(request, route, roles);
         else if (method !== 'GET') requireOwnOrigin(deps, request);
       },
       async handler(request, reply) {

@@ -49,6 +49,7 @@ function errorResponses(route: Route): Json {
   const codes = new Set<ErrorCode>(route.errors);
   if (route.roles !== 'public') codes.add('not_signed_in').add('forbidden').add('rate_limited');
   else if (route.method !== 'GET') codes.add('forbidden').add('rate_limited');
+  if (route.roles !== 'public' && !route.isOpenBeforeEnrolment) codes.add('two_factor_required');
   if (route.params) codes.add('not_found');
   if (route.query || route.body || route.takes || takesKey(route)) codes.add('invalid_input');
   if (route.body) codes.add('too_large');

@@ -65,7 +65,10 @@ export async function createPersonalEntity(tx: Tx, owner: Person): Promise<Entit
 }
 
 /** After a person's details change: renames their Personal entity, and tells those who see them listed. */
-export async function followPersonChange(tx: Tx, person: Person): Promise<void> {
+export async function followPersonChange(
+  tx: Tx,
+  person: Pick<Person, 'id' | 'firmId' | 'name'>,
+): Promise<void> {
   const entities = tx.db.selectFrom('entities');
   const personal = await entities.selectAll().where('ownerId', '=', person.id).executeTakeFirst();
   if (personal) await updateEntity(tx, personal, { name: person.name });

@@ -1,1 +1,1 @@
-export { createUser } from './save-user';
+export { createUser, saveDetails } from './save-user';

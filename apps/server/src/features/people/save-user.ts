@@ -57,9 +57,14 @@ export async function updateUser(tx: Tx, before: Person, changes: Partial<Detail
     await requireFreeEmail(tx, person.firmId, person.email);
     await cancelLinks(tx, before.email);
   }
+  await saveDetails(tx, person);
+  return person;
+}
+
+/** Stores a new name or address that has been checked. */
+export async function saveDetails(tx: Tx, person: User): Promise<void> {
   await tx.db.updateTable('users').set(columnsFor(person)).where('id', '=', person.id).execute();
   await audit(tx, { action: 'person.changed', firmId: person.firmId, subjectId: person.id });
   tx.notices.push({ event: { topic: 'people' }, staffOf: person.firmId, userIds: [person.id] });
   await followPersonChange(tx, person);
-  return person;
 }

@@ -4,12 +4,17 @@ import { findFirm } from '../../core/firm';
 import type { LiveHub } from '../../core/live';
 import { type Handlers, Serialised } from '../../http/handler';
 import { openApiDocument } from '../../http/openapi';
-import { requireLink, type SessionReplies } from '../sign-in';
+import { type Proofs, requireLink, type SessionReplies } from '../sign-in';
 import { finishSetUp } from './set-up';
 
 export function portalHandlers(
   deps: Dependencies,
-  { replies, live, demo }: { replies: SessionReplies; live: LiveHub; demo: Portal['demo'] },
+  {
+    replies,
+    proofs,
+    live,
+    demo,
+  }: { replies: SessionReplies; proofs: Proofs; live: LiveHub; demo: Portal['demo'] },
 ): Handlers<typeof portalRoutes> {
   let openApi: Serialised<Record<string, unknown>> | undefined;
 
@@ -35,7 +40,7 @@ export function portalHandlers(
     },
 
     async finishSetUp(exchange) {
-      return replies.signedIn(exchange, await finishSetUp(deps, exchange.body));
+      return replies.signedIn(exchange, await finishSetUp(deps, exchange.body, proofs.arrival(exchange)));
     },
 
     async createLiveTicket({ caller }) {

@@ -6,11 +6,13 @@ import { transact } from '../../core/transaction';
 import { firmCertificate } from '../letters';
 import { createUser } from '../people';
 import {
+  type Arrival,
   cancelLinks,
   hashChosenPassword,
   issueLink,
   requireLink,
   type Session,
+  setTwoFactorRequired,
   startSession,
   useUpLink,
 } from '../sign-in';
@@ -30,7 +32,15 @@ export function issueSetUpLink(deps: Dependencies): Promise<string | null> {
 
 export async function finishSetUp(
   deps: Dependencies,
-  { token, firmName, name, email, password }: z.output<typeof firmSetUp> & { token: string },
+  {
+    token,
+    firmName,
+    name,
+    email,
+    password,
+    requiresTwoFactor,
+  }: z.output<typeof firmSetUp> & { token: string },
+  arrival: Arrival,
 ): Promise<Session> {
   const link = await requireLink(deps, 'setUp', token);
   const passwordHash = await hashChosenPassword(password, [firmName, name, email]);
@@ -39,6 +49,7 @@ export async function finishSetUp(
     const firm = await setUpFirm(tx, firmName);
     await firmCertificate(tx, firm.id);
     const { user } = await createUser(tx, firm.id, { role: 'admin', name, email, passwordHash });
-    return startSession(tx, user);
+    if (requiresTwoFactor) await setTwoFactorRequired(tx, firm.id, true);
+    return startSession(tx, user, arrival);
   });
 }

@@ -5,7 +5,7 @@ import { transact } from '../../core/transaction';
 import { findUserByEmail, setPassword } from './credentials';
 import { cancelLinks, type Link, linkExpired, requireLink, useUpLink } from './one-time-links';
 import { hashChosenPassword } from './passwords';
-import { endSessions, type Session, startSession } from './sessions';
+import { type Arrival, endSessions, type Session, startSession } from './sessions';
 
 type Purpose = 'invitation' | 'passwordReset';
 
@@ -20,11 +20,12 @@ export async function requireLinkHolder(
   return { link, user };
 }
 
-/** A password that is refused leaves the link as it was. */
+/** A password or second factor that is refused leaves the link, and the old password, as they were. */
 export async function choosePassword(
   deps: Dependencies,
   purpose: Purpose,
   { token, password }: { token: string; password: string },
+  arrival: Arrival,
 ): Promise<Session> {
   const { link, user } = await requireLinkHolder(deps, purpose, token);
   const firm = await findFirm(deps.db);
@@ -35,6 +36,6 @@ export async function choosePassword(
     await cancelLinks(tx, user.email);
     await setPassword(tx, user, passwordHash);
     await endSessions(tx, { userId: user.id, firmId: user.firmId }, 'session.ended');
-    return startSession(tx, user);
+    return startSession(tx, user, arrival);
   });
 }

@@ -7,52 +7,59 @@ import { transact } from '../../core/transaction';
 import type { Exchange, Handlers } from '../../http/handler';
 import { choosePassword, requireLinkHolder } from './choose-password';
 import { findPasswordHash, findUserByEmail } from './credentials';
+import { deviceNameOf } from './device-name';
 import { GuessLimits, networkOf } from './guess-limits';
 import { isRightPassword } from './passwords';
-import { sendPasswordReset, sendSignInLink } from './send-links';
+import type { Proofs } from './proofs';
+import { requireMailer, sendPasswordReset, sendSignInLink } from './send-links';
 import type { SessionReplies } from './session-replies';
-import { endSessions, rotateSession, type Session, startSession } from './sessions';
+import { endSessions, rotateSession, startSession } from './sessions';
 import { signInWithCode, signInWithLink } from './sign-in-with-link';
 
-async function tryPassword(
-  deps: Dependencies,
-  email: string,
-  password: string,
-): Promise<Session | undefined> {
+/** The hash that the password matches. */
+async function tryPassword(deps: Dependencies, email: string, password: string): Promise<string | undefined> {
   const passwordHash = await findPasswordHash(deps.db, email);
-  if (!(await isRightPassword(passwordHash, password))) return undefined;
-  return transact(deps, null, async (tx) => {
-    // A reset may have landed while the hash was being checked.
-    if ((await findPasswordHash(tx.db, email)) !== passwordHash) return undefined;
-    const user = await findUserByEmail(tx.db, email);
-    return user && startSession(tx, user);
-  });
+  return (await isRightPassword(passwordHash, password)) ? (passwordHash ?? undefined) : undefined;
 }
 
-export function signInHandlers(deps: Dependencies, replies: SessionReplies): Handlers<typeof signInRoutes> {
+function wrongCredentials(): ApiError {
+  return new ApiError('wrong_credentials', 'That e-mail address or password is not right.');
+}
+
+export function signInHandlers(
+  deps: Dependencies,
+  replies: SessionReplies,
+  proofs: Proofs,
+): Handlers<typeof signInRoutes> {
   const passwordGuesses = new GuessLimits(deps.clock, deps.mailer ? ', or ask for a sign-in link' : '');
   const codeGuesses = new GuessLimits(deps.clock);
   const mailRequests = new RateLimit(deps.clock, { limit: 60, windowMs: 10 * MINUTE_MS });
 
   function admitMailRequest(exchange: Exchange): void {
-    if (!deps.mailer) {
-      throw new ApiError('mail_unavailable', 'This portal cannot send e-mail yet. Please contact your firm.');
-    }
+    requireMailer(deps);
     mailRequests.take(networkOf(exchange));
   }
 
   return {
     async signIn(exchange) {
       const { email, password } = exchange.body;
-      const session = await passwordGuesses.guess(exchange, email, () => tryPassword(deps, email, password));
-      if (!session) throw new ApiError('wrong_credentials', 'That e-mail address or password is not right.');
+      const passwordHash = await passwordGuesses.guess(exchange, email, () =>
+        tryPassword(deps, email, password),
+      );
+      if (!passwordHash) throw wrongCredentials();
+      const session = await transact(deps, null, async (tx) => {
+        const user = await findUserByEmail(tx.db, email);
+        // A reset may have landed while the hash was being checked.
+        if (!user || (await findPasswordHash(tx.db, email)) !== passwordHash) throw wrongCredentials();
+        return startSession(tx, user, proofs.arrival(exchange));
+      });
       return replies.signedIn(exchange, session);
     },
 
     async refreshSession(exchange) {
       const token = replies.refreshTokenOf(exchange, exchange.body.refreshToken);
       if (!token) return null;
-      const session = await rotateSession(deps, token, exchange.body.requestId);
+      const session = await rotateSession(deps, token, exchange.body.requestId, deviceNameOf(exchange));
       if (session) return replies.signedIn(exchange, session);
       replies.signedOut(exchange);
       throw notSignedIn();
@@ -70,12 +77,14 @@ export function signInHandlers(deps: Dependencies, replies: SessionReplies): Han
     },
 
     async signInWithLink(exchange) {
-      return replies.signedIn(exchange, await signInWithLink({ deps, exchange, codeGuesses }, exchange.body));
+      const attempt = { deps, exchange, codeGuesses, arrival: proofs.arrival(exchange) };
+      return replies.signedIn(exchange, await signInWithLink(attempt, exchange.body));
     },
 
     async signInWithCode(exchange) {
       const { email, code } = exchange.body;
-      return replies.signedIn(exchange, await signInWithCode({ deps, exchange, codeGuesses }, email, code));
+      const attempt = { deps, exchange, codeGuesses, arrival: proofs.arrival(exchange) };
+      return replies.signedIn(exchange, await signInWithCode(attempt, email, code));
     },
 
     async requestPasswordReset(exchange) {
@@ -84,7 +93,8 @@ export function signInHandlers(deps: Dependencies, replies: SessionReplies): Han
     },
 
     async resetPassword(exchange) {
-      return replies.signedIn(exchange, await choosePassword(deps, 'passwordReset', exchange.body));
+      const session = await choosePassword(deps, 'passwordReset', exchange.body, proofs.arrival(exchange));
+      return replies.signedIn(exchange, session);
     },
 
     async previewInvitation({ body }) {
@@ -93,7 +103,8 @@ export function signInHandlers(deps: Dependencies, replies: SessionReplies): Han
     },
 
     async acceptInvitation(exchange) {
-      return replies.signedIn(exchange, await choosePassword(deps, 'invitation', exchange.body));
+      const session = await choosePassword(deps, 'invitation', exchange.body, proofs.arrival(exchange));
+      return replies.signedIn(exchange, session);
     },
   };
 }

@@ -1,6 +1,17 @@
+export { inFours, randomCode } from './codes';
 export { findUserByEmail, setPassword, USER_COLUMNS } from './credentials';
-export { cancelLinks, issueLink, requireLink, useUpLink } from './one-time-links';
+export { cancelLinks, issueLink, requireLink, secretHash, useUpLink } from './one-time-links';
 export { hashChosenPassword, hashPassword } from './passwords';
-export { sendInvitation } from './send-links';
+export { type Proofs, requireSignedInUser } from './proofs';
+export {
+  findSecondFactor,
+  isTwoFactorRequired,
+  removeSecondFactor,
+  replaceRecoveryCodes,
+  saveSecondFactor,
+  setTwoFactorRequired,
+  stepOfCode,
+} from './second-factors';
+export { envelopeFor, requireMailer, sendInvitation, sendProofCode } from './send-links';
 export type { SessionReplies } from './session-replies';
-export { type Session, startSession } from './sessions';
+export { type Arrival, endOtherSessions, endSessions, type Session, startSession } from './sessions';

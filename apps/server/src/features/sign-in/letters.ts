@@ -1,5 +1,6 @@
 import type { User } from '@portal/contract';
 import type { Letter } from '../../core/mail';
+import { inFours } from './codes';
 
 interface Envelope {
   to: string;
@@ -15,8 +16,21 @@ export function signInLetter(envelope: Envelope, link: string, code: string): Le
     subject: `Sign in to ${envelope.firmName}`,
     opening: ['Here is the sign-in link that you asked for. It works once, for 10 minutes.'],
     button: { label: 'Sign in', link },
-    code: { introduction: 'Or type this code:', value: `${code.slice(0, 4)}-${code.slice(4)}` },
+    code: { introduction: 'Or type this code:', value: inFours(code) },
     closing: `Never share the link or the code, even with us. ${NOT_YOU}`,
+  };
+}
+
+export function proofLetter(envelope: Envelope, user: User, code: string): Letter {
+  return {
+    ...envelope,
+    subject: `Confirm that it is you, for ${envelope.firmName}`,
+    opening: [
+      `Hello ${user.name},`,
+      'You are making a change to your account. The code works once, for 10 minutes.',
+    ],
+    code: { introduction: 'Type this code in Settings:', value: inFours(code) },
+    closing: 'Never share the code, even with us. If you did not ask for it, sign out of your other devices.',
   };
 }
 

@@ -7,7 +7,9 @@ import type { Keys } from '../../core/keys';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 
-export type LinkPurpose = keyof typeof LINK_PATHS;
+type OpenedPurpose = keyof typeof LINK_PATHS;
+/** A proof is sent as its code alone. */
+export type LinkPurpose = OpenedPurpose | 'proof';
 export type Link = Row<'oneTimeLinks'>;
 
 export const LINK_LIFE_MS: Record<LinkPurpose, number> = {
@@ -15,9 +17,10 @@ export const LINK_LIFE_MS: Record<LinkPurpose, number> = {
   invitation: 7 * DAY_MS,
   signIn: 10 * MINUTE_MS,
   passwordReset: 30 * MINUTE_MS,
+  proof: 10 * MINUTE_MS,
 };
 
-const NEXT_STEPS: Record<LinkPurpose, string> = {
+const NEXT_STEPS: Record<OpenedPurpose, string> = {
   setUp: 'Sign in, or if the firm is not set up yet, restart the portal for a new link.',
   invitation: 'Sign in, or ask your firm for a new invitation.',
   signIn: 'Ask for a new one.',
@@ -53,7 +56,7 @@ export async function issueLink(
   return token;
 }
 
-export function linkExpired(purpose: LinkPurpose): ApiError {
+export function linkExpired(purpose: OpenedPurpose): ApiError {
   return new ApiError('link_expired', `This link has expired or was already used. ${NEXT_STEPS[purpose]}`);
 }
 
@@ -72,7 +75,7 @@ export function liveLinks(
 }
 
 /** Finds a link without using it up. */
-export async function requireLink(deps: Dependencies, purpose: LinkPurpose, token: string): Promise<Link> {
+export async function requireLink(deps: Dependencies, purpose: OpenedPurpose, token: string): Promise<Link> {
   const [link] = await liveLinks(deps, deps.clock.now(), purpose, {
     tokenHash: secretHash(deps.keys, token),
   });
@@ -81,7 +84,7 @@ export async function requireLink(deps: Dependencies, purpose: LinkPurpose, toke
 }
 
 /** Of two requests with the same link, only the first gets past this. */
-export async function useUpLink(tx: Tx, purpose: LinkPurpose, link: Link): Promise<void> {
+export async function useUpLink(tx: Tx, purpose: OpenedPurpose, link: Link): Promise<void> {
   await tx.db
     .deleteFrom('oneTimeLinks')
     .where('tokenHash', '=', link.tokenHash)

@@ -1,29 +1,28 @@
-import { randomInt } from 'node:crypto';
 import { oneTimeLink, type User } from '@portal/contract';
 import { audit } from '../../core/audit';
 import type { Dependencies } from '../../core/dependencies';
+import { ApiError } from '../../core/errors';
 import { findFirm } from '../../core/firm';
 import { queueMail } from '../../core/mail';
 import type { Tx } from '../../core/transaction';
-import { findUserByEmail } from './credentials';
-import { invitationLetter, noAccountLetter, passwordResetLetter, signInLetter } from './letters';
+import { randomCode } from './codes';
+import { findPasswordHash, findUserByEmail } from './credentials';
+import { invitationLetter, noAccountLetter, passwordResetLetter, proofLetter, signInLetter } from './letters';
 import { cancelLinks, issueLink, LINK_LIFE_MS, type LinkPurpose, liveLinks } from './one-time-links';
-
-/** No 0, 1, I or O, which are read as each other. Eight of these make 40 bits. */
-const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
 /** Only links that still work count, so whoever reaches the cap has that many good ones in their inbox. */
 const MAX_LIVE_LINKS = 5;
 
-function randomCode(): string {
-  return Array.from({ length: 8 }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+export function requireMailer({ mailer }: Dependencies): void {
+  if (mailer) return;
+  throw new ApiError('mail_unavailable', 'This portal cannot send e-mail yet. Please contact your firm.');
 }
 
 async function isAtCap(tx: Tx, purpose: LinkPurpose, email: string): Promise<boolean> {
   return (await liveLinks(tx, tx.now, purpose, { email })).length >= MAX_LIVE_LINKS;
 }
 
-async function envelopeFor(tx: Tx, to: string): Promise<{ to: string; firmName: string }> {
+export async function envelopeFor(tx: Tx, to: string): Promise<{ to: string; firmName: string }> {
   return { to, firmName: (await findFirm(tx.db))?.name || 'Client portal' };
 }
 
@@ -36,6 +35,16 @@ export async function sendSignInLink(
   const code = randomCode();
   const link = oneTimeLink(portalUrl, 'signIn', await issueLink(tx, 'signIn', email, { code, deviceSecret }));
   await queueMail(tx, signInLetter(await envelopeFor(tx, email), link, code), LINK_LIFE_MS.signIn);
+}
+
+export async function sendProofCode(tx: Tx, user: User): Promise<void> {
+  if (await findPasswordHash(tx.db, user.email)) {
+    throw new ApiError('conflict', 'You have a password, so enter that instead.');
+  }
+  if (await isAtCap(tx, 'proof', user.email)) return;
+  const code = randomCode();
+  await issueLink(tx, 'proof', user.email, { code });
+  await queueMail(tx, proofLetter(await envelopeFor(tx, user.email), user, code), LINK_LIFE_MS.proof);
 }
 
 /** An unknown address takes the same steps and the same time. Only its letter differs, and holds no link. */

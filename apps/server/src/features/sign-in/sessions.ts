@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@portal/contract';
+import type { Caller } from '../../core/access';
 import { type AuditEntry, audit } from '../../core/audit';
 import { randomToken } from '../../core/cipher';
 import { MINUTE_MS } from '../../core/clock';
@@ -9,6 +10,7 @@ import { type Tx, transact } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import { USER_COLUMNS } from './credentials';
 import { secretHash } from './one-time-links';
+import { findSecondFactor, isTwoFactorRequired } from './second-factors';
 
 /** For this long the previous token still works, since two tabs may have sent it together. */
 const GRACE_MS = MINUTE_MS;
@@ -18,6 +20,13 @@ export interface Session {
   id: string;
   user: User;
   refreshToken: string;
+}
+
+/** What a request to sign in brings besides its first proof. */
+export interface Arrival {
+  deviceName: string | null;
+  /** Throws unless the person has no second factor, or the request has shown it. */
+  requireSecondFactor(tx: Tx, user: User): Promise<void>;
 }
 
 /** A refresh token is `family.secret`. The family never changes, so reuse of any old token is recognised. */
@@ -30,7 +39,10 @@ function successorOf(keys: Keys, refreshToken: string): string {
   return `${familyOf(refreshToken)}.${keys.hash('refreshRotation', refreshToken)}`;
 }
 
-export async function startSession(tx: Tx, user: User): Promise<Session> {
+/** Every way in ends here, so none can skip the second factor. Its refusal rolls back all that came before. */
+export async function startSession(tx: Tx, user: User, arrival: Arrival): Promise<Session> {
+  await arrival.requireSecondFactor(tx, user);
+  const mustEnrol = (await isTwoFactorRequired(tx.db, user)) && !(await findSecondFactor(tx.db, user.id));
   const id = randomUUID();
   const refreshToken = `${randomToken()}.${randomToken()}`;
   await tx.db
@@ -42,27 +54,41 @@ export async function startSession(tx: Tx, user: User): Promise<Session> {
       tokenHash: secretHash(tx.keys, refreshToken),
       previousTokenHash: null,
       requestHashes: '[]',
+      deviceName: arrival.deviceName,
+      mustEnrol: mustEnrol ? 1 : 0,
       rotatedAt: tx.now.toISOString(),
       createdAt: tx.now.toISOString(),
     })
     .execute();
   await audit(tx, { action: 'session.started', firmId: user.firmId, actorId: user.id, subjectId: id });
+  tx.notices.push({ event: { topic: 'account' }, userIds: [user.id] });
   return { id, user, refreshToken };
 }
 
-/** Ends one of a person's sessions or, with no `sessionId`, all of them. */
+/** Ends one of a person's sessions or, with no `sessionId`, all of them but `keptId`. Resolves to how many. */
 export async function endSessions(
   tx: Tx,
-  { userId, firmId, sessionId }: { userId: string; firmId: string; sessionId?: string },
+  {
+    userId,
+    firmId,
+    sessionId,
+    keptId = '',
+  }: { userId: string; firmId: string; sessionId?: string; keptId?: string },
   action: AuditEntry['action'],
-): Promise<void> {
+): Promise<number> {
   const ended = await tx.db
     .deleteFrom('sessions')
     .where((eb) => eb.and({ userId, id: sessionId }))
+    .where('id', '!=', keptId)
     .returning('id')
     .execute();
   for (const { id } of ended) await audit(tx, { action, firmId, subjectId: id, relatedId: userId });
-  tx.notices.push({ event: null, userIds: [userId] });
+  tx.notices.push({ event: { topic: 'account' }, userIds: [userId] });
+  return ended.length;
+}
+
+export async function endOtherSessions(tx: Tx, { userId, firmId, sessionId }: Caller): Promise<void> {
+  await endSessions(tx, { userId, firmId, keptId: sessionId }, 'session.ended');
 }
 
 /** What to store for a refresh that is allowed. Null when the token's reuse suggests that it was stolen. */
@@ -96,6 +122,7 @@ export async function rotateSession(
   deps: Dependencies,
   token: string,
   requestId: string | undefined,
+  deviceName: string | null,
 ): Promise<Session | null> {
   return transact(deps, null, async (tx) => {
     const session = await tx.db
@@ -119,7 +146,11 @@ export async function rotateSession(
       );
       return null;
     }
-    await tx.db.updateTable('sessions').set(rotation).where('id', '=', session.id).execute();
+    await tx.db
+      .updateTable('sessions')
+      .set({ ...rotation, deviceName: session.deviceName ?? deviceName })
+      .where('id', '=', session.id)
+      .execute();
     return { id: session.id, user, refreshToken: successorOf(tx.keys, token) };
   });
 }

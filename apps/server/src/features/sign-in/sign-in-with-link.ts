@@ -5,12 +5,13 @@ import type { Exchange } from '../../http/handler';
 import { findUserByEmail, markJoined } from './credentials';
 import type { GuessLimits } from './guess-limits';
 import { type Link, liveLinks, requireLink, secretHash, useUpLink } from './one-time-links';
-import { type Session, startSession } from './sessions';
+import { type Arrival, type Session, startSession } from './sessions';
 
 export interface LinkAttempt {
   deps: Dependencies;
   exchange: Exchange;
   codeGuesses: GuessLimits;
+  arrival: Arrival;
 }
 
 function wrongCode(): ApiError {
@@ -22,29 +23,26 @@ function wrongCode(): ApiError {
 }
 
 /** The address is proved by now, so it is safe to say that the firm does not know it. */
-function redeem(deps: Dependencies, link: Link): Promise<Session> {
+function redeem({ deps, arrival }: LinkAttempt, link: Link): Promise<Session> {
   return transact(deps, null, async (tx) => {
     const user = await findUserByEmail(tx.db, link.email);
     if (!user) throw new ApiError('not_invited', 'Your firm has not added you yet');
     await useUpLink(tx, 'signIn', link);
     await markJoined(tx, user);
-    return startSession(tx, user);
+    return startSession(tx, user, arrival);
   });
 }
 
 /** Any of the address's live codes will do, since people mix up two e-mails that arrive together. */
-export async function signInWithCode(
-  { deps, exchange, codeGuesses }: LinkAttempt,
-  email: string,
-  code: string,
-): Promise<Session> {
+export async function signInWithCode(attempt: LinkAttempt, email: string, code: string): Promise<Session> {
+  const { deps, exchange, codeGuesses } = attempt;
   const codeHash = secretHash(deps.keys, code);
   const link = await codeGuesses.guess(exchange, email, async () => {
     const links = await liveLinks(deps, deps.clock.now(), 'signIn', { email });
     return links.find((live) => live.codeHash === codeHash);
   });
   if (!link) throw wrongCode();
-  return redeem(deps, link);
+  return redeem(attempt, link);
 }
 
 /** Mail scanners open links and press buttons, so the token alone gets nothing and uses nothing up. */
@@ -54,7 +52,7 @@ export async function signInWithLink(
 ): Promise<Session> {
   const { deps } = attempt;
   const link = await requireLink(deps, 'signIn', token);
-  if (deviceSecret && secretHash(deps.keys, deviceSecret) === link.deviceHash) return redeem(deps, link);
+  if (deviceSecret && secretHash(deps.keys, deviceSecret) === link.deviceHash) return redeem(attempt, link);
   if (code) return signInWithCode(attempt, link.email, code);
   throw new ApiError('code_needed', 'To sign in on this device, enter the code from the e-mail.');
 }
