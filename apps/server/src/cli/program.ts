@@ -3,6 +3,7 @@ import { CommandError } from '../core/errors';
 import type { CliContext } from './context';
 import { demoCommand } from './demo';
 import { importCommand } from './import';
+import { resetTwoFactorCommand } from './reset-two-factor';
 import { serveCommand } from './serve';
 
 /** Runs `portal` with the arguments after its name, and resolves to the exit code. */
@@ -11,6 +12,7 @@ export async function runPortal(argv: readonly string[], context: CliContext): P
   program.addCommand(serveCommand(context));
   program.addCommand(demoCommand(context));
   program.addCommand(importCommand(context));
+  program.addCommand(resetTwoFactorCommand(context));
 
   for (const command of [program, ...program.commands]) {
     command.exitOverride().configureOutput({

@@ -29,26 +29,34 @@ test('a new name reaches the person’s Personal entity and the staff’s search
 });
 
 describe('changing the password', () => {
-  test.each([true, false])('replaces it, kills old links, and ends other sessions if asked: %s', async (endsOtherSessions) => {
-    const { portal, client, here, there } = await clientOnTwoDevices();
-    await portal.anonymous.call('requestPasswordReset', { body: { email: client.email } });
-    const { token } = await portal.nextMail(client.email);
-    await there.call('requestEmailChange', { body: { ...proof, email: NEW_EMAIL } });
+  test.each([true, false])(
+    'replaces it, kills old links, and ends other sessions if asked: %s',
+    async (endsOtherSessions) => {
+      const { portal, client, here, there } = await clientOnTwoDevices();
+      await portal.anonymous.call('requestPasswordReset', { body: { email: client.email } });
+      const { token } = await portal.nextMail(client.email);
+      await there.call('requestEmailChange', { body: { ...proof, email: NEW_EMAIL } });
 
-    await here.call('changePassword', { body: { ...proof, password, endsOtherSessions } });
+      await here.call('changePassword', { body: { ...proof, password, endsOtherSessions } });
 
-    expect((await there.send('getMe')).status).toBe(endsOtherSessions ? 401 : 200);
-    expect((await here.call('getAccount')).pendingEmail).toBeNull();
-    expect((await portal.nextMail(client.email)).subject).toBe('Your password has been changed');
-    expect((await portal.anonymous.refusal('resetPassword', { body: { token, password } })).code).toBe('link_expired');
-    await expect(newDevice(portal, client.email)).rejects.toThrow('wrong_credentials');
-    await newDevice(portal, client.email, { password });
-  });
+      expect((await there.send('getMe')).status).toBe(endsOtherSessions ? 401 : 200);
+      expect((await here.call('getAccount')).pendingEmail).toBeNull();
+      expect((await portal.nextMail(client.email)).subject).toBe('Your password has been changed');
+      expect((await portal.anonymous.refusal('resetPassword', { body: { token, password } })).code).toBe(
+        'link_expired',
+      );
+      await expect(newDevice(portal, client.email)).rejects.toThrow('wrong_credentials');
+      await newDevice(portal, client.email, { password });
+    },
+  );
 
   test('refuses a weak one, and limits guesses at the current one to that session', async () => {
     const { here, there } = await clientOnTwoDevices({ mail: false });
-    const change = (api, body) => api.send('changePassword', { body: { password, endsOtherSessions: true, ...body } });
-    expect((await change(here, { ...proof, password: 'password12345' })).body.fields.password).toMatch(/too easy/);
+    const change = (api, body) =>
+      api.send('changePassword', { body: { password, endsOtherSessions: true, ...body } });
+    expect((await change(here, { ...proof, password: 'password12345' })).body.fields.password).toMatch(
+      /too easy/,
+    );
     for (let guess = 0; guess < 10; guess++) {
       expect((await change(there, { currentPassword: 'wrong' })).body.code).toBe('wrong_proof');
     }
@@ -60,9 +68,12 @@ describe('changing the password', () => {
     const portal = await openPortal();
     const { email } = await portal.addClient({ hasJoined: false });
     await portal.anonymous.call('requestSignInLink', { body: { email } });
-    const signedIn = await portal.anonymous.call('signInWithCode', { body: { email, code: (await portal.nextMail(email)).code } });
+    const signedIn = await portal.anonymous.call('signInWithCode', {
+      body: { email, code: (await portal.nextMail(email)).code },
+    });
     const api = portal.anonymous.with({ authorization: `Bearer ${signedIn.accessToken}` });
-    const change = (offered) => api.send('changePassword', { body: { password, endsOtherSessions: false, ...offered } });
+    const change = (offered) =>
+      api.send('changePassword', { body: { password, endsOtherSessions: false, ...offered } });
     const askForCode = async () => {
       await api.call('requestProofCode');
       return (await portal.nextMail(email)).code;
@@ -71,7 +82,9 @@ describe('changing the password', () => {
     expect((await change(proof)).body.fields).toHaveProperty('mailCode');
 
     const old = await askForCode();
-    expect((await portal.anonymous.refusal('signInWithCode', { body: { email, code: old } })).code).toBe('wrong_code');
+    expect((await portal.anonymous.refusal('signInWithCode', { body: { email, code: old } })).code).toBe(
+      'wrong_code',
+    );
     portal.clock.advance(10 * MINUTE_MS);
     expect((await change({ mailCode: old })).body.code).toBe('wrong_proof');
 
@@ -105,12 +118,19 @@ describe('changing the address', () => {
     const old = client.email;
     await portal.anonymous.call('requestPasswordReset', { body: { email: old } });
     const { token } = await portal.nextMail(old);
-    expect((await here.refusal('requestEmailChange', { body: { email: NEW_EMAIL } })).code).toBe('wrong_proof');
+    expect((await here.refusal('requestEmailChange', { body: { email: NEW_EMAIL } })).code).toBe(
+      'wrong_proof',
+    );
 
     const confirmation = await codeFor(portal, here, 'New@Example.test');
-    expect((await here.refusal('confirmEmailChange', { body: { code: 'AAAA-AAAA' } })).code).toBe('wrong_code');
+    expect((await here.refusal('confirmEmailChange', { body: { code: 'AAAA-AAAA' } })).code).toBe(
+      'wrong_code',
+    );
     expect((await portal.admin.refusal('confirmEmailChange', confirmation)).code).toBe('wrong_code');
-    expect([(await here.call('getMe')).email, (await here.call('getAccount')).pendingEmail]).toEqual([old, NEW_EMAIL]);
+    expect([(await here.call('getMe')).email, (await here.call('getAccount')).pendingEmail]).toEqual([
+      old,
+      NEW_EMAIL,
+    ]);
 
     expect((await here.call('confirmEmailChange', confirmation)).email).toBe(NEW_EMAIL);
     expect((await portal.nextMail(old)).text).toContain(NEW_EMAIL);
@@ -118,7 +138,9 @@ describe('changing the address', () => {
     await newDevice(portal, NEW_EMAIL);
     // Were the link alive, it would open the account of the next person to have the address.
     await portal.addClient({ email: old, hasJoined: false });
-    expect((await portal.anonymous.refusal('resetPassword', { body: { token, password } })).code).toBe('link_expired');
+    expect((await portal.anonymous.refusal('resetPassword', { body: { token, password } })).code).toBe(
+      'link_expired',
+    );
   });
 
   test.each([
@@ -144,7 +166,9 @@ describe('changing the address', () => {
 
   test('it says so when the portal cannot send mail', async () => {
     const { here } = await clientOnTwoDevices({ mail: false });
-    expect((await here.refusal('requestEmailChange', { body: { ...proof, email: NEW_EMAIL } })).code).toBe('mail_unavailable');
+    expect((await here.refusal('requestEmailChange', { body: { ...proof, email: NEW_EMAIL } })).code).toBe(
+      'mail_unavailable',
+    );
   });
 });
 
@@ -177,7 +201,8 @@ describe('devices', () => {
     ['signing out everywhere else', ({ here }) => here.call('signOutOtherDevices')],
     [
       'signing out there',
-      async ({ here }) => here.call('signOutDevice', { params: { sessionId: (await here.call('listDevices')).items[1].id } }),
+      async ({ here }) =>
+        here.call('signOutDevice', { params: { sessionId: (await here.call('listDevices')).items[1].id } }),
     ],
   ])('check 3: after %s, the next request, refresh and live event are refused', async (_how, end) => {
     const world = await clientOnTwoDevices();
@@ -191,14 +216,18 @@ describe('devices', () => {
     expect((await portal.anonymous.refusal('refreshSession', { body })).status).toBe(401);
     await portal.addObligation({ entityId: client.personalEntityId });
     expect(await ended.closeCode).toBe(LIVE_SIGNED_OUT);
-    expect((await kept.events()).map(({ topic }) => topic)).toEqual(expect.arrayContaining(['account', 'obligations']));
+    expect((await kept.events()).map(({ topic }) => topic)).toEqual(
+      expect.arrayContaining(['account', 'obligations']),
+    );
     expect((await here.call('listDevices')).items).toHaveLength(1);
   });
 
   test('a session from before devices had names carries on, and is named at its next refresh', async () => {
     const { portal, there } = await clientOnTwoDevices();
     const undoMigration = [
-      ...['emailChanges', 'twoFactorFirms', 'recoveryCodes', 'secondFactors'].map((name) => `drop table "${name}"`),
+      ...['emailChanges', 'twoFactorFirms', 'recoveryCodes', 'secondFactors'].map(
+        (name) => `drop table "${name}"`,
+      ),
       ...['deviceName', 'mustEnrol'].map((name) => `alter table sessions drop column "${name}"`),
       "delete from migrations where name = '0009-account-security'",
     ];

@@ -33,10 +33,19 @@ const WAYS_IN = {
   signIn: async (_portal, email) => ({ email, password: TEST_PASSWORD }),
   async signInWithLink(portal, email) {
     const deviceSecret = 'kept-on-this-device';
-    return { deviceSecret, token: (await mailAfter(portal, 'requestSignInLink', { email, deviceSecret })).token };
+    return {
+      deviceSecret,
+      token: (await mailAfter(portal, 'requestSignInLink', { email, deviceSecret })).token,
+    };
   },
-  signInWithCode: async (portal, email) => ({ email, code: (await mailAfter(portal, 'requestSignInLink', { email })).code }),
-  resetPassword: async (portal, email) => ({ password, token: (await mailAfter(portal, 'requestPasswordReset', { email })).token }),
+  signInWithCode: async (portal, email) => ({
+    email,
+    code: (await mailAfter(portal, 'requestSignInLink', { email })).code,
+  }),
+  resetPassword: async (portal, email) => ({
+    password,
+    token: (await mailAfter(portal, 'requestPasswordReset', { email })).token,
+  }),
   // Nobody who has joined is ever sent an invitation, so this one is made by hand.
   acceptInvitation: async (portal, email) => ({
     password,
@@ -59,7 +68,9 @@ describe('no way in skips the second factor', () => {
 
     expect((await portal.anonymous.refusal(name, { body })).code).toBe('second_factor_needed');
     for (const secondFactor of [code(5), 'AAAA-AAAA-AAAA']) {
-      expect((await portal.anonymous.refusal(name, { body: { ...body, secondFactor } })).code).toBe('wrong_code');
+      expect((await portal.anonymous.refusal(name, { body: { ...body, secondFactor } })).code).toBe(
+        'wrong_code',
+      );
     }
     expect(await dumpTables(portal.deps.db)).toEqual(before);
 
@@ -122,7 +133,13 @@ test('turning it on needs the password and a code, ends other sessions, and stor
   const [here, there] = [await newDevice(portal, email), await newDevice(portal, email)];
   const { key, uri, ticket } = await here.call('startTwoFactor');
   const app = URI.parse(uri);
-  expect(app).toMatchObject({ issuer: 'Example & Co', label: email, digits: 6, period: 30, algorithm: 'SHA1' });
+  expect(app).toMatchObject({
+    issuer: 'Example & Co',
+    label: email,
+    digits: 6,
+    period: 30,
+    algorithm: 'SHA1',
+  });
   const body = { ...proof, ticket, code: app.generate({ timestamp: portal.clock.now().getTime() }) };
 
   const fieldsRefused = async (api, change) =>
@@ -147,13 +164,17 @@ test('turning it off, or moving to a new phone, needs both the password and the 
   const newPhone = await enrolmentFor(portal, device);
   expect((await device.refusal('turnOnTwoFactor', newPhone)).code).toBe('second_factor_needed');
   expect((await device.refusal('turnOffTwoFactor', { body: proof })).code).toBe('second_factor_needed');
-  expect((await device.refusal('turnOffTwoFactor', { body: { secondFactor: code() } })).code).toBe('wrong_proof');
+  expect((await device.refusal('turnOffTwoFactor', { body: { secondFactor: code() } })).code).toBe(
+    'wrong_proof',
+  );
 
   await device.call('turnOnTwoFactor', { body: { ...newPhone.body, secondFactor: recoveryCodes[0] } });
   await portal.nextMail(client.email);
   expect([(await signIn(code(1))).status, (await signIn(recoveryCodes[1])).status]).toEqual([400, 400]);
 
-  await device.call('turnOffTwoFactor', { body: { ...proof, secondFactor: authenticatorCode(portal, newPhone.key, 1) } });
+  await device.call('turnOffTwoFactor', {
+    body: { ...proof, secondFactor: authenticatorCode(portal, newPhone.key, 1) },
+  });
   expect((await portal.nextMail(client.email)).subject).toBe('Two-factor sign-in is off');
   expect((await signIn()).body.accessToken).toEqual(expect.any(String));
 });
@@ -171,7 +192,9 @@ describe('a firm that requires it', () => {
     await requireIt(portal.admin);
     expect(await socket.closeCode).toBe(LIVE_SIGNED_OUT);
 
-    const guarded = Object.keys(routes).filter((name) => routes[name].roles !== 'public' && name !== 'signOut');
+    const guarded = Object.keys(routes).filter(
+      (name) => routes[name].roles !== 'public' && name !== 'signOut',
+    );
     const open = [];
     for (const name of guarded) {
       if ((await api.send(name)).body?.code !== 'two_factor_required') open.push(name);
@@ -208,7 +231,9 @@ describe('a firm that requires it', () => {
     const portal = await openPortal({ empty: true });
     const token = new URL(portal.setUpLink).hash.slice(1);
     const details = { firmName: 'Firm', name: 'Admin', email: ADMIN_EMAIL, password, hasSavedKey: true };
-    const { accessToken } = await portal.anonymous.call('finishSetUp', { body: { ...details, token, requiresTwoFactor: true } });
+    const { accessToken } = await portal.anonymous.call('finishSetUp', {
+      body: { ...details, token, requiresTwoFactor: true },
+    });
     const api = portal.anonymous.with({ authorization: `Bearer ${accessToken}` });
     expect((await api.refusal('getMe')).code).toBe('two_factor_required');
   });
@@ -219,7 +244,9 @@ test('an admin resets another person’s second factor with a proof, which signs
   const params = { userId: client.id };
   expect((await portal.admin.refusal('resetTwoFactor', { params, body: {} })).code).toBe('wrong_proof');
   const own = { userId: (await portal.admin.call('getMe')).id };
-  expect((await portal.admin.refusal('resetTwoFactor', { params: own, body: proof })).message).toMatch(/your own/);
+  expect((await portal.admin.refusal('resetTwoFactor', { params: own, body: proof })).message).toMatch(
+    /your own/,
+  );
   expect(await portal.admin.call('getPersonTwoFactor', { params })).toEqual({ isOn: true });
 
   await portal.admin.call('resetTwoFactor', { params, body: proof });
@@ -232,11 +259,16 @@ test('an admin resets another person’s second factor with a proof, which signs
 test('whoever runs the server can reset the only admin’s second factor', async () => {
   const portal = await openPortal();
   await addSecondFactor(portal, (await portal.admin.call('getMe')).id);
-  expect((await portal.runCli(['reset-two-factor', 'nobody@example.test'])).stderr).toMatch(/Nobody has the address/);
+  expect((await portal.runCli(['reset-two-factor', 'nobody@example.test'])).stderr).toMatch(
+    /Nobody has the address/,
+  );
 
   expect((await portal.runCli(['reset-two-factor', ADMIN_EMAIL.toUpperCase()])).exitCode).toBe(0);
 
   expect((await portal.admin.refusal('getMe')).code).toBe('not_signed_in');
   await newDevice(portal, ADMIN_EMAIL);
-  expect(await portal.runCli(['reset-two-factor', ADMIN_EMAIL])).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/does not use/) });
+  expect(await portal.runCli(['reset-two-factor', ADMIN_EMAIL])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/does not use/),
+  });
 });
