@@ -112,8 +112,8 @@ test('Back retraces tabs and tasks', async ({ page, portal }) => {
 
   await link(page, 'Submit VAT return by 7 Aug').click();
   await expect(heading(page, 'Submit VAT return')).toBeVisible();
-  await goTo(page, 'Settings');
-  await expect(heading(page, 'Settings')).toBeVisible();
+  await goTo(page, 'Invoices');
+  await expect(heading(page, 'Invoices')).toBeVisible();
   await page.goBack();
   await expect(heading(page, 'Submit VAT return')).toBeVisible();
   await link(page, 'Dashboard').click();

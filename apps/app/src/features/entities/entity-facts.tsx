@@ -1,5 +1,5 @@
 import type { Entity } from '@portal/contract';
-import { ENTITY_KIND_NAMES, formatDate, formatYearEnd } from '@portal/domain';
+import { ENTITY_KIND_NAMES, formatDate, formatVatNumber, formatYearEnd } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Facts } from '@/ui/section';
 
@@ -17,7 +17,7 @@ export function EntityFacts({ entity }: { entity: Entity }): ReactNode {
         'Company number': entity.companyNumber,
         'Companies House status': entity.registerStatus,
         'Tax reference (UTR)': entity.utr?.replace(/^\d{5}/, '$& '),
-        'VAT number': entity.vatNumber?.replace(/^(\d{3})(\d{4})(\d{2})/, '$1 $2 $3 ').trim(),
+        'VAT number': entity.vatNumber && formatVatNumber(entity.vatNumber),
         'Year end': entity.yearEnd && formatYearEnd(entity.yearEnd),
         Incorporated: entity.incorporatedOn && formatDate(entity.incorporatedOn),
         'Last accounts to': entity.lastAccountsTo && formatDate(entity.lastAccountsTo),

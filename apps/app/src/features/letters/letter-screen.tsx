@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
+import { NextStep } from '../onboarding/next-step';
 import { useFollowEntity } from '../switcher/follow-entity';
 import { Downloads } from './downloads';
 import { LetterToSign } from './letter-to-sign';
@@ -24,10 +25,12 @@ const ASIDE_WIDTH = 340;
 const PHONE_VIEWER_HEIGHT = 520;
 
 function About({ letter }: { letter: Letter }): ReactNode {
-  const { role } = useIdentity();
+  const { role, userId } = useIdentity();
   const { replacedById, entityId } = letter;
+  const hasSigned = letter.signers.some((signer) => signer.userId === userId && signer.state === 'signed');
   return (
     <Column gap={20}>
+      {hasSigned && letter.kind === 'engagement' && <NextStep afterHref={letterPath(role, letter)} />}
       <Row wrap gap={8}>
         {replacedById && (
           <Button
