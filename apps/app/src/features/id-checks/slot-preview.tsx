@@ -51,9 +51,9 @@ export function UnsentPreview({ entry, title }: { entry: UploadEntry; title: str
 /** A picture of the first page, which opens the whole document. */
 export function SlotPreview({ document, title }: { document: Document; title: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const { currentData: uri } = api.useThumbnailQuery(
-    document.thumbnail === 'ready' ? document.id : skipToken,
-  );
+  // Asking for one that is pending has it drawn at once.
+  const mayHavePicture = document.thumbnail === 'ready' || document.thumbnail === 'pending';
+  const { currentData: uri } = api.useThumbnailQuery(mayHavePicture ? document.id : skipToken);
   return (
     <>
       <Touchable
