@@ -80,9 +80,8 @@ function tables(text: string): string[] {
 
 const INDEXES = [
   'create index "invoicesByEntity" on invoices ("entityId", sequence)',
-  // These two hold only the few open invoices, and all that the sums of what is owed read.
-  `create index "invoicesOwed" on invoices ("firmId", sequence, "dueDate", "balancePence", "entityId")
-    where "balancePence" > 0`,
+  // These two hold only the few open invoices. Any wider, the first loses to the index of them all in SQLite's plans.
+  'create index "invoicesOwed" on invoices ("firmId", sequence) where "balancePence" > 0',
   `create index "invoicesOwedByEntity" on invoices ("firmId", "entityId", "dueDate", "balancePence")
     where "balancePence" > 0`,
   'create index "invoicesToRefund" on invoices ("firmId", sequence) where "refundDuePence" > 0',

@@ -4,4 +4,4 @@ export { issueDueOf } from './issue-repeats';
 export { recordPayment, setProcessing } from './ledger';
 export { createRepeatingInvoice } from './repeating';
 export { selectRepeats } from './repeating-rows';
-export { findInvoice, type InvoiceRow, requireInvoice } from './rows';
+export { type InvoiceRow, requireInvoice } from './rows';

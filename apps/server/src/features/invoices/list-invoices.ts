@@ -13,6 +13,8 @@ import type { Viewer } from './rows';
 
 type Invoices = SelectQueryBuilder<Schema, 'invoices', object>;
 
+const MANY_ENTITIES = 100;
+
 /** The zeros are written out, or the partial indexes could not be used. */
 export const IS_OWED = sql<SqlBool>`"balancePence" > 0`;
 const IS_REFUND_DUE = sql<SqlBool>`"refundDuePence" > 0`;
@@ -44,17 +46,26 @@ function visibleInvoices(db: Database, viewer: Viewer): Invoices {
     : invoices.where('entityId', 'in', db.selectFrom('entities').select('id').where(visibleTo(viewer)));
 }
 
-/** Starts from the few entities or the one number that match, and not from the firm's every invoice. */
-function matchingInvoices(db: Database, viewer: Viewer, search: string): Invoices {
+/** With few entities that match, it is quickest to start from them. With many, the newest invoices soon fill a page. */
+async function matching(db: Database, viewer: Viewer, all: Invoices, search: string): Promise<Invoices> {
   let named = db.selectFrom('entities').select('id').where(visibleTo(viewer));
   for (const word of searchWords(search)) named = named.where(containsWord('searchText', word));
+  const few = await named
+    .where(({ exists, selectFrom }) =>
+      exists(selectFrom('invoices').select('entityId').whereRef('entityId', '=', 'entities.id')),
+    )
+    .limit(MANY_ENTITIES)
+    .execute();
+
   const [, digits] = /^#?(?:inv[\s-]*)?(\d{1,9})$/i.exec(search) ?? [];
-  if (!digits) return db.selectFrom('invoices').where('entityId', 'in', named);
-  const ids = visibleInvoices(db, viewer)
-    .select('id')
-    .where('sequence', '=', Number(digits))
-    .union(db.selectFrom('invoices').select('id').where('entityId', 'in', named));
-  return db.selectFrom('invoices').where('invoices.id', 'in', ids);
+  const numbered = digits ? await all.select('id').where('sequence', '=', Number(digits)).execute() : [];
+  const byNumber = numbered.map(({ id }) => sql<SqlBool>`id = ${id}`);
+  if (few.length === MANY_ENTITIES) {
+    // Joining '' on keeps the database from starting with the entities.
+    return all.where((eb) => eb.or([...byNumber, sql<SqlBool>`"entityId" || '' in ${named}`]));
+  }
+  const byName = few.length > 0 ? [sql<SqlBool>`"entityId" in (${sql.join(few.map(({ id }) => id))})`] : [];
+  return db.selectFrom('invoices').where((eb) => eb.or([...byNumber, ...byName]));
 }
 
 /** With an `entityId`, the caller has checked access to it. */
@@ -76,7 +87,7 @@ export async function listInvoices(
     ? db.selectFrom('invoices').where('entityId', '=', entityId)
     : visibleInvoices(db, viewer);
 
-  let listed = search ? matchingInvoices(db, viewer, search) : all;
+  let listed = search ? await matching(db, viewer, all, search) : all;
   if (search && entityId) listed = listed.where('entityId', '=', entityId);
   if (cursor) listed = listed.where('sequence', '<', Number(cursor));
   const rows = await inTab(listed, tab, today)

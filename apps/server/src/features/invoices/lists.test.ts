@@ -40,6 +40,23 @@ test('lists follow the entity or span the caller’s own, by tab, search and pag
   expect(await client.refusal('listAllInvoices', { query: { cursor: 'x' } })).toMatchObject({ status: 400 });
 });
 
+test('a search that matches a hundred entities finds the same as one that matches few', async () => {
+  const { portal, admin, add } = await openBilling();
+  await add();
+  for (let count = 0; count < 100; count++)
+    await add({ entityId: (await portal.addEntity({ name: 'Unit 1' })).id });
+  await add();
+  await add({
+    entityId: (await portal.addEntity({ name: 'Unit 1', firmId: (await portal.addFirm('Another')).id })).id,
+  });
+  const found = async (search) =>
+    numbersOf(await admin.call('listAllInvoices', { query: { search, limit: 500 } }));
+
+  const units = Array.from({ length: 100 }, (_, index) => 101 - index);
+  expect(await found('unit')).toEqual(units);
+  expect(await found('1')).toEqual([...units, 1]);
+});
+
 test('field fault 20: a void invoice leaves Unpaid, the totals and the aged debt', async () => {
   const { admin, client, add } = await openBilling();
   const invoice = await add(overdueBy(40));
