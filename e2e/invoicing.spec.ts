@@ -19,7 +19,13 @@ import { lookEveryWay } from './look';
 
 const radio = (page, name: string) => page.getByRole('radio', { name, exact: true });
 const tab = (page, name: string) => page.getByRole('tab', { name });
-const dialog = (page) => page.getByRole('dialog').last();
+const dialog = (page) => page.getByRole('dialog');
+const review = (page) => page.getByRole('region', { name: 'The invoice' });
+
+/** The review's button is busy for a moment when it appears. */
+function confirm(page, name: string) {
+  return button(page, name).and(page.locator('[aria-busy="false"]')).click();
+}
 
 async function typeAndEnter(page, ...texts: string[]) {
   for (const typed of texts) {
@@ -88,9 +94,9 @@ test('staff set up the firm, then issue, part pay, reverse, credit, void and exp
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await field(page, 'Description, line 3').press('Enter');
-  await expect(dialog(page)).toContainText('Before VAT£1,534.50VAT 20%£306.90Total£1,841.40');
+  await expect(review(page)).toContainText('Before VAT£1,534.50VAT 20%£306.90Total£1,841.40');
   await lookEveryWay(page, 'invoice-review');
-  await button(page, 'Issue invoice').click();
+  await confirm(page, 'Issue invoice');
   await expect(heading(page, 'INV-0001')).toBeVisible();
 
   await button(page, 'Record a transfer').click();
@@ -122,7 +128,7 @@ test('staff set up the firm, then issue, part pay, reverse, credit, void and exp
   await button(page, 'Copy to a new invoice').click();
   await expect(field(page, 'Billing address')).toHaveValue('2 Sample Road\nExampleton');
   await button(page, 'Review').click();
-  await button(page, 'Issue invoice').click();
+  await confirm(page, 'Issue invoice');
   await expect(heading(page, 'INV-0002')).toBeVisible();
   await button(page, 'Void').click();
   await fill(page, { Reason: 'A duplicate' });
@@ -160,7 +166,7 @@ test('fault 18: typed amounts agree to the penny everywhere, and a lost reply is
   await fill(page, { 'Billing address': '2 Sample Road' });
   await expect(dialog(page)).not.toContainText('VAT');
   await button(page, 'Review').click();
-  await expect(dialog(page)).toContainText('Total£1,255.64');
+  await expect(review(page)).toContainText('Total£1,255.64');
 
   let puts = 0;
   await page.route(/\/api\/invoices\/[^/]+$/, async (route) => {
@@ -168,7 +174,7 @@ test('fault 18: typed amounts agree to the penny everywhere, and a lost reply is
     await route.fetch();
     await route.abort();
   });
-  await button(page, 'Issue invoice').click();
+  await confirm(page, 'Issue invoice');
   await expect.poll(() => puts, { timeout: 15_000 }).toBe(2);
   await expect(link(page, /^INV-/)).toHaveText([/INV-0001.*£1,255\.64/]);
   await link(page, /^INV-0001/).click();
@@ -186,18 +192,18 @@ test('a repeating invoice is started, changed and stopped', async ({ page, porta
   await radio(page, 'Quarterly').click();
   await fill(page, { 'First invoice': '2027-01-14' });
   await button(page, 'Review').click();
-  await button(page, 'Save schedule').click();
+  await confirm(page, 'Save schedule');
   await expect(field(page, 'First invoice')).toHaveAccessibleDescription(/today/i);
   await fill(page, { 'First invoice': '2027-01-15' });
   await button(page, 'Review').click();
-  await button(page, 'Issue and repeat').click();
+  await confirm(page, 'Issue and repeat');
   await expect(link(page, /^INV-0002/)).toContainText('£120.00');
 
   await tab(page, 'Repeating').click();
   await button(page, /^Bookkeeping.*Quarterly, next 15 Apr 2027/).click();
   await fill(page, { 'Price, line 1': '110' });
   await button(page, 'Review').click();
-  await button(page, 'Save schedule').click();
+  await confirm(page, 'Save schedule');
   await expect(button(page, /^Bookkeeping.*next 15 Apr 2027.*£132\.00/)).toBeVisible();
   await lookEveryWay(page, 'repeating-invoices');
   await button(page, /^Stop: Bookkeeping/).click();

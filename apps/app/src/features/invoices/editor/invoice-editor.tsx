@@ -1,6 +1,8 @@
 import { type PricedLines, priceLines, pricingProblem } from '@portal/domain';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { type Form, useForm } from '@/ui/form/use-form';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -11,8 +13,11 @@ import { Totals } from '../priced-lines';
 import { type Draft, draftSchema, type InvoiceDefaults, type StartingDraft, type TypedDraft } from './draft';
 import { DraftFields } from './draft-fields';
 import { EDITOR_WIDTH, LinesEditor } from './lines-editor';
-import { ReviewSheet } from './review-sheet';
+import { consequence, Review } from './review';
 import { readableLines } from './typed-lines';
+
+/** The button that issues appears where "Review" was. It stays busy this long, or a double tap would issue unread. */
+const DOUBLE_TAP_MS = 400;
 
 interface PricingProps {
   form: Form<TypedDraft>;
@@ -80,46 +85,42 @@ export function InvoiceEditor({
 }: InvoiceEditorProps): ReactNode {
   const hasVat = defaults.isVatRegistered;
   const { isWide } = useWidth();
-  const [review, setReview] = useState<{ draft: Draft; changed: Partial<Draft> }>();
-  const form = useForm({
-    schema: draftSchema,
-    defaults: start,
-    async onSubmit(draft, changed) {
-      const problem = pricingProblem(priceLines(draft.lines, hasVat));
-      if (problem) throw new Error(problem);
-      setReview({ draft, changed });
-    },
-  });
-  useFreshStart(form, start);
+  const [reviewed, setReviewed] = useState<Draft>();
 
-  function backWith(error: unknown): void {
-    setReview(undefined);
-    form.showFailure(error);
+  async function review(draft: Draft): Promise<void> {
+    const problem = pricingProblem(priceLines(draft.lines, hasVat));
+    if (problem) throw new Error(problem);
+    Keyboard.dismiss();
+    setReviewed(draft);
+    await new Promise<void>((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
   }
+
+  async function send(draft: Draft, changed: Partial<Draft>): Promise<void> {
+    await onSend(draft, changed).finally(() => setReviewed(undefined));
+    onClose();
+  }
+
+  const form = useForm({ schema: draftSchema, defaults: start, onSubmit: reviewed ? send : review });
+  useFreshStart(form, start);
+  const back = <Button label="Back" isDisabled={form.formState.isSubmitting} onPress={() => setReviewed(undefined)} />;
 
   return (
     <FormSheet
-      title={title}
+      title={reviewed ? 'Check before issuing' : title}
       form={form}
-      submitLabel="Review"
-      secondary={<TotalInView form={form} hasVat={hasVat} />}
-      dialogWidth={EDITOR_WIDTH}
+      submitLabel={reviewed ? consequence(reviewed, defaults).label : 'Review'}
+      secondary={reviewed ? back : <TotalInView form={form} hasVat={hasVat} />}
+      dialogWidth={reviewed ? undefined : EDITOR_WIDTH}
       onClose={onClose}
     >
-      {children}
-      <LinesEditor form={form} hasVat={hasVat} autoFocus={isWide} onDone={form.submit} />
-      <RunningTotals form={form} hasVat={hasVat} />
-      <Divider />
-      <DraftFields form={form} hasVat={hasVat} isRunning={start.interval !== 'once'} />
-      {review && (
-        <ReviewSheet
-          draft={review.draft}
-          priced={priceLines(review.draft.lines, hasVat)}
-          defaults={defaults}
-          onConfirm={() => onSend(review.draft, review.changed).then(onClose, backWith)}
-          onBack={() => setReview(undefined)}
-        />
-      )}
+      {reviewed && <Review draft={reviewed} defaults={defaults} />}
+      <Column gap={16} style={reviewed && { display: 'none' }}>
+        {children}
+        <LinesEditor form={form} hasVat={hasVat} autoFocus={isWide} onDone={form.submit} />
+        <RunningTotals form={form} hasVat={hasVat} />
+        <Divider />
+        <DraftFields form={form} hasVat={hasVat} isRunning={start.interval !== 'once'} />
+      </Column>
     </FormSheet>
   );
 }
