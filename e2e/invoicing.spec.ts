@@ -211,3 +211,38 @@ test('a repeating invoice is started, changed and stopped', async ({ page, porta
   await expect(heading(page, 'No repeating invoices')).toBeVisible();
   expect((await storedInvoices(portal)).map(({ totalPence }) => totalPence)).toEqual([12_000, 6000]);
 });
+
+test('a transfer above the balance is recorded only as an overpayment, and then refunded', async ({
+  page,
+  portal,
+}) => {
+  const company = await portal.addEntity({ name: 'Alder Ltd' });
+  const invoice = await addInvoice(portal, { entityId: company.id });
+  await signIn(page, ADMIN_EMAIL, { path: `/staff/invoices/${invoice.id}` });
+  await button(page, 'Record a transfer').click();
+  await fill(page, { Amount: '200' });
+  await button(page, 'Record transfer').click();
+  await expect(field(page, 'Amount')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByRole('checkbox', { name: 'The client overpaid, and is owed £50.00 back' }).click();
+  await button(page, 'Record transfer').click();
+  await button(page, 'Record a refund').click();
+  await button(page, 'Record refund').click();
+  await expect(button(page, 'Reverse the refund of £50.00')).toBeVisible();
+  expect(await storedInvoices(portal)).toMatchObject([
+    { status: 'paid', paidPence: 15_000, refundDuePence: 0 },
+  ]);
+});
+
+test('two admins who change the firm’s details at once both keep their changes', async ({ page, portal }) => {
+  await setFirmDetails(portal);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/firm' });
+  await button(page, 'Edit details').click();
+  await radio(page, 'No').click();
+  await setFirmDetails(portal, { accountNumber: '07654321' });
+  await expect(page.getByText('07654321')).toBeAttached();
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toContainText('Someone else changed this');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Not VAT registered')).toBeVisible();
+  await expect(text(page, '07654321')).toBeVisible();
+});

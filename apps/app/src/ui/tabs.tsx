@@ -23,7 +23,9 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
       aria-label={label}
       wrap
       gap={0}
-      style={isWide ? { borderBottomWidth: 1, borderColor: colours.hairline } : { marginVertical: -8 }}
+      style={
+        isWide ? { borderBottomWidth: 1, borderColor: colours.hairline } : { marginTop: -8, marginBottom: -4 }
+      }
     >
       {options.map((option) => {
         const isChosen = option.value === value;

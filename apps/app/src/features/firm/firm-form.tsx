@@ -62,7 +62,12 @@ export function FirmForm({ firm, onClose }: { firm: FirmDetails; onClose(): void
     defaults: asTyped(firm),
     async onSubmit(values, changed) {
       // Only what was changed here goes over what another admin may have saved since.
-      const body = firm.isComplete ? { ...schema.parse(asTyped(firm)), ...changed } : values;
+      // A bank account goes whole, so that one admin's sort code never joins another's account number.
+      const { accountName, sortCode, accountNumber } = values;
+      const account = { accountName, sortCode, accountNumber };
+      const isAccountChanged = Object.keys(account).some((name) => name in changed);
+      const latest = firm.isComplete ? schema.parse(asTyped(firm)) : values;
+      const body = { ...latest, ...changed, ...(isAccountChanged && account) };
       await withVersion((version) => save({ body: { ...body, version } }));
       toast('Firm details saved');
       onClose();

@@ -1,4 +1,5 @@
 import type { FirmDetails } from '@portal/contract';
+import { formatVatNumber } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
@@ -37,7 +38,7 @@ function Details({ firm, onEdit }: { firm: FirmDetails; onEdit(): void }): React
           facts={{
             'Legal name': firm.legalName,
             Address: firm.address.replace(/,?\n/g, ', '),
-            'VAT number': firm.vatNumber ?? 'Not VAT registered',
+            'VAT number': firm.vatNumber ? formatVatNumber(firm.vatNumber) : 'Not VAT registered',
             'Days to pay': String(firm.paymentTermsDays),
             Footer: firm.invoiceFooter,
           }}

@@ -82,7 +82,8 @@ test('the list changes live, an invoice is shared as a PDF, and both open with n
   goOffline();
   openApp('/invoices');
   await screen.findByText(/^Offline/);
-  await tap(new RegExp(`${number}.*£150\\.00`), 'link');
+  await screen.findByText('To pay, on 1 invoice');
+  await tap(number, 'link');
   await screen.findByText('00012345');
 });
 

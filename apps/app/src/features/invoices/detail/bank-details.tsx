@@ -2,7 +2,7 @@ import type { BankAccount, Invoice } from '@portal/contract';
 import { formatPence, plainPounds } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { copyText } from '@/platform/clipboard';
-import { useToast } from '@/state/use-action';
+import { useAction, useToast } from '@/state/use-action';
 import { IconButton } from '@/ui/button';
 import { Divided, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 /** What a bank's app asks for, in its order. Each is copied in the form that its field takes. */
 export function BankDetails({ account, invoice }: { account: BankAccount; invoice: Invoice }): ReactNode {
   const toast = useToast();
+  const { run } = useAction();
   const [copiedId, setCopiedId] = useState<string>();
   const rows = [
     { id: 'Account name', shown: account.accountName },
@@ -21,9 +22,9 @@ export function BankDetails({ account, invoice }: { account: BankAccount; invoic
   ];
 
   async function copy(id: string, text: string): Promise<void> {
-    const isCopied = await copyText(text);
-    setCopiedId(isCopied ? id : undefined);
-    toast(isCopied ? `${id} copied` : 'This could not be copied. Select the text instead.');
+    if (!(await copyText(text))) throw new Error('This could not be copied. Select the text instead.');
+    setCopiedId(id);
+    toast(`${id} copied`);
   }
 
   return (
@@ -42,7 +43,7 @@ export function BankDetails({ account, invoice }: { account: BankAccount; invoic
             <IconButton
               label={`Copy ${id.toLowerCase()}`}
               icon={id === copiedId ? 'check' : 'copy'}
-              onPress={() => copy(id, copied)}
+              onPress={() => run(() => copy(id, copied))}
             />
           </Row>
         )}

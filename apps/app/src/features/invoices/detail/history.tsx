@@ -48,7 +48,7 @@ export function History({ invoice, actionFor }: HistoryProps): ReactNode {
             {({ id: creditNoteId, number, issueDate, reason, totalPence }) => (
               <ListRow
                 title={number}
-                subtitle={`${formatDate(issueDate)} · ${reason}`}
+                subtitle={`${formatDate(issueDate)}\n${reason}`}
                 trailing={<Money strong amount={totalPence} />}
                 action={
                   <DownloadButton

@@ -1,4 +1,4 @@
-import { formatDate, pence } from '@portal/domain';
+import { formatDate, formatVatNumber, pence } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Facts, Section } from '@/ui/section';
@@ -60,7 +60,7 @@ export function Particulars({ invoice }: { invoice: KnownInvoice }): ReactNode {
           Issued: formatDate(issueDate),
           'Tax point': taxPoint !== issueDate && formatDate(taxPoint),
           Due: formatDate(dueDate),
-          'Firm’s VAT number': vatNumber,
+          'Firm’s VAT number': vatNumber && formatVatNumber(vatNumber),
         }}
       />
       {detail && (

@@ -37,7 +37,7 @@ export function Summary({ invoice, children }: { invoice: KnownInvoice; children
           <InvoiceBadge invoice={invoice} today={today} />
         </Row>
         <Text size="small" colour="muted">
-          {isPartLeft ? `Left of ${formatPence(totalPence)}. ${sentence(invoice)}` : sentence(invoice)}
+          {isPartLeft ? `Left to pay of ${formatPence(totalPence)}\n${sentence(invoice)}` : sentence(invoice)}
         </Text>
       </Column>
       {children}

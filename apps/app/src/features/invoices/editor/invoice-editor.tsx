@@ -96,13 +96,22 @@ export function InvoiceEditor({
   }
 
   async function send(draft: Draft, changed: Partial<Draft>): Promise<void> {
-    await onSend(draft, changed).finally(() => setReviewed(undefined));
+    await onSend(draft, changed).catch((error) => {
+      setReviewed(undefined);
+      throw error;
+    });
     onClose();
   }
 
-  const form = useForm({ schema: draftSchema, defaults: start, onSubmit: reviewed ? send : review });
+  const form = useForm({
+    schema: draftSchema,
+    defaults: start,
+    onSubmit: (draft, changed) => (reviewed ? send(reviewed, changed) : review(draft)),
+  });
   useFreshStart(form, start);
-  const back = <Button label="Back" isDisabled={form.formState.isSubmitting} onPress={() => setReviewed(undefined)} />;
+  const back = (
+    <Button label="Back" isDisabled={form.formState.isSubmitting} onPress={() => setReviewed(undefined)} />
+  );
 
   return (
     <FormSheet

@@ -9,7 +9,10 @@ import { Party } from '../detail/particulars';
 import { LineItems, Totals } from '../priced-lines';
 import type { Draft, InvoiceDefaults } from './draft';
 
-function timing(draft: Draft, { today, isVatRegistered }: InvoiceDefaults): Record<string, string | false | null> {
+function timing(
+  draft: Draft,
+  { today, isVatRegistered }: InvoiceDefaults,
+): Record<string, string | false | null> {
   if (draft.interval === 'once') {
     return {
       'Tax point': isVatRegistered && draft.taxPoint !== today && formatDate(draft.taxPoint),
@@ -51,7 +54,13 @@ function takeFocus(view: View | null): void {
 export function Review({ draft, defaults }: { draft: Draft; defaults: InvoiceDefaults }): ReactNode {
   const priced = priceLines(draft.lines, defaults.isVatRegistered);
   return (
-    <View ref={takeFocus} role="region" aria-label="The invoice" tabIndex={0} style={{ gap: 16, outlineWidth: 0 }}>
+    <View
+      ref={takeFocus}
+      role="region"
+      aria-label="The invoice"
+      tabIndex={0}
+      style={{ gap: 16, outlineWidth: 0 }}
+    >
       <Notice tone="accent">{consequence(draft, defaults).warning}</Notice>
       <Card>
         <Row padding={16}>
