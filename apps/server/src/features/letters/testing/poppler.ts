@@ -35,7 +35,7 @@ export async function readByPoppler(bytes: Uint8Array) {
         .split(/^Signature #\d+:$/m)
         .slice(1),
     attachment() {
-      run('pdfdetach', '-save', 1, '-o', join(folder, 'attached'), path);
+      run('pdfdetach', '-savefile', 'Original.pdf', '-o', join(folder, 'attached'), path);
       return readFileSync(join(folder, 'attached'));
     },
   };
