@@ -11,8 +11,8 @@ export const checkoutBrowser = {
   async open(url: string): Promise<void> {
     isOpen = true;
     try {
-      // As part of the app's own task, the link back to the app closes it on Android.
-      await openBrowserAsync(url, { dismissButtonStyle: 'close', createTask: false });
+      // On Android the default is a task of its own, which outlasts a visit to a banking app.
+      await openBrowserAsync(url, { dismissButtonStyle: 'close' });
     } finally {
       isOpen = false;
     }

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '@portal/server/testing';
 import { addBooking } from '../../../server/src/features/bookings/testing/add-booking';
+import { addInvoice } from '../../../server/src/features/invoices/testing/add-invoice';
 import { connectStandIn } from '../../../server/src/features/payments/testing/connect';
 
 // The real server, in a process of its own because Jest's has React Native's globals.
@@ -21,6 +22,7 @@ const commands = {
       .digest('hex');
   },
   addBooking: (options) => addBooking(portal, options),
+  addInvoice: (options) => addInvoice(portal, options),
   connectStripe: () => connectStandIn(portal),
   payAtGateway: portal.gateway.pay,
   holdWebhooks: portal.gateway.holdWebhooks,

@@ -238,3 +238,24 @@ test('the client has documents and reports with thumbnails, and ID that the co-d
   for (const { id } of own) await client.call('getThumbnail', { params: { documentId: id } });
   expect(Math.max(...(await documentsOf('client@demo.test')).map(({ pageCount }) => pageCount))).toBe(6);
 });
+
+test('a checkout outlasts a restart and is paid on the test gateway, and one payment waits for staff', async () => {
+  const data = await scratchFolder();
+  const first = await startDemo({ data, args: ['--clients', '0'] });
+  const before = await first.as('client@demo.test');
+  const [invoice] = (await before.call('listAllInvoices', { query: { tab: 'unpaid' } })).items;
+  const params = { invoiceId: invoice.id };
+  const { url } = await before.call('startCheckout', { params });
+  await first.stop();
+
+  const demo = await startDemo({ data });
+  const page = demo.url + new URL(url).pathname;
+  await fetch(page, { method: 'POST', body: new URLSearchParams({ card: 'approved' }), redirect: 'manual' });
+  const admin = await demo.as('admin@demo.test');
+  await expect
+    .poll(async () => (await admin.call('getInvoice', { params })).status, { timeout: 30_000 })
+    .toBe('paid');
+
+  expect((await admin.call('listMoneyReviews')).items).toMatchObject([{ kind: 'paid_twice' }]);
+  expect(await admin.call('getGateway')).toMatchObject({ isLocal: true });
+});

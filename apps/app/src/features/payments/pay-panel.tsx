@@ -28,7 +28,7 @@ export function PayPanel({ invoice }: { invoice: Payable }): ReactNode {
     : { title: 'Pay by card or wallet', message: `You are paying for ${invoice.entityName}.` };
 
   return (
-    <Card padding={16} gap={12}>
+    <Card padding={20} gap={12}>
       <Column gap={4}>
         <Row wrap justify="space-between" gap={4}>
           <Heading level={2}>{title}</Heading>

@@ -48,7 +48,14 @@ async function openStage() {
   const { id: firmId } = await make.addFirm('Example & Co');
   const [client, staff] = [await make.addClient(), await make.addStaff()];
   const asCaller = ({ id, role }) => ({ sessionId: '', userId: id, firmId, role });
-  return { deps, clock, logged, entityId: client.personalEntityId, client: asCaller(client), staff: asCaller(staff) };
+  return {
+    deps,
+    clock,
+    logged,
+    entityId: client.personalEntityId,
+    client: asCaller(client),
+    staff: asCaller(staff),
+  };
 }
 
 async function books(db, invoiceId) {
@@ -79,7 +86,9 @@ test('in 1,000 interleavings every penny is recorded once, one checkout is live 
 
   async function play(steps) {
     // A run that failed may have left one behind, which would confuse the runs that shrink it.
-    await sql`update "paymentAttempts" set state = 'abandoned' where state in ('creating', 'open', 'confirming')`.execute(db);
+    await sql`update "paymentAttempts" set state = 'abandoned' where state in ('creating', 'open', 'confirming')`.execute(
+      db,
+    );
     const { id: invoiceId } = await addInvoice(stage, { entityId: stage.entityId });
     const { moves, truth, payable, taken, calmDown } = simulate({ ...stage, invoiceId });
     const takenCards = () => taken().map(({ paymentRef, amountPence }) => `${paymentRef} ${amountPence}`);
@@ -88,8 +97,15 @@ test('in 1,000 interleavings every penny is recorded once, one checkout is live 
     async function check() {
       const now = await books(db, invoiceId);
       expect(Math.max(payable().length, now.liveCount), 'live checkouts').toBeLessThanOrEqual(1);
-      expect(now.liveCount, 'a payable checkout is known to be live').toBeGreaterThanOrEqual(payable().length);
-      expect(takenCards().filter((card) => now.cards.includes(card)).sort(), 'payments').toEqual(now.cards);
+      expect(now.liveCount, 'a payable checkout is known to be live').toBeGreaterThanOrEqual(
+        payable().length,
+      );
+      expect(
+        takenCards()
+          .filter((card) => now.cards.includes(card))
+          .sort(),
+        'payments',
+      ).toEqual(now.cards);
       if (last.status === 'paid' || last.status === 'void') {
         expect([now.status, now.paymentRef, now.paidAt]).toEqual([last.status, last.paymentRef, last.paidAt]);
       } else if (now.status !== 'paid' && now.status !== 'void') {
@@ -109,7 +125,11 @@ test('in 1,000 interleavings every penny is recorded once, one checkout is live 
     const sum = (items) => items.reduce((total, { amountPence }) => total + amountPence, 0);
     const reviews = await openReviews(db, invoiceId);
     expect(last.cards, 'every penny that the gateway took').toEqual(takenCards().sort());
-    expect(last).toMatchObject({ liveCount: 0, hasCheckout: 0, paidPence: sum(taken()) + truth.transferredPence });
+    expect(last).toMatchObject({
+      liveCount: 0,
+      hasCheckout: 0,
+      paidPence: sum(taken()) + truth.transferredPence,
+    });
     expect(last.status === 'paid').toBe(last.status !== 'void' && last.paidPence >= 15_000);
     expect(sum(reviews), 'staff are told of every penny too many').toBe(last.refundDuePence);
     if (!truth.hasGatewayCheated) expect(last.refundDuePence, 'paid too much').toBe(0);

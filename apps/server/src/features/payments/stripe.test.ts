@@ -130,3 +130,9 @@ test('with no gateway there is no checkout, and a real portal has no test gatewa
     expect((await fetch(portal.url + path, { method: 'POST' })).status).toBe(404);
   }
 });
+
+test('a portal with the local gateway takes no keys', async () => {
+  const { admin, gateway } = await openPortal({ gateway: 'local' });
+  expect((await admin.refusal('connectStripe', { body: STRIPE_KEYS })).message).toContain('takes no keys');
+  expect(gateway.stripe.forms).toEqual([]);
+});

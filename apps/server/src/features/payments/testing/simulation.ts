@@ -66,7 +66,8 @@ export function simulate({ deps, clock, client, staff, invoiceId }: Stage) {
       () => operation().catch((error) => (error instanceof ApiError ? null : Promise.reject(error))),
       move.waits,
     );
-  const asStaff = (body: object) => ({ caller: staff, params: { invoiceId, paymentId: randomUUID() }, body }) as never;
+  const asStaff = (body: object) =>
+    ({ caller: staff, params: { invoiceId, paymentId: randomUUID() }, body }) as never;
 
   function payable(): LocalSession[] {
     const now = clock.now().toISOString();
