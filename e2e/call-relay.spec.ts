@@ -2,6 +2,7 @@ import { startCoturn } from '../apps/server/src/testing/coturn';
 import { measureCall } from './call-probe';
 import { CALL_BROWSER, expectMediaBothWays, join, openLobbies } from './call-steps';
 import { test as base, button, expect, text } from './fixtures';
+import { lookEveryWay } from './look';
 import { openPathTo } from './network-path';
 
 /** The first try and three more take 32 seconds. */
@@ -43,6 +44,7 @@ test('row 49: with coturn stopped a relayed call says so in a set time, and with
   for (const page of [guest, host]) {
     await expect(text(page, 'The call has lost its connection')).toBeVisible({ timeout: GIVES_UP_WITHIN_MS });
   }
+  await lookEveryWay(guest, 'call-lost');
 
   await coturn.start();
   await button(guest, 'Reconnect').click();

@@ -109,8 +109,11 @@ test.each([
   ['signing out', ({ asClient }) => asClient.call('signOut')],
   [
     'being unlinked',
-    ({ portal, entity, client }) =>
-      portal.admin.call('unlinkClient', { params: { entityId: entity.id, userId: client.id } }),
+    ({ portal, entity, client, booking }) => {
+      // In a call that is running over, since unlinking also cancels a booking that is still to come.
+      portal.clock.set(booking.end);
+      return portal.admin.call('unlinkClient', { params: { entityId: entity.id, userId: client.id } });
+    },
   ],
 ])('%s ends a person’s access, and the other side is told to hang up on them', async (_name, withdraw) => {
   for (const hasSocket of [true, false]) {
