@@ -4,6 +4,7 @@ import { CodeGenerator, type ConfigPlugin, withMainApplication } from 'expo/conf
 const regular = '../../node_modules/@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf';
 const semibold = '../../node_modules/@expo-google-fonts/public-sans/600SemiBold/PublicSans_600SemiBold.ttf';
 const cameraPermission = 'Scan receipts and documents, and be seen in calls with your accountant.';
+const faceIDPermission = 'Unlock the app, if you turn on its lock in Settings.';
 const microphonePermission = 'The microphone is used only in calls with your accountant.';
 
 /** A firm's own settings: see docs/phones.md. */
@@ -103,7 +104,8 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'en-GB' },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],
+    ['expo-local-authentication', { faceIDPermission }],
     '@react-native-community/datetimepicker',
     [
       'expo-image-picker',

@@ -92,6 +92,8 @@ if (Platform.OS === 'android') {
       'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE',
     ]);
@@ -144,6 +146,7 @@ if (Platform.OS === 'ios') {
     expect(info()).toMatchObject({
       UIAppFonts: ['PublicSans_400Regular.ttf', 'PublicSans_600SemiBold.ttf'],
       NSCameraUsageDescription: expect.stringMatching(/^Scan receipts and documents.*calls/),
+      NSFaceIDUsageDescription: expect.stringMatching(/^Unlock the app/),
       NSMicrophoneUsageDescription: expect.stringContaining('only in calls'),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Choose photos of receipts/),
     });

@@ -38,6 +38,7 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
     const { data, error } = await session.call('createLiveTicket', {});
     if (attempt !== latestAttempt) return;
     dispatch(reachabilityChanged(error?.code !== 'unreachable'));
+    if (error?.code === 'two_factor_required') dispatch(api.util.invalidateTags(['account']));
     if (error) return connectLater();
 
     const address = portalAddress.get()?.replace(/^http/, 'ws');

@@ -1,5 +1,6 @@
 import type { InputOf, RouteName, SignedIn } from '@portal/contract';
 import { routes } from '@portal/contract';
+import { deviceName } from '@/platform/device-name';
 import { deviceStorage } from '@/platform/device-storage';
 import { otherTabs } from '@/platform/other-tabs';
 import { randomSecret } from '@/platform/random';
@@ -37,7 +38,7 @@ async function rotate(): Promise<Result<SignedIn | null>> {
   const requestId = deviceStorage.get('refresh-request') ?? randomSecret();
   deviceStorage.set('refresh-request', requestId);
   try {
-    const body = { refreshToken: await refreshToken.read(), requestId };
+    const body = { refreshToken: await refreshToken.read(), requestId, deviceName };
     const { data = null, error } = await send('refreshSession', { body });
     if (error && error.code !== 'not_signed_in') return { error };
     await refreshToken.save(data?.refreshToken);

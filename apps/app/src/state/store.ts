@@ -60,6 +60,7 @@ export function createStore(): AppStore {
       if (identityText(identity) === identityText(before.identity)) return;
       deviceStorage.set('identity', identityText(identity));
       deviceStorage.set('entity', null);
+      deviceStorage.set('app-lock', null);
       if (before.identity) device?.clear(before.hasChosenToLeave);
       if (identity) device = openDeviceData(identity.userId, store, session);
       store.dispatch(identityChanged(identity));

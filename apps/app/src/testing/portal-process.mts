@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '@portal/server/testing';
+import { addSecondFactor, authenticatorCode } from '../../../server/src/features/account/testing/two-factor';
 import { addBooking } from '../../../server/src/features/bookings/testing/add-booking';
 import { addInvoice } from '../../../server/src/features/invoices/testing/add-invoice';
 import { connectStandIn } from '../../../server/src/features/payments/testing/connect';
@@ -21,6 +22,8 @@ const commands = {
       .update(Buffer.from(await reply.arrayBuffer()))
       .digest('hex');
   },
+  addSecondFactor: (userId) => addSecondFactor(portal, userId),
+  authenticatorCode: (key, steps) => authenticatorCode(portal, key, steps),
   addBooking: (options) => addBooking(portal, options),
   addInvoice: (options) => addInvoice(portal, options),
   connectStripe: () => connectStandIn(portal),

@@ -5,6 +5,11 @@ configure({ asyncUtilTimeout: 15_000 });
 
 jest.mock('expo-crypto', () => require('./crypto').expoCrypto);
 
+jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
+  __esModule: true,
+  default: require('./local-authentication').localAuthenticationModule,
+}));
+
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 
 jest.mock('expo-secure-store', () => {

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/ui/screen';
+import { DevicesSection } from './devices-section';
 import { ProfileSection } from './profile-section';
+import { SignInSection } from './sign-in-section';
 import { ThisDeviceSection } from './this-device-section';
 
 export function SettingsScreen(): ReactNode {
   return (
     <Screen title="Settings" maxWidth={720}>
       <ProfileSection />
+      <SignInSection />
+      <DevicesSection />
       <ThisDeviceSection />
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
+import { deviceStorage } from '@/platform/device-storage';
 import { send } from '@/state/transport';
 import { pressNotification } from '@/testing/calls/android-service';
 import { setAppState } from '@/testing/calls/app-state';
 import { capturing, device, stopSharingFromSystem } from '@/testing/calls/device';
+import { screenLock } from '@/testing/local-authentication';
 import { appFetch, openFromMore, portal, realFetch, signIn, tap } from '@/testing/phone';
 import { currentCall } from './current-call';
 import { WebRtcCallService } from './webrtc/webrtc-call-service';
@@ -147,4 +149,22 @@ test('the device check explains a refusal, survives a failed token, and lets go 
 
   await tap('Dashboard', 'link');
   await waitFor(() => expect(capturing()).toEqual([]));
+});
+
+test('the app’s lock covers a call without ending it', async () => {
+  await openCall();
+  await joinBoth();
+  deviceStorage.set('app-lock', 'on');
+  screenLock.authenticate.mockResolvedValue({ success: false, error: 'user_cancel' });
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
+
+  await screen.findByText('Your call is still going.');
+  await hostSees({ isMuted: false, video: 'camera' });
+  expect(sending()).toEqual(['microphone', 'camera']);
+  expect(screen.queryByRole('img', { name: 'Alex Accountant’s camera' })).toBeNull();
+
+  screenLock.authenticate.mockResolvedValue({ success: true });
+  await tap('Unlock');
+  await screen.findByRole('img', { name: 'Alex Accountant’s camera' });
 });

@@ -9,6 +9,7 @@ import { Screen } from '@/ui/screen';
 import { Facts, Section, SectionNote } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
 import { TwoColumns } from '@/ui/two-columns';
+import { TwoFactorPolicy } from '../account/two-factor/firm-policy';
 import { GatewaySettings } from '../payments/gateway-settings';
 import { FirmForm } from './firm-form';
 import { FirmLogo } from './firm-logo';
@@ -72,6 +73,7 @@ function Settings(): ReactNode {
               <>
                 <Details firm={firm} onEdit={() => setIsEditing(true)} />
                 <GatewaySettings />
+                <TwoFactorPolicy />
               </>
             }
             aside={<FirmLogo logoId={firm.logoId} />}

@@ -11,6 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Facts, Section, SectionNote } from '@/ui/section';
 import { Loaded } from '@/ui/states';
+import { PersonTwoFactor } from '../account/two-factor/person-two-factor';
 import { PersonIdCheck } from '../id-checks/person-id-check';
 import { EditPerson } from './edit-person';
 import { InvitationSent } from './invitation-sent';
@@ -116,6 +117,7 @@ export function PersonScreen(): ReactNode {
               />
             </Card>
             {data.role === 'client' && <PersonIdCheck userId={data.id} />}
+            <PersonTwoFactor person={data} />
             <TheirEntities person={data} />
           </>
         )}

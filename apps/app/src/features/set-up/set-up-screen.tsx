@@ -1,5 +1,6 @@
 import { firmSetUp } from '@portal/contract';
 import type { ReactNode } from 'react';
+import { deviceName } from '@/platform/device-name';
 import { useWrite } from '@/state/requests';
 import { CopyBox } from '@/ui/copy-box';
 import { CheckField } from '@/ui/form/choice-fields';
@@ -21,8 +22,15 @@ function SetUpForm({ token, masterKey }: { token: string; masterKey: string }): 
   const enter = useEnter();
   const form = useForm({
     schema: firmSetUp,
-    defaults: { firmName: '', name: '', email: '', password: '', hasSavedKey: false },
-    onSubmit: (values) => finishSetUp({ body: { ...values, token } }).then(enter),
+    defaults: {
+      firmName: '',
+      name: '',
+      email: '',
+      password: '',
+      hasSavedKey: false,
+      requiresTwoFactor: false,
+    },
+    onSubmit: (values) => finishSetUp({ body: { ...values, token, deviceName } }).then(enter),
   });
   return (
     <>
@@ -35,6 +43,12 @@ function SetUpForm({ token, masterKey }: { token: string; masterKey: string }): 
         label="Choose a password"
         kind="newPassword"
         hint={PASSWORD_HINT}
+      />
+      <CheckField
+        form={form}
+        name="requiresTwoFactor"
+        label="Require two-factor sign-in for staff"
+        hint="Recommended. You set up yours next, with an authenticator app on your phone."
       />
       <Divider />
       <Field label="Your encryption key">

@@ -7,6 +7,8 @@ import { useLiveUpdates } from '@/state/live';
 import { useAppSelector } from '@/state/store';
 import { Column } from '@/ui/layout';
 import { useColours, useWidth } from '@/ui/theme';
+import { AppLock } from '../account/lock/app-lock';
+import { EnrolmentGate } from '../account/two-factor/enrolment-gate';
 import { CallBar } from '../calls/call-bar';
 import { ScanRecovery } from '../documents/scan-recovery';
 import { OfflineBanner } from '../offline/offline-banner';
@@ -69,5 +71,11 @@ export function Shell({ side, ...props }: ShellProps & { side: 'client' | 'staff
   const identity = useAppSelector((state) => state.session.identity);
   if (!identity) return <SignInFirst />;
   if (isStaff(identity.role) !== (side === 'staff')) return <GoHome />;
-  return <SignedInShell key={identity.userId} {...props} />;
+  return (
+    <AppLock key={identity.userId}>
+      <EnrolmentGate>
+        <SignedInShell {...props} />
+      </EnrolmentGate>
+    </AppLock>
+  );
 }

@@ -7,24 +7,26 @@ import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Entrance } from './entrance';
 import { NotAdded } from './not-added';
+import { type SignInRequest, useWayIn } from './use-way-in';
 
 const schema = z.object({ code: signInCode });
 
 interface CodeFormProps {
   title: string;
   lead: string;
-  redeem(code: string): Promise<SignedIn>;
+  redeem(code: string): SignInRequest;
   onSignedIn(signedIn: SignedIn): Promise<void>;
   onBack(): void;
 }
 
 export function CodeForm({ title, lead, redeem, onSignedIn, onBack }: CodeFormProps): ReactNode {
   const [isUnknown, setIsUnknown] = useState(false);
+  const { attempt, secondStep } = useWayIn(onSignedIn);
   const form = useForm({
     schema,
     defaults: { code: '' },
     onSubmit: ({ code }) =>
-      redeem(code).then(onSignedIn, (error: ErrorReply) => {
+      attempt(redeem(code)).catch((error: ErrorReply) => {
         if (error.code !== 'not_invited') throw error;
         setIsUnknown(true);
       }),
@@ -37,6 +39,7 @@ export function CodeForm({ title, lead, redeem, onSignedIn, onBack }: CodeFormPr
       <FormFailure form={form} />
       <SubmitButton form={form} label="Sign in" />
       <Button kind="plain" label="Back to sign in" onPress={onBack} />
+      {secondStep}
     </Entrance>
   );
 }

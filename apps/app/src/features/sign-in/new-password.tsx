@@ -6,6 +6,7 @@ import { FormFailure, SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { useEnter } from './use-enter';
+import { useWayIn } from './use-way-in';
 
 export const PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters. Three random words work well.`;
 
@@ -17,11 +18,12 @@ export function NewPassword(props: {
   submitLabel: string;
 }): ReactNode {
   const choose = useWrite(props.route);
-  const enter = useEnter();
+  const { attempt, secondStep } = useWayIn(useEnter());
   const form = useForm({
     schema,
     defaults: { password: '' },
-    onSubmit: ({ password }) => choose({ body: { token: props.token, password } }).then(enter),
+    onSubmit: ({ password }) =>
+      attempt((arrival) => choose({ body: { token: props.token, password, ...arrival } })),
   });
   return (
     <>
@@ -35,6 +37,7 @@ export function NewPassword(props: {
       />
       <FormFailure form={form} />
       <SubmitButton form={form} label={props.submitLabel} />
+      {secondStep}
     </>
   );
 }

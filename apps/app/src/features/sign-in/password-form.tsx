@@ -10,6 +10,7 @@ import { useForm } from '@/ui/form/use-form';
 import { DemoAccounts } from './demo-accounts';
 import { deviceSecret } from './device-secret';
 import { Entrance } from './entrance';
+import { useWayIn } from './use-way-in';
 
 const CODE_LIFE_MS = 10 * 60 * 1000;
 
@@ -31,11 +32,12 @@ export function PasswordForm({
   const session = useSession();
   const signIn = useWrite('signIn');
   const requestLink = useWrite('requestSignInLink');
+  const { attempt, secondStep } = useWayIn(session.begin);
   const [isSending, setIsSending] = useState(false);
   const form = useForm({
     schema: credentials,
     defaults: { email, password: '' },
-    onSubmit: (body) => signIn({ body }).then(session.begin),
+    onSubmit: (values) => attempt((arrival) => signIn({ body: { ...values, ...arrival } })),
   });
 
   async function checkedEmail(): Promise<string | null> {
@@ -85,6 +87,7 @@ export function PasswordForm({
       />
       {onChangeAddress && <Button kind="plain" label="Use another firm’s portal" onPress={onChangeAddress} />}
       {portal?.demo && <DemoAccounts demo={portal.demo} onPick={tryDemo} />}
+      {secondStep}
     </Entrance>
   );
 }

@@ -11,11 +11,13 @@ import { Entrance } from './entrance';
 import { isDeadLink, useLinkToken } from './link-token';
 import { NotAdded } from './not-added';
 import { useEnter } from './use-enter';
+import { useWayIn } from './use-way-in';
 
 /** Nothing is sent until a tap, because mail scanners load links. */
 export function SignInLinkScreen(): ReactNode {
   const token = useLinkToken();
   const enter = useEnter();
+  const { attempt, secondStep } = useWayIn(enter);
   const signInWithLink = useWrite('signInWithLink');
   const [error, setError] = useState<ApiError>();
   const [isBusy, setIsBusy] = useState(false);
@@ -23,7 +25,8 @@ export function SignInLinkScreen(): ReactNode {
 
   async function signIn(): Promise<void> {
     setIsBusy(true);
-    await signInWithLink({ body: { token, deviceSecret: deviceSecret() } }).then(enter, setError);
+    const body = { token, deviceSecret: deviceSecret() };
+    await attempt((arrival) => signInWithLink({ body: { ...body, ...arrival } })).catch(setError);
     setIsBusy(false);
   }
 
@@ -34,7 +37,7 @@ export function SignInLinkScreen(): ReactNode {
       <CodeForm
         title="Type the code from the e-mail"
         lead="You asked for this link on another device or browser, so we need the code that came with it."
-        redeem={(code) => signInWithLink({ body: { token, code } })}
+        redeem={(code) => (arrival) => signInWithLink({ body: { token, code, ...arrival } })}
         onSignedIn={enter}
         onBack={back}
       />
@@ -44,6 +47,7 @@ export function SignInLinkScreen(): ReactNode {
     <Entrance title="Welcome back" lead="One more tap and you are in.">
       {error && <Notice tone="bad">{error.message}</Notice>}
       <Button kind="primary" label="Sign in" isBusy={isBusy} onPress={signIn} />
+      {secondStep}
     </Entrance>
   );
 }

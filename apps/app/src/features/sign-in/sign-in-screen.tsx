@@ -57,7 +57,7 @@ export function SignInScreen(): ReactNode {
       <CodeForm
         title="Check your e-mail"
         lead={`We have sent a link and a code to ${email}. Open the link, or type the code here, within 10 minutes.`}
-        redeem={(code) => signInWithCode({ body: { email, code } })}
+        redeem={(code) => (arrival) => signInWithCode({ body: { email, code, ...arrival } })}
         onSignedIn={session.begin}
         onBack={back}
       />

@@ -20,6 +20,7 @@ const KINDS = {
   /** Not the portal's own, so password managers should neither offer nor save it. */
   filePassword: { ...literal, autoComplete: 'off' },
   code: { ...literal, autoCapitalize: 'characters', autoComplete: 'one-time-code' },
+  digitCode: { ...literal, inputMode: 'numeric', autoComplete: 'one-time-code' },
   reference: { ...literal, autoCapitalize: 'characters', autoComplete: 'off' },
   digits: { ...literal, inputMode: 'numeric', autoComplete: 'off' },
   decimal: { ...literal, inputMode: 'decimal', autoComplete: 'off' },
