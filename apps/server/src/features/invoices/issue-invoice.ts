@@ -81,7 +81,7 @@ export async function issueInvoice(
   const dueDate = draft.dueDate ?? addDays(tx.today, firm.paymentTermsDays);
   if (dueDate < tx.today)
     throw fieldError('dueDate', 'The due date cannot be before today, when it is issued.');
-  // Issuing a VAT invoice itself sets the tax point, so it can be no later (VAT Act 1994, section 6(4)).
+  // Issuing a VAT invoice itself sets the tax point, so it can be no later.
   const taxPoint = draft.taxPoint ?? tx.today;
   if (firm.vatNumber && taxPoint > tx.today) {
     throw fieldError('taxPoint', 'The tax point cannot be after today, when it is issued.');

@@ -1,11 +1,12 @@
 import type { FirmDetails, NewInvoice, Page, RepeatingInvoice } from '@portal/contract';
 import { priceLines, pricingProblem } from '@portal/domain';
+import type { SelectQueryBuilder } from 'kysely';
 import { audit } from '../../core/audit';
 import { notFound } from '../../core/errors';
 import type { Keys } from '../../core/keys';
 import { pageByName } from '../../core/paging';
 import type { Tx } from '../../core/transaction';
-import type { Database, Row } from '../../db/schema';
+import type { Database, Row, Schema } from '../../db/schema';
 import { readFirmDetails } from '../firm';
 import { type Reader, unsealJson } from './rows';
 
@@ -16,7 +17,9 @@ export function contentOf(keys: Keys, row: RepeatRow): RepeatContent {
   return unsealJson(keys, row.id, row.sealedContent);
 }
 
-export function selectRepeats(db: Database) {
+export function selectRepeats(
+  db: Database,
+): SelectQueryBuilder<Schema, 'repeatingInvoices' | 'entities', RepeatRow & { sortName: string }> {
   return db
     .selectFrom('repeatingInvoices')
     .innerJoin('entities', 'entities.id', 'repeatingInvoices.entityId')
