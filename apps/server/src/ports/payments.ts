@@ -30,7 +30,7 @@ export interface OfMoney {
 }
 
 export type Happening =
-  | ({ kind: 'paid' } & OfSession & OfMoney)
+  | ({ kind: 'paid'; invoiceId?: string } & OfSession & OfMoney)
   /** `pending` is a finished form whose method takes time, and `failed` is that method's refusal. */
   | ({ kind: 'pending' | 'failed' | 'expired' } & OfSession)
   /** One card was refused. The session stays open for another. */

@@ -22,7 +22,9 @@ function ofSession(
   const ids = { attemptId: session.client_reference_id, sessionId: session.id };
   if (kind !== 'paid') return { kind, ...ids };
   const money = session.payment_status === 'paid' && moneyOf(session, session.amount_total);
-  return money ? { kind, ...ids, ...money } : { kind: 'pending', ...ids };
+  return money
+    ? { kind, invoiceId: session.metadata?.invoiceId, ...ids, ...money }
+    : { kind: 'pending', ...ids };
 }
 
 function outcomeOf({ status }: Stripe.Dispute): 'won' | 'lost' {

@@ -19,7 +19,7 @@ function tables(text: string): string[] {
       ordinal integer not null,
       "firmId" ${text} not null references firms,
       "entityId" ${text} not null references entities,
-      "userId" ${text} not null references users,
+      "userId" ${text} references users,
       "gatewayId" ${text} not null,
       state ${text} not null,
       "amountPence" integer not null,

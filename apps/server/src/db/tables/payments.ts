@@ -24,7 +24,8 @@ interface PaymentAttemptsTable {
   ordinal: number;
   firmId: string;
   entityId: string;
-  userId: string;
+  /** Null, with an `ordinal` below 1, for one that was known only to the gateway. */
+  userId: string | null;
   /** A row of `stripeAccounts`, or `local`. */
   gatewayId: string;
   state: 'creating' | 'open' | 'confirming' | 'succeeded' | 'expired' | 'failed' | 'abandoned';

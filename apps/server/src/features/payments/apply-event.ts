@@ -6,6 +6,7 @@ import { type Attempt, findAttempt, isLive, liveAttempt, updateAttempt } from '.
 import { cancelAttempt } from './close-checkout';
 import type { PaymentDependencies } from './gateways';
 import { adoptEarlyReviews, raiseClawback, raiseReview } from './raise-review';
+import { recoverAttempt } from './recover-attempt';
 
 /** Puts money that the gateway took on the invoice, whatever has become of the invoice meanwhile. */
 export async function creditInvoice(
@@ -59,7 +60,7 @@ async function applyEvent(tx: Tx, gatewayId: string, event: GatewayEvent): Promi
     await raiseClawback(tx, gatewayId, event);
     return;
   }
-  const attempt = await findAttempt(tx.db, event.attemptId);
+  const attempt = (await findAttempt(tx.db, event.attemptId)) ?? (await recoverAttempt(tx, gatewayId, event));
   // A session takes one payment, after which nothing else that is said of it counts.
   if (attempt?.gatewayId !== gatewayId || attempt.paymentRef) return;
   if (event.kind === 'declined') {

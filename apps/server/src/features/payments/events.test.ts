@@ -83,6 +83,20 @@ describe.each(GATEWAY_KINDS)('events from the %s gateway', (kind) => {
     expect(await reviews()).toMatchObject([{ kind: 'refund' }]);
   });
 
+  test('a payment that a restored backup has never heard of is found at start, and closes the newer checkout', async () => {
+    const { portal, gateway, start, invoice } = await openPayingPortal(kind);
+    gateway.holdWebhooks();
+    const forgotten = await start();
+    await portal.deps.db.deleteFrom('paymentAttempts').execute();
+    const newer = await start();
+    const { paymentRef } = await gateway.pay(forgotten);
+
+    await portal.restart();
+    await gateway.releaseWebhooks();
+    expect(await invoice()).toMatchObject({ status: 'paid', paymentRef, paidPence: 15_000 });
+    expect(gateway.sessionAt(newer).status).toBe('expired');
+  });
+
   test('a method that takes time is never timed out, and its failure frees the invoice', async () => {
     const { gateway, start, claim, invoice, stage, passMinutes } = await openPayingPortal(kind);
     const url = await start();
@@ -107,7 +121,9 @@ describe.each(GATEWAY_KINDS)('events from the %s gateway', (kind) => {
     expect(await gateway.post({ ...signed, body: '' })).toBe(400);
     expect(await gateway.post({ ...signed, body: signed.body.replace('15000', '15001') })).toBe(400);
     expect(await gateway.deliver({ ...event, id: 'evt_1', sessionId: 'cs_other' })).toBe(204);
-    expect(await gateway.deliver({ ...event, id: 'evt_2', attemptId: 'not-ours' })).toBe(204);
+    expect(
+      await gateway.deliver({ ...event, id: 'evt_2', attemptId: 'not-ours', invoiceId: 'not-ours' }),
+    ).toBe(204);
     portal.clock.advance(301_000);
     expect(await gateway.post(signed)).toBe(400);
     expect(await invoice()).toMatchObject({ status: 'processing', payments: [] });

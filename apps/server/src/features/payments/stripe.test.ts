@@ -3,6 +3,7 @@ import { stripeEvent } from '../../ports/testing/stripe-objects';
 import { STRIPE_KEYS } from '../../testing';
 import { dumpTables } from '../../testing/dump';
 import { openPortal } from '../../testing/vitest';
+import { addInvoice } from '../invoices/testing/add-invoice';
 import { openPayingPortal } from './testing/paying';
 
 async function storedKeyCount({ deps }) {
@@ -78,6 +79,24 @@ test('events of the other mode, of a connected account or of another kind are an
   expect((await invoice()).status).toBe('processing');
   await send({ type: 'checkout.session.async_payment_succeeded' });
   expect((await invoice()).status).toBe('paid');
+});
+
+test('a payment to one firm’s account never pays another firm’s invoice', async () => {
+  const { portal, gateway } = await openPayingPortal('stripe');
+  const entity = await portal.addEntity({ firmId: (await portal.addFirm('Another Firm')).id });
+  const { id: invoiceId } = await addInvoice(portal, { entityId: entity.id });
+  const money = { paymentRef: 'pi_1', amountPence: 15_000, currency: 'GBP' };
+  gateway.holdWebhooks();
+
+  const event = gateway.ledger.record({
+    kind: 'paid',
+    attemptId: 'unknown',
+    sessionId: 'cs_1',
+    invoiceId,
+    ...money,
+  });
+  expect(await gateway.deliver(event)).toBe(204);
+  expect(await portal.deps.db.selectFrom('invoicePayments').selectAll().execute()).toEqual([]);
 });
 
 test('new keys for the same account keep a checkout alive, even if its webhook has the old signature', async () => {

@@ -58,9 +58,9 @@ export class Ledger {
   pay(session: LocalSession): OfMoney | null {
     if (session.status !== 'open') return null;
     session.status = 'complete';
-    const { attemptId, amountPence } = session.request;
+    const { attemptId, invoiceId, amountPence } = session.request;
     const money = { paymentRef: localId('pi'), amountPence, currency: 'GBP' };
-    this.record({ kind: 'paid', attemptId, sessionId: session.id, ...money });
+    this.record({ kind: 'paid', attemptId, invoiceId, sessionId: session.id, ...money });
     return money;
   }
 

@@ -44,8 +44,9 @@ function bodyOf(event: GatewayEvent): EventBody {
   } as const;
   switch (event.kind) {
     case 'paid': {
-      const { paymentRef, amountPence, currency } = event;
+      const { paymentRef, amountPence, currency, invoiceId } = event;
       const money = {
+        metadata: invoiceId ? { invoiceId } : null,
         payment_intent: paymentRef,
         amount_total: amountPence,
         currency: currency.toLowerCase(),
