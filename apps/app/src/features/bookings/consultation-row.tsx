@@ -4,7 +4,7 @@ import { DateLeaf } from '@/ui/date-leaf';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { useWidth } from '@/ui/theme';
+import { useColours, useWidth } from '@/ui/theme';
 import { BookingBadge, type BookingProps, standingOf, useJoin } from './standing';
 import { useSide } from './use-side';
 import { spanWords } from './when';
@@ -14,6 +14,7 @@ export function ConsultationRow({ isCurrent, ...props }: BookingProps & { isCurr
   const side = useSide();
   const join = useJoin(props);
   const { isWide } = useWidth();
+  const { accentWash } = useColours();
   const who = [
     side.isOwn(booking) ? side.otherIn(booking) : `${booking.clientName} with ${booking.accountantName}`,
     booking.entityName !== booking.clientName && booking.entityName,
@@ -24,7 +25,7 @@ export function ConsultationRow({ isCurrent, ...props }: BookingProps & { isCurr
     </Text>
   );
   return (
-    <>
+    <Column style={isCurrent && { backgroundColor: accentWash }}>
       <ListRow
         href={side.pathOf(booking)}
         isCurrent={isCurrent}
@@ -55,6 +56,6 @@ export function ConsultationRow({ isCurrent, ...props }: BookingProps & { isCurr
           {join.button}
         </Row>
       )}
-    </>
+    </Column>
   );
 }
