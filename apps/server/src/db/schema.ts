@@ -67,6 +67,10 @@ export interface Schema
     sortName: string;
     searchText: string;
     createdAt: Timestamp;
+    /** Set while they are deactivated, and once their account is deleted. */
+    leftAt: Timestamp | null;
+    /** From then `email` holds only the id, which is no address. */
+    deletedAt: Timestamp | null;
   };
   /** A person has a row here once they have joined. */
   credentials: { userId: string; passwordHash: string | null; joinedAt: Timestamp };
@@ -119,6 +123,10 @@ export interface Schema
     version: number;
     /** Raised by a trigger whenever one of the entity's obligations or their documents changes, in any process. */
     obligationsRevision: Generated<number>;
+    /** When the engagement ended, which starts the retention clock. */
+    endedOn: CalendarDate | null;
+    /** When its records were deleted. The row stays for its invoices and the audit log. */
+    erasedOn: CalendarDate | null;
     createdAt: Timestamp;
   };
   entityClients: { entityId: string; userId: string };

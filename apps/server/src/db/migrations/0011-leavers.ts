@@ -1,5 +1,14 @@
 import type { Engine } from '../schema';
 
-export function leavers(_engine: Engine): string[] {
-  return [];
+export function leavers(engine: Engine): string[] {
+  const text = engine === 'postgres' ? 'text collate "C"' : 'text';
+  return [
+    `alter table users add column "leftAt" ${text}`,
+    `alter table users add column "deletedAt" ${text}`,
+    `alter table entities add column "endedOn" ${text}`,
+    `alter table entities add column "erasedOn" ${text}`,
+    'create index "endedEntities" on entities ("firmId", "endedOn") where "endedOn" is not null',
+    `create table "stoppedObligations" (
+      "obligationId" ${text} primary key references obligations on delete cascade)`,
+  ];
 }

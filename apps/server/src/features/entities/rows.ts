@@ -38,6 +38,8 @@ type FactColumns = Omit<
   | 'accountantId'
   | 'registerReading'
   | 'version'
+  | 'endedOn'
+  | 'erasedOn'
   | 'obligationsRevision'
   | 'createdAt'
 >;

@@ -65,6 +65,8 @@ export async function insertEntity(
     registerReading: null,
     version: 1,
     obligationsRevision: 0,
+    endedOn: null,
+    erasedOn: null,
     createdAt: tx.now.toISOString(),
   };
   await tx.db.insertInto('entities').values(row).execute();
