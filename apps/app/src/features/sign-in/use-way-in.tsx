@@ -3,8 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { deviceName } from '@/platform/device-name';
 import type { ApiError } from '@/state/transport';
-import { FormSheet } from '@/ui/form/form-sheet';
+import { FormFailure, SubmitButton } from '@/ui/form/submit';
 import { useForm } from '@/ui/form/use-form';
+import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { SecondFactorField } from './second-factor-field';
 
@@ -20,18 +21,18 @@ function SecondStep(props: { onCode(code: string): Promise<void>; onClose(): voi
     onSubmit: (values) => props.onCode(values.secondFactor),
   });
   return (
-    <FormSheet
+    <Sheet
       title="One more step"
-      form={form}
-      submitLabel="Continue"
+      footer={<SubmitButton form={form} label="Continue" />}
       dialogWidth={440}
       onClose={props.onClose}
     >
       <SecondFactorField form={form} autoFocus />
+      <FormFailure form={form} />
       <Text size="small" colour="muted">
         Lost your phone and your recovery codes? Your firm can reset this for you.
       </Text>
-    </FormSheet>
+    </Sheet>
   );
 }
 

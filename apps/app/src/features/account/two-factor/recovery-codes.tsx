@@ -33,7 +33,7 @@ export function RecoveryCodesSheet({ codes, onClose }: { codes: string[]; onClos
             centred
             selectable
             figure
-            style={{ minWidth: '45%', flexGrow: 1 }}
+            style={{ flexBasis: '48%', minWidth: 140 }}
           >
             {code}
           </Text>
