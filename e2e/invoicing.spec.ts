@@ -162,7 +162,11 @@ test('fault 18: typed amounts agree to the penny everywhere, and a lost reply is
   await signIn(page, ADMIN_EMAIL, { path: `/staff/entities/${company.id}/invoices` });
   await button(page, 'New invoice').click();
   await expect(field(page, 'Description, line 1')).toBeFocused();
-  await typeAndEnter(page, 'Filing fee', '', '19.99', 'Postage', '', '1.15', 'Accounts', '', '1,234.50');
+  await typeAndEnter(page, 'Filing fee', '', '19.99', 'A mistake', '', '5', 'Postage', '', '1.15');
+  await button(page, 'Remove line 2').click();
+  await button(page, 'Remove line').click();
+  await field(page, 'Price, line 2').press('Enter');
+  await typeAndEnter(page, 'Accounts', '', '1,234.50');
   await fill(page, { 'Billing address': '2 Sample Road' });
   await expect(dialog(page)).not.toContainText('VAT');
   await button(page, 'Review').click();

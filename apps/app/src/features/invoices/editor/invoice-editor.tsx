@@ -50,19 +50,28 @@ function TotalInView(props: PricingProps): ReactNode {
 }
 
 /** The editor may open on what the device saved. Fields not yet touched follow the fresh values when they come. */
-function useFreshStart(
-  { register, resetField, getFieldState }: Form<TypedDraft>,
-  start: StartingDraft,
-): void {
+function useFreshStart(form: Form<TypedDraft>, start: StartingDraft): void {
+  const { register, resetField, getFieldState, getValues } = form;
   const { billingAddress, dueDate, taxPoint, nextOn, paymentTermsDays } = start;
   useEffect(() => {
     const fresh = { billingAddress, dueDate, taxPoint, nextOn, paymentTermsDays };
     for (const name of Object.keys(fresh) as (keyof typeof fresh)[]) {
+      if (getValues(name) === fresh[name] || getFieldState(name).isDirty) continue;
       // A field that has not been on show is otherwise unknown to the form.
       register(name);
-      if (!getFieldState(name).isDirty) resetField(name, { defaultValue: fresh[name] });
+      resetField(name, { defaultValue: fresh[name] });
     }
-  }, [billingAddress, dueDate, taxPoint, nextOn, paymentTermsDays, register, resetField, getFieldState]);
+  }, [
+    billingAddress,
+    dueDate,
+    taxPoint,
+    nextOn,
+    paymentTermsDays,
+    register,
+    resetField,
+    getFieldState,
+    getValues,
+  ]);
 }
 
 interface InvoiceEditorProps {

@@ -1,5 +1,5 @@
 import { priceLines, VAT_RATE_LABELS, VAT_RATES } from '@portal/domain';
-import { type ReactNode, useId } from 'react';
+import { memo, type ReactNode, type RefObject, useId } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from '@/ui/button';
@@ -34,14 +34,20 @@ interface LineProps {
   index: number;
 }
 
-interface Keys {
-  /** The line's inputs, for the editor to focus. */
-  onInput(part: LinePart, input: TextInput | null): void;
-  onEnter(part: LinePart): void;
+export interface LineEvents {
+  /** Hands over an input, for the editor to focus. */
+  onInput(index: number, part: LinePart, input: TextInput | null): void;
+  onEnter(index: number, part: LinePart): void;
+  onRemove(index: number): void;
 }
 
-function LineInput(props: LineProps & Keys & { part: LinePart; autoFocus?: boolean }): ReactNode {
-  const { control, index, part } = props;
+interface InputProps extends LineProps {
+  /** In a ref, so that a line is not drawn again each time the editor is. */
+  events: RefObject<LineEvents>;
+}
+
+function LineInput(props: InputProps & { part: LinePart; autoFocus?: boolean }): ReactNode {
+  const { control, index, part, events } = props;
   const { field, fieldState } = useController({ control, name: `lines.${index}.${part}` });
   const { label, input } = PARTS[part];
   const noteId = useId();
@@ -51,7 +57,7 @@ function LineInput(props: LineProps & Keys & { part: LinePart; autoFocus?: boole
         {...input}
         ref={(node) => {
           field.ref(node);
-          props.onInput(part, node);
+          events.current.onInput(index, part, node);
         }}
         aria-label={`${label}, line ${index + 1}`}
         aria-invalid={fieldState.invalid}
@@ -67,7 +73,7 @@ function LineInput(props: LineProps & Keys & { part: LinePart; autoFocus?: boole
         onChangeText={field.onChange}
         // Passing through an empty field is not a mistake yet.
         onBlur={() => field.value && field.onBlur()}
-        onSubmitEditing={() => props.onEnter(part)}
+        onSubmitEditing={() => events.current.onEnter(index, part)}
         style={[useInputStyle(fieldState.invalid), part !== 'desc' && styles.figure]}
       />
     </Field>
@@ -113,21 +119,24 @@ export function LineHeadings({ hasVat }: { hasVat: boolean }): ReactNode {
   );
 }
 
-interface LineRowProps extends LineProps, Keys {
+interface LineRowProps extends InputProps {
   hasVat: boolean;
   autoFocus: boolean;
-  /** Not given for the only line. */
-  onRemove?(): void;
+  canRemove: boolean;
 }
 
 /** One row of a table on a wide screen, and a card on a phone. */
-export function LineRow({ hasVat, autoFocus, onRemove, ...line }: LineRowProps): ReactNode {
+function Line({ hasVat, autoFocus, canRemove, ...line }: LineRowProps): ReactNode {
   const { isWide } = useWidth();
   const desc = <LineInput {...line} part="desc" autoFocus={autoFocus} />;
   const quantity = <LineInput {...line} part="quantity" />;
   const price = <LineInput {...line} part="unitPricePence" />;
-  const remove = onRemove && (
-    <IconButton label={`Remove line ${line.index + 1}`} icon="remove" onPress={onRemove} />
+  const remove = canRemove && (
+    <IconButton
+      label={`Remove line ${line.index + 1}`}
+      icon="remove"
+      onPress={() => line.events.current.onRemove(line.index)}
+    />
   );
 
   if (isWide) {
@@ -160,13 +169,15 @@ export function LineRow({ hasVat, autoFocus, onRemove, ...line }: LineRowProps):
           </Column>
         )}
       </Row>
-      <Row justify="space-between" style={Boolean(remove) && { margin: -12, marginTop: -4, marginRight: 0 }}>
+      <Row justify="space-between" style={canRemove && { margin: -12, marginTop: -4, marginRight: 0 }}>
         <Column>{remove}</Column>
         <LineAmount {...line} />
       </Row>
     </Card>
   );
 }
+
+export const LineRow = memo(Line);
 
 const styles = StyleSheet.create({
   desc: { flex: 1 },

@@ -9,7 +9,7 @@ import { Column, Row } from '@/ui/layout';
 import { Confirm } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useWidth } from '@/ui/theme';
-import { LineHeadings, type LinePart, LineRow, type WithLines } from './line-row';
+import { type LineEvents, LineHeadings, type LinePart, LineRow, type WithLines } from './line-row';
 import { blankLine, isBlank } from './typed-lines';
 
 export const EDITOR_WIDTH = 920;
@@ -34,7 +34,7 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
 
   // The form's own `setFocus` waits a turn, in which a quick typist's next keys land in the old field.
   const inputs = useRef(new Map<string, TextInput | null>()).current;
-  const focus = (index: number, part: LinePart): void => inputs.get(`${fields[index]?.id} ${part}`)?.focus();
+  const focus = (index: number, part: LinePart): void => inputs.get(`${index} ${part}`)?.focus();
 
   function addLine(): void {
     const vatRate = form.getValues(`lines.${fields.length - 1}.vatRate`);
@@ -55,6 +55,14 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
     else setDoomed(index);
   }
 
+  const latest: LineEvents = {
+    onInput: (index, part, input) => inputs.set(`${index} ${part}`, input),
+    onEnter: moveOn,
+    onRemove: removeOrAsk,
+  };
+  const events = useRef(latest);
+  events.current = latest;
+
   return (
     <Field error={form.formState.errors.lines?.message}>
       <Column gap={8}>
@@ -66,9 +74,8 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
             index={index}
             hasVat={hasVat}
             autoFocus={autoFocus && index === 0}
-            onInput={(part, input) => inputs.set(`${id} ${part}`, input)}
-            onEnter={(part) => moveOn(index, part)}
-            onRemove={fields.length > 1 ? () => removeOrAsk(index) : undefined}
+            canRemove={fields.length > 1}
+            events={events}
           />
         ))}
         <Row wrap style={{ rowGap: 4 }}>
