@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { line, newPassword, secret } from './fields';
 import { personDetails } from './people';
-import { EVERYONE, type Route } from './route';
+import { ADMIN, EVERYONE, type Route } from './route';
 import { arrival, signedIn } from './sign-in';
 
 const portal = z.object({
   firmName: z.string().nullable().describe('Null until the firm is set up'),
+  accent: z.string().nullable().describe('The firm’s own colour, as #RRGGBB'),
   canSendMail: z.boolean(),
   demo: z
     .object({
@@ -24,7 +25,26 @@ export const firmSetUp = personDetails.extend({
   requiresTwoFactor: z.boolean().optional().describe('Of all staff, starting with this admin'),
 });
 
+export const accentChoice = z.object({
+  accent: z
+    .string()
+    .trim()
+    .regex(/^#?([\da-f]{3}){1,2}$/i, 'Enter a colour as six letters and digits, such as #1F4E79.')
+    .transform((typed) => typed.replace('#', '').replace(/^(.)(.)(.)$/, '$1$1$2$2$3$3'))
+    .transform((digits) => `#${digits.toUpperCase()}`)
+    .nullable(),
+});
+
 export const portalRoutes = {
+  setAccent: {
+    method: 'PUT',
+    path: '/api/firm/accent',
+    summary: 'Set the firm’s colour, or with null go back to the usual one',
+    roles: ADMIN,
+    body: accentChoice,
+    changes: ['portal'],
+    offline: 'blocked',
+  },
   getHealth: {
     method: 'GET',
     path: '/api/health',

@@ -1,3 +1,5 @@
+export * from './accent';
+export * from './audit-wording';
 export * from './bookings';
 export * from './calls';
 export * from './dates';

@@ -1,5 +1,7 @@
+import { accentColours } from '@portal/domain';
 import { useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
+import { deviceStorage } from '@/platform/device-storage';
 
 const light = {
   page: '#F6F7F5',
@@ -73,6 +75,21 @@ Appearance.addChangeListener(({ colorScheme }) => {
   for (const listener of listeners) listener();
 });
 
+function withAccent(accent: string | null): { accent: string | null; light: Colours; dark: Colours } {
+  const shades = accent ? accentColours(accent) : undefined;
+  return { accent, light: { ...light, ...shades?.light }, dark: { ...dark, ...shades?.dark } };
+}
+
+// Remembered on the device, so that the first paint is already in the firm's colour.
+let themes = withAccent(deviceStorage.get('accent'));
+
+export function showAccent(accent: string | null): void {
+  if (accent === themes.accent) return;
+  themes = withAccent(accent);
+  deviceStorage.set('accent', accent);
+  for (const listener of listeners) listener();
+}
+
 function onThemeChange(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
@@ -83,7 +100,7 @@ export function useIsDark(): boolean {
 }
 
 export function useColours(): Colours {
-  return useIsDark() ? dark : light;
+  return useSyncExternalStore(onThemeChange, () => (isDark ? themes.dark : themes.light));
 }
 
 /** `isWide` has a sidebar, dialogs and tables. `isVeryWide` also sets a list beside its detail. */

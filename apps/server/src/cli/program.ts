@@ -5,6 +5,7 @@ import { demoCommand } from './demo';
 import { importCommand } from './import';
 import { resetTwoFactorCommand } from './reset-two-factor';
 import { serveCommand } from './serve';
+import { verifyCommand } from './verify';
 
 /** Runs `portal` with the arguments after its name, and resolves to the exit code. */
 export async function runPortal(argv: readonly string[], context: CliContext): Promise<number> {
@@ -12,6 +13,7 @@ export async function runPortal(argv: readonly string[], context: CliContext): P
   program.addCommand(serveCommand(context));
   program.addCommand(demoCommand(context));
   program.addCommand(importCommand(context));
+  program.addCommand(verifyCommand(context));
   program.addCommand(resetTwoFactorCommand(context));
 
   for (const command of [program, ...program.commands]) {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, inject, test } from 'vitest';
 import { openPortal } from '../testing/vitest';
-import { findAuditBreak } from './audit';
+import { findAuditBreak } from './audit-chain';
 
 const readLog = ({ deps }) => deps.db.selectFrom('auditLog').selectAll().orderBy('sequence').execute();
 
@@ -56,4 +56,61 @@ test('a row that is altered or removed behind the portal’s back breaks the cha
   expect(await findAuditBreak(db, keys)).toBe(5);
   await db.deleteFrom('auditLog').where('sequence', '=', 2).execute();
   expect(await findAuditBreak(db, keys)).toBe(3);
+});
+
+test('portal verify passes a whole log, and fails once its newest rows are cut off, even after more are written', async () => {
+  const portal = await openPortal();
+  await portal.addClient();
+  const { db } = portal.deps;
+  const count = (await readLog(portal)).length;
+  expect(await portal.runCli(['verify'])).toMatchObject({
+    exitCode: 0,
+    stdout: expect.stringContaining(`${count} rows`),
+  });
+
+  await dropProtection(db);
+  await db.deleteFrom('auditLog').where('sequence', '=', count).execute();
+  const failure = { exitCode: 1, stderr: expect.stringContaining(`row ${count}`) };
+  expect(await portal.runCli(['verify'])).toMatchObject(failure);
+  await db.updateTable('installation').set({ auditSeal: null }).execute();
+  expect(await portal.runCli(['verify'])).toMatchObject(failure);
+  await portal.addClient();
+  expect((await portal.runCli(['verify'])).exitCode).toBe(1);
+});
+
+test('portal verify fails on an edited row, and on a log that was emptied and begun again', async () => {
+  const portal = await openPortal();
+  const { db } = portal.deps;
+  await dropProtection(db);
+  await db.updateTable('auditLog').set({ action: 'x.y' }).where('sequence', '=', 2).execute();
+  expect(await portal.runCli(['verify'])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('row 2'),
+  });
+
+  await db.deleteFrom('auditLog').execute();
+  await db.updateTable('installation').set({ auditSeal: null }).execute();
+  await portal.addClient();
+  expect(await portal.runCli(['verify'])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('row 1'),
+  });
+});
+
+test('a log from before seals still holds, and carries on', async () => {
+  const portal = await openPortal();
+  const { db, keys } = portal.deps;
+  await dropProtection(db);
+  let hash = '';
+  for (const { sequence, at, firmId, actorId, action, subjectId, relatedId } of await readLog(portal)) {
+    hash = keys.hash(
+      'audit',
+      JSON.stringify([hash, sequence, at, firmId, actorId, action, subjectId, relatedId]),
+    );
+    await db.updateTable('auditLog').set({ hash }).where('sequence', '=', sequence).execute();
+  }
+  await db.updateTable('installation').set({ auditSeal: null }).execute();
+  expect(await findAuditBreak(db, keys)).toBeNull();
+  await portal.addClient();
+  expect(await findAuditBreak(db, keys)).toBeNull();
 });

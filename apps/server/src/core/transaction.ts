@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@portal/domain';
 import type { Database } from '../db/schema';
+import { sealChain } from './audit-chain';
 import { todayAt } from './clock';
 import type { Dependencies } from './dependencies';
 import type { Keys } from './keys';
@@ -31,6 +32,7 @@ export async function transact<Result>(
     const now = deps.clock.now();
     const tx: Tx = { db, keys: deps.keys, now, today: todayAt(now), actorId, notices: [], hasJobs: false };
     const result = await work(tx);
+    await sealChain(db, deps.keys);
     if (!deps.onCommit && tx.notices.length > 0) {
       await db
         .updateTable('installation')

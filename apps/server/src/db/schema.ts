@@ -35,8 +35,8 @@ export interface Schema
     LeaverTables,
     CalendarFeedTables {
   migrations: { name: string };
-  /** One row. `outsideWrites` counts commits by commands that ran beside the server. */
-  installation: { id: 1; isDemo: Flag; outsideWrites: number };
+  /** One row. `outsideWrites` counts commits by commands that ran beside the server, and `auditSeal` vouches for the audit log's last row. */
+  installation: { id: 1; isDemo: Flag; outsideWrites: number; auditSeal: string | null };
   dataKeys: { id: string; purpose: string; wrapped: string };
   auditLog: {
     sequence: number;
@@ -57,7 +57,7 @@ export interface Schema
     runAt: Timestamp;
     giveUpAt: Timestamp;
   };
-  firms: { id: string; name: string; createdAt: Timestamp };
+  firms: { id: string; name: string; accent: string | null; createdAt: Timestamp };
   users: {
     id: string;
     firmId: string;

@@ -50,6 +50,7 @@ export const GUARDED_CASES: CasesFor<Routes> = {
   ...leaverCases,
   ...auditLogCases,
   ...calendarFeedCases,
+  setAccent: { rightful: ['admin', 'otherAdmin'], input: () => ({ body: { accent: '#7A1F4E' } }) },
   createLiveTicket: { rightful: SIGNED_IN, input: nothing },
   signOut: { rightful: SIGNED_IN, input: nothing },
   getMe: { rightful: SIGNED_IN, input: nothing },

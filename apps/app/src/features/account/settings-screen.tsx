@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/ui/screen';
+import { CalendarFeedSection } from '../calendar-feed/calendar-feed-section';
 import { DevicesSection } from './devices-section';
 import { ProfileSection } from './profile-section';
 import { SignInSection } from './sign-in-section';
@@ -11,6 +12,7 @@ export function SettingsScreen(): ReactNode {
       <ProfileSection />
       <SignInSection />
       <DevicesSection />
+      <CalendarFeedSection />
       <ThisDeviceSection />
     </Screen>
   );

@@ -11,6 +11,7 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { TwoColumns } from '@/ui/two-columns';
 import { TwoFactorPolicy } from '../account/two-factor/firm-policy';
 import { GatewaySettings } from '../payments/gateway-settings';
+import { FirmAccent } from './firm-accent';
 import { FirmForm } from './firm-form';
 import { FirmLogo } from './firm-logo';
 
@@ -76,7 +77,12 @@ function Settings(): ReactNode {
                 <TwoFactorPolicy />
               </>
             }
-            aside={<FirmLogo logoId={firm.logoId} />}
+            aside={
+              <>
+                <FirmLogo logoId={firm.logoId} />
+                <FirmAccent />
+              </>
+            }
           />
           {isEditing && <FirmForm firm={firm} onClose={() => setIsEditing(false)} />}
         </>

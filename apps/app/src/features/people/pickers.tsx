@@ -18,7 +18,7 @@ interface PickerProps<Item> {
 export function PersonPicker({
   group,
   ...props
-}: PickerProps<Person> & { group: 'clients' | 'staff' }): ReactNode {
+}: PickerProps<Person> & { group?: 'clients' | 'staff' }): ReactNode {
   const [search, setSearch] = useState('');
   const list = useList('listPeople', { query: { search, group, limit } });
   return (

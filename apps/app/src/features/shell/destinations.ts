@@ -52,6 +52,7 @@ export const STAFF_DESTINATIONS: Destinations = {
   others: [
     { route: 'people', href: '/staff/people', label: 'People', icon: 'people' },
     { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'bank', isAdminOnly: true },
+    { route: 'audit-log', href: '/staff/audit-log', label: 'Audit log', icon: 'shield', isAdminOnly: true },
     { route: 'account', href: '/staff/account', label: 'Settings', icon: 'settings' },
   ],
   moreHref: '/staff/more',

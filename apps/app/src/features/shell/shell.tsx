@@ -11,6 +11,7 @@ import { AppLock } from '../account/lock/app-lock';
 import { EnrolmentGate } from '../account/two-factor/enrolment-gate';
 import { CallBar } from '../calls/call-bar';
 import { ScanRecovery } from '../documents/scan-recovery';
+import { useFirmAccent } from '../firm/use-firm-accent';
 import { OfflineBanner } from '../offline/offline-banner';
 import type { Destinations } from './destinations';
 import { GoHome } from './home';
@@ -27,6 +28,7 @@ interface ShellProps {
 
 function SignedInShell({ destinations, header, children: companion }: ShellProps): ReactNode {
   useLiveUpdates();
+  useFirmAccent();
   const { isWide } = useWidth();
   const colours = useColours();
   const Navigation = isWide ? Sidebar : BottomTabs;

@@ -1,1 +1,5 @@
-export type CalendarFeedTables = {};
+import type { Timestamp } from './columns';
+
+export interface CalendarFeedTables {
+  calendarFeeds: { userId: string; tokenHash: string; createdAt: Timestamp };
+}

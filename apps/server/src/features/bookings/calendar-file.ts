@@ -1,3 +1,4 @@
+import type { ICalEventData } from 'ical-generator';
 import { requirePerson } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
 import { type BookingRow, firmNameOf } from './rows';
@@ -17,7 +18,27 @@ export function calendarMethod(row: BookingRow): 'REQUEST' | 'CANCEL' {
   return row.status === 'cancelled' ? 'CANCEL' : 'REQUEST';
 }
 
-/** One event, in UTC, under the booking's own id. It leaves out the topic, since calendars are often shared. */
+/** In UTC, under the booking's own id. It leaves out the topic, since calendars are often shared. */
+export function consultationEvent(
+  row: BookingRow,
+  side: Side,
+  firmName: string,
+  portalUrl: string,
+): ICalEventData {
+  const link = consultationLink(portalUrl, side, row.id);
+  return {
+    id: row.id,
+    sequence: row.sequence,
+    stamp: new Date(row.updatedAt),
+    start: new Date(row.start),
+    end: new Date(row.end),
+    summary: `Consultation with ${side === 'staff' ? row.clientName : `${row.accountantName}, ${firmName}`}`,
+    location: 'Video call in the client portal',
+    description: `Join, or see what it is about: ${link}`,
+    url: link,
+  };
+}
+
 export async function calendarFile(deps: Dependencies, row: BookingRow, side: Side): Promise<string> {
   const { default: ical, ...names } = await import('ical-generator');
   const { db, settings, url } = deps;
@@ -26,23 +47,14 @@ export async function calendarFile(deps: Dependencies, row: BookingRow, side: Si
     await requirePerson(db, row.firmId, row.clientId),
     await requirePerson(db, row.firmId, row.accountantId),
   ];
-  const link = consultationLink(url, side, row.id);
 
   const calendar = ical({
     prodId: '//Client Portal//Consultations//EN',
     method: names.ICalCalendarMethod[calendarMethod(row)],
   });
   calendar.createEvent({
-    id: row.id,
-    sequence: row.sequence,
-    stamp: new Date(row.updatedAt),
-    start: new Date(row.start),
-    end: new Date(row.end),
+    ...consultationEvent(row, side, firmName, url),
     status: names.ICalEventStatus[row.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED'],
-    summary: `Consultation with ${side === 'staff' ? row.clientName : `${row.accountantName}, ${firmName}`}`,
-    location: 'Video call in the client portal',
-    description: `Join, or see what it is about: ${link}`,
-    url: link,
     // The firm, because a calendar ignores an invitation whose organiser is its own owner.
     organizer: { name: quotable(firmName), email: settings.mail?.from ?? 'no-reply@portal.invalid' },
     attendees: people.map(({ name, email }) => ({

@@ -1,3 +1,4 @@
 export { saveAvailability } from './availability';
+export { consultationEvent } from './calendar-file';
 export { cancelBookingsAbout } from './cancel-booking';
-export { type BookingRow, insertBooking, requireBooking } from './rows';
+export { type BookingRow, bookingsSeenBy, insertBooking, requireBooking } from './rows';

@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { ParsedInput, Routes } from '@portal/contract';
 import {
   type CalendarDate,
@@ -13,43 +11,14 @@ import {
 } from '@portal/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../db/schema';
+import { type Batches, csvDownload, inBatches, textCell } from '../../http/csv';
 import type { Download } from '../../http/download';
 import { listDebtors } from './aged-debt';
 import { LISTED_COLUMNS } from './replies';
 
 type Filters = ParsedInput<Routes['exportInvoices']>['query'];
-type Batches = AsyncIterable<string[][]>;
 
 const BATCH_SIZE = 1000;
-
-/** What a spreadsheet would run as a formula, or turn into a number or a date. */
-const NOT_KEPT_AS_TEXT = /^\s*[=+\-@]|^[\d\s.,/:()%£$€e+-]+$/i;
-
-function textCell(text: string): string {
-  return NOT_KEPT_AS_TEXT.test(text) ? `'${text}` : text;
-}
-
-/** The byte order mark tells Excel that it is UTF-8. */
-function csvDownload(fileName: string, header: string[], batches: Batches): Download {
-  async function* text(): AsyncIterable<string> {
-    const { default: Papa } = await import('papaparse');
-    yield `${Papa.BYTE_ORDER_MARK}${Papa.unparse([header])}\r\n`;
-    for await (const rows of batches) if (rows.length > 0) yield `${Papa.unparse(rows)}\r\n`;
-  }
-  return { mime: 'text/csv', fileName, bytes: Readable.from(text(), { objectMode: false }) };
-}
-
-async function* inBatches<Row extends { sequence: number }>(
-  readAfter: (sequence: number) => Promise<Row[]>,
-  toCells: (row: Row) => string[],
-): Batches {
-  let rows = await readAfter(0);
-  for (let last = rows.at(-1); last; last = rows.at(-1)) {
-    yield rows.map(toCells);
-    await yieldToRequests();
-    rows = await readAfter(last.sequence);
-  }
-}
 
 const INVOICE_HEADER = [
   ...['Type', 'Number', 'Client', 'Issue date', 'Tax point', 'Due date', 'Status', 'Net', 'VAT', 'Total'],

@@ -1,7 +1,9 @@
 import type { Portal, portalRoutes } from '@portal/contract';
+import { audit } from '../../core/audit';
 import type { Dependencies } from '../../core/dependencies';
 import { findFirm } from '../../core/firm';
 import type { LiveHub } from '../../core/live';
+import { transact } from '../../core/transaction';
 import { type Handlers, Serialised } from '../../http/handler';
 import { openApiDocument } from '../../http/openapi';
 import { type Proofs, requireLink, type SessionReplies } from '../sign-in';
@@ -31,8 +33,20 @@ export function portalHandlers(
 
     async getPortal() {
       const firm = await findFirm(deps.db);
-      return { firmName: firm?.name || null, canSendMail: deps.mailer !== null, demo };
+      return {
+        firmName: firm?.name || null,
+        accent: firm?.accent ?? null,
+        canSendMail: deps.mailer !== null,
+        demo,
+      };
     },
+
+    setAccent: ({ caller: { userId, firmId }, body: { accent } }) =>
+      transact(deps, userId, async (tx) => {
+        await tx.db.updateTable('firms').set({ accent }).where('id', '=', firmId).execute();
+        await audit(tx, { action: 'firm.colour_changed', firmId, subjectId: firmId });
+        tx.notices.push({ event: { topic: 'portal' }, everyoneOf: firmId });
+      }),
 
     async startSetUp({ body }) {
       await requireLink(deps, 'setUp', body.token);

@@ -1,0 +1,1 @@
+export { revokeCalendarFeed } from './links';

@@ -1,0 +1,33 @@
+const SUBJECTS: Record<string, string> = {
+  entity: 'client',
+  email: 'e-mail address',
+  gateway: 'card gateway',
+  id_check: 'ID check',
+  money_review: 'payment query',
+  obligation: 'deadline',
+  obligations: 'deadlines',
+  booking: 'consultation',
+  twoFactor: 'two-factor sign-in',
+};
+
+/** Where a code's own words would mislead. */
+const SENTENCES: Record<string, string> = {
+  'session.started': 'Signed in',
+  'session.ended': 'Signed out',
+  'session.reused': 'Signed out, as an old sign-in token was used again',
+  'entity.linked': 'Person linked to a client',
+  'entity.unlinked': 'Person unlinked from a client',
+  'entity.assigned': 'Accountant assigned',
+  'document.started': 'Upload started',
+  'document.abandoned': 'Unfinished upload cleared away',
+  'document.held': 'Document held as evidence',
+  'twoFactor.recovered': 'Recovery code used',
+  'twoFactor.renewed': 'Recovery codes renewed',
+};
+
+/** An audit code such as `invoice.payment_recorded`, in plain words. */
+export function describeAuditAction(action: string): string {
+  const [subject = '', event = ''] = action.split('.');
+  const words = SENTENCES[action] ?? `${SUBJECTS[subject] ?? subject} ${event}`.replaceAll('_', ' ');
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
