@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Facts, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { DateLeaf, StandingBadge } from './standing';
+import { DueLeaf, StandingBadge } from './standing';
 
 const DATE_SOURCE_NAMES: Record<DateSource, string> = {
   rule: 'Companies House’s rules',
@@ -38,7 +38,7 @@ export function ObligationFacts({
     <>
       <Card>
         <Row padding={16}>
-          <DateLeaf obligation={obligation} today={today} />
+          <DueLeaf obligation={obligation} today={today} />
           <Column flex={1} gap={4} align="flex-start">
             <Text strong>{`Due ${formatDate(dueDate)}`}</Text>
             <StandingBadge obligation={obligation} today={today} />

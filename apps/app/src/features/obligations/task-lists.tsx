@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { Divided, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Section, SectionNote } from '@/ui/section';
-import { DateLeaf, StandingBadge } from './standing';
+import { DueLeaf, StandingBadge } from './standing';
 
 const DONE_SHOWN_AT_FIRST = 3;
 
@@ -45,7 +45,7 @@ export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }
         isCurrent={pathname === href}
         title={isOpen ? keepDateTogether(taskSentence(obligation, today)) : taskName(obligation)}
         subtitle={obligation.type === 'other' ? undefined : obligation.periodLabel}
-        leading={<DateLeaf obligation={obligation} today={today} />}
+        leading={<DueLeaf obligation={obligation} today={today} />}
         trailing={isRoomy && badge}
         action={isOpen && actionFor?.(obligation)}
       >

@@ -8,6 +8,7 @@ import { Mark } from '@/ui/mark';
 import { usePageTitle } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { useColours, useWidth } from '@/ui/theme';
+import { useFirmAccent } from '../firm/use-firm-accent';
 
 /** The frame of every screen that is seen before signing in. */
 export function Entrance({
@@ -22,6 +23,7 @@ export function Entrance({
   const { isWide } = useWidth();
   const colours = useColours();
   const insets = useSafeAreaInsets();
+  useFirmAccent();
   const firmName = useRead('getPortal', portalAddress.get() ? {} : null).data?.firmName;
   usePageTitle(title);
 
