@@ -11,6 +11,8 @@ interface LongListProps<Item> {
   empty: ReactNode;
   /** Changes when the list shows a new search, which starts it from the top. */
   searchKey: string;
+  /** For rows with nothing to focus, which the keyboard could not otherwise scroll. */
+  hasPlainRows?: boolean;
   children(item: Item): React.JSX.Element;
 }
 
@@ -20,6 +22,7 @@ export function LongList<Item extends { id: string }>({
   header,
   empty,
   searchKey,
+  hasPlainRows,
   children,
 }: LongListProps<Item>): ReactNode {
   const { isWide } = useWidth();
@@ -42,6 +45,7 @@ export function LongList<Item extends { id: string }>({
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"
                 nestedScrollEnabled
+                tabIndex={hasPlainRows ? 0 : undefined}
                 keyboardDismissMode={isWide ? 'none' : 'on-drag'}
                 onEndReached={list.loadMore}
                 onEndReachedThreshold={2}

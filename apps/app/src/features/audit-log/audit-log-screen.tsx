@@ -94,6 +94,7 @@ export function AuditLogScreen(): ReactNode {
             message="Try another person or client, or show all."
           />
         }
+        hasPlainRows
         searchKey={`${personId} ${entityId}`}
       >
         {(record) => <LogRow record={record} />}
