@@ -122,8 +122,9 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
   const proofs = new Proofs(deps);
   const thumbnails = new Thumbnails(deps);
   const payment = paymentFeature(deps, options.payments);
+  const letter = letterFeature(deps);
   const features = {
-    letter: letterFeature(deps),
+    letter,
     idCheck: idCheckFeature(deps),
     firm: firmFeature(deps),
     invoice: invoiceFeature(deps, { closeCheckout: payment.closeCheckout }),
@@ -132,7 +133,7 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     call: callFeature(deps),
     account: accountFeature(deps, proofs),
     notification: notificationFeature(deps),
-    leaver: leaverFeature(deps),
+    leaver: leaverFeature(deps, { proofs, signedCopiesOf: letter.signedCopiesOf }),
     auditLog: auditLogFeature(deps),
     calendarFeed: calendarFeedFeature(deps),
   };

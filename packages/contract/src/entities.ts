@@ -27,6 +27,8 @@ const basics = z.object({
   vatNumber: z.string().nullable(),
   yearEnd: storedDate.nullable().describe('Only its day and month count'),
   registerStatus: z.string().nullable().describe('As Companies House gave it. Null unless imported'),
+  endedOn: storedDate.nullable().describe('When the engagement ended'),
+  erasedOn: storedDate.nullable().describe('When its records were deleted'),
   clientIds: z.array(id),
   clients: z.array(contact),
   accountantId: id.nullable(),
@@ -69,7 +71,7 @@ export const newEntity = optionalFacts.extend({
   kind: z.enum(BUSINESS_KINDS, 'Choose a type of business.'),
 });
 
-export const ENTITY_VIEWS = ['all', 'mine', 'overdue', 'due_soon', 'flagged'] as const;
+export const ENTITY_VIEWS = ['all', 'mine', 'overdue', 'due_soon', 'flagged', 'ended'] as const;
 export type EntityView = (typeof ENTITY_VIEWS)[number];
 
 const params = z.object({ entityId: id });

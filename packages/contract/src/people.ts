@@ -15,6 +15,8 @@ export type User = z.infer<typeof user>;
 
 const person = user.extend({
   hasJoined: z.boolean().describe('False until they accept their invitation or first sign in'),
+  leftAt: timestamp.nullable().describe('When they were deactivated, or deleted their account'),
+  isDeleted: z.boolean().describe('If so, `email` is empty'),
 });
 export type Person = z.infer<typeof person>;
 
@@ -48,7 +50,14 @@ export const peopleRoutes = {
     path: '/api/people',
     summary: 'The firm’s clients and staff by name, searched by name or e-mail address',
     roles: STAFF,
-    query: z.object({ ...pageQuery, search: searchText, group: z.enum(['clients', 'staff']).optional() }),
+    query: z.object({
+      ...pageQuery,
+      search: searchText,
+      group: z
+        .enum(['clients', 'staff', 'left'])
+        .optional()
+        .describe('Those who have left show only under `left`, or in a search with no group'),
+    }),
     output: page(person),
     shows: ['people'],
   },

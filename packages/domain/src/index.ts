@@ -15,6 +15,7 @@ export * from './files';
 export * from './id-checks';
 export * from './identifiers';
 export * from './invoices';
+export * from './leavers';
 export * from './letters';
 export * from './money';
 export * from './obligations';

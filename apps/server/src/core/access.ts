@@ -2,7 +2,7 @@ import { isStaff, type Role } from '@portal/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { compileOnce } from '../db/compile-once';
 import type { Database, Row, Schema } from '../db/schema';
-import { notFound } from './errors';
+import { ApiError, notFound } from './errors';
 
 /** Who is asking, as the database has it now. */
 export interface Caller {
@@ -74,4 +74,16 @@ export async function requirePerson(db: Database, firmId: string, userId: string
     .where('id', '=', userId)
     .where('firmId', '=', firmId)
     .executeTakeFirstOrThrow(notFound);
+}
+
+/** For work that has no place once an engagement is over, such as a new deadline. */
+export function requireEngaged(entity: Row<'entities'>): Row<'entities'> {
+  if (!entity.endedOn) return entity;
+  throw new ApiError('conflict', `The engagement with ${entity.name} has ended. An admin can resume it.`);
+}
+
+/** Nothing new is filed under an entity whose records were deleted, since nothing would delete it in turn. */
+export function requireNotErased(entity: Row<'entities'>): Row<'entities'> {
+  if (!entity.erasedOn) return entity;
+  throw new ApiError('conflict', 'This client’s records have been deleted, so nothing can be added to them.');
 }

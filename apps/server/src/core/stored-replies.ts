@@ -42,3 +42,7 @@ export const deleteOldReplies: NightlyTask = async ({ db, clock }) => {
   const keptSince = timestampAfter(clock.now(), -KEPT_FOR_MS);
   await db.deleteFrom('storedReplies').where('createdAt', '<', keptSince).execute();
 };
+
+export async function deleteRepliesOf({ db }: Tx, userId: string): Promise<void> {
+  await db.deleteFrom('storedReplies').where('userId', '=', userId).execute();
+}

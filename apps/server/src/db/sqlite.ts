@@ -35,6 +35,8 @@ export function openSqlite(file: string, key: Buffer): Database {
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('foreign_keys = ON');
+    // So that erased records do not linger in free pages.
+    sqlite.pragma('secure_delete = ON');
     // Temporary files are not encrypted.
     sqlite.pragma('temp_store = MEMORY');
     sqlite.pragma('cache_size = -32000');

@@ -43,6 +43,11 @@ const VIEWS: Record<EntityView, { label: string; title: string; message: string 
     title: 'None are flagged',
     message: 'A company is flagged when Companies House does not list it as active.',
   },
+  ended: {
+    label: 'Ended',
+    title: 'No engagement has ended',
+    message: 'An admin ends an engagement on the client’s page.',
+  },
 };
 
 export function StaffHomeScreen(): ReactNode {

@@ -7,7 +7,7 @@ import {
   slotFromId,
   spansOverlap,
 } from '@portal/domain';
-import { requireEntity, requirePerson } from '../../core/access';
+import { requireEntity, requireNotErased, requirePerson } from '../../core/access';
 import { ApiError, fieldError, notFound } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import { requireClientMayChange } from './cancel-booking';
@@ -56,7 +56,7 @@ export async function bookSlot(
   { slotId, entityId, topic }: ParsedInput<Routes['createBooking']>['body'],
 ): Promise<BookingRow> {
   const { userId: clientId, firmId } = client;
-  await requireEntity(tx.db, client, entityId);
+  requireNotErased(await requireEntity(tx.db, client, entityId));
   const slot = await requireSlot(tx, firmId, slotId);
   const own = await upcoming(bookingsSeenBy(tx.db, client), tx.now).execute();
 

@@ -57,12 +57,14 @@ export async function calendarFile(deps: Dependencies, row: BookingRow, side: Si
     status: names.ICalEventStatus[row.status === 'cancelled' ? 'CANCELLED' : 'CONFIRMED'],
     // The firm, because a calendar ignores an invitation whose organiser is its own owner.
     organizer: { name: quotable(firmName), email: settings.mail?.from ?? 'no-reply@portal.invalid' },
-    attendees: people.map(({ name, email }) => ({
-      name: quotable(name),
-      email,
-      status: names.ICalAttendeeStatus.ACCEPTED,
-      rsvp: false,
-    })),
+    attendees: people
+      .filter(({ deletedAt }) => !deletedAt)
+      .map(({ name, email }) => ({
+        name: quotable(name),
+        email,
+        status: names.ICalAttendeeStatus.ACCEPTED,
+        rsvp: false,
+      })),
   });
   // The library leaves the last line without its ending.
   return `${calendar.toString()}\r\n`;

@@ -32,6 +32,7 @@ export async function loadDiaries(db: Database, query: DiaryQuery): Promise<(Dia
     .select('name')
     .where('firmId', '=', firmId)
     .where('role', '!=', 'client')
+    .where('leftAt', 'is', null)
     .where('hours', '!=', '[]')
     .$if(Boolean(accountantId), (rows) => rows.where('accountantId', '=', accountantId as string))
     .orderBy('sortName')

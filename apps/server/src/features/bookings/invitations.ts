@@ -7,11 +7,12 @@ import { type Tx, transact } from '../../core/transaction';
 import { calendarFile, calendarMethod, consultationLink, type Side } from './calendar-file';
 import { type BookingRow, firmNameOf } from './rows';
 
-type Change = 'booked' | 'moved' | 'cancelled';
+type Change = 'booked' | 'moved' | 'reassigned' | 'cancelled';
 
 const NEWS: Record<Change, string> = {
   booked: 'is booked for',
   moved: 'has moved to',
+  reassigned: 'was booked with a member of staff who has left. It goes ahead on',
   cancelled: 'is cancelled. It was booked for',
 };
 
@@ -29,12 +30,13 @@ async function invitationFor(
   row: BookingRow,
   change: Change,
   side: Side,
-): Promise<Letter> {
+): Promise<Letter | null> {
   const reader = await requirePerson(
     deps.db,
     row.firmId,
     side === 'client' ? row.clientId : row.accountantId,
   );
+  if (reader.leftAt) return null;
   const other = side === 'client' ? row.accountantName : row.clientName;
   const when = `${formatSpan(row, LONDON)} UK time`;
   const link = consultationLink(deps.url, side, row.id);
@@ -63,7 +65,7 @@ export const invitationsJob: JobKind<{ row: BookingRow; change: Change }> = {
       await invitationFor(deps, row, change, 'staff'),
     ];
     await transact(deps, null, async (tx) => {
-      for (const letter of letters) await queueMail(tx, letter, timeLeftMs(tx, row));
+      for (const letter of letters) if (letter) await queueMail(tx, letter, timeLeftMs(tx, row));
     });
   },
 };

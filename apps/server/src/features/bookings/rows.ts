@@ -113,7 +113,7 @@ export async function updateBooking(
   tx: Tx,
   row: BookingRow,
   action: string,
-  changes: Partial<Pick<BookingRow, 'status' | 'slotId' | 'start' | 'end' | 'sequence'>>,
+  changes: Partial<Pick<BookingRow, 'status' | 'accountantId' | 'slotId' | 'start' | 'end' | 'sequence'>>,
 ): Promise<BookingRow> {
   const columns = { ...changes, updatedAt: tx.now.toISOString() };
   await tx.db.updateTable('bookings').set(columns).where('id', '=', row.id).execute();

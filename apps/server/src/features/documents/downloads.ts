@@ -18,6 +18,7 @@ import {
   updateRow,
 } from './rows';
 import type { Thumbnails } from './thumbnails';
+import type { ZipEntry } from './zip';
 
 async function auditIdentityViews(tx: Tx, person: Person, rows: readonly DocumentRow[]): Promise<void> {
   for (const row of rows.filter(({ category }) => isIdentityCategory(category))) {
@@ -82,4 +83,18 @@ export async function downloadZip(
   });
   const { zipOf } = await import('./zip');
   return zipOf(deps.files, [entity.name, filters.taxYear].filter(Boolean).join(' '), rows);
+}
+
+/** What may leave the firm: nothing firm-only, and nobody's ID. The caller has checked access to the entity. */
+export async function zipForClient(
+  { db, files }: Dependencies,
+  entityId: string,
+  name: string,
+  extras: readonly ZipEntry[],
+): Promise<Download> {
+  const shared = matchingDocuments(db, { role: 'client' }, entityId, {});
+  const rows = await shared.selectAll().orderBy('sequence').execute();
+  const { zipOf } = await import('./zip');
+  const withoutId = rows.filter(({ category }) => !isIdentityCategory(category));
+  return zipOf(files, name, withoutId, extras);
 }

@@ -1,5 +1,8 @@
 export { addDocument } from './add-document';
+export { zipForClient } from './downloads';
+export { eraseDocuments } from './erase-documents';
 export { holdDocument, releaseDocument } from './holds';
+export { removeFiles } from './remove-document';
 export {
   contentPlace,
   type DocumentRow,
@@ -9,3 +12,4 @@ export {
   toDocument,
   toDocuments,
 } from './rows';
+export type { ZipEntry } from './zip';

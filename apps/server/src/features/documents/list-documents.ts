@@ -10,7 +10,7 @@ import { type Person, toDocuments } from './rows';
 /** The finished documents of an entity that match. The caller has checked access to the entity. */
 export function matchingDocuments(
   db: Database,
-  person: Person,
+  person: Pick<Person, 'role'>,
   entityId: string,
   { taxYear, category, search, obligationId }: DocumentFilters,
 ): SelectQueryBuilder<Schema, 'documents', object> {

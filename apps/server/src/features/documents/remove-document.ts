@@ -27,6 +27,11 @@ export const removeFilesJob: JobKind<string[]> = {
   },
 };
 
+/** Once the transaction has committed. */
+export async function removeFiles(tx: Tx, storageKeys: string[]): Promise<void> {
+  if (storageKeys.length > 0) await enqueue(tx, removeFilesJob, storageKeys, KEEP_TRYING_MS);
+}
+
 /** The row stays as a tombstone with nothing personal in it, so that a late retry cannot bring it back. */
 export async function removeDocument(tx: Tx, person: Person, row: DocumentRow): Promise<void> {
   if (!mayChangeDocument(person, ownershipOf(row))) {
@@ -48,7 +53,7 @@ export async function removeDocument(tx: Tx, person: Person, row: DocumentRow): 
   });
   await recordChange(tx, person.firmId, row, 'document.removed');
   const storageKeys = [contentPlace(row).storageKey, thumbnailPlace(row).storageKey];
-  await enqueue(tx, removeFilesJob, storageKeys, KEEP_TRYING_MS);
+  await removeFiles(tx, storageKeys);
 }
 
 /** These leave no tombstone, so a phone that has been away for longer can still start its upload again. */

@@ -1,6 +1,6 @@
 import type { NewDocument } from '@portal/contract';
 import { categoriesFor, isIdentityCategory, isStaff, mayChangeDocument } from '@portal/domain';
-import { requireEntity, requirePerson } from '../../core/access';
+import { requireEntity, requireNotErased, requirePerson } from '../../core/access';
 import { ApiError, fieldError, notFound, requireVersion } from '../../core/errors';
 import { fold } from '../../core/search';
 import type { Tx } from '../../core/transaction';
@@ -30,6 +30,7 @@ async function checkedColumns(tx: Tx, person: Person, details: Details, ownerId:
     throw new ApiError('forbidden', 'Only your accountant can keep a document firm-only.');
   }
   const entity = await requireEntity(tx.db, person, entityId);
+  if (!isIdentityCategory(category)) requireNotErased(entity);
   if (isIdentityCategory(category) && entity.kind !== 'personal') {
     throw fieldError(
       'entityId',

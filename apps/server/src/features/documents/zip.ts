@@ -27,8 +27,33 @@ function uniqueNamer(): (path: string) => string {
   };
 }
 
+export interface ZipEntry {
+  path: string;
+  sizeBytes: number;
+  mtime: Date;
+  open(): Promise<Readable>;
+}
+
+function entriesOf(files: Files, rows: readonly DocumentRow[]): ZipEntry[] {
+  return rows.flatMap((row) => {
+    if (!row.mime) return [];
+    return {
+      path: `${row.taxYear}/${CATEGORY_NAMES[row.category]}/${fileNameFor(row.title, row.mime)}`,
+      sizeBytes: row.sizeBytes,
+      mtime: new Date(row.createdAt),
+      open: () => files.open(contentPlace(row), row.contentChecksum),
+    };
+  });
+}
+
 /** Opens one file at a time, as the reader gets to it. PDFs and pictures gain nothing from compression. */
-export async function zipOf(files: Files, name: string, rows: readonly DocumentRow[]): Promise<Download> {
+export async function zipOf(
+  files: Files,
+  name: string,
+  rows: readonly DocumentRow[],
+  extras: readonly ZipEntry[] = [],
+): Promise<Download> {
+  const entries = [...entriesOf(files, rows), ...extras];
   const zip = new yazl.ZipFile();
   const output = zip.outputStream as Readable;
   const fail = (error: Error): void => void output.destroy(error);
@@ -37,12 +62,9 @@ export async function zipOf(files: Files, name: string, rows: readonly DocumentR
   zip.on('error', fail);
   output.once('close', () => reading?.destroy());
 
-  for (const row of rows) {
-    if (!row.mime) continue;
-    const path = unique(`${row.taxYear}/${CATEGORY_NAMES[row.category]}/${fileNameFor(row.title, row.mime)}`);
-    const entry = { size: row.sizeBytes, mtime: new Date(row.createdAt), compress: false };
-    zip.addReadStreamLazy(path, entry, (opened) => {
-      files.open(contentPlace(row), row.contentChecksum).then((stream) => {
+  for (const { path, sizeBytes: size, mtime, open } of entries) {
+    zip.addReadStreamLazy(unique(path), { size, mtime, compress: false }, (opened) => {
+      open().then((stream) => {
         reading = stream.once('error', fail);
         if (output.destroyed) stream.destroy();
         else opened(null, stream);
@@ -50,7 +72,7 @@ export async function zipOf(files: Files, name: string, rows: readonly DocumentR
     });
   }
 
-  const ending = { forceZip64Format: rows.length > MAX_PLAIN_ENTRIES, comment: '' };
+  const ending = { forceZip64Format: entries.length > MAX_PLAIN_ENTRIES, comment: '' };
   // A declared length lets the reader tell a cut download from a whole one, through any proxy.
   // The typings leave out the size that yazl documents for this callback.
   const sizeBytes = await new Promise<number>((resolve) => zip.end(ending, resolve as () => void));

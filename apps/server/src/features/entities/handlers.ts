@@ -1,7 +1,7 @@
 import type { entityRoutes } from '@portal/contract';
-import { requireEntity, requirePerson } from '../../core/access';
+import { requireEntity, requireNotErased, requirePerson } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
-import { requireVersion } from '../../core/errors';
+import { ApiError, requireVersion } from '../../core/errors';
 import { transact } from '../../core/transaction';
 import type { Handlers } from '../../http/handler';
 import { cancelBookingsAbout } from '../bookings';
@@ -26,7 +26,7 @@ export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes
     },
 
     async updateEntity({ tx, caller, params, body: { version, ...changes } }) {
-      const before = await requireEntity(tx.db, caller, params.entityId);
+      const before = requireNotErased(await requireEntity(tx.db, caller, params.entityId));
       requireVersion(before, version);
       const { entity } = await updateEntity(tx, before, await checkedEdits(tx, before, changes));
       return toEntity(tx, entity);
@@ -37,7 +37,9 @@ export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes
 
     async linkClient({ tx, caller, params }) {
       const entity = await requireEntity(tx.db, caller, params.entityId);
-      await linkClient(tx, entity, await requirePerson(tx.db, caller.firmId, params.userId));
+      const person = await requirePerson(tx.db, caller.firmId, params.userId);
+      if (person.deletedAt) throw new ApiError('conflict', `${person.name} has deleted their account.`);
+      await linkClient(tx, requireNotErased(entity), person);
     },
 
     unlinkClient: ({ caller, params }) =>

@@ -1,3 +1,4 @@
+export { anonymiseEntity, dropLinksOf, eraseEntity, reassignEntities, setEndedOn } from './leaving';
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
 export { type EntityFacts, type EntityRow, factsOf } from './rows';
 export {

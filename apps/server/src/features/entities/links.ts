@@ -51,6 +51,7 @@ export async function assignAccountant(tx: Tx, entity: Entity, accountantId: str
       .select('role')
       .where('id', '=', accountantId)
       .where('firmId', '=', entity.firmId)
+      .where('leftAt', 'is', null)
       .executeTakeFirst();
     if (!person || !isStaff(person.role)) throw fieldError('accountantId', 'Choose a member of your staff.');
   }

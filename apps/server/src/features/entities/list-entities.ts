@@ -6,7 +6,7 @@ import {
   type ParsedInput,
   type Routes,
 } from '@portal/contract';
-import { type CalendarDate, tidyUtr, tidyVatNumber } from '@portal/domain';
+import { type CalendarDate, isStaff, tidyUtr, tidyVatNumber } from '@portal/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { type Caller, visibleTo } from '../../core/access';
 import { todayAt } from '../../core/clock';
@@ -20,19 +20,30 @@ import { referenceHash } from './rows';
 
 type Entities = SelectQueryBuilder<Schema, 'entities', object>;
 
-function entitiesIn(db: Database, caller: Caller, view: EntityView, today: CalendarDate): Entities {
+/** Ended engagements are out of the staff's working lists, but `isLookingUp` finds them among all. */
+function entitiesIn(
+  db: Database,
+  caller: Caller,
+  view: EntityView,
+  today: CalendarDate,
+  isLookingUp = false,
+): Entities {
   const visible = db.selectFrom('entities').where(visibleTo(caller));
+  const engaged = visible.where('endedOn', 'is', null);
   switch (view) {
     case 'all':
-      return visible;
+      return isLookingUp || !isStaff(caller.role) ? visible : engaged;
+    case 'ended':
+      // One whose name has been deleted has nothing left to find it by.
+      return visible.where('endedOn', 'is not', null).where('sortName', '!=', '');
     case 'mine':
-      return visible.where('accountantId', '=', caller.userId);
+      return engaged.where('accountantId', '=', caller.userId);
     case 'overdue':
       return visible.where('id', 'in', entityIdsOverdue(db, today));
     case 'due_soon':
       return visible.where('id', 'in', entityIdsDueSoon(db, today));
     case 'flagged':
-      return visible.where('isFlagged', '=', 1);
+      return engaged.where('isFlagged', '=', 1);
   }
 }
 
@@ -64,11 +75,15 @@ export async function listEntities(
   { view, search, personId, only, ...position }: ParsedInput<Routes['listEntities']>['query'],
 ): Promise<Page<EntitySummary>> {
   const today = todayAt(deps.clock.now());
-  let entities = entitiesIn(deps.db, caller, view, today);
+  let entities = entitiesIn(deps.db, caller, view, today, Boolean(search || personId));
   if (search) entities = matching(deps, entities, search);
   if (only) entities = entities.where('kind', '!=', 'personal');
   if (personId) {
-    const linked = deps.db.selectFrom('entityClients').select('entityId').where('userId', '=', personId);
+    const linked = deps.db
+      .selectFrom('entityClients')
+      .select('entityId')
+      .where('userId', '=', personId)
+      .unionAll(deps.db.selectFrom('formerClients').select('entityId').where('userId', '=', personId));
     entities = entities.where((eb) => eb('accountantId', '=', personId).or('id', 'in', linked));
   }
   const { items, nextCursor } = await pageByName(entities.selectAll(), position);

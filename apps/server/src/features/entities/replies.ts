@@ -49,6 +49,8 @@ async function describer(
       vatNumber,
       yearEnd,
       registerStatus,
+      endedOn: row.endedOn,
+      erasedOn: row.erasedOn,
       clientIds: clients.map((client) => client.id),
       clients,
       accountantId: row.accountantId,

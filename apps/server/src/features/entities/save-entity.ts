@@ -7,7 +7,7 @@ import { columnsFor, differences, type EntityFacts, type EntityRow, factsOf } fr
 
 export type NewEntity = Pick<EntityFacts, 'name' | 'kind'> & Partial<EntityFacts>;
 
-const NOTHING_KNOWN = {
+export const NOTHING_KNOWN = {
   companyNumber: null,
   utr: null,
   vatNumber: null,

@@ -1,6 +1,6 @@
 import type { invoiceRoutes } from '@portal/contract';
 import type { CalendarDate } from '@portal/domain';
-import { requireEntity } from '../../core/access';
+import { requireEngaged, requireEntity, requireNotErased } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { fieldError } from '../../core/errors';
@@ -50,7 +50,12 @@ export function invoiceFeature(
       invoiceDefaults(deps, await requireEntity(db, caller, params.entityId), today()),
 
     async issueInvoice({ tx, caller, params: { invoiceId }, body: { entityId, ...draft } }) {
-      await issueInvoice(tx, await requireEntity(tx.db, caller, entityId), invoiceId, draft);
+      await issueInvoice(
+        tx,
+        requireNotErased(await requireEntity(tx.db, caller, entityId)),
+        invoiceId,
+        draft,
+      );
       return readInvoice(tx, caller, invoiceId, tx.today);
     },
 
@@ -86,7 +91,12 @@ export function invoiceFeature(
       params: { repeatingInvoiceId: id },
       body: { entityId, ...draft },
     }) {
-      await createRepeatingInvoice(tx, await requireEntity(tx.db, caller, entityId), id, draft);
+      await createRepeatingInvoice(
+        tx,
+        requireEngaged(await requireEntity(tx.db, caller, entityId)),
+        id,
+        draft,
+      );
       return readRepeat(tx, caller.firmId, id);
     },
 

@@ -2,7 +2,7 @@ import type { Letter, letterRoutes } from '@portal/contract';
 import type { Dependencies } from '../../core/dependencies';
 import { type Tx, transact } from '../../core/transaction';
 import type { Feature } from '../../http/feature';
-import type { Person } from '../documents';
+import type { Person, ZipEntry } from '../documents';
 import { withdrawLetter } from './close-letter';
 import { listLetters, listWaitingLetters } from './list-letters';
 import { requireUnchanged } from './original';
@@ -17,7 +17,9 @@ import { addSigner, removeSigner } from './signers';
 
 const MAX_USER_AGENT_LENGTH = 300;
 
-export function letterFeature(deps: Dependencies): Feature<typeof letterRoutes> {
+export function letterFeature(
+  deps: Dependencies,
+): Feature<typeof letterRoutes> & { signedCopiesOf(entityId: string): Promise<ZipEntry[]> } {
   const sealer = new Sealer(deps);
   const copies = new SignedCopies(deps, sealer);
 
@@ -33,6 +35,7 @@ export function letterFeature(deps: Dependencies): Feature<typeof letterRoutes> 
   }
 
   return {
+    signedCopiesOf: (entityId) => copies.allOf(entityId),
     jobs: [copies.job],
     close: () => sealer.close(),
     handlers: {

@@ -1,3 +1,4 @@
+export { eraseLetters } from './erase-letters';
 export { letterStepFor } from './list-letters';
 export { requireLetter } from './rows';
 export { firmCertificate } from './sealing/firm-certificate';

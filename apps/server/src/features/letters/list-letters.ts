@@ -76,6 +76,8 @@ function waitingForFirm(db: Database, firmId: string): Letters {
         )
         .select('signer.userId')
         .whereRef('signer.letterId', '=', 'letters.id')
+        .innerJoin('entities', (join) => join.onRef('entities.id', '=', 'letters.entityId'))
+        .where('entities.endedOn', 'is', null)
         .where('users.firmId', '=', firmId)
         .where('signer.removedAt', 'is', null)
         .where('signer.state', '!=', 'signed')

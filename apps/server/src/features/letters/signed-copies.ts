@@ -8,6 +8,7 @@ import { enqueue, type JobKind } from '../../core/jobs';
 import { type Tx, transact } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import type { Download } from '../../http/download';
+import type { ZipEntry } from '../documents';
 import { readOriginal } from './original';
 import { type LetterRecord, recordChange } from './rows';
 import { certificateFacts } from './sealing/certificate-facts';
@@ -20,6 +21,11 @@ const KEEP_TRYING_MS = 365 * DAY_MS;
 
 function placeOf({ id, storageKey }: CopyRow): FilePlace {
   return { storageKey, recordId: id };
+}
+
+/** "Signed" comes in front, since a long title is cut short. */
+function fileNameOf({ kind, title }: Pick<LetterRecord, 'kind' | 'title'>): string {
+  return fileNameFor(`${SIGNER_STATE_NAMES[kind].signed} - ${title}`, 'application/pdf');
 }
 
 /** Commits with the last signature, so a crash before the sealing loses nothing. */
@@ -65,14 +71,36 @@ export class SignedCopies {
       .orderBy('signatureCount', 'desc')
       .executeTakeFirstOrThrow(() => new ApiError('not_found', 'There is no signed copy of this.'));
     const copy = await this.#sealed(id);
-    // In front, since a long title is cut short.
-    const name = `${SIGNER_STATE_NAMES[letter.kind].signed} - ${letter.title}`;
     return {
       mime: 'application/pdf',
-      fileName: fileNameFor(name, 'application/pdf'),
+      fileName: fileNameOf(letter),
       sizeBytes: copy.sizeBytes,
       bytes: await this.deps.files.open(placeOf(copy), copy.checksum),
     };
+  }
+
+  /** The latest copy of each letter that was ever fully signed. */
+  async allOf(entityId: string): Promise<ZipEntry[]> {
+    const { db, files } = this.deps;
+    const rows = await db
+      .selectFrom('signedCopies')
+      .innerJoin('letters', 'letters.id', 'signedCopies.letterId')
+      .select(['signedCopies.id', 'letterId', 'kind', 'title', 'sentAt'])
+      .where('entityId', '=', entityId)
+      .orderBy('sequence')
+      .orderBy('signatureCount')
+      .execute();
+    const entries: ZipEntry[] = [];
+    for (const row of new Map(rows.map((each) => [each.letterId, each])).values()) {
+      const copy = await this.#sealed(row.id);
+      entries.push({
+        path: fileNameOf(row),
+        sizeBytes: copy.sizeBytes,
+        mtime: new Date(row.sentAt),
+        open: () => files.open(placeOf(copy), copy.checksum),
+      });
+    }
+    return entries;
   }
 
   #sealed(id: string): Promise<CopyRow> {

@@ -6,6 +6,7 @@ import {
   RULES,
   usualConfirmationDate,
 } from '@portal/domain';
+import { requireEngaged } from '../../core/access';
 import type { AuditEntry } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
@@ -84,6 +85,7 @@ export async function changeObligation(
   let action: AuditEntry['action'] = 'obligation.changed';
 
   if (changes.status === 'pending' && row.doneOn) {
+    requireEngaged(entity);
     action = 'obligation.reopened';
     edits.doneOn = null;
     edits.madeUpTo = null;

@@ -1,6 +1,6 @@
 import type { obligationRoutes } from '@portal/contract';
 import { isStaff } from '@portal/domain';
-import { type Caller, requireEntity } from '../../core/access';
+import { type Caller, requireEngaged, requireEntity } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { notFound, requireVersion } from '../../core/errors';
@@ -40,7 +40,7 @@ export function obligationHandlers(deps: Dependencies): Handlers<typeof obligati
 
     async createObligation({ tx, caller, params, body }) {
       const entity = await requireEntity(tx.db, caller, params.entityId);
-      return toObligation(await addObligation(tx, entity, body), tx.today, []);
+      return toObligation(await addObligation(tx, requireEngaged(entity), body), tx.today, []);
     },
 
     async updateObligation({ tx, caller, params, body: { version, ...changes } }) {

@@ -1,4 +1,5 @@
 export { addObligation, type NewObligation } from './add-obligation';
+export { eraseObligations, resumeObligations, stopObligations } from './ending';
 export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads } from './open-obligations';
 export {
   filingFactsOf,

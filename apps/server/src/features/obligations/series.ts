@@ -133,6 +133,7 @@ export async function syncSeries(
     rules?: readonly DeadlineRule[];
   },
 ): Promise<number> {
+  if (entity.endedOn) return 0;
   const { haveFactsChanged, registerDueDates, rules = DEADLINE_RULES } = options;
   const { today } = tx;
   const facts = filingFactsOf(entity);

@@ -6,20 +6,25 @@ import { containsWord, searchWords } from '../../core/search';
 import type { Database, Schema } from '../../db/schema';
 import { USER_COLUMNS } from '../sign-in';
 
-type PersonRow = Omit<Person, 'hasJoined'> & { sortName: string; joinedAt: string | null };
+type PersonRow = Omit<Person, 'hasJoined' | 'isDeleted'> & {
+  sortName: string;
+  joinedAt: string | null;
+  deletedAt: string | null;
+};
 
 function peopleOf(db: Database, firmId: string): SelectQueryBuilder<Schema, 'users', PersonRow> {
   return db
     .selectFrom('users')
-    .select([...USER_COLUMNS, 'sortName'])
+    .select([...USER_COLUMNS, 'sortName', 'leftAt', 'deletedAt'])
     .select((eb) =>
       eb.selectFrom('credentials').select('joinedAt').whereRef('userId', '=', 'users.id').as('joinedAt'),
     )
     .where('firmId', '=', firmId);
 }
 
-function toPerson({ sortName: _, joinedAt, ...user }: PersonRow): Person {
-  return { ...user, hasJoined: joinedAt !== null };
+function toPerson({ sortName: _, joinedAt, deletedAt, ...user }: PersonRow): Person {
+  const isDeleted = deletedAt !== null;
+  return { ...user, email: isDeleted ? '' : user.email, hasJoined: joinedAt !== null, isDeleted };
 }
 
 export async function getPerson(db: Database, firmId: string, userId: string): Promise<Person> {
@@ -32,7 +37,10 @@ export async function listPeople(
   { search, group, ...position }: ParsedInput<Routes['listPeople']>['query'],
 ): Promise<Page<Person>> {
   let people = peopleOf(db, firmId);
-  if (group) people = people.where('role', group === 'clients' ? '=' : '!=', 'client');
+  if (group === 'left') people = people.where('leftAt', 'is not', null).where('sortName', '!=', '');
+  else if (group)
+    people = people.where('role', group === 'clients' ? '=' : '!=', 'client').where('leftAt', 'is', null);
+  else if (!search) people = people.where('leftAt', 'is', null);
   for (const word of searchWords(search)) people = people.where(containsWord('searchText', word));
 
   const { items, nextCursor } = await pageByName(people, position);

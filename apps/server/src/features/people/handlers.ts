@@ -17,6 +17,7 @@ async function requireBusinesses(tx: Tx, caller: Caller, entityIds: string[]): P
     .selectAll()
     .where('id', 'in', entityIds)
     .where('kind', '!=', 'personal')
+    .where('erasedOn', 'is', null)
     .where(visibleTo(caller))
     .execute();
   if (businesses.length < new Set(entityIds).size)
@@ -27,8 +28,12 @@ async function requireBusinesses(tx: Tx, caller: Caller, entityIds: string[]): P
 export function peopleHandlers(deps: Dependencies): Handlers<typeof peopleRoutes> {
   return {
     async getMe({ caller }) {
-      const { hasJoined: _, ...user } = await getPerson(deps.db, caller.firmId, caller.userId);
-      return user;
+      const { id, firmId, role, name, email, createdAt } = await getPerson(
+        deps.db,
+        caller.firmId,
+        caller.userId,
+      );
+      return { id, firmId, role, name, email, createdAt };
     },
 
     listPeople: ({ caller, query }) => listPeople(deps.db, caller.firmId, query),
@@ -48,12 +53,16 @@ export function peopleHandlers(deps: Dependencies): Handlers<typeof peopleRoutes
         const businesses = await requireBusinesses(tx, caller, entityIds);
         const { user } = await createUser(tx, caller.firmId, details);
         for (const business of businesses) await linkClient(tx, business, user);
-        return { person: { ...user, hasJoined: false }, ...(await sendInvitation(tx, deps, user)) };
+        return {
+          person: { ...user, hasJoined: false, leftAt: null, isDeleted: false },
+          ...(await sendInvitation(tx, deps, user)),
+        };
       }),
 
     renewInvitation: ({ caller, params }) =>
       transact(deps, caller.userId, async (tx) => {
         const person = await getPerson(tx.db, caller.firmId, params.userId);
+        if (person.leftAt) throw new ApiError('conflict', `${person.name} has left.`);
         if (person.hasJoined) throw new ApiError('conflict', `${person.name} has already joined.`);
         return { person, ...(await sendInvitation(tx, deps, person)) };
       }),

@@ -1,1 +1,2 @@
+export { anonymisePerson, markDeactivated, markDeleted, markReactivated } from './leaving';
 export { createUser, saveDetails } from './save-user';

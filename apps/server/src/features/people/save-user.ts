@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Person, User } from '@portal/contract';
 import { audit } from '../../core/audit';
-import { fieldError } from '../../core/errors';
+import { ApiError, fieldError } from '../../core/errors';
 import { fold } from '../../core/search';
 import type { Tx } from '../../core/transaction';
 import { createPersonalEntity, type EntityRow, followPersonChange } from '../entities';
@@ -46,6 +46,7 @@ export async function createUser(
 }
 
 export async function updateUser(tx: Tx, before: Person, changes: Partial<Details>): Promise<Person> {
+  if (before.isDeleted) throw new ApiError('conflict', `${before.name} has deleted their account.`);
   const person = { ...before, name: changes.name ?? before.name, email: changes.email ?? before.email };
   if (person.name === before.name && person.email === before.email) return before;
 

@@ -42,3 +42,7 @@ export async function setPassword(tx: Tx, user: Member, passwordHash: string): P
   await tx.db.updateTable('credentials').set({ passwordHash }).where('userId', '=', user.id).execute();
   await audit(tx, { action: 'password.set', firmId: user.firmId, actorId: user.id, subjectId: user.id });
 }
+
+export async function removeCredentials(tx: Tx, userId: string): Promise<void> {
+  await tx.db.deleteFrom('credentials').where('userId', '=', userId).execute();
+}

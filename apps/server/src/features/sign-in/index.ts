@@ -1,5 +1,5 @@
 export { inFours, randomCode } from './codes';
-export { findUserByEmail, setPassword, USER_COLUMNS } from './credentials';
+export { findUserByEmail, removeCredentials, setPassword, USER_COLUMNS } from './credentials';
 export { cancelLinks, issueLink, requireLink, secretHash, useUpLink } from './one-time-links';
 export { hashChosenPassword, hashPassword } from './passwords';
 export { type Proofs, requireSignedInUser } from './proofs';

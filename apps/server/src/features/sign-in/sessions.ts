@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@portal/contract';
-import type { Caller } from '../../core/access';
+import { type Caller, requirePerson } from '../../core/access';
 import { type AuditEntry, audit } from '../../core/audit';
 import { randomToken } from '../../core/cipher';
 import { MINUTE_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
+import { ApiError } from '../../core/errors';
 import type { Keys } from '../../core/keys';
 import { type Tx, transact } from '../../core/transaction';
 import type { Row } from '../../db/schema';
@@ -41,6 +42,9 @@ function successorOf(keys: Keys, refreshToken: string): string {
 
 /** Every way in ends here, so none can skip the second factor. Its refusal rolls back all that came before. */
 export async function startSession(tx: Tx, user: User, arrival: Arrival): Promise<Session> {
+  if ((await requirePerson(tx.db, user.firmId, user.id)).leftAt) {
+    throw new ApiError('forbidden', 'This account has been deactivated. Please contact your firm.');
+  }
   await arrival.requireSecondFactor(tx, user);
   const mustEnrol = (await isTwoFactorRequired(tx.db, user)) && !(await findSecondFactor(tx.db, user.id));
   const id = randomUUID();

@@ -1,0 +1,2 @@
+export { deactivateStaff } from './deactivate-staff';
+export { endEngagement } from './engagement';
