@@ -35,6 +35,9 @@ export const sessionSlice = createSlice({
     choseToLeave: (state) => {
       state.hasChosenToLeave = true;
     },
+    failedToLeave: (state) => {
+      state.hasChosenToLeave = false;
+    },
     entityChosen: (state, { payload }: PayloadAction<string>) => {
       state.entityId = payload;
     },
@@ -44,4 +47,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { identityChanged, choseToLeave, entityChosen, reachabilityChanged } = sessionSlice.actions;
+export const { identityChanged, choseToLeave, failedToLeave, entityChosen, reachabilityChanged } =
+  sessionSlice.actions;

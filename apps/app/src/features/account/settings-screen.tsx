@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Screen } from '@/ui/screen';
 import { CalendarFeedSection } from '../calendar-feed/calendar-feed-section';
+import { DeleteAccountSection } from '../leavers/delete-account-section';
 import { DevicesSection } from './devices-section';
 import { ProfileSection } from './profile-section';
 import { SignInSection } from './sign-in-section';
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <DevicesSection />
       <CalendarFeedSection />
       <ThisDeviceSection />
+      <DeleteAccountSection />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { OutputOf } from '@portal/contract';
-import { countByStatus, countByType } from '@portal/domain';
+import { countByStatus, countByType, formatDate } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Card, Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -59,7 +59,19 @@ export function DashboardScreen(): ReactNode {
       <OnboardingBanner />
       <ApprovalsToGive />
       <Loaded from={entity}>
-        {() => <Loaded from={dashboard}>{(data) => <Overview key={entityId} {...data} />}</Loaded>}
+        {({ endedOn }) =>
+          endedOn ? (
+            <Card>
+              <EmptyState
+                icon="calendar"
+                title={`This engagement ended on ${formatDate(endedOn)}`}
+                message="The firm no longer tracks its deadlines, so make sure that someone does. Your documents and invoices are still here."
+              />
+            </Card>
+          ) : (
+            <Loaded from={dashboard}>{(data) => <Overview key={entityId} {...data} />}</Loaded>
+          )
+        }
       </Loaded>
     </Screen>
   );

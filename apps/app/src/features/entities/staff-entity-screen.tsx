@@ -10,6 +10,7 @@ import { Section } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { TwoColumns } from '@/ui/two-columns';
+import { EndEngagement, EndedEngagement } from '../leavers/engagement';
 import { MarkDone } from '../obligations/mark-done';
 import { AddObligation } from '../obligations/obligation-forms';
 import { TaskLists } from '../obligations/task-lists';
@@ -29,7 +30,15 @@ function Deadlines({ entity }: { entity: Entity }): ReactNode {
       {({ obligations, today }) =>
         obligations.length === 0 ? (
           <Section title="To do">
-            <EmptyState icon="calendar" title="No deadlines yet" message={advice} />
+            {entity.endedOn ? (
+              <EmptyState
+                icon="calendar"
+                title="No deadlines"
+                message="They stopped when the engagement ended."
+              />
+            ) : (
+              <EmptyState icon="calendar" title="No deadlines yet" message={advice} />
+            )}
           </Section>
         ) : (
           <TaskLists
@@ -62,7 +71,9 @@ export function StaffEntityScreen(): ReactNode {
             <Button icon="report" label="Reports" href={`/staff/entities/${entityId}/reports`} />
             <Button icon="sign" label="Letters" href={`/staff/entities/${entityId}/letters`} />
             <Button icon="invoice" label="Invoices" href={`/staff/entities/${entityId}/invoices`} />
-            <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
+            {!entity.data.endedOn && (
+              <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
+            )}
           </>
         )
       }
@@ -70,6 +81,7 @@ export function StaffEntityScreen(): ReactNode {
       <Loaded from={entity} key={entityId}>
         {(data) => (
           <>
+            <EndedEngagement entity={data} />
             {isFlaggedStatus(data.registerStatus) && (
               <Notice
                 tone="warning"
@@ -99,6 +111,7 @@ export function StaffEntityScreen(): ReactNode {
                   </Section>
                   <EntityClients entity={data} />
                   <EntityAccountant entity={data} />
+                  <EndEngagement entity={data} />
                 </>
               }
             />

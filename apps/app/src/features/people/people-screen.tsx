@@ -20,7 +20,15 @@ const GROUPS = [
   { value: 'all', label: 'Everyone' },
   { value: 'clients', label: 'Clients' },
   { value: 'staff', label: 'Staff' },
+  { value: 'left', label: 'Left' },
 ] as const;
+
+function PersonBadge({ person }: { person: Person }): ReactNode {
+  if (person.leftAt)
+    return <Badge tone="muted" icon="cancelled" label={person.isDeleted ? 'Deleted' : 'Deactivated'} />;
+  if (!person.hasJoined) return <Badge tone="warning" icon="mail" label="Invited" />;
+  return isStaff(person.role) && <Badge tone="muted" label={ROLE_NAMES[person.role]} />;
+}
 
 function PersonRow({ person }: { person: Person }): ReactNode {
   const href = `/staff/people/${person.id}`;
@@ -31,13 +39,7 @@ function PersonRow({ person }: { person: Person }): ReactNode {
       title={person.name}
       subtitle={person.email}
       leading={<Avatar name={person.name} isPerson />}
-      trailing={
-        person.hasJoined ? (
-          isStaff(person.role) && <Badge tone="muted" label={ROLE_NAMES[person.role]} />
-        ) : (
-          <Badge tone="warning" icon="mail" label="Invited" />
-        )
-      }
+      trailing={<PersonBadge person={person} />}
     />
   );
 }
@@ -54,8 +56,12 @@ export function PeopleScreen(): ReactNode {
   ) : (
     <EmptyState
       icon="people"
-      title="No clients yet"
-      message="They appear here once an admin has invited them."
+      title={group === 'left' ? 'Nobody has left' : 'No clients yet'}
+      message={
+        group === 'left'
+          ? 'Deactivated staff and deleted accounts appear here.'
+          : 'They appear here once an admin has invited them.'
+      }
     />
   );
   return (

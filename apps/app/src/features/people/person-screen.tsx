@@ -1,5 +1,5 @@
 import type { EntitySummary, Invitation, Person } from '@portal/contract';
-import { ENTITY_KIND_NAMES, formatDate, londonDate, ROLE_NAMES } from '@portal/domain';
+import { ENTITY_KIND_NAMES, formatDate, isStaff, londonDate, ROLE_NAMES } from '@portal/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useList, useRead, useWrite } from '@/state/requests';
@@ -13,6 +13,7 @@ import { Facts, Section, SectionNote } from '@/ui/section';
 import { Loaded } from '@/ui/states';
 import { PersonTwoFactor } from '../account/two-factor/person-two-factor';
 import { PersonIdCheck } from '../id-checks/person-id-check';
+import { LeftNotice, StaffStandingButton } from '../leavers/staff-standing';
 import { EditPerson } from './edit-person';
 import { InvitationSent } from './invitation-sent';
 import { UnlinkButton, useLink } from './links';
@@ -30,7 +31,7 @@ function AdminActions({ person }: { person: Person }): ReactNode {
 
   return (
     <Row wrap gap={8}>
-      {!person.hasJoined && (
+      {!person.hasJoined && !person.leftAt && (
         <Button
           kind="primary"
           icon="mail"
@@ -40,6 +41,7 @@ function AdminActions({ person }: { person: Person }): ReactNode {
         />
       )}
       <Button icon="edit" label="Edit" onPress={() => setIsEditing(true)} />
+      {isStaff(person.role) && <StaffStandingButton person={person} />}
       {isEditing && <EditPerson person={person} onClose={() => setIsEditing(false)} />}
       {invitation && <InvitationSent invitation={invitation} onClose={() => setInvitation(undefined)} />}
     </Row>
@@ -48,7 +50,8 @@ function AdminActions({ person }: { person: Person }): ReactNode {
 
 function TheirEntities({ person }: { person: Person }): ReactNode {
   const entities = useList('listEntities', { query: { personId: person.id, limit: 50 } });
-  const canLink = useIsAdmin() && person.role === 'client';
+  const canLink = useIsAdmin() && person.role === 'client' && !person.isDeleted;
+  const seen = person.isDeleted ? 'Was linked to' : 'Can see';
   const link = useLink();
   const [isPicking, setIsPicking] = useState(false);
 
@@ -63,7 +66,7 @@ function TheirEntities({ person }: { person: Person }): ReactNode {
 
   return (
     <Section
-      title={person.role === 'client' ? 'Can see' : 'Looks after'}
+      title={person.role === 'client' ? seen : 'Looks after'}
       action={
         canLink && (
           <Button kind="plain" icon="link" label="Link a business" onPress={() => setIsPicking(true)} />
@@ -105,19 +108,20 @@ export function PersonScreen(): ReactNode {
       <Loaded from={person} key={userId}>
         {(data) => (
           <>
-            {isAdmin && <AdminActions person={data} />}
+            <LeftNotice person={data} />
+            {isAdmin && !data.isDeleted && <AdminActions person={data} />}
             <Card>
               <Facts
                 facts={{
                   'E-mail': data.email,
                   Role: ROLE_NAMES[data.role],
-                  Status: data.hasJoined ? 'Joined' : 'Invited, not joined yet',
+                  Status: !data.leftAt && (data.hasJoined ? 'Joined' : 'Invited, not joined yet'),
                   Added: formatDate(londonDate(new Date(data.createdAt))),
                 }}
               />
             </Card>
             {data.role === 'client' && <PersonIdCheck userId={data.id} />}
-            <PersonTwoFactor person={data} />
+            {!data.isDeleted && <PersonTwoFactor person={data} />}
             <TheirEntities person={data} />
           </>
         )}

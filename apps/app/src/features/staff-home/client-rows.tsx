@@ -36,6 +36,7 @@ function Badges({ entity, today }: RowProps): ReactNode {
       ) : (
         nextTask && <StandingBadge obligation={nextTask} today={today} />
       )}
+      {entity.endedOn && <Badge tone="muted" icon="cancelled" label="Ended" />}
       {isFlaggedStatus(registerStatus) && <Badge tone="warning" icon="flag" label="Flagged" />}
     </Row>
   );
@@ -126,7 +127,7 @@ export function PhoneRow({ entity, today }: RowProps): ReactNode {
       subtitle={nextTask ? taskSentence(nextTask, today) : description(entity)}
       leading={<Avatar name={entity.name} isPerson={entity.kind === 'personal'} />}
     >
-      <Column style={nextTask && { marginTop: 4 }}>
+      <Column style={(nextTask || entity.endedOn) && { marginTop: 4 }}>
         <Badges entity={entity} today={today} />
       </Column>
     </ListRow>

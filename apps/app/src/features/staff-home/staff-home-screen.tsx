@@ -14,6 +14,7 @@ import { EmptyState } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { AddEntity } from '../entities/entity-forms';
 import { IdQueueNotice } from '../id-checks/id-queue-notice';
+import { LeaversToReview } from '../leavers/leavers-to-review';
 import { LettersToReview } from '../letters/waiting-letters';
 import { MoneyToReview } from '../payments/money-to-review';
 import { InviteForm } from '../people/invite-form';
@@ -99,6 +100,7 @@ export function StaffHomeScreen(): ReactNode {
         <MoneyToReview />
         <IdQueueNotice />
         <LettersToReview />
+        <LeaversToReview />
       </Prompts>
       <SearchBar label="Search clients" initialText={search} onSearch={setSearch} autoFocus={isWide}>
         <Chips label="Show" options={options} value={view} onChange={setView} />

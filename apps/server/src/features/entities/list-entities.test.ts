@@ -71,7 +71,14 @@ test('each view holds the right entities, and the counts agree', async () => {
   expect(await names(api, { view: 'overdue' })).toEqual(['Late']);
   expect(await names(api, { view: 'due_soon' })).toEqual(['Day30', 'Today']);
   expect(await names(api, { only: 'businesses' })).not.toContain('Person');
-  expect(await api.call('countEntities')).toEqual({ all: 8, mine: 1, flagged: 1, overdue: 1, due_soon: 2 });
+  expect(await api.call('countEntities')).toEqual({
+    ended: 0,
+    all: 8,
+    mine: 1,
+    flagged: 1,
+    overdue: 1,
+    due_soon: 2,
+  });
 });
 
 test('a summary counts what is overdue and names the earliest open task', async () => {

@@ -1,4 +1,5 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import type { InvoiceDetail } from '@portal/contract';
 import { type CalendarDate, ERASED_NAME, invoiceRetentionEndsOn } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
@@ -64,8 +65,8 @@ export async function mustKeepInvoices({ db, today }: Tx, entityId: string): Pro
 }
 
 function withoutWords(tx: Tx, id: string, sealed: string, changes: { reason?: string } = {}): string {
-  const content = unsealJson<{ lines: object[] }>(tx.keys, id, sealed);
-  const lines = content.lines.map((line) => ({ ...line, description: 'Deleted' }));
+  const content = unsealJson<Pick<InvoiceDetail, 'lines'>>(tx.keys, id, sealed);
+  const lines = content.lines.map((line): typeof line => ({ ...line, desc: 'Deleted' }));
   return sealJson(tx.keys, id, { ...content, ...changes, lines });
 }
 

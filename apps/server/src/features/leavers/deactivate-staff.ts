@@ -7,6 +7,7 @@ import { queueMail } from '../../core/mail';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import { announceSlots, handOverBookings } from '../bookings';
+import { revokeCalendarFeed } from '../calendar-feeds';
 import { reassignEntities } from '../entities';
 import { markDeactivated, markReactivated } from '../people';
 import { cancelLinks, endSessions, envelopeFor } from '../sign-in';
@@ -34,6 +35,7 @@ function requireSuccessor(tx: Tx, leaver: User, successorId: string): Promise<Us
 
 /** With no session left, the check on each request refuses them without having to know why. */
 export async function shutOut(tx: Tx, { id, firmId, email }: User): Promise<void> {
+  await revokeCalendarFeed(tx, { id, firmId });
   await endSessions(tx, { userId: id, firmId }, 'session.ended');
   await cancelLinks(tx, email);
 }

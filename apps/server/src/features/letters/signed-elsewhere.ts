@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type CalendarDate, LETTER_KIND_NAMES } from '@portal/domain';
-import { requireEntity } from '../../core/access';
+import { requireEntity, requireNotErased } from '../../core/access';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Person } from '../documents';
@@ -18,7 +18,7 @@ export async function markSignedElsewhere(
   entityId: string,
   { signedOn, replacesId }: { signedOn: CalendarDate; replacesId?: string },
 ): Promise<string> {
-  await requireEntity(tx.db, staff, entityId);
+  requireNotErased(await requireEntity(tx.db, staff, entityId));
   requirePast(signedOn, tx.today);
   const facts = { entityId, kind: 'engagement', status: 'signed', signedOn } as const;
   const same = await tx.db
