@@ -9,6 +9,7 @@ import { usePageTitle } from '@/ui/screen';
 import { Heading, Text } from '@/ui/text';
 import { useColours, useWidth } from '@/ui/theme';
 import { useFirmAccent } from '../firm/use-firm-accent';
+import { Toast } from '../shell/toast';
 
 /** The frame of every screen that is seen before signing in. */
 export function Entrance({
@@ -81,6 +82,7 @@ export function Entrance({
           {children}
         </Column>
       </ScrollView>
+      <Toast />
     </KeyboardAvoidingView>
   );
 }
