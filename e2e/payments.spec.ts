@@ -97,13 +97,16 @@ test('the admin connects Stripe, a Pay button appears, and a dispute reaches Sta
   await signIn(page, ADMIN_EMAIL, { path: '/staff/firm' });
   await button(page, 'Connect Stripe').click();
   await expect(text(page, `${portal.url}/api/webhooks/stripe`)).toBeVisible();
-  await fill(page, { 'Signing secret': STRIPE_KEYS.webhookSecret, 'Secret key': 'sk_test_wrong' });
+  await fill(page, { 'Signing secret': STRIPE_KEYS.webhookSecret, 'Secret key': 'sk_test_madeUp' });
+  await button(page, 'Check and save').click();
+  await expect(text(page, /^This is a test key/)).toBeVisible();
+  await fill(page, { 'Secret key': 'sk_live_wrong' });
   await button(page, 'Check and save').click();
   await expect(text(page, 'Stripe does not recognise this key.')).toBeVisible();
   await lookEveryWay(page, 'connect-stripe');
   await fill(page, { 'Secret key': STRIPE_KEYS.secretKey });
   await button(page, 'Check and save').click();
-  await expect(text(page, 'These are test keys')).toBeVisible();
+  await expect(text(page, 'Keys saved')).toBeVisible();
   await expect(text(page, 'Waiting to hear from Stripe')).toHaveCount(0);
   await button(page, 'Change keys').scrollIntoViewIfNeeded();
   await lookEveryWay(page, 'stripe-connected');

@@ -40,7 +40,7 @@ export const stripeKeys = z.object({
 export type StripeKeys = z.infer<typeof stripeKeys>;
 
 const gateway = z.object({
-  isLocal: z.boolean().describe('True in the demo, which has a test gateway and takes no keys'),
+  isLocal: z.boolean().describe('True in the demo, which has a test gateway and takes only test keys'),
   stripe: z
     .object({
       accountId: z.string(),
@@ -138,11 +138,11 @@ export const paymentRoutes = {
   connectStripe: {
     method: 'PUT',
     path: '/api/gateway',
-    summary: 'Check keys with Stripe, and use them from now on',
+    summary: 'Check keys with Stripe, and use them from now on. A practice takes only live keys',
     roles: ADMIN,
     body: stripeKeys,
     output: gateway,
-    errors: ['conflict', 'gateway_unavailable'],
+    errors: ['gateway_unavailable'],
     changes: ['firm', 'invoices'],
     offline: 'blocked',
   },

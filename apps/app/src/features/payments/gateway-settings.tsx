@@ -7,7 +7,7 @@ import { useAction, useToast } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { Facts, Section, SectionNote } from '@/ui/section';
+import { Facts, Section } from '@/ui/section';
 import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
@@ -17,7 +17,7 @@ function dayOf(instant: string): string {
   return formatDate(londonDate(new Date(instant)));
 }
 
-function Connection({ stripe, webhookUrl }: Gateway): ReactNode {
+function Connection({ isLocal, stripe, webhookUrl }: Gateway): ReactNode {
   const [sheet, setSheet] = useState<'connect' | 'disconnect'>();
   const isOffline = useAppSelector((state) => !state.session.isReachable);
   const disconnect = useWrite('disconnectStripe');
@@ -43,17 +43,12 @@ function Connection({ stripe, webhookUrl }: Gateway): ReactNode {
       <Column padding={16} gap={12}>
         {!stripe && (
           <Text size="small" colour="muted">
-            Connect Stripe, and clients can pay by card, Apple Pay or Google Pay. Until then they see only
-            your bank details.
+            {isLocal
+              ? 'The demo has its own test gateway, so no money moves. To try Stripe’s checkout instead, connect it with test keys.'
+              : 'Connect Stripe, and clients can pay by card, Apple Pay or Google Pay. Until then they see only your bank details.'}
           </Text>
         )}
-        {stripe && !stripe.isLive && (
-          <Notice tone="warning" title="These are test keys">
-            A test card will mark a real invoice as paid, and no money will move. Change to live keys before
-            you invoice clients.
-          </Notice>
-        )}
-        {stripe && !stripe.lastWebhookAt && (
+        {stripe && !stripe.lastWebhookAt && !isLocal && (
           <Notice tone="accent" title="Waiting to hear from Stripe">
             If this lasts more than a minute, check the webhook’s address, events and signing secret.
           </Notice>
@@ -85,7 +80,7 @@ function Connection({ stripe, webhookUrl }: Gateway): ReactNode {
       {sheet === 'disconnect' && (
         <Confirm
           title="Disconnect Stripe?"
-          message="Clients will see only your bank details, and open checkouts will be closed. The portal will no longer hear of refunds or disputes."
+          message={`${isLocal ? 'The demo will go back to its own gateway' : 'Clients will see only your bank details'}, and open checkouts will be closed. The portal will no longer hear of refunds or disputes.`}
           confirmLabel="Disconnect"
           onConfirm={() => run(() => disconnect({}).then(() => toast('Stripe is disconnected')))}
           onClose={close}
@@ -100,18 +95,7 @@ export function GatewaySettings(): ReactNode {
   const gateway = useRead('getGateway', {});
   return (
     <Section title="Card payments">
-      <Loaded from={gateway}>
-        {(data) =>
-          data.isLocal ? (
-            <SectionNote>
-              The demo has its own test gateway, so no money moves and it takes no keys. A real portal
-              connects to Stripe here.
-            </SectionNote>
-          ) : (
-            <Connection {...data} />
-          )
-        }
-      </Loaded>
+      <Loaded from={gateway}>{(data) => <Connection {...data} />}</Loaded>
     </Section>
   );
 }

@@ -26,7 +26,7 @@ export function reviewWords(review: MoneyReview): { title: string; advice: strin
       return {
         title: `${amount} was refunded`,
         advice:
-          'The invoice has not changed. Record the refund on it, after a credit note if the fee is no longer owed.',
+          'The invoice has not changed. If the money was not owed, credit any fee that you are giving up, then record the refund. If it is still owed, reverse the payment.',
       };
     case 'dispute':
       return {

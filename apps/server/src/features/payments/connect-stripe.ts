@@ -76,6 +76,17 @@ function trialRequest({ clock, url }: Dependencies): CheckoutRequest {
   };
 }
 
+/** Stripe's test cards are public, so test keys must never meet a real invoice, nor live keys a made-up one. */
+function requireRightMode({ local }: PaymentDependencies, isLive: boolean): void {
+  if (local && isLive) throw fieldError('secretKey', 'This is a live key. The demo takes only test keys.');
+  if (!local && !isLive) {
+    throw fieldError(
+      'secretKey',
+      'This is a test key, with which any client could settle a real invoice without paying. Paste a live key, or try this one in the demo.',
+    );
+  }
+}
+
 /** Tries the key at all that payments need of it. Closing the trial checkout makes Stripe send a webhook, which tries the rest. */
 export async function connectStripe(
   payments: PaymentDependencies,
@@ -83,9 +94,9 @@ export async function connectStripe(
   keys: StripeKeys,
 ): Promise<void> {
   const { deps } = payments;
-  if (payments.local) throw new ApiError('conflict', 'The demo has its own test gateway, and takes no keys.');
   const { stripeProvider, stripeRefusal } = await import('../../ports/stripe');
   const stripe = stripeProvider(keys, deps.clock, payments.stripeAddress);
+  requireRightMode(payments, stripe.isLive);
 
   const [account, trial] = await Promise.all([
     stripe.account(),

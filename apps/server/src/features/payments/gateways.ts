@@ -7,7 +7,7 @@ export const LOCAL_GATEWAY_ID = 'local';
 
 /** `portal serve` gives neither. */
 export interface PaymentOptions {
-  /** Takes every payment in place of Stripe. */
+  /** Marks the data as made up. It takes every payment, unless Stripe is connected with test keys. */
   local?: PaymentProvider;
   stripeAddress?: StripeAddress;
 }
@@ -22,25 +22,25 @@ export async function currentGateway(
   db: Database,
   firmId: string,
 ): Promise<{ id: string; isLive: 0 | 1 } | undefined> {
-  if (local) return { id: LOCAL_GATEWAY_ID, isLive: 0 };
-  return db
+  const account = await db
     .selectFrom('stripeAccounts')
     .select(['id', 'isLive'])
     .where('firmId', '=', firmId)
     .where('isCurrent', '=', 1)
     .executeTakeFirst();
+  return account ?? (local && { id: LOCAL_GATEWAY_ID, isLive: 0 });
 }
 
 /** Every gateway that can still be asked or heard from, which includes one that is being disconnected. */
 export async function gatewayIds({ deps, local }: PaymentDependencies): Promise<string[]> {
-  if (local) return [LOCAL_GATEWAY_ID];
   const accounts = deps.db.selectFrom('stripeAccounts').select('id').where('sealedKeys', 'is not', null);
-  return (await accounts.execute()).map(({ id }) => id);
+  const ids = (await accounts.execute()).map(({ id }) => id);
+  return local ? [LOCAL_GATEWAY_ID, ...ids] : ids;
 }
 
 export async function providerOf(payments: PaymentDependencies, gatewayId: string): Promise<PaymentProvider> {
   const { deps, local, stripeAddress } = payments;
-  if (local) return local;
+  if (local && gatewayId === LOCAL_GATEWAY_ID) return local;
   const account = await deps.db
     .selectFrom('stripeAccounts')
     .select('sealedKeys')

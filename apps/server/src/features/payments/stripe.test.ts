@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { postWebhook } from '../../ports/local-gateway/provider';
 import { stripeEvent } from '../../ports/testing/stripe-objects';
 import { STRIPE_KEYS } from '../../testing';
 import { dumpTables } from '../../testing/dump';
@@ -19,13 +20,13 @@ test('pasted keys are checked with Stripe, proved by a webhook, and never shown 
 
   const body = { secretKey: ` ${STRIPE_KEYS.secretKey}\n`, webhookSecret: `${STRIPE_KEYS.webhookSecret} ` };
   expect(await admin.call('connectStripe', { body })).toMatchObject({
-    stripe: { accountName: 'Example & Co', isLive: false, lastWebhookAt: null },
+    stripe: { accountName: 'Example & Co', isLive: true, lastWebhookAt: null },
     webhookUrl: `${portal.url}/api/webhooks/stripe`,
   });
   await gateway.releaseWebhooks();
   const shown = await admin.call('getGateway');
   expect(shown.stripe.lastWebhookAt).toBe(portal.clock.now().toISOString());
-  expect(await admin.call('getPaymentOptions')).toEqual({ card: 'test' });
+  expect(await admin.call('getPaymentOptions')).toEqual({ card: 'live' });
   expect(JSON.stringify([shown, portal.logged, await dumpTables(portal.deps.db)])).not.toContain('madeUp');
 });
 
@@ -35,7 +36,7 @@ test('wrong keys are refused with the cause, and the working ones stay', async (
 
   expect((await refusal({ secretKey: 'pk_test_abc' })).fields.secretKey).toContain('the publishable key');
   expect((await refusal({ webhookSecret: STRIPE_KEYS.secretKey })).fields.webhookSecret).toContain('whsec_');
-  expect((await refusal({ secretKey: 'sk_test_unknown' })).fields).toEqual({
+  expect((await refusal({ secretKey: 'sk_live_unknown' })).fields).toEqual({
     secretKey: 'Stripe does not recognise this key.',
   });
   gateway.faults.isDown = true;
@@ -73,7 +74,7 @@ test('events of the other mode, of a connected account or of another kind are an
   await gateway.pay(await start());
   const send = (changes) => gateway.post(gateway.stripe.sign({ ...stripeEvent(held[0]), ...changes }));
 
-  for (const changes of [{ livemode: true }, { account: 'acct_connected' }, { type: 'customer.created' }]) {
+  for (const changes of [{ livemode: false }, { account: 'acct_connected' }, { type: 'customer.created' }]) {
     expect(await send(changes)).toBe(204);
   }
   expect((await invoice()).status).toBe('processing');
@@ -103,8 +104,8 @@ test('new keys for the same account keep a checkout alive, even if its webhook h
   const { admin, gateway, start, invoice, passMinutes } = await openPayingPortal('stripe');
   const url = await start();
   gateway.stripe.accounts.clear();
-  gateway.stripe.accounts.set('rk_test_rolled', 'acct_first');
-  await admin.call('connectStripe', { body: { secretKey: 'rk_test_rolled', webhookSecret: 'whsec_rolled' } });
+  gateway.stripe.accounts.set('rk_live_rolled', 'acct_first');
+  await admin.call('connectStripe', { body: { secretKey: 'rk_live_rolled', webhookSecret: 'whsec_rolled' } });
 
   expect(await start()).toBe(url);
   await gateway.pay(url);
@@ -150,8 +151,42 @@ test('with no gateway there is no checkout, and a real portal has no test gatewa
   }
 });
 
-test('a portal with the local gateway takes no keys', async () => {
-  const { admin, gateway } = await openPortal({ gateway: 'local' });
-  expect((await admin.refusal('connectStripe', { body: STRIPE_KEYS })).message).toContain('takes no keys');
+test('a practice refuses test keys, so no test card can settle a real invoice', async () => {
+  const { admin, gateway } = await openPortal();
+  for (const secretKey of ['sk_test_madeUp', 'rk_test_madeUp']) {
+    gateway.stripe.accounts.set(secretKey, 'acct_first');
+    const { fields } = await admin.refusal('connectStripe', { body: { ...STRIPE_KEYS, secretKey } });
+    expect(fields.secretKey).toContain('This is a test key');
+  }
+  expect(await admin.call('getPaymentOptions')).toEqual({ card: null });
   expect(gateway.stripe.forms).toEqual([]);
+});
+
+test('the demo refuses live keys, takes payments through Stripe with test keys, and then goes back to its own gateway', async () => {
+  const { portal, admin, gateway, entity, client, start, invoice } = await openPayingPortal('local');
+  const { fields } = await admin.refusal('connectStripe', { body: STRIPE_KEYS });
+  expect(fields.secretKey).toContain('only test keys');
+  expect(gateway.stripe.forms).toEqual([]);
+
+  const localUrl = await start();
+  gateway.stripe.accounts.set('sk_test_madeUp', 'acct_first');
+  await admin.call('connectStripe', { body: { ...STRIPE_KEYS, secretKey: 'sk_test_madeUp' } });
+  await gateway.delivered();
+  expect(await start()).toBe(localUrl);
+  await client.call('cancelCheckout', { params: { invoiceId: (await invoice()).id } });
+  await gateway.delivered();
+  expect(await client.call('getPaymentOptions')).toEqual({ card: 'test' });
+
+  const held = gateway.holdWebhooks();
+  const stripeUrl = await start();
+  expect(stripeUrl).toContain('/c/pay/');
+  await gateway.pay(stripeUrl);
+  await gateway.deliver(held[0]);
+  expect((await invoice()).status, 'one gateway cannot speak for the other').toBe('processing');
+  await postWebhook(`${portal.url}/api/webhooks/stripe`, gateway.stripe.sign(stripeEvent(held[0], false)));
+  expect((await invoice()).status).toBe('paid');
+
+  await admin.call('disconnectStripe');
+  const params = { invoiceId: (await addInvoice(portal, { entityId: entity.id })).id };
+  expect((await client.call('startCheckout', { params, body: {} })).url).toContain('/demo/checkout/');
 });

@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../core/errors';
 import { transact } from '../../core/transaction';
@@ -22,33 +23,43 @@ function noteWebhook({ deps }: PaymentDependencies, gatewayId: string): Promise<
   });
 }
 
+/** Its signature says which gateway it is from. */
+async function receiveWebhook(
+  payments: PaymentDependencies,
+  body: Buffer,
+  headers: IncomingHttpHeaders,
+): Promise<void> {
+  let isSigned = false;
+  for (const gatewayId of await gatewayIds(payments)) {
+    const provider = await providerOf(payments, gatewayId);
+    let event: GatewayEvent | null;
+    try {
+      event = provider.readWebhook(body, headers);
+    } catch (error) {
+      if (error instanceof BadSignatureError) continue;
+      throw error;
+    }
+    isSigned = true;
+    if (event) await receiveEvent(payments, gatewayId, event);
+    await noteWebhook(payments, gatewayId);
+  }
+  if (!isSigned) throw new ApiError('invalid_input', 'The signature is wrong or too old.');
+}
+
 /** Answers 204 only after the commit, so the gateway sends again whatever fails. */
 export function registerWebhook(app: FastifyInstance, payments: PaymentDependencies): void {
   // The signature is over the very bytes that were sent.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
-  const path = WEBHOOK_PATHS[payments.local ? 'local' : 'stripe'];
-  app.post<{ Body: Buffer | undefined }>(
-    path,
-    { bodyLimit: MAX_WEBHOOK_BYTES },
-    async ({ body, headers }, reply) => {
-      let isSigned = false;
-      for (const gatewayId of await gatewayIds(payments)) {
-        const provider = await providerOf(payments, gatewayId);
-        let event: GatewayEvent | null;
-        try {
-          event = provider.readWebhook(body ?? Buffer.alloc(0), headers);
-        } catch (error) {
-          if (error instanceof BadSignatureError) continue;
-          throw error;
-        }
-        isSigned = true;
-        if (event) await receiveEvent(payments, gatewayId, event);
-        await noteWebhook(payments, gatewayId);
-      }
-      if (!isSigned) throw new ApiError('invalid_input', 'The signature is wrong or too old.');
-      return reply.code(204).send();
-    },
-  );
+  for (const path of payments.local ? Object.values(WEBHOOK_PATHS) : [WEBHOOK_PATHS.stripe]) {
+    app.post<{ Body: Buffer | undefined }>(
+      path,
+      { bodyLimit: MAX_WEBHOOK_BYTES },
+      async ({ body, headers }, reply) => {
+        await receiveWebhook(payments, body ?? Buffer.alloc(0), headers);
+        return reply.code(204).send();
+      },
+    );
+  }
 }

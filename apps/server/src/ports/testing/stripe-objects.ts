@@ -64,9 +64,9 @@ function bodyOf(event: GatewayEvent): EventBody {
   }
 }
 
-export function stripeEvent(event: GatewayEvent) {
+export function stripeEvent(event: GatewayEvent, livemode = true) {
   const { type, object } = bodyOf(event);
   const created = Math.floor(Date.parse(event.at) / 1000);
-  const frame: Partial<Stripe.EventBase> = { id: event.id, object: 'event', livemode: false };
+  const frame: Partial<Stripe.EventBase> = { id: event.id, object: 'event', livemode };
   return { ...frame, created, type, data: { object } };
 }

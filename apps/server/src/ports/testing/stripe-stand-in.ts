@@ -8,7 +8,7 @@ import type { Ledger, LocalSession } from '../local-gateway/ledger';
 import type { SignedWebhook } from '../local-gateway/provider';
 import { stripeEvent, stripeSession } from './stripe-objects';
 
-export const STRIPE_KEYS = { secretKey: 'sk_test_madeUp', webhookSecret: 'whsec_madeUp' };
+export const STRIPE_KEYS = { secretKey: 'sk_live_madeUp', webhookSecret: 'whsec_madeUp' };
 
 /** What a test makes go wrong at a gateway. */
 export interface Faults {
@@ -66,10 +66,10 @@ export async function startStripeStandIn(ledger: Ledger, clock: Clock, faults: F
     return null;
   }
 
-  function listEvents(query: URLSearchParams): Answer {
+  function listEvents(query: URLSearchParams, isLive: boolean): Answer {
     const types = [...query].filter(([name]) => name.startsWith('types[')).map(([, type]) => type);
     const newestFirst = ledger.contents.events
-      .map(stripeEvent)
+      .map((event) => stripeEvent(event, isLive))
       .filter(({ type, created }) => types.includes(type) && created >= Number(query.get('created[gte]')))
       .reverse();
     const rest = newestFirst.slice(newestFirst.findIndex(({ id }) => id === query.get('starting_after')) + 1);
@@ -83,14 +83,15 @@ export async function startStripeStandIn(ledger: Ledger, clock: Clock, faults: F
   async function answer(request: IncomingMessage): Promise<Answer | null> {
     const body = await text(request);
     if (faults.isDown) return refusal(503, 'Try again later.', { type: 'api_error' });
-    const accountId = accounts.get(String(request.headers.authorization).replace('Bearer ', ''));
+    const secretKey = String(request.headers.authorization).replace('Bearer ', '');
+    const accountId = accounts.get(secretKey);
     if (!accountId) return refusal(401, 'Invalid API Key provided');
 
     const { pathname, searchParams } = new URL(request.url ?? '', origin);
     const call = `${request.method} ${pathname}`;
     if (call === 'GET /v1/account')
       return [200, { id: accountId, business_profile: { name: 'Example & Co' } }];
-    if (call === 'GET /v1/events') return listEvents(searchParams);
+    if (call === 'GET /v1/events') return listEvents(searchParams, secretKey.includes('_live_'));
     if (call === 'POST /v1/checkout/sessions') {
       return createSession(accountId, body, String(request.headers['idempotency-key']));
     }

@@ -36,7 +36,7 @@ async function refundInBothFirms({ portal, actors }: World) {
   const { gateway } = portal;
   for (const actor of ADMINS) {
     const admin = portal.as(actors[actor].email ?? '');
-    const secretKey = `sk_test_${actor}`;
+    const secretKey = `sk_live_${actor}`;
     gateway.stripe.accounts.set(secretKey, `acct_${actor}`);
     await admin.call('connectStripe', { body: { ...STRIPE_KEYS, secretKey } });
     const { firmId } = await admin.call('createEntity', { body: { name: 'Any', kind: 'llp' } });
