@@ -1,4 +1,5 @@
 import { STRIPE_KEYS } from '@portal/server/testing';
+import { setFirmDetails } from '../apps/server/src/features/firm/testing/firm-details';
 import { addInvoice } from '../apps/server/src/features/invoices/testing/add-invoice';
 import { ADMIN_EMAIL, button, expect, fill, heading, link, PHONE, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
@@ -130,4 +131,29 @@ test('the admin connects Stripe, a Pay button appears, and a dispute reaches Sta
   await button(page, 'Mark as dealt with').click();
   await expect(heading(page, 'All dealt with')).toBeVisible();
   await expect(button(page, /needs a look/)).toHaveCount(0);
+});
+
+test('an admin carries on the firm’s own numbers, and a client is told when a PDF names an old account', async ({
+  page,
+  portal,
+  anotherBrowser,
+}) => {
+  const { email, path } = await owingClient(portal);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/firm' });
+  await button(page, 'Edit numbering').click();
+  await fill(page, { 'Next invoice': 'ab-1' });
+  await button(page, 'Save').click();
+  await expect(text(page, /INV-0001 has been issued/)).toBeVisible();
+  await lookEveryWay(page, 'numbering');
+  await fill(page, { 'Next invoice': 'ab-1042' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'AB-1042')).toBeVisible();
+
+  const client = await anotherBrowser();
+  await signIn(client, email, { path: portal.url + path });
+  await expect(text(client, 'Sort code')).toBeVisible();
+  const warning = text(client, 'The bank details on the PDF are out of date');
+  await expect(warning).toHaveCount(0);
+  await setFirmDetails(portal, { accountNumber: '76543210' });
+  await expect(warning).toBeVisible();
 });

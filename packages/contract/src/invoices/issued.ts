@@ -48,6 +48,9 @@ export const invoiceDetail = invoice.extend({
   customer: z.object({ name: z.string(), address: z.string() }),
   note: z.string(),
   bankAccount: currentAccount,
+  hasBankAccountChanged: z
+    .boolean()
+    .describe('True if the PDF names an account that the firm no longer gives'),
   payments: z.array(invoicePayment),
   creditNotes: z.array(creditNote),
   voidedAt: timestamp.nullable(),

@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { dateParts, endOfMonth } from '../dates';
 import { anyDate, SEEDED } from '../testing/arbitraries';
 import {
-  invoiceNumber,
   invoiceStanding,
   linesLeftToCredit,
+  paperFileName,
+  paperNumber,
   parseQuantity,
   priceCredit,
   priceLines,
@@ -118,5 +119,6 @@ test('a series keeps its day through short months, and one begun on a month end 
 });
 
 test('numbers carry on past four digits', () => {
-  expect([invoiceNumber(7), invoiceNumber(12_345)]).toEqual(['INV-0007', 'INV-12345']);
+  expect([7, 12_345].map((sequence) => paperNumber('INV-0001', sequence))).toEqual(['INV-0007', 'INV-12345']);
+  expect(paperFileName('2027/1/099')).toBe('2027-1-099.pdf');
 });

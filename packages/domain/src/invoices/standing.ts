@@ -14,14 +14,6 @@ export const INVOICE_PAYMENT_LABELS: Record<InvoicePaymentMethod, string> = {
   refund: 'Refund',
 };
 
-export function invoiceNumber(sequence: number): string {
-  return `INV-${String(sequence).padStart(4, '0')}`;
-}
-
-export function creditNoteNumber(sequence: number): string {
-  return `CN-${String(sequence).padStart(4, '0')}`;
-}
-
 interface Ledger {
   totalPence: Pence;
   /** Payments, less refunds. */

@@ -14,6 +14,7 @@ import { GatewaySettings } from '../payments/gateway-settings';
 import { FirmAccent } from './firm-accent';
 import { FirmForm } from './firm-form';
 import { FirmLogo } from './firm-logo';
+import { FirmNumbering } from './firm-numbering';
 
 function Details({ firm, onEdit }: { firm: FirmDetails; onEdit(): void }): ReactNode {
   const { bankAccount } = firm;
@@ -73,6 +74,7 @@ function Settings(): ReactNode {
             main={
               <>
                 <Details firm={firm} onEdit={() => setIsEditing(true)} />
+                <FirmNumbering />
                 <GatewaySettings />
                 <TwoFactorPolicy />
               </>

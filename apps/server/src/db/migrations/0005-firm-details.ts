@@ -11,6 +11,8 @@ export function firmDetails(engine: Engine): string[] {
       "firmId" ${text} primary key references firms,
       "sealedDetails" ${text},
       "logoId" ${text} references "firmLogos",
+      "invoicesFrom" ${text},
+      "creditNotesFrom" ${text},
       version integer not null)`,
   ];
 }

@@ -6,6 +6,9 @@ export interface FirmTables {
     /** JSON. Null while there is only a logo. */
     sealedDetails: string | null;
     logoId: string | null;
+    /** The numbers that an admin last chose to carry on from. */
+    invoicesFrom: string | null;
+    creditNotesFrom: string | null;
     version: number;
   };
 }

@@ -1,2 +1,2 @@
-export { readFirmDetails, saveFirmDetails } from './details';
+export { changeFirmRow, readFirmDetails, saveFirmDetails } from './details';
 export { readLogo, saveLogo } from './logo';

@@ -1,17 +1,11 @@
-import {
-  creditNoteNumber,
-  type DraftLine,
-  linesLeftToCredit,
-  pence,
-  priceCredit,
-  voidingProblem,
-} from '@portal/domain';
+import { type DraftLine, linesLeftToCredit, pence, priceCredit, voidingProblem } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import { requireNoCheckout } from './checkout-guard';
 import { settle } from './ledger';
+import { nextNumber } from './numbering';
 import { creditNotesOf, linesOf, type SealedCredit } from './replies';
-import { alreadyDone, hashRequest, type InvoiceRow, nextSequence, recordChange, sealJson } from './rows';
+import { alreadyDone, hashRequest, type InvoiceRow, recordChange, sealJson } from './rows';
 
 export async function voidInvoice(tx: Tx, invoice: InvoiceRow, reason: string): Promise<void> {
   if (invoice.status === 'void') return;
@@ -54,15 +48,13 @@ export async function issueCreditNote(
 
   const { lines, vatBands, ...totals } = value;
   const content: SealedCredit = { reason: draft.reason, lines, vatBands };
-  const sequence = await nextSequence(tx, 'creditNotes', invoice.firmId);
   await tx.db
     .insertInto('creditNotes')
     .values({
       id,
       firmId: invoice.firmId,
       invoiceId: invoice.id,
-      sequence,
-      number: creditNoteNumber(sequence),
+      ...(await nextNumber(tx.db, 'creditNotes', invoice.firmId)),
       issueDate: tx.today,
       ...totals,
       sealedContent: sealJson(tx.keys, id, content),

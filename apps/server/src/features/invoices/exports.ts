@@ -57,7 +57,7 @@ function invoiceBatches(db: Database, firmId: string, filters: Filters, today: C
   return inBatches(
     (sequence) => query.where('sequence', '>', sequence).execute(),
     (row) => [
-      ...['Invoice', row.number, textCell(row.name), row.issueDate, row.taxPoint, row.dueDate],
+      ...['Invoice', textCell(row.number), textCell(row.name), row.issueDate, row.taxPoint, row.dueDate],
       INVOICE_STANDING_LABELS[invoiceStanding(row, today)],
       ...totalCells(row, row.status === 'void' ? 0 : 1),
       ...[row.paidPence, row.creditedPence, pence(row.balancePence - row.refundDuePence)].map(plainPounds),
@@ -89,9 +89,9 @@ function creditNoteBatches(db: Database, firmId: string, filters: Filters): Batc
   return inBatches(
     (sequence) => query.where('note.sequence', '>', sequence).execute(),
     (row) => [
-      ...['Credit note', row.number, textCell(row.name), row.issueDate, row.issueDate, '', ''],
+      ...['Credit note', textCell(row.number), textCell(row.name), row.issueDate, row.issueDate, '', ''],
       ...totalCells(row, -1),
-      ...['', '', '', '', '', row.invoiceNumber],
+      ...['', '', '', '', '', textCell(row.invoiceNumber)],
     ],
   );
 }

@@ -4,6 +4,7 @@ import { requireEngaged, requireEntity, requireNotErased } from '../../core/acce
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { fieldError } from '../../core/errors';
+import { transact } from '../../core/transaction';
 import type { Feature } from '../../http/feature';
 import type { Handlers } from '../../http/handler';
 import { agedDebt } from './aged-debt';
@@ -14,6 +15,7 @@ import { exportAgedDebt, exportInvoices } from './exports';
 import { invoiceDefaults, issueInvoice } from './issue-invoice';
 import { issueDueRepeats } from './issue-repeats';
 import { listInvoices } from './list-invoices';
+import { nextNumbers, setNextNumbers } from './numbering';
 import { creditNotePdf, invoicePdf } from './papers';
 import { receiptJob } from './receipt';
 import { createRepeatingInvoice, stopRepeatingInvoice, updateRepeatingInvoice } from './repeating';
@@ -107,6 +109,11 @@ export function invoiceFeature(
 
     stopRepeatingInvoice: async ({ tx, caller, params }) =>
       stopRepeatingInvoice(tx, await requireRepeat(tx.db, caller.firmId, params.repeatingInvoiceId)),
+
+    getNextNumbers: ({ caller }) => nextNumbers(db, caller.firmId),
+
+    setNextNumbers: ({ caller, body }) =>
+      transact(deps, caller.userId, (tx) => setNextNumbers(tx, caller.firmId, body)),
 
     getAgedDebt: ({ caller, query }) => agedDebt(db, caller.firmId, today(), query),
 

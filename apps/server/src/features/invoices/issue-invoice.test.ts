@@ -150,6 +150,7 @@ test('an invoice keeps the names and addresses it was issued with, and shows tod
   expect(await admin.call('getInvoice', about(before))).toEqual({
     ...before,
     entityName: 'Renamed Ltd',
+    hasBankAccountChanged: true,
     bankAccount: { ...before.bankAccount, accountNumber: '76543210' },
   });
 });

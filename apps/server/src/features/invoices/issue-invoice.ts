@@ -3,7 +3,6 @@ import {
   addDays,
   type CalendarDate,
   type DraftLine,
-  invoiceNumber,
   type PricedLines,
   pence,
   priceLines,
@@ -13,6 +12,7 @@ import { ApiError, fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import { readFirmDetails } from '../firm';
+import { nextNumber } from './numbering';
 import {
   alreadyDone,
   findInvoice,
@@ -20,7 +20,6 @@ import {
   hashRequest,
   headingOf,
   type InvoiceRow,
-  nextSequence,
   type Reader,
   recordChange,
   sealJson,
@@ -81,10 +80,13 @@ export async function issueInvoice(
   const dueDate = draft.dueDate ?? addDays(tx.today, firm.paymentTermsDays);
   if (dueDate < tx.today)
     throw fieldError('dueDate', 'The due date cannot be before today, when it is issued.');
-  // Issuing a VAT invoice itself sets the tax point, so it can be no later.
+  // Issuing a VAT invoice sets the tax point if nothing has yet (VAT Regulations 1995, reg 90(1)).
   const taxPoint = draft.taxPoint ?? tx.today;
   if (firm.vatNumber && taxPoint > tx.today) {
-    throw fieldError('taxPoint', 'The tax point cannot be after today, when it is issued.');
+    throw fieldError(
+      'taxPoint',
+      'The tax point cannot be after today: issuing a VAT invoice sets it, even for work still to come.',
+    );
   }
 
   const heading: Heading = {
@@ -95,13 +97,11 @@ export async function issueInvoice(
     footer: firm.invoiceFooter,
     logoId: firm.logoId,
   };
-  const sequence = await nextSequence(tx, 'invoices', entity.firmId);
   const row: InvoiceRow = {
     id,
     firmId: entity.firmId,
     entityId: entity.id,
-    sequence,
-    number: invoiceNumber(sequence),
+    ...(await nextNumber(tx.db, 'invoices', entity.firmId)),
     issueDate: tx.today,
     taxPoint,
     dueDate,

@@ -1,5 +1,5 @@
 import type { InvoicePage, InvoiceTab, ParsedInput, Routes } from '@portal/contract';
-import { type CalendarDate, isStaff, type Pence } from '@portal/domain';
+import { type CalendarDate, isStaff, type Pence, splitPaperNumber } from '@portal/domain';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { visibleTo } from '../../core/access';
 import { todayAt } from '../../core/clock';
@@ -46,6 +46,18 @@ function visibleInvoices(db: Database, viewer: Viewer): Invoices {
     : invoices.where('entityId', 'in', db.selectFrom('entities').select('id').where(visibleTo(viewer)));
 }
 
+/** The digits are enough. Whatever is typed before them must agree, give or take case and punctuation. */
+async function numbered(all: Invoices, search: string): Promise<{ id: string }[]> {
+  const { digits, sequence } = splitPaperNumber(search);
+  if (!/^\d{1,9}$/.test(digits)) return [];
+  const prefixOf = (number: string): string =>
+    splitPaperNumber(number)
+      .prefix.replace(/[\s#/-]/g, '')
+      .toUpperCase();
+  const rows = await all.select(['id', 'number']).where('sequence', '=', sequence).execute();
+  return rows.filter(({ number }) => ['', prefixOf(number)].includes(prefixOf(search)));
+}
+
 /** With few entities that match, it is quickest to start from them. With many, the newest invoices soon fill a page. */
 async function matching(db: Database, viewer: Viewer, all: Invoices, search: string): Promise<Invoices> {
   let named = db.selectFrom('entities').select('id').where(visibleTo(viewer));
@@ -57,9 +69,7 @@ async function matching(db: Database, viewer: Viewer, all: Invoices, search: str
     .limit(MANY_ENTITIES)
     .execute();
 
-  const [, digits] = /^#?(?:inv[\s-]*)?(\d{1,9})$/i.exec(search) ?? [];
-  const numbered = digits ? await all.select('id').where('sequence', '=', Number(digits)).execute() : [];
-  const byNumber = numbered.map(({ id }) => sql<SqlBool>`id = ${id}`);
+  const byNumber = (await numbered(all, search)).map(({ id }) => sql<SqlBool>`id = ${id}`);
   if (few.length === MANY_ENTITIES) {
     // Joining '' on keeps the database from starting with the entities.
     return all.where((eb) => eb.or([...byNumber, sql<SqlBool>`"entityId" || '' in ${named}`]));

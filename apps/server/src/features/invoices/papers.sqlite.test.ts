@@ -34,9 +34,12 @@ test('the PDF has every field of a VAT invoice and how to pay, and later details
   ]);
   expect(pdf.includes('/Subtype /Image')).toBe(true);
 
+  const isOutdated = async () => (await client.call('getInvoice', about(invoice))).hasBankAccountChanged;
+  expect(await isOutdated()).toBe(false);
   await setFirmDetails(portal, { legalName: 'New LLP', isVatRegistered: false, accountNumber: '76543210' });
   await admin.call('uploadFirmLogo', { body: await sampleLogo('red') });
   expect((await client.call('getInvoicePdf', about(invoice))).equals(pdf)).toBe(true);
+  expect(await isOutdated()).toBe(true);
   expect(pagesOf(await client.call('getInvoicePdf', about(await add())))[0]).not.toMatch(/VAT|Tax point/);
 });
 

@@ -1,4 +1,4 @@
-import { formatDate, formatPence, londonDate, pence } from '@portal/domain';
+import { formatDate, formatPence, londonDate, paperFileName, pence } from '@portal/domain';
 import { notFound } from '../../core/errors';
 import type { Download } from '../../http/download';
 import { readLogo } from '../firm';
@@ -14,7 +14,7 @@ async function toPdf(reader: Reader, heading: Heading, wording: Wording): Promis
   const logo = logoId ? await readLogo(reader, logoId) : null;
   const { drawPaper } = await import('./pdf/draw-paper');
   const bytes = await drawPaper({ ...wording, supplier, customer, footer, logo });
-  return { mime: 'application/pdf', fileName: `${wording.number}.pdf`, bytes };
+  return { mime: 'application/pdf', fileName: paperFileName(wording.number), bytes };
 }
 
 function headlineOf(invoice: InvoiceRow): Paper['headline'] {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { CreditNote, Invoice, InvoiceDetail } from '@portal/contract';
 import { type CalendarDate, isStaff, type PricedLines } from '@portal/domain';
 import type { Keys } from '../../core/keys';
@@ -66,7 +67,8 @@ export async function readInvoice(
 ): Promise<InvoiceDetail> {
   const { db, keys } = reader;
   const row = await requireInvoice(db, viewer, id);
-  const { supplier, customer, note } = headingOf(keys, row);
+  const { supplier, customer, note, bankAccount: printed } = headingOf(keys, row);
+  const { bankAccount } = await readFirmDetails(reader, row.firmId);
   const payments = await db
     .selectFrom('invoicePayments')
     .select(['id', 'method', 'amountPence', 'reference', 'paidOn', 'reversedAt'])
@@ -78,7 +80,8 @@ export async function readInvoice(
     supplier,
     customer,
     note,
-    bankAccount: (await readFirmDetails(reader, row.firmId)).bankAccount,
+    bankAccount,
+    hasBankAccountChanged: printed !== null && !isDeepStrictEqual(printed, bankAccount),
     payments: payments.filter((payment) => !payment.reversedAt || isStaff(viewer.role)),
     creditNotes: await creditNotesOf(reader, row),
     voidedAt: row.voidedAt,

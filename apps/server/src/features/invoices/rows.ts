@@ -49,20 +49,6 @@ export function requireInvoice(
     .executeTakeFirstOrThrow(notFound);
 }
 
-/** Transactions run one at a time and nothing numbered is deleted, so no number repeats or is skipped. */
-export async function nextSequence(
-  tx: Tx,
-  table: 'invoices' | 'creditNotes',
-  firmId: string,
-): Promise<number> {
-  const { last } = await tx.db
-    .selectFrom(table)
-    .select((eb) => eb.fn.max<number | null>('sequence').as('last'))
-    .where('firmId', '=', firmId)
-    .executeTakeFirstOrThrow();
-  return (last ?? 0) + 1;
-}
-
 export function hashRequest(tx: Tx, request: unknown): string {
   return tx.keys.hash('requests', JSON.stringify(request));
 }

@@ -25,6 +25,11 @@ function Payable({ invoice }: { invoice: KnownInvoice }): ReactNode {
         {refundDuePence > 0 && (
           <Notice tone="accent">{`You have paid ${formatPence(refundDuePence)} more than is owed. Ask your accountant about a refund.`}</Notice>
         )}
+        {status === 'unpaid' && detail?.hasBankAccountChanged && (
+          <Notice tone="warning" title="The bank details on the PDF are out of date">
+            Your accountant has changed them since it was issued. Check with them before you make a transfer.
+          </Notice>
+        )}
         {status === 'unpaid' && takesNoCards && !bankAccount && (
           <Notice tone="accent">Ask your accountant how to pay this.</Notice>
         )}

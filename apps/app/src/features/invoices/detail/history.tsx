@@ -1,5 +1,5 @@
 import type { InvoiceDetail, InvoicePayment } from '@portal/contract';
-import { formatDate, INVOICE_PAYMENT_LABELS } from '@portal/domain';
+import { formatDate, INVOICE_PAYMENT_LABELS, paperFileName } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import { Divided, Row } from '@/ui/layout';
@@ -57,7 +57,7 @@ export function History({ invoice, actionFor }: HistoryProps): ReactNode {
                     fullLabel={`PDF of ${number}`}
                     route="getCreditNotePdf"
                     input={{ params: { invoiceId, creditNoteId } }}
-                    fileName={`${number}.pdf`}
+                    fileName={paperFileName(number)}
                   />
                 }
               />

@@ -1,3 +1,4 @@
+import { paperFileName } from '@portal/domain';
 import type { ReactNode } from 'react';
 import type { Read } from '@/state/requests';
 import { Button } from '@/ui/button';
@@ -24,7 +25,7 @@ export function InvoiceScreen({ invoice, listHref, children }: InvoiceScreenProp
       fullLabel={`PDF of ${data.number}`}
       route="getInvoicePdf"
       input={{ params: { invoiceId: data.id } }}
-      fileName={`${data.number}.pdf`}
+      fileName={paperFileName(data.number)}
     />
   );
   return (
