@@ -125,7 +125,7 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
   const letter = letterFeature(deps);
   const features = {
     letter,
-    idCheck: idCheckFeature(deps),
+    idCheck: idCheckFeature(deps, thumbnails),
     firm: firmFeature(deps),
     invoice: invoiceFeature(deps, { closeCheckout: payment.closeCheckout }),
     payment,

@@ -1,4 +1,4 @@
-import { ID_STATUSES, RISK_RATINGS, UPLOAD_STEP_STATES } from '@portal/domain';
+import { ID_STATUSES, LETTER_STEP_STATES, RISK_RATINGS, UPLOAD_STEP_STATES } from '@portal/domain';
 import { z } from 'zod';
 import { documentReply } from './documents';
 import { calendarDate, id, page, pageQuery, paragraph, storedDate, timestamp, version } from './fields';
@@ -76,7 +76,7 @@ export const idRejection = z.object({ reason: z.string(NO_REASON).pipe(paragraph
 const uploadStep = z.enum(UPLOAD_STEP_STATES).describe('`added` is in its slot but not yet submitted');
 
 const onboarding = z.object({
-  letter: z.object({ state: z.enum(['waiting', 'to_sign', 'done']), letterId: id.nullable() }),
+  letter: z.object({ state: z.enum(LETTER_STEP_STATES), letterId: id.nullable() }),
   id: uploadStep,
   address: uploadStep,
   idStatus: status,

@@ -42,6 +42,9 @@ const letter = z.object({
   pageCount: z.number().int().nullable(),
   obligationId: id.nullable(),
   replacedById: id.nullable(),
+  newerDocumentId: id
+    .nullable()
+    .describe('The same report, published again since. While it is set, no approval counts'),
   signers: z.array(signer),
   signerName: z.string().nullable().describe('The names as signed, once everyone has'),
   signatureKey: z.string().nullable().describe('Where the signed copy is stored. Null while there is none'),
@@ -115,7 +118,7 @@ const params = z.object({ letterId: z.uuid().toLowerCase() });
 const signerParams = params.extend({ userId: id });
 const entityParams = z.object({ entityId: id });
 
-const SHOWS = ['letters', 'entities'] as const;
+const SHOWS = ['letters', 'entities', 'documents', 'obligations'] as const;
 const CHANGE = { output: letter, changes: ['letters'], offline: 'blocked' } as const;
 
 export const letterRoutes = {
@@ -138,7 +141,7 @@ export const letterRoutes = {
     method: 'GET',
     path: '/api/letters',
     summary:
-      'What waits for you: a client’s to sign, or for staff those declined, queried or with a signer unlinked',
+      'What waits for you: a client’s to sign, or for staff those declined, queried, outdated or with a signer unlinked',
     roles: EVERYONE,
     query: z.object(pageQuery),
     output: page(letter),

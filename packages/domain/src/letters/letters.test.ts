@@ -73,7 +73,8 @@ test.each([
   ['only a report waits', [letter('a', 'sent', { me: 'waiting' }, { kind: 'approval' })], 'waiting', null],
   ['it was withdrawn', [letter('a', 'withdrawn', { me: 'signed' })], 'waiting', null],
   ['they declined', [letter('a', 'sent', { me: 'declined' }), letter('b', 'signed')], 'waiting', 'a'],
-  ['only a co-director is asked', [letter('a', 'sent', { other: 'waiting' })], 'waiting', null],
+  ['only a co-director is asked', [letter('a', 'sent', { other: 'waiting' })], 'with_others', 'a'],
+  ['a co-director declined', [letter('a', 'sent', { other: 'declined' })], 'waiting', null],
   [
     'one of two is unsigned',
     [letter('a', 'signed', { me: 'signed' }), letter('b', 'sent', { me: 'waiting' })],
@@ -91,6 +92,9 @@ test('a report’s standing depends on who is looking', () => {
   const queried = letter('a', 'sent', { me: 'declined' }, { kind: 'approval' });
   expect(letterStanding(report, 'me')).toEqual({ label: 'Waiting for your approval', tone: 'yours' });
   expect(letterStanding(report, 'staff')).toEqual({ label: 'Waiting for 2 approvals', tone: 'others' });
+  expect(letterStanding({ ...report, status: 'signed', newerDocumentId: 'b' }, 'me').label).toContain(
+    'newer',
+  );
   expect(letterStanding(queried, 'staff').label).toBe('Queried');
   expect(letterStanding(letter('a', 'signed', {}, { documentId: null }), 'me').label).toBe(
     'Signed elsewhere',

@@ -27,6 +27,8 @@ export interface LetterFacts {
   /** Null for one that was signed elsewhere. */
   documentId: string | null;
   signers: readonly { userId: string; state: SignerState }[];
+  /** The same report, published again since. While there is one, no approval counts. */
+  newerDocumentId: string | null;
 }
 
 /** Withdrawn and replaced letters are only history. */
@@ -37,8 +39,23 @@ export function isCurrentLetter({ status }: Pick<LetterFacts, 'status'>): boolea
 /** Also whether they may decline. A query leaves a report open to approve, but declining a letter stands. */
 export function maySignLetter(letter: LetterFacts, userId: string): boolean {
   const state = letter.signers.find((signer) => signer.userId === userId)?.state;
-  if (letter.status !== 'sent') return false;
+  if (letter.status !== 'sent' || letter.newerDocumentId) return false;
   return state === 'waiting' || (state === 'declined' && letter.kind === 'approval');
+}
+
+interface Report {
+  title: string;
+  obligationId?: string | null;
+}
+
+/** A report with the same title for the same deadline is a new version, whether or not the sender says so. */
+export function isSameReport(earlier: Report, next: Report): boolean {
+  const [was, is] = [earlier, next].map(({ title }) => title.trim().toLowerCase());
+  return Boolean(next.obligationId) && earlier.obligationId === next.obligationId && was === is;
+}
+
+export function hasAnyoneSigned(signers: readonly { state: SignerState }[]): boolean {
+  return signers.some(({ state }) => state === 'signed');
 }
 
 /** A signer can be added even once all have signed, which opens the letter again. */
@@ -55,8 +72,11 @@ export function hasEveryoneSigned(signers: readonly { state: SignerState }[]): b
   return signers.length > 0 && signers.every(({ state }) => state === 'signed');
 }
 
+/** `waiting` is for the firm, and `with_others` for signers of whom the client is not one. */
+export const LETTER_STEP_STATES = ['waiting', 'with_others', 'to_sign', 'done'] as const;
+
 export interface LetterStep {
-  state: 'waiting' | 'to_sign' | 'done';
+  state: (typeof LETTER_STEP_STATES)[number];
   /** The letter to open, if there is one. */
   letterId: string | null;
 }
@@ -77,5 +97,7 @@ export function letterStepAmong(
   const declined = whereTheyAre('declined');
   if (declined) return { state: 'waiting', letterId: declined.id };
   const signed = whereTheyAre('signed') ?? current.find(({ status }) => status === 'signed');
-  return signed ? { state: 'done', letterId: signed.id } : { state: 'waiting', letterId: null };
+  if (signed) return { state: 'done', letterId: signed.id };
+  const open = current.find(({ signers }) => signers.some(({ state }) => state === 'waiting'));
+  return open ? { state: 'with_others', letterId: open.id } : { state: 'waiting', letterId: null };
 }

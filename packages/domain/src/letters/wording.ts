@@ -1,3 +1,4 @@
+import { fileNameFor } from '../files';
 import type { LetterFacts, LetterKind, SignerState } from './states';
 
 export const LETTER_KIND_NAMES: Record<LetterKind, string> = {
@@ -16,6 +17,11 @@ export const SIGNING_STATEMENTS: Record<LetterKind, string> = {
   approval: 'I have read this report and approve it. I intend this to be my signature.',
 };
 
+/** The word comes first, since a long title is cut short. */
+export function signedCopyName({ kind, title }: { kind: LetterKind; title: string }): string {
+  return fileNameFor(`${SIGNER_STATE_NAMES[kind].signed} - ${title}`, 'application/pdf');
+}
+
 export interface LetterStanding {
   label: string;
   /** `yours` waits for the viewer, and `others` for someone else. */
@@ -28,6 +34,7 @@ export function letterStanding(letter: LetterFacts, viewerId: string): LetterSta
   const names = SIGNER_STATE_NAMES[kind];
   if (status === 'withdrawn') return { label: 'Withdrawn', tone: 'closed' };
   if (status === 'replaced') return { label: 'Replaced by a new version', tone: 'closed' };
+  if (letter.newerDocumentId) return { label: 'A newer version is published', tone: 'declined' };
   if (status === 'signed')
     return { label: letter.documentId ? names.signed : 'Signed elsewhere', tone: 'done' };
 

@@ -11,7 +11,7 @@ import { SelectButton } from '@/ui/select';
 import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useWidth } from '@/ui/theme';
-import { DownloadButton } from '../invoices/download';
+import { DownloadButton } from '../documents/download';
 import { londonMoment } from '../letters/wording';
 import { BusinessPicker, PersonPicker } from '../people/pickers';
 

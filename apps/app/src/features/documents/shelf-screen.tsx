@@ -9,9 +9,7 @@ import {
 } from '@portal/domain';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { saveFile } from '@/platform/save-file';
-import { useIdentity, useSession } from '@/state/store';
-import { useAction } from '@/state/use-action';
+import { useIdentity } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { LongList } from '@/ui/long-list';
@@ -25,6 +23,7 @@ import { UnsentRow } from '../offline/unsent-row';
 import { useAddDocuments } from './add-documents';
 import { categoryOptions, taxYearOptions } from './choices';
 import { DocumentRow } from './document-row';
+import { DownloadButton } from './download';
 import { type Shelf, shelfPath } from './paths';
 import { targetForEntity } from './target';
 import { useDocuments } from './use-documents';
@@ -50,21 +49,14 @@ function ZipButton({
   name: string;
   query: DocumentFilters;
 }): ReactNode {
-  const session = useSession();
-  const { run, isBusy } = useAction();
-  async function download(): Promise<void> {
-    const { data, error } = await session.call('downloadDocuments', { params: { entityId }, query });
-    if (error) throw error;
-    const title = [name, query.taxYear].filter(Boolean).join(' ');
-    await saveFile(`${safeName(title)}.zip`, 'application/zip', data);
-  }
+  const title = [name, query.taxYear].filter(Boolean).join(' ');
   return (
-    <Button
-      icon="download"
+    <DownloadButton
       label="ZIP"
       fullLabel="Download these as a ZIP"
-      isBusy={isBusy}
-      onPress={() => run(download)}
+      route="downloadDocuments"
+      input={{ params: { entityId }, query }}
+      fileName={`${safeName(title)}.zip`}
     />
   );
 }

@@ -4,7 +4,9 @@ import type { Read } from '@/state/requests';
 import { useSession } from '@/state/store';
 import type { Result } from '@/state/transport';
 
-type FileRoute = { [Name in RouteName]: Routes[Name] extends { gives: unknown } ? Name : never }[RouteName];
+export type FileRoute = {
+  [Name in RouteName]: Routes[Name] extends { gives: unknown } ? Name : never;
+}[RouteName];
 
 /** A file's bytes, held only while its screen is open and never saved on the device. */
 export function useBytes<Name extends FileRoute>(name: Name, input: InputOf<Name>): Read<Uint8Array> {

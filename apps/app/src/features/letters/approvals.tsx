@@ -48,6 +48,9 @@ export function DocumentSigning({ document }: { document: Document }): ReactNode
   const { role, userId } = useIdentity();
   const [isSending, setIsSending] = useState(false);
   const letters = useList('listLetters', { params: { entityId }, query: { documentId } }).data;
+  const outdated = useList('listLetters', { params: { entityId }, query: {} }).data?.find(
+    ({ newerDocumentId }) => newerDocumentId === documentId,
+  );
   const kind = LETTER_KINDS.find((known) => LETTER_CATEGORIES[known] === category);
   if (!kind || !letters) return null;
 
@@ -69,7 +72,13 @@ export function DocumentSigning({ document }: { document: Document }): ReactNode
         <Button kind="primary" icon="sign" label={WORDS[kind].send} onPress={() => setIsSending(true)} />
       )}
       {isSending && (
-        <SendLetter kind={kind} entityId={entityId} document={document} onClose={() => setIsSending(false)} />
+        <SendLetter
+          kind={kind}
+          entityId={entityId}
+          document={document}
+          replaces={outdated}
+          onClose={() => setIsSending(false)}
+        />
       )}
     </>
   );

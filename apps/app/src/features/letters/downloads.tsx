@@ -1,47 +1,29 @@
 import type { Letter } from '@portal/contract';
-import { fileNameFor } from '@portal/domain';
+import { fileNameFor, hasAnyoneSigned, isCurrentLetter, signedCopyName } from '@portal/domain';
 import type { ReactNode } from 'react';
-import { saveFile } from '@/platform/save-file';
-import { useSession } from '@/state/store';
-import type { Result } from '@/state/transport';
-import { useAction } from '@/state/use-action';
-import { Button } from '@/ui/button';
-
-function Download(props: { label: string; title: string; load(): Promise<Result<Uint8Array>> }): ReactNode {
-  const { run, isBusy } = useAction();
-  async function save(): Promise<void> {
-    const { data, error } = await props.load();
-    if (error) throw error;
-    await saveFile(fileNameFor(props.title, 'application/pdf'), 'application/pdf', data);
-  }
-  return (
-    <Button
-      icon="download"
-      label={props.label}
-      fullLabel={`Download the ${props.label.toLowerCase()}`}
-      isBusy={isBusy}
-      onPress={() => run(save)}
-    />
-  );
-}
+import { DownloadButton } from '../documents/download';
 
 export function Downloads({ letter }: { letter: Letter }): ReactNode {
-  const { id: letterId, title, documentId, signatureKey } = letter;
-  const session = useSession();
+  const { id: letterId, title, documentId, signatureKey, signers } = letter;
+  const isKept = isCurrentLetter(letter) || hasAnyoneSigned(signers);
   return (
     <>
       {signatureKey && (
-        <Download
+        <DownloadButton
           label="Signed copy"
-          title={`${title} (signed)`}
-          load={() => session.call('getSignedCopy', { params: { letterId } })}
+          fullLabel="Download the signed copy"
+          route="getSignedCopy"
+          input={{ params: { letterId } }}
+          fileName={signedCopyName(letter)}
         />
       )}
-      {documentId && (
-        <Download
+      {documentId && isKept && (
+        <DownloadButton
           label="Original"
-          title={title}
-          load={() => session.call('getContent', { params: { documentId } })}
+          fullLabel="Download the original"
+          route="getContent"
+          input={{ params: { documentId } }}
+          fileName={fileNameFor(title, 'application/pdf')}
         />
       )}
     </>

@@ -7,10 +7,12 @@ import { type Read, useRead } from '@/state/requests';
 import { useIdentity } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
+import { shelfPath } from '../documents/paths';
 import { NextStep } from '../onboarding/next-step';
 import { useFollowEntity } from '../switcher/follow-entity';
 import { Downloads } from './downloads';
@@ -26,12 +28,26 @@ const PHONE_VIEWER_HEIGHT = 520;
 
 function About({ letter }: { letter: Letter }): ReactNode {
   const { role, userId } = useIdentity();
-  const { replacedById, entityId } = letter;
+  const { replacedById, newerDocumentId, entityId } = letter;
   const hasSigned = letter.signers.some((signer) => signer.userId === userId && signer.state === 'signed');
   return (
     <Column gap={20}>
       {hasSigned && letter.kind === 'engagement' && <NextStep afterHref={letterPath(role, letter)} />}
+      {newerDocumentId && (
+        <Notice tone="warning">
+          {isStaff(role)
+            ? 'This report was published again, so no approval of it counts. Ask for approval of the newer one, or rename that if it is a different report.'
+            : 'Your firm has published this report again, so no approval of it counts. They will ask you about the newer one.'}
+        </Notice>
+      )}
       <Row wrap gap={8}>
+        {newerDocumentId && (
+          <Button
+            kind="primary"
+            label="Open the newer version"
+            href={`${shelfPath(role, entityId, 'reports')}/${newerDocumentId}`}
+          />
+        )}
         {replacedById && (
           <Button
             kind="primary"

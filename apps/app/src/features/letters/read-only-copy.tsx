@@ -24,7 +24,16 @@ function SignedCopy({ letter }: { letter: Letter }): ReactNode {
 }
 
 function Original({ title, documentId }: { title: string; documentId: string }): ReactNode {
-  return <Pdf title={title} from={useContent(documentId)} />;
+  const content = useContent(documentId);
+  if (content.error?.code !== 'not_found') return <Pdf title={title} from={content} />;
+  return (
+    <EmptyState
+      icon="cancelled"
+      tone="muted"
+      title="The PDF has been removed"
+      message="Nobody had signed it, so there is nothing to keep and nothing to do."
+    />
+  );
 }
 
 /** The sealed copy where there is one, and otherwise the PDF as it was sent. */

@@ -1,6 +1,7 @@
 import { type Document, type Entity, type Letter, newLetter } from '@portal/contract';
 import {
   isCurrentLetter,
+  isSameReport,
   LETTER_CATEGORIES,
   LETTER_KIND_NAMES,
   type LetterKind,
@@ -97,10 +98,11 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
       router.navigate(letterPath(role, letter));
     },
   });
-  const { obligationId, replacesId } = form.watch();
+  const { title, obligationId, replacesId } = form.watch();
   const signersError = form.formState.errors.signerIds;
   const openTasks = obligations.filter(({ id, status }) => status !== 'done' || id === obligationId);
   const earlier = letters.filter((letter) => letter.kind === kind && isCurrentLetter(letter));
+  const replaced = replacesId ?? earlier.find((letter) => isSameReport(letter, { title, obligationId }))?.id;
 
   return (
     <FormSheet
@@ -150,12 +152,12 @@ function SendForm({ entity, ...props }: SendLetterProps & { entity: Entity }): R
               { value: undefined, label: 'Nothing: it stands alone' },
               ...earlier.map(({ id, title }) => ({ value: id, label: title })),
             ]}
-            value={replacesId}
+            value={replaced}
             onChange={(id) => form.setValue('replacesId', id)}
           />
         </Field>
       )}
-      {replacesId && (
+      {replaced && (
         <Notice tone="warning">
           {`The earlier version is kept as history, and everyone must ${words.sign.toLowerCase()} this one afresh.`}
         </Notice>

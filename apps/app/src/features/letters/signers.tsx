@@ -42,7 +42,7 @@ export function Signers({ letter }: { letter: Letter }): ReactNode {
         )
       }
     >
-      {signer.state === 'declined' && <Text size="small" selectable>{`“${signer.declineReason}”`}</Text>}
+      {signer.declineReason && <Text size="small" selectable>{`“${signer.declineReason}”`}</Text>}
       {signer.scanDocumentId && (
         <Row style={{ marginLeft: -12 }}>
           <Button

@@ -1,5 +1,5 @@
 import type { Letter } from '@portal/contract';
-import { isCurrentLetter, mayWithdrawLetter } from '@portal/domain';
+import { hasAnyoneSigned, isCurrentLetter, mayWithdrawLetter } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '@/state/requests';
 import { useAction } from '@/state/use-action';
@@ -27,7 +27,11 @@ export function StaffActions({ letter }: { letter: Letter }): ReactNode {
       {sheet === 'withdraw' && (
         <Confirm
           title={`Withdraw “${letter.title}”?`}
-          message="Nobody will be able to sign it. It stays here as history, with any signatures already given."
+          message={
+            hasAnyoneSigned(letter.signers) || !letter.documentId
+              ? 'Nobody will be able to sign it. It stays here as history, with any signatures already given.'
+              : 'Nobody will be able to sign it. Clients can still read the PDF, so if it is the wrong file, remove that afterwards.'
+          }
           confirmLabel={`Withdraw ${WORDS[letter.kind].noun}`}
           onConfirm={() => run(() => withdraw({ params: { letterId: letter.id } }))}
           onClose={close}

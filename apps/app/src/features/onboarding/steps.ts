@@ -6,7 +6,7 @@ export interface Step {
   id: string;
   title: string;
   icon: IconName;
-  /** `waiting` is for the firm to move. */
+  /** `waiting` is for someone else to move. */
   state: 'to_do' | 'waiting' | 'done';
   note: string;
   href: string;
@@ -16,9 +16,12 @@ export interface Step {
 
 const LETTER_NOTES = {
   waiting: 'Waiting for your firm',
+  with_others: 'Waiting for someone else to sign',
   to_sign: 'Read the terms, then sign on screen',
   done: 'Signed',
 };
+
+const LETTER_STATES = { waiting: 'waiting', with_others: 'waiting', to_sign: 'to_do', done: 'done' } as const;
 
 const UPLOADS = {
   id: { title: 'Upload photo ID', icon: 'idCard', note: 'A passport or driving licence' },
@@ -30,7 +33,7 @@ function letterStep({ state, letterId }: Onboarding['letter']): Step {
     id: 'letter',
     title: 'Sign engagement letter',
     icon: 'sign',
-    state: state === 'to_sign' ? 'to_do' : state,
+    state: LETTER_STATES[state],
     note: LETTER_NOTES[state],
     href: letterId ? `/letters/${letterId}` : '/letters',
     prompt: 'Sign your engagement letter',

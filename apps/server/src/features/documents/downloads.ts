@@ -52,11 +52,7 @@ export async function downloadThumbnail(
   person: Person,
   id: string,
 ): Promise<Download> {
-  let row = await requireDocument(deps.db, person, id);
-  if (row.state === 'done' && row.thumbnail === 'pending') {
-    await thumbnails.make(id);
-    row = await requireDocument(deps.db, person, id);
-  }
+  const row = await thumbnails.requireTried(person, id);
   if (row.thumbnail !== 'ready') throw new ApiError('not_found', 'This document has no thumbnail.');
   if (isStaff(person.role) && isIdentityCategory(row.category)) {
     await transact(deps, person.userId, (tx) => auditIdentityViews(tx, person, [row]));

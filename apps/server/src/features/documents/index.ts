@@ -12,4 +12,5 @@ export {
   toDocument,
   toDocuments,
 } from './rows';
+export type { Thumbnails } from './thumbnails';
 export type { ZipEntry } from './zip';

@@ -5,7 +5,16 @@ import { messageOf } from '../../core/errors';
 import type { SealedFile } from '../../core/files';
 import { type Tx, transact } from '../../core/transaction';
 import type { Drawing, ThumbnailDrawer } from './draw-thumbnail';
-import { announce, contentPlace, type DocumentRow, findRow, thumbnailPlace, updateRow } from './rows';
+import {
+  announce,
+  contentPlace,
+  type DocumentRow,
+  findRow,
+  type Person,
+  requireDocument,
+  thumbnailPlace,
+  updateRow,
+} from './rows';
 
 /** The backlog takes one at a time, which leaves one for a person who is waiting. */
 const AT_ONCE = 2;
@@ -64,6 +73,14 @@ export class Thumbnails {
       this.#inHand.get(id) ?? this.#limit(() => this.#make(id)).finally(() => this.#inHand.delete(id));
     this.#inHand.set(id, making);
     return making;
+  }
+
+  /** The document, once its thumbnail has been tried. Only that shows whether it needs a password. */
+  async requireTried(person: Person, id: string): Promise<DocumentRow> {
+    const row = await requireDocument(this.deps.db, person, id);
+    if (row.state !== 'done' || row.thumbnail !== 'pending') return row;
+    await this.make(id);
+    return requireDocument(this.deps.db, person, id);
   }
 
   /** Lets those in hand finish, and leaves the rest for the next start. */

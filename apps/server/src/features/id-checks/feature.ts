@@ -6,6 +6,7 @@ import { ApiError, notFound } from '../../core/errors';
 import { transact } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import type { Feature } from '../../http/feature';
+import type { Thumbnails } from '../documents';
 import { approveRound, recordCheckedElsewhere, rejectRound } from './decide-round';
 import { countQueue, getHistory, getRound, listQueue } from './find-rounds';
 import { getMyIdCheck, getOnboarding } from './my-check';
@@ -19,7 +20,7 @@ async function requireClient(db: Database, { firmId }: Caller, userId: string): 
   return { userId, firmId };
 }
 
-export function idCheckFeature(deps: Dependencies): Feature<typeof idCheckRoutes> {
+export function idCheckFeature(deps: Dependencies, thumbnails: Thumbnails): Feature<typeof idCheckRoutes> {
   const { db } = deps;
   return {
     nightly: [renewDueChecks],
@@ -28,11 +29,13 @@ export function idCheckFeature(deps: Dependencies): Feature<typeof idCheckRoutes
 
       getMyIdCheck: ({ caller }) => getMyIdCheck(deps, caller.userId),
 
-      submitIdCheck: ({ caller, body }) =>
-        transact(deps, caller.userId, async (tx) => {
+      async submitIdCheck({ caller, body }) {
+        await Promise.all([body.idDocId, body.addressDocId].map((id) => thumbnails.requireTried(caller, id)));
+        return transact(deps, caller.userId, async (tx) => {
           await submitRound(tx, caller, body);
           return getMyIdCheck(tx, caller.userId);
-        }),
+        });
+      },
 
       listIdQueue: ({ caller, query }) => listQueue(deps, caller.firmId, query),
 

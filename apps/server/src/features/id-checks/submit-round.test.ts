@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PDF } from '@libpdf/core';
 import { expect, test } from 'vitest';
 import { samplePdf } from '../../testing';
 import { checking } from './testing/checking';
@@ -43,13 +44,19 @@ test('submitting needs two different, finished documents of the right kinds', as
   );
   expect(await refused({ idDocId: addressDocId, addressDocId: idDocId })).toContain('filed as “Photo ID”');
   expect(await refused({ idDocId, addressDocId: unfinished.id })).toContain('has not finished uploading');
-  await portal.catchUp();
-  await portal.deps.db
-    .updateTable('documents')
-    .set({ thumbnail: 'locked' })
-    .where('id', '=', addressDocId)
-    .execute();
-  expect(await refused({ idDocId, addressDocId })).toContain('proof of address needs a password');
+  expect(await history()).toEqual([]);
+});
+
+test('a PDF that needs a password is refused, even before its thumbnail has been tried', async () => {
+  const { portal, person, client, fill, history } = await checking();
+  const pdf = await PDF.load(samplePdf('A bank statement'));
+  pdf.setProtection({ userPassword: 'secret' });
+  const filing = { entityId: person.personalEntityId, category: 'address', bytes: await pdf.save() };
+  const body = { ...(await fill()), addressDocId: (await portal.addDocument(filing)).id };
+
+  expect((await client.refusal('submitIdCheck', { body })).message).toContain(
+    'proof of address needs a password',
+  );
   expect(await history()).toEqual([]);
 });
 

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { invalidCursor } from '../../core/paging';
 import type { Database, Schema } from '../../db/schema';
 import type { Person } from '../documents';
+import { newerReports } from './newer-reports';
 import { toLetters } from './replies';
 import { withSigners } from './rows';
 
@@ -62,28 +63,42 @@ function waitingForClient(db: Database, client: Person): Letters {
     .where('userId', '=', client.userId)
     .where('removedAt', 'is', null)
     .where('state', '=', 'waiting');
-  return lettersOfClient(db, client).where('id', 'in', theirs);
+  const outdated = newerReports(db).select('asked.id').where('asked.id', 'in', theirs);
+  return lettersOfClient(db, client)
+    .where('status', '=', 'sent')
+    .where('id', 'in', theirs)
+    .where('id', 'not in', outdated);
 }
 
-/** Those that cannot be finished until staff answer a signer or name another. */
+/** Those that cannot be finished until staff answer a signer, name another, or send the newer report. */
 function waitingForFirm(db: Database, firmId: string): Letters {
-  return db.selectFrom('letters').where(({ exists, selectFrom }) =>
-    exists(
-      selectFrom('letterSigners as signer')
-        .innerJoin('users', 'users.id', 'signer.userId')
-        .leftJoin('entityClients as link', (join) =>
-          join.onRef('link.userId', '=', 'signer.userId').onRef('link.entityId', '=', 'letters.entityId'),
-        )
-        .select('signer.userId')
-        .whereRef('signer.letterId', '=', 'letters.id')
-        .innerJoin('entities', (join) => join.onRef('entities.id', '=', 'letters.entityId'))
-        .where('entities.endedOn', 'is', null)
-        .where('users.firmId', '=', firmId)
-        .where('signer.removedAt', 'is', null)
-        .where('signer.state', '!=', 'signed')
-        .where((eb) => eb('signer.state', '=', 'declined').or('link.userId', 'is', null)),
-    ),
-  );
+  const outdated = newerReports(db)
+    .innerJoin('entities', 'entities.id', 'asked.entityId')
+    .select('asked.id')
+    .where('entities.firmId', '=', firmId)
+    .where('entities.endedOn', 'is', null);
+  const stuck = db
+    .selectFrom('letters')
+    .select('id')
+    .where('status', '=', 'sent')
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('letterSigners as signer')
+          .innerJoin('users', 'users.id', 'signer.userId')
+          .leftJoin('entityClients as link', (join) =>
+            join.onRef('link.userId', '=', 'signer.userId').onRef('link.entityId', '=', 'letters.entityId'),
+          )
+          .select('signer.userId')
+          .whereRef('signer.letterId', '=', 'letters.id')
+          .innerJoin('entities', (join) => join.onRef('entities.id', '=', 'letters.entityId'))
+          .where('entities.endedOn', 'is', null)
+          .where('users.firmId', '=', firmId)
+          .where('signer.removedAt', 'is', null)
+          .where('signer.state', '!=', 'signed')
+          .where((eb) => eb('signer.state', '=', 'declined').or('link.userId', 'is', null)),
+      ),
+    );
+  return db.selectFrom('letters').where('id', 'in', stuck.union(outdated));
 }
 
 export function listWaitingLetters(
@@ -94,7 +109,7 @@ export function listWaitingLetters(
   const letters = isStaff(person.role)
     ? waitingForFirm(deps.db, person.firmId)
     : waitingForClient(deps.db, person);
-  return pageOf(deps, letters.where('status', '=', 'sent'), paging);
+  return pageOf(deps, letters, paging);
 }
 
 /** The letter step of a client's onboarding checklist. */

@@ -5,6 +5,7 @@ import { ApiError, notFound } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import type { Person } from '../documents';
+import { newerReports } from './newer-reports';
 
 export type LetterRow = Row<'letters'>;
 export type SignerRow = Row<'letterSigners'>;
@@ -12,6 +13,7 @@ export type SignerRow = Row<'letterSigners'>;
 /** A letter with those who are its signers now, in the order that they were named. */
 export interface LetterRecord extends LetterRow {
   signers: SignerRow[];
+  newerDocumentId: string | null;
 }
 
 /** What is kept with a signature, as it was at that moment. */
@@ -43,7 +45,18 @@ export async function withSigners<Letter extends LetterRow>(
     .where('removedAt', 'is', null)
     .orderBy('position')
     .execute();
-  return rows.map((row) => ({ ...row, signers: signers.filter(({ letterId }) => letterId === row.id) }));
+  const newer = rows.some(({ kind }) => kind === 'approval')
+    ? await newerReports(db)
+        .select(['asked.id', 'newer.id as documentId'])
+        .where('asked.id', 'in', ids)
+        .orderBy('newer.sequence', 'desc')
+        .execute()
+    : [];
+  return rows.map((row) => ({
+    ...row,
+    signers: signers.filter(({ letterId }) => letterId === row.id),
+    newerDocumentId: newer.find(({ id }) => id === row.id)?.documentId ?? null,
+  }));
 }
 
 export async function findLetter(db: Database, id: string): Promise<LetterRecord | undefined> {

@@ -1,5 +1,5 @@
 import type { NewLetter } from '@portal/contract';
-import { CATEGORY_NAMES, LETTER_CATEGORIES } from '@portal/domain';
+import { CATEGORY_NAMES, isSameReport, LETTER_CATEGORIES } from '@portal/domain';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, fieldError } from '../../core/errors';
 import { type Tx, transact } from '../../core/transaction';
@@ -62,7 +62,6 @@ async function requireObligation(
     .executeTakeFirstOrThrow(() => fieldError('obligationId', 'Choose a deadline of the same business.'));
 }
 
-/** A report with the same title for the same deadline is a new version, whether or not the sender says so. */
 async function findEarlier(
   db: Database,
   entityId: string,
@@ -70,11 +69,12 @@ async function findEarlier(
 ): Promise<LetterRecord | undefined> {
   if (replacesId) return requireReplaceable(db, { entityId, kind }, replacesId);
   if (!obligationId) return undefined;
-  const same = await db
+  const current = await db
     .selectFrom('letters')
-    .select('id')
-    .where((eb) => eb.and({ entityId, obligationId, title, closedAt: null }))
-    .executeTakeFirst();
+    .select(['id', 'title', 'obligationId'])
+    .where((eb) => eb.and({ entityId, obligationId, closedAt: null }))
+    .execute();
+  const same = current.find((letter) => isSameReport(letter, { title, obligationId }));
   return same && findLetter(db, same.id);
 }
 

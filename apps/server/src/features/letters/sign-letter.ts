@@ -27,11 +27,20 @@ function requireOwnPlace(letter: LetterRecord, client: Person): SignerRow {
   throw new ApiError('forbidden', 'You are not one of the people who were asked to sign this.');
 }
 
+function requireLatest({ newerDocumentId }: LetterRecord): void {
+  if (!newerDocumentId) return;
+  throw new ApiError(
+    'conflict',
+    'A newer version of this report is published, so this one cannot be approved.',
+  );
+}
+
 /** The client's place on the letter if they may sign now, or null if they have signed already. */
 export function placeToSign(letter: LetterRecord, client: Person): SignerRow | null {
   const signer = requireOwnPlace(letter, client);
   if (letter.closedAt) throw statusRefusal(letter);
   if (signer.state === 'signed') return null;
+  requireLatest(letter);
   if (maySignLetter(letter, client.userId)) return signer;
   throw new ApiError('conflict', 'You declined this letter. To sign it after all, ask your accountant.');
 }
@@ -126,6 +135,7 @@ export async function recordPaperSignature(
     if (signer.method === 'paper' && signer.signedOn === signedOn && isSameScan) return;
     throw new ApiError('conflict', `${signer.signedName} has already signed.`);
   }
+  requireLatest(letter);
   requirePast(signedOn, tx.today);
   const scan = scanDocumentId ? await requireScan(tx.db, staff, letter, scanDocumentId) : null;
   if (scan) await holdDocument(tx, staff.firmId, scan, letter.id);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fileNameFor, SIGNER_STATE_NAMES } from '@portal/domain';
+import { signedCopyName } from '@portal/domain';
 import { DAY_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/errors';
@@ -21,11 +21,6 @@ const KEEP_TRYING_MS = 365 * DAY_MS;
 
 function placeOf({ id, storageKey }: CopyRow): FilePlace {
   return { storageKey, recordId: id };
-}
-
-/** "Signed" comes in front, since a long title is cut short. */
-function fileNameOf({ kind, title }: Pick<LetterRecord, 'kind' | 'title'>): string {
-  return fileNameFor(`${SIGNER_STATE_NAMES[kind].signed} - ${title}`, 'application/pdf');
 }
 
 /** Commits with the last signature, so a crash before the sealing loses nothing. */
@@ -73,7 +68,7 @@ export class SignedCopies {
     const copy = await this.#sealed(id);
     return {
       mime: 'application/pdf',
-      fileName: fileNameOf(letter),
+      fileName: signedCopyName(letter),
       sizeBytes: copy.sizeBytes,
       bytes: await this.deps.files.open(placeOf(copy), copy.checksum),
     };
@@ -94,7 +89,7 @@ export class SignedCopies {
     for (const row of new Map(rows.map((each) => [each.letterId, each])).values()) {
       const copy = await this.#sealed(row.id);
       entries.push({
-        path: fileNameOf(row),
+        path: signedCopyName(row),
         sizeBytes: copy.sizeBytes,
         mtime: new Date(row.sentAt),
         open: () => files.open(placeOf(copy), copy.checksum),

@@ -6,7 +6,7 @@ import { Divided, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Money } from '@/ui/money';
 import { Section } from '@/ui/section';
-import { DownloadButton } from '../download';
+import { DownloadButton } from '../../documents/download';
 
 interface HistoryProps {
   invoice: InvoiceDetail;

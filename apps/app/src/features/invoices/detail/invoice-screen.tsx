@@ -6,7 +6,7 @@ import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
-import { DownloadButton } from '../download';
+import { DownloadButton } from '../../documents/download';
 import type { KnownInvoice } from '../use-invoices';
 import { Particulars } from './particulars';
 

@@ -5,7 +5,7 @@ import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useForm } from '@/ui/form/use-form';
 import { Text } from '@/ui/text';
-import { useDownload } from '../download';
+import { useDownload } from '../../documents/download';
 
 const schema = z
   .object({ from: calendarDate.nullable(), to: calendarDate.nullable() })

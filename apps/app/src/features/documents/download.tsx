@@ -1,25 +1,24 @@
-import type { InputOf, RouteName, Routes } from '@portal/contract';
+import { type InputOf, routes } from '@portal/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { saveFile } from '@/platform/save-file';
 import { useSession } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
-
-type FileRoute = { [Name in RouteName]: Routes[Name] extends { gives: unknown } ? Name : never }[RouteName];
+import type { FileRoute } from './use-content';
 
 interface Download<Name extends FileRoute> {
   route: Name;
   input: InputOf<Name>;
-  fileName: `${string}.${'pdf' | 'csv'}`;
+  fileName: string;
 }
 
-/** Fetches a file and hands it to the person. It rejects with an `ApiError`. */
+/** Fetches a file and hands it to the person, as the first type that its route gives. It rejects with an `ApiError`. */
 export function useDownload(): <Name extends FileRoute>(download: Download<Name>) => Promise<void> {
   const session = useSession();
   return async ({ route, input, fileName }) => {
     const { data, error } = await session.call(route, input);
     if (error) throw error;
-    await saveFile(fileName, fileName.endsWith('.pdf') ? 'application/pdf' : 'text/csv', data as Uint8Array);
+    await saveFile(fileName, routes[route as FileRoute].gives[0], data as Uint8Array);
   };
 }
 
