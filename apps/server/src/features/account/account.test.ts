@@ -2,7 +2,7 @@ import { LIVE_SIGNED_OUT } from '@portal/contract';
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../core/clock';
-import { TEST_PASSWORD } from '../../testing';
+import { ADMIN_EMAIL, TEST_PASSWORD } from '../../testing';
 import { listenAs } from '../../testing/live-client';
 import { openPortal } from '../../testing/vitest';
 import { addSecondFactor, newDevice } from './testing/two-factor';
@@ -26,6 +26,17 @@ test('a new name reaches the person’s Personal entity and the staff’s search
   expect((await here.call('getEntity', { params: { entityId: client.personalEntityId } })).name).toBe(name);
   const { items } = await portal.admin.call('listPeople', { query: { search: 'sian' } });
   expect(items).toMatchObject([{ name, email: client.email, role: 'client' }]);
+});
+
+test('admins are told of a new name only once the client’s ID has been approved', async () => {
+  const { portal, client, here } = await clientOnTwoDevices();
+  await here.call('updateProfile', { body: { name: 'Jo Checked' } });
+  const body = { checkedOn: '2027-01-10', rating: 'low' };
+  await portal.admin.call('recordIdCheckedElsewhere', { params: { userId: client.id }, body });
+
+  await here.call('updateProfile', { body: { name: 'Jo Other' } });
+
+  expect((await portal.nextMail(ADMIN_EMAIL)).text).toMatch(/^Jo Checked .* to Jo Other\./m);
 });
 
 describe('changing the password', () => {

@@ -8,7 +8,6 @@ import { RateLimit } from '../../core/rate-limit';
 import { transact } from '../../core/transaction';
 import type { Feature } from '../../http/feature';
 import type { Handlers } from '../../http/handler';
-import { saveDetails } from '../people';
 import {
   endOtherSessions,
   endSessions,
@@ -28,6 +27,7 @@ import {
   moveToEmail,
   requestEmailChange,
 } from './change-email';
+import { changeName } from './change-name';
 import { changePassword } from './change-password';
 import { getAccount, getTwoFactorPolicy, listDevices } from './read-account';
 import {
@@ -50,11 +50,9 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
     getAccount: ({ caller }) => getAccount(deps, caller),
 
     updateProfile: ({ caller, body: { name } }) =>
-      transact(deps, caller.userId, async (tx) => {
-        const before = await requireSignedInUser(tx.db, caller);
-        if (name !== before.name) await saveDetails(tx, { ...before, name });
-        return { ...before, name };
-      }),
+      transact(deps, caller.userId, async (tx) =>
+        changeName(tx, deps, await requireSignedInUser(tx.db, caller), name),
+      ),
 
     requestProofCode: ({ caller }) =>
       transact(deps, caller.userId, async (tx) => {

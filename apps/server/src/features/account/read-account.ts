@@ -62,6 +62,7 @@ export async function getTwoFactorPolicy(
     .select(['id', 'name'])
     .where('firmId', '=', admin.firmId)
     .where('role', 'in', ['accountant', 'admin'])
+    .where('leftAt', 'is', null)
     .where('id', 'not in', db.selectFrom('secondFactors').select('userId'))
     .orderBy('sortName')
     .execute();
