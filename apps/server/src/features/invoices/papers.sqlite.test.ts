@@ -81,3 +81,10 @@ test('a PDF says what has been paid, credited or voided, and a credit note has i
   expect(voided).toContain('Do not pay');
   expect(voided).not.toContain('Sort code');
 });
+
+test('the longest reference stays on one line, to be copied whole', async () => {
+  const { admin, client, add } = await openBilling({ mail: false });
+  await admin.call('setNextNumbers', { body: { invoices: 'WMW/ACC/2027/00420' } });
+  const [page] = pagesOf(await client.call('getInvoicePdf', about(await add())));
+  expect(page).toContain('00-11-22 01234567 WMW/ACC/2027/00420');
+});

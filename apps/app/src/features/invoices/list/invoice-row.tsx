@@ -1,5 +1,5 @@
 import type { Invoice } from '@portal/contract';
-import { type CalendarDate, formatDate, formatPence } from '@portal/domain';
+import { type CalendarDate, FIRST_NUMBERS, formatDate, formatPence } from '@portal/domain';
 import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Column } from '@/ui/layout';
@@ -33,9 +33,19 @@ interface InvoiceView {
   nameOf?(invoice: Invoice): string;
 }
 
-export function invoiceColumns({ today, nameOf }: InvoiceView): TableColumn<Invoice>[] {
+const NUMBER_CHARACTER_WIDTH = 11;
+
+/** The first column fits the longest number listed, since its last digits are what tell invoices apart. */
+export function invoiceColumns(
+  { today, nameOf }: InvoiceView,
+  listed: readonly Invoice[],
+): TableColumn<Invoice>[] {
+  const characters = listed.reduce(
+    (most, { number }) => Math.max(most, number.length),
+    FIRST_NUMBERS.invoices.length,
+  );
   return [
-    { name: 'Number', width: 88, cell: ({ number }) => number },
+    { name: 'Number', width: characters * NUMBER_CHARACTER_WIDTH, cell: ({ number }) => number },
     {
       name: nameOf ? 'To' : 'For',
       cell: (invoice) =>

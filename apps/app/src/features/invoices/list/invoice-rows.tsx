@@ -23,7 +23,7 @@ interface InvoiceRowsProps {
 export function InvoiceRows({ invoices, today, listHref, nameOf, ...list }: InvoiceRowsProps): ReactNode {
   const isRoomy = useIsRoomy(listHref);
   const view = { today: today ?? londonDate(new Date()), nameOf };
-  const columns = invoiceColumns(view);
+  const columns = invoiceColumns(view, invoices.data ?? []);
   return (
     <LongList {...list} list={invoices} header={isRoomy && <TableHeader columns={columns} />}>
       {(invoice) =>

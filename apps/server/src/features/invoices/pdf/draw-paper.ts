@@ -18,6 +18,8 @@ const PARTY_WIDTH = 165;
 const FACTS_LEFT = 410;
 const FOOTER_BOX = { x: PAGE.left, width: 395, size: 7.5, colour: PDF_COLOURS.muted };
 const FOOT = PAGE.height - 36;
+/** Account name, sort code, account number and a reference of 18 characters. */
+const HOW_TO_PAY_WIDTHS = [168, 68, 80, 155];
 const TONES = { plain: PDF_COLOURS.text, done: '#1B6B47', void: '#B3261E' };
 
 function drawMasthead(sheet: Sheet, { logo, supplier, title, number }: Paper): void {
@@ -78,8 +80,8 @@ function drawHowToPay(sheet: Sheet, details: readonly Labelled[]): void {
   const value = { size: 10.5, weight: 'strong' } as const;
   const boxes = details.map((detail, index) => ({
     detail,
-    x: PAGE.left + padding + (index === 0 ? 0 : 95 + index * 95),
-    width: index === 0 ? 175 : 88,
+    x: PAGE.left + padding + HOW_TO_PAY_WIDTHS.slice(0, index).reduce((sum, width) => sum + width, 0),
+    width: (HOW_TO_PAY_WIDTHS[index] ?? 0) - 8,
   }));
   const valueHeight = Math.max(
     ...boxes.map(({ detail, width }) => heightOfText(pdf, detail[1], { width, ...value })),
