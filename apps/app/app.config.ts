@@ -61,8 +61,6 @@ const config: ExpoConfig = {
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     entitlements: {
       'com.apple.security.application-groups': [appGroup],
-      // Xcode changes this to "production" in an archive for the App Store.
-      ...(pushProjectId && { 'aps-environment': 'development' }),
     },
     infoPlist: {
       UIBackgroundModes: ['audio', 'voip'],
@@ -128,6 +126,7 @@ const config: ExpoConfig = {
         },
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
     '@bacons/apple-targets',
     [
       'expo-font',

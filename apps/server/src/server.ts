@@ -35,11 +35,14 @@ import { Proofs } from './features/sign-in/proofs';
 import { sessionReplies } from './features/sign-in/session-replies';
 import { buildApp, listen, type PageOptions } from './http/app';
 import type { Feature } from './http/feature';
+import type { Pusher } from './ports/push';
 
 export interface ServerOptions extends PageOptions {
   /** What the sign-in screen says about a demo. */
   demo?: Portal['demo'];
   payments?: PaymentOptions;
+  /** Without one, no push is sent. */
+  pusher?: Pusher;
 }
 
 interface Background {
@@ -132,7 +135,7 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     booking: bookingFeature(deps),
     call: callFeature(deps),
     account: accountFeature(deps, proofs),
-    notification: notificationFeature(deps),
+    notification: notificationFeature(deps, options.pusher),
     leaver: leaverFeature(deps, { proofs, signedCopiesOf: letter.signedCopiesOf }),
     auditLog: auditLogFeature(deps),
     calendarFeed: calendarFeedFeature(deps),

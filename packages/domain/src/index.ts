@@ -18,6 +18,7 @@ export * from './invoices';
 export * from './leavers';
 export * from './letters';
 export * from './money';
+export * from './notifications';
 export * from './obligations';
 export * from './payments';
 export * from './people';

@@ -3,10 +3,12 @@ import { ADMIN_EMAIL, startTestPortal, TEST_PASSWORD } from '@portal/server/test
 import { addSecondFactor, authenticatorCode } from '../../../server/src/features/account/testing/two-factor';
 import { addBooking } from '../../../server/src/features/bookings/testing/add-booking';
 import { addInvoice } from '../../../server/src/features/invoices/testing/add-invoice';
+import { recordingPusher } from '../../../server/src/features/notifications/testing/phones';
 import { connectStandIn } from '../../../server/src/features/payments/testing/connect';
 
+const pusher = recordingPusher();
 // The real server, in a process of its own because Jest's has React Native's globals.
-const portal = await startTestPortal();
+const portal = await startTestPortal({ pusher });
 
 const commands = {
   ...portal,
@@ -26,6 +28,13 @@ const commands = {
   authenticatorCode: (key, steps) => authenticatorCode(portal, key, steps),
   addBooking: (options) => addBooking(portal, options),
   addInvoice: (options) => addInvoice(portal, options),
+  async takePushes() {
+    await portal.catchUp();
+    return pusher.pushed.splice(0);
+  },
+  countPhones: async (userId) =>
+    (await portal.deps.db.selectFrom('pushDevices').select('userId').where('userId', '=', userId).execute())
+      .length,
   connectStripe: () => connectStandIn(portal),
   payAtGateway: portal.gateway.pay,
   holdWebhooks: portal.gateway.holdWebhooks,

@@ -12,6 +12,8 @@ jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
 
+jest.mock('expo-notifications', () => require('./push-stand-in').expoNotifications);
+
 jest.mock('expo-secure-store', () => {
   const { keychain } = require('./keychain');
   return { ...jest.requireActual('expo-secure-store'), ...keychain.api };

@@ -1,6 +1,7 @@
 import back from 'lucide-react-native/icons/arrow-left';
 import cancelled from 'lucide-react-native/icons/ban';
 import money from 'lucide-react-native/icons/banknote';
+import bell from 'lucide-react-native/icons/bell';
 import business from 'lucide-react-native/icons/building-2';
 import hours from 'lucide-react-native/icons/calendar-clock';
 import calendar from 'lucide-react-native/icons/calendar-days';
@@ -75,6 +76,7 @@ import zoomOut from 'lucide-react-native/icons/zoom-out';
 export const GLYPHS = {
   add,
   alert,
+  bell,
   attach,
   back,
   bank,

@@ -21,7 +21,8 @@ async function serve(options: ListeningOptions, context: CliContext): Promise<vo
   const deps = await openDependencies(settings, { kind: 'practice', clock, stderr });
   try {
     const { startServer } = await import('../server');
-    const server = await startServer(deps);
+    const { expoPusher } = await import('../ports/push-expo');
+    const server = await startServer(deps, { pusher: expoPusher(deps.settings.expoAccessToken) });
     stdout.write(`The portal is running at ${server.url}\n`);
     if (!deps.mailer) {
       stdout.write(

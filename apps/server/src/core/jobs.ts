@@ -13,6 +13,7 @@ export interface JobKind<Payload> {
   kind: string;
   /** May run more than once. Throwing has it tried again later. */
   run(deps: Dependencies, payload: Payload): Promise<void>;
+  onGiveUp?(deps: Dependencies, payload: Payload): Promise<void>;
 }
 
 /** Runs at start and when the date in London changes, so it must be harmless to repeat. */
@@ -42,7 +43,7 @@ export async function enqueue<Payload>(
   tx.hasJobs = true;
 }
 
-function backOffMs(failures: number): number {
+export function backOffMs(failures: number): number {
   return Math.min(5 * SECOND_MS * 2 ** (failures - 1), HOUR_MS);
 }
 
@@ -98,10 +99,12 @@ export class JobRunner {
     try {
       const kind = this.kinds.find((known) => known.kind === job.kind);
       if (!kind) throw new Error('nothing runs this kind of job');
+      const payload = JSON.parse(keys.unseal(job.id, job.sealedPayload)) as never;
       if (job.giveUpAt <= clock.now().toISOString()) {
         log.warn(`Gave up on ${job.kind} job ${job.id} after ${job.attempts} attempts.`);
+        await kind.onGiveUp?.(this.deps, payload);
       } else {
-        await kind.run(this.deps, JSON.parse(keys.unseal(job.id, job.sealedPayload)) as never);
+        await kind.run(this.deps, payload);
       }
     } catch (error) {
       log.warn(`The ${job.kind} job ${job.id} failed and will be tried again: ${messageOf(error)}`);

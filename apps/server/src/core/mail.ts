@@ -1,75 +1,55 @@
-import type { Mail } from '../ports/mail';
+import { type Mail, MailRejected } from '../ports/mail';
 import { enqueue, type JobKind } from './jobs';
+import { type Letter, writeOut } from './letter';
+import { readLetterhead, withLogo } from './letterhead';
+import { isLogged, logLetter, recordOutcome } from './sent-log';
 import type { Tx } from './transaction';
 
-/** A message as plain text. Its two parts are both made from this, so users' text stays text. */
-export interface Letter extends Pick<Mail, 'attachments' | 'invitation'> {
-  to: string;
-  firmName: string;
-  subject: string;
-  opening: readonly string[];
-  button?: { label: string; link: string };
-  code?: { introduction: string; value: string };
-  closing: string;
+export { escapeHtml, type Letter } from './letter';
+
+interface QueuedMail extends Mail {
+  logoId?: string | null;
+  /** Its row in the sent log. */
+  messageId?: string;
 }
 
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
-function asText({ opening, button, code, closing, firmName }: Letter): string {
-  const paragraphs = [
-    ...opening,
-    button && `${button.label}:\n${button.link}`,
-    code && `${code.introduction}\n${code.value}`,
-    closing,
-    firmName,
-  ];
-  return `${paragraphs.filter(Boolean).join('\n\n')}\n`;
-}
-
-const STYLES = {
-  page: 'max-width:520px;margin:0 auto;padding:24px;background:#FFFFFF;color:#17212B;font:16px/1.5 system-ui,sans-serif',
-  heading: 'font-size:20px;font-weight:600',
-  button:
-    'display:inline-block;padding:12px 20px;border-radius:8px;background:#1F4E79;color:#FFFFFF;font-weight:600;text-decoration:none',
-  code: 'font:600 24px ui-monospace,monospace;letter-spacing:2px',
-  small: 'font-size:14px;color:#55616D',
-};
-
-function asHtml({ opening, button, code, closing, firmName }: Letter): string {
-  const paragraph = (text: string, style = ''): string => `<p style="${style}">${escapeHtml(text)}</p>`;
-  const parts = [
-    paragraph(firmName, STYLES.heading),
-    ...opening.map((text) => paragraph(text)),
-    button &&
-      `<p><a href="${escapeHtml(button.link)}" style="${STYLES.button}">${escapeHtml(button.label)}</a></p>`,
-    code && paragraph(code.introduction) + paragraph(code.value, STYLES.code),
-    paragraph(closing, STYLES.small),
-  ];
-  const body = parts.filter(Boolean).join('\n');
-  return `<!doctype html>\n<html lang="en-GB"><body><div style="${STYLES.page}">\n${body}\n</div></body></html>`;
-}
-
-export const mailJob: JobKind<Mail> = {
+export const mailJob: JobKind<QueuedMail> = {
   kind: 'mail',
-  async run({ mailer }, mail) {
-    if (!mailer) throw new Error('no mail server is set');
-    await mailer.send(mail);
+  async run(deps, { logoId, messageId, ...mail }) {
+    if (!deps.mailer) throw new Error('no mail server is set');
+    // Its reader has been forgotten since.
+    if (messageId && !(await isLogged(deps.db, messageId))) return;
+    try {
+      await deps.mailer.send(await withLogo(deps, mail, logoId));
+    } catch (error) {
+      const isFinal = error instanceof MailRejected;
+      const outcome = isFinal
+        ? ({ state: 'failed', problem: 'mail_rejected' } as const)
+        : ({ state: 'waiting', problem: 'unreachable' } as const);
+      if (messageId) await recordOutcome(deps, messageId, outcome);
+      if (!isFinal) throw error;
+      return deps.log.warn(`The mail server rejected a message for good: ${error.message}`);
+    }
+    if (messageId) await recordOutcome(deps, messageId, { state: 'sent', problem: null });
+  },
+  async onGiveUp(deps, { messageId }) {
+    if (messageId) await recordOutcome(deps, messageId, { state: 'failed', problem: 'unreachable' });
   },
 };
 
-/** Sends after the commit, and keeps trying for as long as the letter is worth reading. */
-export function queueMail(tx: Tx, letter: Letter, usefulForMs: number): Promise<void> {
-  const { to, firmName, subject, attachments, invitation } = letter;
-  const mail = {
-    to,
-    senderName: firmName,
-    subject,
-    text: asText(letter),
-    html: asHtml(letter),
-    attachments,
-    invitation,
-  };
-  return enqueue(tx, mailJob, mail, usefulForMs);
+/** Sends after the commit, and keeps trying for as long as the letter is worth reading. With `reader`, it shows in their sent log. */
+export async function queueMail(
+  tx: Tx,
+  letter: Letter,
+  usefulForMs: number,
+  reader?: { id: string; firmId: string },
+): Promise<void> {
+  const letterhead = await readLetterhead(tx.db);
+  const messageId = reader && (await logLetter(tx, reader, letter.subject));
+  await enqueue(
+    tx,
+    mailJob,
+    { ...writeOut(letter, letterhead), logoId: letterhead.logoId, messageId },
+    usefulForMs,
+  );
 }

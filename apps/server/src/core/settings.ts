@@ -14,6 +14,7 @@ export interface Settings {
   databaseUrl: string | null;
   masterKey: string | null;
   mail: { smtpUrl: string; from: string } | null;
+  expoAccessToken: string | null;
   /** The firm's TURN server. With `isAlwaysUsed`, calls never connect directly. */
   turn: { urls: string[]; secret: string; isAlwaysUsed: boolean } | null;
   requestsPerMinute: number;
@@ -63,6 +64,7 @@ const variables = z
       error: 'must look like smtp://user:password@host:587',
     }),
     PORTAL_MAIL_FROM: z.email('must be one e-mail address, such as portal@example.com'),
+    PORTAL_EXPO_ACCESS_TOKEN: z.string(),
     PORTAL_TURN_URLS: z
       .string()
       .transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -120,6 +122,7 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     databaseUrl: set.DATABASE_URL ?? null,
     masterKey: set.PORTAL_KEY ?? null,
     mail: smtpUrl && from ? { smtpUrl, from } : null,
+    expoAccessToken: set.PORTAL_EXPO_ACCESS_TOKEN ?? null,
     turn: turnFrom(set),
     requestsPerMinute: set.PORTAL_RATE_LIMIT ?? 1200,
     trustedProxies: set.PORTAL_TRUST_PROXY ?? (set.PORTAL_URL?.startsWith('https:') ? ['loopback'] : []),

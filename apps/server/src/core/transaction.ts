@@ -17,6 +17,8 @@ export interface Tx {
   /** Sent to open sockets after the commit. */
   notices: Notice[];
   hasJobs: boolean;
+  /** Set while records are made up in bulk, so that nobody is told of them. */
+  isQuiet?: boolean;
 }
 
 /**

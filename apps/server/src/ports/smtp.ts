@@ -1,8 +1,20 @@
 import { unescape as decode } from 'node:querystring';
 import { urlToHttpOptions } from 'node:url';
 import { createTransport } from 'nodemailer';
+import { messageOf } from '../core/errors';
 import { isLoopback } from '../core/settings';
-import type { Mailer } from './mail';
+import { type Mailer, MailRejected } from './mail';
+
+interface SmtpError {
+  command?: string;
+  responseCode?: number;
+}
+
+/** A refused sign-in or sender is the portal's own fault, and the mail can go once that is put right. */
+function isFinal({ command, responseCode = 0 }: SmtpError): boolean {
+  const needsSignIn = responseCode === 530;
+  return responseCode >= 500 && !needsSignIn && (command === 'RCPT TO' || command === 'DATA');
+}
 
 export function smtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   const { protocol, host, hostname, port, username, password } = new URL(smtpUrl);
@@ -21,18 +33,20 @@ export function smtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   });
 
   return {
-    async send({ senderName, attachments, invitation, ...message }) {
-      await transport.sendMail({
-        ...message,
-        attachments: attachments?.map(({ base64, ...file }) => ({
-          ...file,
-          content: base64,
-          encoding: 'base64',
-        })),
-        icalEvent: invitation,
-        from: { name: senderName, address: fromAddress },
-        headers: { 'Auto-Submitted': 'auto-generated' },
-      });
+    async send({ senderName, attachments = [], logo, invitation, ...message }) {
+      const files = attachments.map(({ base64, ...file }) => ({ ...file, content: base64 }));
+      const inline = logo ? [{ filename: 'logo.png', cid: logo.cid, content: logo.base64Png }] : [];
+      try {
+        await transport.sendMail({
+          ...message,
+          attachments: [...files, ...inline].map((file) => ({ ...file, encoding: 'base64' })),
+          icalEvent: invitation,
+          from: { name: senderName, address: fromAddress },
+          headers: { 'Auto-Submitted': 'auto-generated' },
+        });
+      } catch (error) {
+        throw isFinal(error as SmtpError) ? new MailRejected(messageOf(error)) : error;
+      }
     },
   };
 }

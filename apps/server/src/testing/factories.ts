@@ -48,7 +48,11 @@ export interface Factories {
 
 export function factories(dependencies: () => Dependencies): Factories {
   let count = 0;
-  const write = <Result>(work: (tx: Tx) => Promise<Result>) => transact(dependencies(), null, work);
+  const write = <Result>(work: (tx: Tx) => Promise<Result>) =>
+    transact(dependencies(), null, (tx) => {
+      tx.isQuiet = true;
+      return work(tx);
+    });
   const entityRow = (tx: Tx, id: string) =>
     tx.db.selectFrom('entities').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 

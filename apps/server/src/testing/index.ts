@@ -22,7 +22,7 @@ export const ADMIN_EMAIL = 'admin@example.test';
 export const FIRM_NAME = 'Example & Co';
 export const DEFAULT_NOW = new Date('2027-01-15T10:00:00Z');
 
-export interface TestPortalOptions extends Pick<ServerOptions, 'webDir'> {
+export interface TestPortalOptions extends Pick<ServerOptions, 'webDir' | 'pusher'> {
   now?: Date;
   /** False starts the portal with no mail server set. */
   mail?: boolean;
@@ -70,6 +70,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
   const gateway = await startTestGateway(options.gateway ?? 'stripe', clock, () => url);
   const serverOptions: ServerOptions = {
     webDir,
+    pusher: options.pusher,
     payments: gateway.options,
     extraRoutes(app) {
       if (gateway.options.local) app.register(async (scope) => registerLocalCheckout(scope, gateway.ledger));

@@ -15,6 +15,8 @@ export interface ReceivedMail {
   token: string;
   code: string;
   attachments: { filename: string; contentType: string; bytes: Buffer }[];
+  /** The picture that rides inside the HTML part. */
+  logo: Buffer | null;
   /** The text/calendar part, with the method that its header names. */
   invitation: { method: string; content: string } | null;
 }
@@ -25,19 +27,24 @@ export interface Mailbox {
   unread: ReceivedMail[];
   /** While true, the server answers every message with a temporary failure. */
   isRefusing: boolean;
+  /** Addresses that it rejects for good. */
+  unknownAddresses: string[];
+  /** Stops listening while `work` runs. */
+  whileDown(work: () => Promise<void>): Promise<void>;
   next(to: string): Promise<ReceivedMail>;
   close(): Promise<void>;
 }
 
 const WAIT_MS = 15_000;
 
-function partsOf({ attachments }: ParsedMail): Pick<ReceivedMail, 'attachments' | 'invitation'> {
+function partsOf({ attachments }: ParsedMail): Pick<ReceivedMail, 'attachments' | 'logo' | 'invitation'> {
   const calendar = attachments.find((part) => part.contentType === 'text/calendar');
   const type = calendar?.headers.get('content-type') as StructuredHeader | undefined;
   return {
     attachments: attachments
-      .filter((part) => part !== calendar)
+      .filter((part) => part !== calendar && !part.related)
       .map(({ filename = '', contentType, content }) => ({ filename, contentType, bytes: content })),
+    logo: attachments.find((part) => part.related)?.content ?? null,
     invitation: calendar ? { method: type?.params.method ?? '', content: calendar.content.toString() } : null,
   };
 }
@@ -50,6 +57,10 @@ export async function startMailbox(): Promise<Mailbox> {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _, done) {
+      const isUnknown = mailbox.unknownAddresses.includes(address);
+      done(isUnknown ? Object.assign(new Error('No such user'), { responseCode: 550 }) : null);
+    },
     async onData(stream, { envelope }, done) {
       const parsed = await simpleParser(stream);
       const { subject = '', text = '', html, from } = parsed;
@@ -74,10 +85,17 @@ export async function startMailbox(): Promise<Mailbox> {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
+  const { port } = server.server.address() as AddressInfo;
   const mailbox: Mailbox = {
-    smtpUrl: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://127.0.0.1:${port}`,
     unread: [],
     isRefusing: false,
+    unknownAddresses: [],
+    async whileDown(work) {
+      await once(server.server.close(), 'close');
+      await work();
+      await once(server.server.listen(port, '127.0.0.1'), 'listening');
+    },
     async next(to) {
       const signal = AbortSignal.timeout(WAIT_MS);
       for (;;) {

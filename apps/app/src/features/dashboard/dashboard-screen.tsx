@@ -6,6 +6,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { ApprovalsToGive } from '../letters/waiting-letters';
+import { PushOffer } from '../notifications/push-offer';
 import { TaskLists } from '../obligations/task-lists';
 import { useDashboard } from '../obligations/use-dashboard';
 import { OnboardingBanner } from '../onboarding/onboarding-banner';
@@ -35,6 +36,7 @@ function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
         overdueCount={counts.overdue}
         today={today}
       />
+      <PushOffer label="Get reminders on this phone" />
       <Card padding={isWide ? 24 : 16}>
         <Row wrap style={{ columnGap: 48, rowGap: 20 }}>
           <Column style={{ flexGrow: 1, flexBasis: 290, flexShrink: 1 }}>

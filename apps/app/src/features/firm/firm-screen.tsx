@@ -10,6 +10,7 @@ import { Facts, Section, SectionNote } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
 import { TwoColumns } from '@/ui/two-columns';
 import { TwoFactorPolicy } from '../account/two-factor/firm-policy';
+import { ReminderTimingSection } from '../notifications/reminder-timing';
 import { GatewaySettings } from '../payments/gateway-settings';
 import { FirmAccent } from './firm-accent';
 import { FirmForm } from './firm-form';
@@ -76,6 +77,7 @@ function Settings(): ReactNode {
                 <Details firm={firm} onEdit={() => setIsEditing(true)} />
                 <FirmNumbering />
                 <GatewaySettings />
+                <ReminderTimingSection />
                 <TwoFactorPolicy />
               </>
             }

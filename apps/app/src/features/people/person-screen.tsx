@@ -14,6 +14,7 @@ import { Loaded } from '@/ui/states';
 import { PersonTwoFactor } from '../account/two-factor/person-two-factor';
 import { PersonIdCheck } from '../id-checks/person-id-check';
 import { LeftNotice, StaffStandingButton } from '../leavers/staff-standing';
+import { SentLog } from '../notifications/sent-log';
 import { EditPerson } from './edit-person';
 import { InvitationSent } from './invitation-sent';
 import { UnlinkButton, useLink } from './links';
@@ -123,6 +124,7 @@ export function PersonScreen(): ReactNode {
             {data.role === 'client' && <PersonIdCheck userId={data.id} />}
             {!data.isDeleted && <PersonTwoFactor person={data} />}
             <TheirEntities person={data} />
+            <SentLog userId={data.id} />
           </>
         )}
       </Loaded>

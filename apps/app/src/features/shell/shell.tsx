@@ -12,6 +12,7 @@ import { EnrolmentGate } from '../account/two-factor/enrolment-gate';
 import { CallBar } from '../calls/call-bar';
 import { ScanRecovery } from '../documents/scan-recovery';
 import { useFirmAccent } from '../firm/use-firm-accent';
+import { KeepPush } from '../notifications/keep-push';
 import { OfflineBanner } from '../offline/offline-banner';
 import type { Destinations } from './destinations';
 import { GoHome } from './home';
@@ -56,6 +57,7 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
       </Tabs>
       {companion}
       <ScanRecovery />
+      <KeepPush />
       <Toast />
     </SafeAreaView>
   );

@@ -16,6 +16,8 @@ import { AddEntity } from '../entities/entity-forms';
 import { IdQueueNotice } from '../id-checks/id-queue-notice';
 import { LeaversToReview } from '../leavers/leavers-to-review';
 import { LettersToReview } from '../letters/waiting-letters';
+import { FailedMessages } from '../notifications/failed-messages';
+import { PushOffer } from '../notifications/push-offer';
 import { MoneyToReview } from '../payments/money-to-review';
 import { InviteForm } from '../people/invite-form';
 import { MailNotice } from '../people/mail-notice';
@@ -99,6 +101,8 @@ export function StaffHomeScreen(): ReactNode {
       <Prompts>
         <MoneyToReview />
         <IdQueueNotice />
+        <FailedMessages />
+        <PushOffer label="Get updates on this phone" />
         <LettersToReview />
         <LeaversToReview />
       </Prompts>

@@ -1,8 +1,10 @@
 import { CHANGE_NOTICE_HOURS, formatSpan, JOIN_EARLY_MIN, LONDON } from '@portal/domain';
 import { requirePerson } from '../../core/access';
+import { wantsMail } from '../../core/audience';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type JobKind } from '../../core/jobs';
 import { type Letter, queueMail } from '../../core/mail';
+import { notify } from '../../core/notify';
 import { type Tx, transact } from '../../core/transaction';
 import { calendarFile, calendarMethod, consultationLink, type Side } from './calendar-file';
 import { type BookingRow, firmNameOf } from './rows';
@@ -61,16 +63,22 @@ export const invitationsJob: JobKind<{ row: BookingRow; change: Change }> = {
   async run(deps, { row, change }) {
     if (!deps.mailer) return;
     const letters = [
-      await invitationFor(deps, row, change, 'client'),
-      await invitationFor(deps, row, change, 'staff'),
+      { id: row.clientId, letter: await invitationFor(deps, row, change, 'client') },
+      { id: row.accountantId, letter: await invitationFor(deps, row, change, 'staff') },
     ];
     await transact(deps, null, async (tx) => {
-      for (const letter of letters) if (letter) await queueMail(tx, letter, timeLeftMs(tx, row));
+      for (const { id, letter } of letters) {
+        if (letter && (await wantsMail(tx, id, 'bookings')))
+          await queueMail(tx, letter, timeLeftMs(tx, row), { id, firmId: row.firmId });
+      }
     });
   },
 };
 
 /** Nobody is written to about a consultation whose time is over. */
 export async function queueInvitations(tx: Tx, row: BookingRow, change: Change): Promise<void> {
-  if (timeLeftMs(tx, row) > 0) await enqueue(tx, invitationsJob, { row, change }, timeLeftMs(tx, row));
+  if (timeLeftMs(tx, row) <= 0) return;
+  await enqueue(tx, invitationsJob, { row, change }, timeLeftMs(tx, row));
+  const { id: bookingId, sequence } = row;
+  await notify(tx, [row.clientId, row.accountantId], { type: 'booking', change, bookingId, sequence });
 }

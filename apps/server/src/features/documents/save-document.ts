@@ -17,6 +17,7 @@ import {
   requireDocument,
   updateRow,
 } from './rows';
+import { tellOfReport } from './tell';
 
 type Details = Omit<NewDocument, 'obligationId'>;
 type Columns = Pick<DocumentRow, 'entityId' | 'title' | 'searchText' | 'category' | 'taxYear' | 'isFirmOnly'>;
@@ -58,6 +59,7 @@ async function applyColumns(
   // Those who could see it before must hear too.
   announce(tx, person.firmId, row);
   announce(tx, person.firmId, row, 'obligations');
+  await tellOfReport(tx, row, changed);
   return changed;
 }
 

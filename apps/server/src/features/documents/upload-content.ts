@@ -20,6 +20,7 @@ import {
   requireDocument,
   updateRow,
 } from './rows';
+import { tellOfUpload } from './tell';
 
 export interface StagedContent {
   file: SealedFile;
@@ -107,9 +108,12 @@ export async function uploadContent(
   const content = await stageContent(deps.files, row, bytes);
   try {
     // The upload may have taken minutes, so access is checked again.
-    return await transact(deps, person.userId, async (tx) =>
-      keepContent(tx, person.firmId, await requireOwn(tx.db, person, id), content),
-    );
+    return await transact(deps, person.userId, async (tx) => {
+      const before = await requireOwn(tx.db, person, id);
+      const after = await keepContent(tx, person.firmId, before, content);
+      await tellOfUpload(tx, person, before, after);
+      return after;
+    });
   } finally {
     await content.file.discard();
   }

@@ -2,6 +2,7 @@ import type { IdApproval } from '@portal/contract';
 import type { CalendarDate } from '@portal/domain';
 import { requirePerson } from '../../core/access';
 import { ApiError, fieldError, notFound } from '../../core/errors';
+import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Person } from '../documents';
 import { changeRiskRecord } from './risk-record';
@@ -33,6 +34,7 @@ async function decide(
     .where('id', '=', roundId)
     .execute();
   await recordRound(tx, round, `id_check.${decision.status}`);
+  await notify(tx, [round.userId], { type: 'idDecided', roundId });
   return round;
 }
 

@@ -1,5 +1,6 @@
 import { CATEGORY_NAMES, type IdSlot, idSubmissionProblem } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
+import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import { type DocumentRow, holdDocument, type Person, requireDocument } from '../documents';
 import { latestRound, type RoundRow, recordRound, saveNextRound } from './rounds';
@@ -61,5 +62,6 @@ export async function submitRound(tx: Tx, client: Person, submission: Submission
   });
   for (const row of [id, address]) await holdDocument(tx, client.firmId, row, round.id);
   await recordRound(tx, round, 'id_check.submitted');
+  await notify(tx, { staffForClient: client.userId }, { type: 'idSubmitted', roundId: round.id });
   return round;
 }

@@ -9,6 +9,7 @@ import {
   pricingProblem,
 } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
+import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import { readFirmDetails } from '../firm';
@@ -125,5 +126,6 @@ export async function issueInvoice(
   };
   await tx.db.insertInto('invoices').values(row).execute();
   await recordChange(tx, row, 'invoice.issued');
+  await notify(tx, { clientsOf: entity.id }, { type: 'invoice', invoiceId: id });
   return row;
 }

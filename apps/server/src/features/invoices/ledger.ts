@@ -8,6 +8,7 @@ import {
   settleInvoice,
   sumPence,
 } from '@portal/domain';
+import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import { queueReceipt } from './receipt';
@@ -116,6 +117,7 @@ export async function recordPayment(
     id,
   );
   if (isReceiptDue) await queueReceipt(tx, id);
+  if (isReceiptDue) await notify(tx, { staffFor: invoice.entityId }, { type: 'payment', paymentId: id });
   return { paymentId: id, found: { status, balancePence }, invoice };
 }
 

@@ -1,4 +1,5 @@
 import { formatDate, formatPence, INVOICE_PAYMENT_LABELS } from '@portal/domain';
+import { reachablePeople } from '../../core/audience';
 import { DAY_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type JobKind } from '../../core/jobs';
@@ -41,10 +42,9 @@ async function sendReceipt(deps: Dependencies, { paymentId }: { paymentId: strin
     .selectAll()
     .where('id', '=', payment.invoiceId)
     .executeTakeFirstOrThrow();
-  const clients = await db
-    .selectFrom('entityClients')
-    .innerJoin('users', 'users.id', 'entityClients.userId')
-    .select('users.email')
+  const clients = await reachablePeople(db, deps.clock.now())
+    .innerJoin('entityClients', 'entityClients.userId', 'users.id')
+    .select(['users.id', 'users.firmId', 'users.email'])
     .where('entityId', '=', invoice.entityId)
     .execute();
   if (clients.length === 0) return;
@@ -68,7 +68,7 @@ async function sendReceipt(deps: Dependencies, { paymentId }: { paymentId: strin
       .returning('id')
       .executeTakeFirst();
     if (!claimed) return;
-    for (const { email } of clients) await queueMail(tx, { ...letter, to: email }, USEFUL_FOR_MS);
+    for (const client of clients) await queueMail(tx, { ...letter, to: client.email }, USEFUL_FOR_MS, client);
   });
 }
 

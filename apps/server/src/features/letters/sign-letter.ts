@@ -2,6 +2,7 @@ import type { LetterSigning, PaperSigning } from '@portal/contract';
 import { isIdentityCategory, maySignLetter, SIGNING_STATEMENTS } from '@portal/domain';
 import { requirePerson } from '../../core/access';
 import { ApiError, fieldError } from '../../core/errors';
+import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import { type DocumentRow, holdDocument, type Person } from '../documents';
@@ -81,6 +82,11 @@ export async function signLetter(
     scanDocumentId: null,
   });
   await recordChange(tx, client.firmId, letter, 'letter.signed', client.userId);
+  await notify(
+    tx,
+    { staffFor: letter.entityId },
+    { type: 'signed', letterId: letter.id, signerId: client.userId },
+  );
   await settleLetter(tx, client, letter.id);
 }
 
@@ -107,6 +113,11 @@ export async function declineLetter(
     sealedReason: tx.keys.seal('signing', recordId, reasons),
   });
   await recordChange(tx, client.firmId, letter, 'letter.declined', client.userId);
+  await notify(
+    tx,
+    { staffFor: letter.entityId },
+    { type: 'declined', letterId: letter.id, signerId: client.userId },
+  );
 }
 
 async function requireScan(

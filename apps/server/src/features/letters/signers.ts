@@ -1,5 +1,6 @@
 import { hasEveryoneSigned, isCurrentLetter, MAX_LETTER_SIGNERS, mayAddLetterSigner } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
+import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import type { Person } from '../documents';
@@ -39,6 +40,7 @@ export async function insertSigner(tx: Tx, letter: LetterRow, userId: string): P
     .insertInto('letterSigners')
     .values({ letterId: letter.id, position, userId, state: 'waiting' })
     .execute();
+  await notify(tx, [userId], { type: 'letter', letterId: letter.id });
 }
 
 export function signerOf({ signers }: LetterRecord, userId: string | undefined): SignerRow | undefined {

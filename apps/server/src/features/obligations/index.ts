@@ -1,6 +1,6 @@
 export { addObligation, type NewObligation } from './add-obligation';
 export { eraseObligations, resumeObligations, stopObligations } from './ending';
-export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads } from './open-obligations';
+export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads, openObligations } from './open-obligations';
 export {
   filingFactsOf,
   loadSeries,

@@ -71,6 +71,7 @@ export async function sendInvitation(
       tx,
       invitationLetter(await envelopeFor(tx, user.email), user, link),
       LINK_LIFE_MS.invitation,
+      user,
     );
   }
   return { link, isMailed: mailer !== null };

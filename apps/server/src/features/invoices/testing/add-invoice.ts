@@ -48,6 +48,7 @@ export async function addInvoice(
 
   return transact(deps, null, async (tx) => {
     const { today } = tx;
+    tx.isQuiet = true;
     tx.today = issueDate ?? today;
     const row = await issueInvoice(tx, entity, randomUUID(), draft);
     const amountPence = status === 'paid' ? row.totalPence : pence(paidPence ?? 0);

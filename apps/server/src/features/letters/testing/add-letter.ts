@@ -47,6 +47,7 @@ export async function addLetter(portal: TestPortal, options: LetterOptions): Pro
     bytes: bytes ?? samplePdf('A made-up letter', { pageCount }),
   });
   return transact(portal.deps, staff.userId, async (tx) => {
+    tx.isQuiet = true;
     await keepLetter(tx, staff, id, { ...request, kind, pageCount, documentId: document.id });
     return letterReply(tx, id);
   });

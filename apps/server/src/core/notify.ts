@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { clientsOf, reachablePeople, staffFor, staffForClient } from './audience';
+import { MINUTE_MS, timestampAfter } from './clock';
+import { nextMessageSequence } from './sent-log';
+import type { Tx } from './transaction';
+
+export const REMINDER_KEY = 'reminder';
+const GATHER_MS = 10 * MINUTE_MS;
+
+/** What happened, by id alone. It is checked and put into words when it is sent. This shape is stored. */
+export type News =
+  | { type: 'reminder'; ids: string[] }
+  | { type: 'reports' | 'uploads'; entityId: string; ids: string[] }
+  | {
+      type: 'booking';
+      change: 'booked' | 'moved' | 'reassigned' | 'cancelled' | 'soon';
+      bookingId: string;
+      sequence: number;
+    }
+  | { type: 'invoice'; invoiceId: string }
+  | { type: 'payment'; paymentId: string }
+  | { type: 'letter'; letterId: string }
+  | { type: 'signed' | 'declined'; letterId: string; signerId: string }
+  | { type: 'idSubmitted' | 'idDecided'; roundId: string };
+
+/** People by id, an entity's clients, or whoever looks after an entity or a client. */
+type Audience = readonly string[] | { clientsOf: string } | { staffFor: string } | { staffForClient: string };
+
+async function idsOf({ db, now }: Tx, audience: Audience): Promise<readonly string[]> {
+  if ('clientsOf' in audience) return clientsOf(db, audience.clientsOf);
+  if ('staffFor' in audience) return staffFor(db, now, audience.staffFor);
+  if ('staffForClient' in audience) return staffForClient(db, now, audience.staffForClient);
+  return audience;
+}
+
+function gatherKeyOf(news: News): string | null {
+  if (news.type === 'reminder') return REMINDER_KEY;
+  return 'entityId' in news ? `${news.type} ${news.entityId}` : null;
+}
+
+/** Queues an e-mail to each person and a push to each of their devices, for up to 500 people. */
+export async function notifyEach(tx: Tx, newsFor: ReadonlyMap<string, News>): Promise<void> {
+  const userIds = [...newsFor.keys()].filter((id) => id !== tx.actorId);
+  if (userIds.length === 0) return;
+  const devices = await reachablePeople(tx.db, tx.now)
+    .leftJoin('pushDevices', 'pushDevices.userId', 'users.id')
+    .select(['users.id as userId', 'users.firmId', 'pushDevices.tokenHash'])
+    .where('users.id', 'in', userIds)
+    .execute();
+  const inboxes = new Map(devices.map((device) => [device.userId, { ...device, tokenHash: null }]));
+  const firstSequence = await nextMessageSequence(tx.db);
+
+  const rows = [...inboxes.values(), ...devices.filter(({ tokenHash }) => tokenHash)].flatMap((to, index) => {
+    const news = newsFor.get(to.userId);
+    // A change to a consultation is mailed with its calendar invitation.
+    if (!news || (!to.tokenHash && news.type === 'booking' && news.change !== 'soon')) return [];
+    const id = randomUUID();
+    return {
+      ...to,
+      id,
+      sequence: firstSequence + index,
+      channel: to.tokenHash ? 'push' : 'email',
+      gatherKey: gatherKeyOf(news),
+      sealedNews: tx.keys.seal('notifications', id, JSON.stringify(news)),
+      state: 'waiting',
+      isFlagged: 0,
+      attempts: 0,
+      runAt: timestampAfter(tx.now, 'entityId' in news ? GATHER_MS : 0),
+      createdAt: tx.now.toISOString(),
+    } as const;
+  });
+  if (rows.length > 0) await tx.db.insertInto('messages').values(rows).execute();
+}
+
+/** Tells people by e-mail and push once the transaction has committed. Whoever is acting is left out. */
+export async function notify(tx: Tx, audience: Audience, news: News): Promise<void> {
+  if (tx.isQuiet) return;
+  await notifyEach(tx, new Map((await idsOf(tx, audience)).map((id) => [id, news])));
+}

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { compileOnce } from '../db/compile-once';
+import type { Database, Row } from '../db/schema';
+import type { Dependencies } from './dependencies';
+import { type Tx, transact } from './transaction';
+
+export type MessageRow = Row<'messages'>;
+export type Outcome = Pick<MessageRow, 'state' | 'problem'> &
+  Partial<Pick<MessageRow, 'sealedTitle' | 'runAt' | 'ticketId'>>;
+
+const selectLastSequence = compileOnce((db) =>
+  db.selectFrom('messages').select((eb) => eb.fn.max('sequence').as('last')),
+);
+
+export async function nextMessageSequence(db: Database): Promise<number> {
+  return ((await selectLastSequence(db))[0]?.last ?? 0) + 1;
+}
+
+/** Opens the log's row for a letter that the mail job carries. */
+export async function logLetter(
+  tx: Tx,
+  reader: { id: string; firmId: string },
+  subject: string,
+): Promise<string> {
+  const id = randomUUID();
+  await tx.db
+    .insertInto('messages')
+    .values({
+      id,
+      sequence: await nextMessageSequence(tx.db),
+      firmId: reader.firmId,
+      userId: reader.id,
+      channel: 'email',
+      sealedTitle: tx.keys.seal('notifications', id, subject),
+      state: 'waiting',
+      isFlagged: 0,
+      attempts: 0,
+      createdAt: tx.now.toISOString(),
+    })
+    .execute();
+  return id;
+}
+
+export async function isLogged(db: Database, id: string): Promise<boolean> {
+  return Boolean(await db.selectFrom('messages').select('id').where('id', '=', id).executeTakeFirst());
+}
+
+/** A failure is flagged to staff, unless it is only that someone has removed the app. */
+export function recordOutcome(deps: Dependencies, id: string, outcome: Outcome): Promise<void> {
+  const isFlagged = outcome.state === 'failed' && outcome.problem !== 'app_removed' ? 1 : 0;
+  return transact(deps, null, async (tx) => {
+    const row = await tx.db
+      .updateTable('messages')
+      .set({ runAt: null, ticketId: null, ...outcome, isFlagged, triedAt: tx.now.toISOString() })
+      .where('id', '=', id)
+      .returning('firmId')
+      .executeTakeFirst();
+    // A morning's reminders would otherwise have every member of staff fetching again thousands of times.
+    if (row && isFlagged) tx.notices.push({ event: { topic: 'notifications' }, staffOf: row.firmId });
+  });
+}

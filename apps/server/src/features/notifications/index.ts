@@ -1,0 +1,2 @@
+export { forgetNotifications } from './preferences';
+export { changeSchedule } from './schedule';

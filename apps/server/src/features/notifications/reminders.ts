@@ -1,0 +1,85 @@
+import { dueDatesToRemind, londonInstant, pence, REMINDERS_STOP_HOUR } from '@portal/domain';
+import { HOUR_MS, timestampAfter, todayAt } from '../../core/clock';
+import type { Dependencies } from '../../core/dependencies';
+import { type News, notify, notifyEach } from '../../core/notify';
+import { type Tx, transact } from '../../core/transaction';
+import type { Database, Row } from '../../db/schema';
+import { openObligations } from '../obligations';
+import { changeSchedule, readSchedules, type Schedule } from './schedule';
+
+const PEOPLE_AT_ONCE = 500;
+const BOOKING_LEAD_MS = HOUR_MS;
+
+function isDailyRunDue({ hour, lastRunOn }: Schedule, now: Date): boolean {
+  const today = todayAt(now);
+  if (lastRunOn && lastRunOn >= today) return false;
+  return now >= londonInstant(today, hour * 60) && now < londonInstant(today, REMINDERS_STOP_HOUR * 60);
+}
+
+/** An invoice has its own message on the day that it is issued. */
+async function queueDaily(tx: Tx, { firmId, lastRunOn, leadDays }: Schedule): Promise<void> {
+  const dueDates = dueDatesToRemind(tx.today, lastRunOn, leadDays);
+  const deadlines = openObligations(tx.db).select(['id', 'entityId']).where('dueDate', 'in', dueDates);
+  const invoices = tx.db
+    .selectFrom('invoices')
+    .select(['id', 'entityId'])
+    .where('firmId', '=', firmId)
+    .where('balancePence', '>', pence(0))
+    .where('dueDate', 'in', dueDates)
+    .where('issueDate', '<', tx.today);
+  const rows = await tx.db
+    .selectFrom(deadlines.unionAll(invoices).as('due'))
+    .innerJoin('entities', 'entities.id', 'due.entityId')
+    .innerJoin('entityClients', 'entityClients.entityId', 'due.entityId')
+    .select(['due.id', 'userId'])
+    .where('entities.firmId', '=', firmId)
+    .execute();
+
+  const newsFor = new Map<string, Extract<News, { type: 'reminder' }>>();
+  for (const { id, userId } of rows) {
+    newsFor.set(userId, { type: 'reminder', ids: [...(newsFor.get(userId)?.ids ?? []), id] });
+  }
+  const people = [...newsFor];
+  while (people.length > 0) await notifyEach(tx, new Map(people.splice(0, PEOPLE_AT_ONCE)));
+  await changeSchedule(tx, firmId, { lastRunOn: tx.today });
+}
+
+function startingSoon(db: Database, schedule: Schedule, now: Date): Promise<Row<'bookings'>[]> {
+  return db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('firmId', '=', schedule.firmId)
+    .where('start', '>', [now.toISOString(), schedule.bookingsRemindedTo ?? ''].sort()[1] ?? '')
+    .where('start', '<=', timestampAfter(now, BOOKING_LEAD_MS))
+    .where('status', '=', 'booked')
+    .orderBy('start')
+    .execute();
+}
+
+/** One that was booked or moved within the hour has only just been announced. */
+async function queueForBookings(tx: Tx, schedule: Schedule): Promise<void> {
+  for (const booking of await startingSoon(tx.db, schedule, tx.now)) {
+    const { id: bookingId, clientId, accountantId, sequence, start, updatedAt } = booking;
+    await changeSchedule(tx, schedule.firmId, { bookingsRemindedTo: start });
+    if (Date.parse(start) - Date.parse(updatedAt) <= BOOKING_LEAD_MS) continue;
+    await notify(tx, [clientId, accountantId], { type: 'booking', change: 'soon', bookingId, sequence });
+  }
+}
+
+async function hasWork(db: Database, now: Date): Promise<boolean> {
+  for (const schedule of await readSchedules(db)) {
+    if (isDailyRunDue(schedule, now) || (await startingSoon(db, schedule, now)).length > 0) return true;
+  }
+  return false;
+}
+
+/** Reminders are queued with the note that they have been, so a restart neither loses nor repeats one. */
+export async function queueReminders(deps: Dependencies): Promise<void> {
+  if (!(await hasWork(deps.db, deps.clock.now()))) return;
+  await transact(deps, null, async (tx) => {
+    for (const schedule of await readSchedules(tx.db)) {
+      if (isDailyRunDue(schedule, tx.now)) await queueDaily(tx, schedule);
+      await queueForBookings(tx, schedule);
+    }
+  });
+}

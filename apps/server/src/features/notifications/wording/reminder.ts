@@ -1,0 +1,85 @@
+import { type CalendarDate, formatDate, formatPence, pence, taskName, timeLeft } from '@portal/domain';
+import { visibleTo } from '../../../core/access';
+import { counted, forWhom, type NamedEntity, type Reading, type Worded } from './wording';
+
+interface Due extends Omit<NamedEntity, 'id'> {
+  title: string;
+  dueDate: CalendarDate;
+  path: string;
+}
+
+async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Promise<Due[]> {
+  if (!wants('deadlines')) return [];
+  const rows = await db
+    .selectFrom('obligations')
+    .select(['id', 'entityId', 'type', 'action', 'periodLabel', 'dueDate'])
+    .where('id', 'in', ids)
+    .where('status', '!=', 'done')
+    .where('deletedAt', 'is', null)
+    .execute();
+  return ofVisible({ db, reader }, rows, (row) => ({ title: taskName(row), path: `/obligations/${row.id}` }));
+}
+
+async function unpaidInvoices({ db, reader, wants }: Reading, ids: string[]): Promise<Due[]> {
+  if (!wants('invoices')) return [];
+  const rows = await db
+    .selectFrom('invoices')
+    .select(['id', 'entityId', 'number', 'balancePence', 'dueDate'])
+    .where('id', 'in', ids)
+    .where('balancePence', '>', pence(0))
+    .execute();
+  return ofVisible({ db, reader }, rows, ({ id, number, balancePence }) => ({
+    title: `Pay ${formatPence(balancePence)} on invoice ${number}`,
+    path: `/invoices/${id}`,
+  }));
+}
+
+async function ofVisible<Item extends { entityId: string; dueDate: CalendarDate }>(
+  { db, reader }: Pick<Reading, 'db' | 'reader'>,
+  items: Item[],
+  describe: (item: Item) => Pick<Due, 'title' | 'path'>,
+): Promise<Due[]> {
+  if (items.length === 0) return [];
+  const entities = await db
+    .selectFrom('entities')
+    .select(['id', 'name', 'kind'])
+    .where(visibleTo(reader))
+    .where('endedOn', 'is', null)
+    .execute();
+  return items.flatMap((item) => {
+    const entity = entities.find(({ id }) => id === item.entityId);
+    return entity ? { ...entity, dueDate: item.dueDate, ...describe(item) } : [];
+  });
+}
+
+export async function wordReminder(reading: Reading, ids: string[]): Worded {
+  const { today } = reading;
+  const deadlines = await openDeadlines(reading, ids);
+  const invoices = await unpaidInvoices(reading, ids);
+  const all = [...deadlines, ...invoices].sort((one, other) => one.dueDate.localeCompare(other.dueDate));
+  const [first] = all;
+  if (!first) return null;
+
+  const tally = [
+    deadlines.length > 0 && counted(deadlines.length, 'deadline'),
+    invoices.length > 0 && counted(invoices.length, 'unpaid invoice'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
+  const isAlone = all.length === 1;
+  const when = `${first.dueDate < today ? 'was' : 'is'} due on ${formatDate(first.dueDate, today)}`;
+  return {
+    subject: `Reminder: ${isAlone ? first.title + forWhom(first) : tally}`,
+    push: isAlone
+      ? `You have ${tally}${forWhom(first)}. It ${when}.`
+      : `You have ${tally}. The first ${when}.`,
+    paragraphs: [`You have ${tally} to see to.`],
+    items: all.map((due) => ({
+      title: due.title + forWhom(due),
+      detail: `${formatDate(due.dueDate)} · ${timeLeft(due.dueDate, today)}`,
+      path: due.path,
+    })),
+    action: isAlone ? 'Open it' : 'Start with the first',
+    path: first.path,
+  };
+}
