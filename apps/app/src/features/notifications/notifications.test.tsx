@@ -1,18 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { openApp, openFromMore, portal, signIn, tap, type } from '@/testing/phone';
 import { pushSystem } from '@/testing/push-stand-in';
 
 const OFFER = 'Get reminders on this phone';
 
-beforeEach(() => {
-  pushSystem.reset();
-  Object.defineProperty(Constants, 'expoConfig', {
-    value: { extra: { eas: { projectId: 'made-up' } } },
-    configurable: true,
-  });
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  const expoConfig = { ...actual.default.expoConfig, extra: { eas: { projectId: 'made-up' } } };
+  return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+
+beforeEach(pushSystem.reset);
 
 async function director() {
   const [first, second] = [

@@ -1,6 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import type { notificationRoutes } from '@portal/contract';
-import { ANY_STAFF, type CasesFor, nothing, OWN_STAFF, SIGNED_IN } from '../../../testing/access-world';
+import { logLetter, recordOutcome } from '../../../core/sent-log';
+import { transact } from '../../../core/transaction';
+import {
+  ANY_STAFF,
+  type CasesFor,
+  nothing,
+  OWN_STAFF,
+  SIGNED_IN,
+  type World,
+} from '../../../testing/access-world';
+
+/** Gives a person of the admin's firm a message that failed, and resolves to their id. */
+async function addFailure({ portal, actors, linked }: World, admin: 'admin' | 'otherAdmin'): Promise<string> {
+  const reader = admin === 'admin' ? linked : await portal.as(String(actors[admin].email)).call('getMe');
+  const id = await transact(portal.deps, null, (tx) => logLetter(tx, reader, 'Hello'));
+  await recordOutcome(portal.deps, id, { state: 'failed', problem: 'mail_rejected' });
+  return reader.id;
+}
 
 export const notificationCases: CasesFor<typeof notificationRoutes> = {
   getNotificationToggles: { rightful: SIGNED_IN, input: nothing },
@@ -19,8 +36,14 @@ export const notificationCases: CasesFor<typeof notificationRoutes> = {
   },
   listSentMessages: {
     rightful: OWN_STAFF,
-    input: ({ linked }) => ({ params: { userId: linked.id }, query: {} }),
+    input: async (world) => ({ params: { userId: await addFailure(world, 'admin') }, query: {} }),
   },
-  listFailedMessages: { rightful: ANY_STAFF, input: nothing },
+  listFailedMessages: {
+    rightful: ANY_STAFF,
+    async input(world) {
+      for (const admin of ['admin', 'otherAdmin'] as const) await addFailure(world, admin);
+      return {};
+    },
+  },
   dismissFailedMessages: { rightful: ANY_STAFF, input: () => ({ body: { ids: [randomUUID()] } }) },
 };

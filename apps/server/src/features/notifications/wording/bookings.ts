@@ -5,7 +5,7 @@ import { nameOf, type Reading, type Worded } from './wording';
 const CHANGES = {
   booked: 'is booked for',
   moved: 'has moved to',
-  reassigned: 'has been handed over from someone else. It is booked for',
+  reassigned: 'was booked with a member of staff who has left. It goes ahead on',
   cancelled: 'is cancelled. It was booked for',
   soon: 'starts soon:',
 } as const;
