@@ -81,7 +81,13 @@ function startBackground(
   const nightly = new BackgroundTask('The nightly tasks', 5 * SECOND_MS, deps.log, () =>
     runner.runNightlyTasks(),
   );
-  const jobs = new BackgroundTask('Running jobs', 2 * SECOND_MS, deps.log, () => runner.runDueJobs());
+  const jobs = new BackgroundTask('Running jobs', 2 * SECOND_MS, deps.log, () =>
+    runner.runDueJobs({ kind: mailJob.kind, is: '!=' }),
+  );
+  // By itself, so that a sign-in link never waits while a letter is sealed.
+  const mail = new BackgroundTask('Sending mail', 2 * SECOND_MS, deps.log, () =>
+    runner.runDueJobs({ kind: mailJob.kind, is: '=' }),
+  );
   const relay = new BackgroundTask('Watching commands', 2 * SECOND_MS, deps.log, () =>
     live.relayOutsideWrites(),
   );
@@ -99,18 +105,18 @@ function startBackground(
   deps.onCommit = (committed) => {
     for (const notice of committed.notices) notices.push(notice);
     if (notices.length > 0) void events.run();
-    if (committed.hasJobs) void jobs.run();
+    if (committed.hasJobs) for (const task of [jobs, mail]) void task.run();
   };
 
   return {
     onUpload: () => void drawing.run(),
     async catchUp() {
-      for (const task of [nightly, ...sweeps, relay, events, jobs, drawing, events]) await task.run();
+      for (const task of [nightly, ...sweeps, relay, events, jobs, mail, drawing, events]) await task.run();
     },
     async close() {
       deps.onCommit = null;
       runner.stop();
-      const tasks = [nightly, jobs, relay, events, drawing, pings, ...sweeps];
+      const tasks = [nightly, jobs, mail, relay, events, drawing, pings, ...sweeps];
       await Promise.all([thumbnails.close(), ...tasks.map((task) => task.stop())]);
       for (const feature of features) await feature.close?.();
     },

@@ -64,12 +64,14 @@ export class JobRunner {
     this.#nightlyDoneOn = today;
   }
 
-  async runDueJobs(): Promise<void> {
+  /** With a lane, it takes only the jobs that are, or are not, of one kind. */
+  async runDueJobs(lane?: { kind: string; is: '=' | '!=' }): Promise<void> {
     while (!this.#isStopped) {
       const job = await this.deps.db
         .selectFrom('jobs')
         .selectAll()
         .where('runAt', '<=', this.deps.clock.now().toISOString())
+        .where((eb) => eb.and(lane ? [eb('kind', lane.is, lane.kind)] : []))
         .orderBy('attempts')
         .orderBy('sequence')
         .limit(1)
