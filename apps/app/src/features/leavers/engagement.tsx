@@ -1,9 +1,8 @@
 import type { Entity } from '@portal/contract';
 import { AML_RETENTION_YEARS, formatDate, retentionEndsOn, safeName } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { saveFile } from '@/platform/save-file';
 import { useWrite } from '@/state/requests';
-import { useIsAdmin, useSession } from '@/state/store';
+import { useIsAdmin } from '@/state/store';
 import { useAction, useToast } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -11,27 +10,7 @@ import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Confirm } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-
-function HandoverButton({ entity }: { entity: Entity }): ReactNode {
-  const session = useSession();
-  const { run, isBusy } = useAction();
-
-  async function download(): Promise<void> {
-    const { data, error } = await session.call('getHandoverZip', { params: { entityId: entity.id } });
-    if (error) throw error;
-    await saveFile(`${safeName(`${entity.name} handover`)}.zip`, 'application/zip', data);
-  }
-
-  return (
-    <Button
-      kind="primary"
-      icon="download"
-      label="Handover ZIP"
-      isBusy={isBusy}
-      onPress={() => run(download)}
-    />
-  );
-}
+import { DownloadButton } from '../documents/download';
 
 function ResumeButton({ entity }: { entity: Entity }): ReactNode {
   const resume = useWrite('resumeEngagement');
@@ -64,7 +43,15 @@ export function EndedEngagement({ entity }: { entity: Entity }): ReactNode {
         </Notice>
       )}
       <Row wrap gap={8}>
-        {!erasedOn && <HandoverButton entity={entity} />}
+        {!erasedOn && (
+          <DownloadButton
+            kind="primary"
+            label="Handover ZIP"
+            route="getHandoverZip"
+            input={{ params: { entityId: entity.id } }}
+            fileName={`${safeName(`${entity.name} handover`)}.zip`}
+          />
+        )}
         {mayResume && <ResumeButton entity={entity} />}
       </Row>
     </Column>
