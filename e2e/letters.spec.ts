@@ -112,6 +112,7 @@ test.describe('on a phone', () => {
 
   test('row 26: the gate opens for a letter that fits, and by keyboard, but never after a failed load', async ({
     page,
+    errors,
     portal,
   }) => {
     const { jo, send } = await alder(portal);
@@ -140,8 +141,10 @@ test.describe('on a phone', () => {
       };
     });
     await page.goto(`/letters/${short.id}`);
-    await expect(heading(page, 'This PDF can’t be shown')).toBeVisible();
+    await expect(heading(page, 'A page couldn’t be shown')).toBeVisible();
     await expect(button(page, 'Sign')).toBeDisabled();
+    await expect.poll(() => errors).toEqual([expect.stringContaining('Out of memory')]);
+    errors.pop();
 
     await page.route('**/content', (route) => route.abort());
     await page.goto(`/letters/${short.id}`);
@@ -276,7 +279,7 @@ test('a report published again stops its approval, and a PDF that nobody signed 
   await button(page, 'Send').click();
   await expect(text(theirs, 'Replaced by a new version')).toBeVisible();
 
-  await portal.admin.call('removeDocument', { params: { documentId: first.documentId } });
+  await portal.as(ADMIN_EMAIL).call('removeDocument', { params: { documentId: first.documentId } });
   await theirs.reload();
   await expect(heading(theirs, 'The PDF has been removed')).toBeVisible();
   await expect(button(theirs, 'Download the original')).toHaveCount(0);

@@ -60,7 +60,24 @@ function Viewer({ title, mime, bytes, onEnd }: FileViewerProps): ReactNode {
   );
 }
 
-function CannotOpen(props: { problem: ViewProblem; kind: string; onRetry(): void }): ReactNode {
+const WORTH_RETRYING = {
+  unavailable: {
+    icon: 'offline',
+    title: 'The viewer didn’t load',
+    message: 'Check your connection, and try again.',
+  },
+  undrawn: {
+    icon: 'alert',
+    title: 'A page couldn’t be shown',
+    message: 'Try again, or use another device. If that fails too, tell your firm.',
+  },
+} as const;
+
+function CannotOpen(props: {
+  problem: Exclude<ViewProblem, 'locked'>;
+  kind: string;
+  onRetry(): void;
+}): ReactNode {
   return (
     <ScrollView role="alert">
       {props.problem === 'damaged' ? (
@@ -71,12 +88,7 @@ function CannotOpen(props: { problem: ViewProblem; kind: string; onRetry(): void
           message="It seems to be damaged. Another app may still open it. If not, a new copy is needed."
         />
       ) : (
-        <EmptyState
-          icon="offline"
-          tone="warning"
-          title="The viewer didn’t load"
-          message="Check your connection, and try again."
-        >
+        <EmptyState tone="warning" {...WORTH_RETRYING[props.problem]}>
           <Button label="Retry" icon="retry" kind="primary" onPress={props.onRetry} />
         </EmptyState>
       )}

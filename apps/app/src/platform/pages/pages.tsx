@@ -46,7 +46,12 @@ export function Pages(props: PagesProps): ReactNode {
       lastPage = page;
     }
 
-    show({ frame, signal, title, mime, password, onPage, onEnd: () => latest().onEnd?.() }).then(
+    // Someone who is only looking can still read the other pages.
+    function onUndrawn(): void {
+      if (latest().onEnd) fail(new CannotShow('undrawn'));
+    }
+
+    show({ frame, signal, title, mime, password, onPage, onUndrawn, onEnd: () => latest().onEnd?.() }).then(
       follow,
       fail,
     );

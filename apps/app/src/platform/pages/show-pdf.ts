@@ -55,7 +55,7 @@ async function widestPagePx(pdf: PDFDocumentProxy): Promise<number> {
 }
 
 /** Pages are drawn only once they have been sized to the frame, so a short letter is never judged at the wrong size. */
-function watchForEnd(eventBus: EventBus, { frame, onEnd }: Stage, pageCount: number): void {
+function watchForEnd(eventBus: EventBus, { frame, onEnd, onUndrawn }: Stage, pageCount: number): void {
   let state: 'drawing' | 'drawn' | 'over' = 'drawing';
 
   function check(): void {
@@ -67,8 +67,11 @@ function watchForEnd(eventBus: EventBus, { frame, onEnd }: Stage, pageCount: num
 
   eventBus.on('updateviewarea', check);
   eventBus.on('pagerendered', ({ pageNumber, error }: { pageNumber: number; error: unknown }) => {
-    if (error) state = 'over';
-    else if (state === 'drawing' && pageNumber === pageCount) state = 'drawn';
+    if (error && state !== 'over') {
+      state = 'over';
+      onUndrawn();
+    }
+    if (state === 'drawing' && pageNumber === pageCount) state = 'drawn';
     check();
   });
 }

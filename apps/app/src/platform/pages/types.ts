@@ -6,8 +6,8 @@ export const ZOOM = { fit: 1, min: 0.5, max: 5 } as const;
 /** The space around pages, in pixels. */
 export const GUTTER = 12;
 
-/** `unavailable` means that the viewer itself did not load. */
-export type ViewProblem = 'locked' | 'damaged' | 'unavailable';
+/** `unavailable` means that the viewer itself did not load, and `undrawn` that a page which must be read failed. */
+export type ViewProblem = 'locked' | 'damaged' | 'unavailable' | 'undrawn';
 
 /** Only plain values and callbacks, since on a phone these cross into a web view. */
 export interface ViewProps {
@@ -35,6 +35,8 @@ export interface Stage extends Pick<ViewProps, 'title' | 'mime' | 'password' | '
   frame: HTMLDivElement;
   /** Ends the showing, and frees what it held. */
   signal: AbortSignal;
+  /** A page failed before the end was reached, so `onEnd` will never be called. */
+  onUndrawn(): void;
 }
 
 /** Sizes the pages, keeping still whatever is at `around`. */
