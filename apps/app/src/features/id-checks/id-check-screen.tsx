@@ -3,7 +3,7 @@ import { areIdSlotsOpen, formatDate, ID_SLOTS, type IdSlot, idSubmissionProblem 
 import type { ReactNode } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAppSelector } from '@/state/store';
-import { useAction } from '@/state/use-action';
+import { useAction, useToast } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -54,6 +54,7 @@ function Standing({ check }: { check: MyIdCheck }): ReactNode {
 function Submit({ slots }: { slots: Record<IdSlot, Slot> }): ReactNode {
   const submit = useWrite('submitIdCheck');
   const { run, isBusy } = useAction();
+  const toast = useToast();
   const { isWide } = useWidth();
   const isReachable = useAppSelector((state) => state.session.isReachable);
   const unsent = ID_SLOTS.flatMap((name) => slots[name].unsent ?? []);
@@ -66,6 +67,12 @@ function Submit({ slots }: { slots: Record<IdSlot, Slot> }): ReactNode {
     return idSubmissionProblem({ id, address });
   }
 
+  // On a phone the notice that follows is scrolled out of sight.
+  async function send(idDocId: string, addressDocId: string): Promise<void> {
+    await submit({ body: { idDocId, addressDocId } });
+    toast('Sent to your firm');
+  }
+
   const problem = whyNot();
   return (
     <Column gap={8} align={isWide ? 'flex-start' : 'stretch'}>
@@ -75,9 +82,7 @@ function Submit({ slots }: { slots: Record<IdSlot, Slot> }): ReactNode {
         label="Submit for checking"
         isDisabled={problem !== null}
         isBusy={isBusy}
-        onPress={() =>
-          id && address && run(() => submit({ body: { idDocId: id.id, addressDocId: address.id } }))
-        }
+        onPress={() => id && address && run(() => send(id.id, address.id))}
       />
       <Text size="small" colour="muted" centred={!isWide} aria-live="polite">
         {problem ?? 'Check that both are sharp and easy to read.'}

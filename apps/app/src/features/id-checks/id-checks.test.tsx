@@ -31,6 +31,7 @@ async function photograph(slot: string, colour: string) {
 async function submit() {
   await waitFor(() => expect(submitButton()).toBeEnabled());
   await tap('Submit for checking');
+  await screen.findByText('Sent to your firm');
   await screen.findByText('Submitted');
 }
 
