@@ -1,3 +1,4 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { type NotificationChannel, notificationKindsFor } from '@portal/domain';
 import { mutedKinds, reachablePeople } from '../../core/audience';
 import { todayAt } from '../../core/clock';
@@ -60,5 +61,6 @@ export async function deliverDue(
         deliver(deps, send, claimed).catch((error: unknown) => deps.log.error('Sending a message', error)),
       ),
     );
+    await yieldToRequests();
   }
 }
