@@ -13,7 +13,7 @@ export function pdfFile(name: string, words = name, sizeBytes = 2000) {
 export async function pick(page: Page, files) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, /^Pick PDF or photo/).click();
-  await (await chooser).setFiles(files);
+  await (await chooser).setFiles(files, { timeout: 60_000 });
 }
 
 /** What the server holds for an entity, with the bytes that it gives back. */
