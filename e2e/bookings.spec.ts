@@ -112,10 +112,11 @@ test('check 7: Join turns on by itself 10 minutes before the start, though the d
   await expect(link(page, 'Today, 10:30')).toContainText('Ended');
 });
 
-test.describe('in New York', () => {
-  test.use({ timezoneId: 'America/New_York', portalOptions: { now: new Date('2027-03-10T15:00:00Z') } });
+test.describe('on a device that changes zone', () => {
+  // Chromium takes only one override of its zone, so Playwright must set none.
+  test.use({ timezoneId: '', portalOptions: { now: new Date('2027-03-10T15:00:00Z') } });
 
-  test('row 2: slots are shown in the device’s zone, labelled, and are the same slots as in London', async ({
+  test('row 2: slots are shown in the device’s zone, labelled, and are the same after switching zone and back', async ({
     page,
     portal,
   }) => {
@@ -124,12 +125,29 @@ test.describe('in New York', () => {
     });
     const asClient = portal.as(client.email);
     const inLondon = await asClient.call('listSlots', { query: { from: '2027-03-30', to: '2027-03-30' } });
+    const device = await page.context().newCDPSession(page);
+    await page.clock.install();
     await signIn(page, client.email, { path: '/consultations/book' });
-    await expect(radio(page, 'Tuesday 16 March')).toBeChecked();
-    await expect(button(page, '05:00, 60 min')).toBeVisible();
-    await expect(text(page, 'Times are in New York time, not UK time.')).toBeVisible();
 
-    await radio(page, 'Tuesday 30 March').click();
+    for (const [timezoneId, on16th, on30th, note] of [
+      ['America/New_York', '05:00', '04:00', 'Times are in New York time, not UK time.'],
+      ['Europe/London', '09:00', '09:00', 'Choose a time.'],
+      ['America/New_York', '05:00', '04:00', 'Times are in New York time, not UK time.'],
+    ]) {
+      await device.send('Emulation.setTimezoneOverride', { timezoneId });
+      // An open screen notices within a minute.
+      await page.clock.fastForward(60_000);
+      for (const [day, time] of [
+        ['Tuesday 16 March', on16th],
+        ['Tuesday 30 March', on30th],
+      ]) {
+        await radio(page, day).click();
+        await expect(heading(page, day)).toBeVisible();
+        await expect(button(page, `${time}, 60 min`)).toBeVisible();
+        await expect(text(page, note)).toBeVisible();
+      }
+    }
+
     await button(page, '04:00, 60 min').click();
     await fill(page, { Topic: 'Working abroad' });
     await button(page, 'Confirm').click();
@@ -145,6 +163,8 @@ test('staff publish hours that a client sees live, take time off over a booking,
   portal,
   anotherBrowser,
 }) => {
+  // It has two browsers and sixteen accessibility scans.
+  test.slow();
   const { accountant, company, client } = await practice(portal, { hours: [] });
   const people = { clientId: client.id, accountantId: accountant.id, entityId: company.id };
   await addBooking(portal, { ...people, startsInMin: 4320 });

@@ -1,7 +1,6 @@
 export * from './accent';
 export * from './audit-wording';
 export * from './bookings';
-export * from './calls';
 export * from './dates';
 export { canMakeUpAccounts, yearEndAfter } from './deadlines/accounts';
 export { usualConfirmationDate } from './deadlines/confirmation';

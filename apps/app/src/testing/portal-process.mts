@@ -40,6 +40,7 @@ const commands = {
   holdWebhooks: portal.gateway.holdWebhooks,
   releaseWebhooks: portal.gateway.releaseWebhooks,
   advanceClock: portal.clock.advance,
+  catchUp: () => portal.catchUp(),
   callAsAdmin: (name, input) => portal.as(ADMIN_EMAIL).call(name, input),
 };
 

@@ -129,6 +129,36 @@ test('the controls change what is sent, a drop is mended, and signing out ends t
   expect([capturing(), device.audioRoute]).toEqual([[], 'none']);
 });
 
+test('the camera is let go even if the other person leaves while a drop is being mended', async () => {
+  await openCall();
+  await joinBoth();
+  // By the standard, an operation that is under way when its connection closes never settles.
+  const createAnswer = jest.spyOn(ownConnection(), 'createAnswer').mockReturnValue(new Promise(() => {}));
+  act(() => ownConnection().setState('failed'));
+  await waitFor(() => expect(createAnswer).toHaveBeenCalled());
+  await tap('Stop video');
+  act(() => host.leave());
+  await screen.findByText('They have left the call.');
+  await waitFor(() => expect(capturing()).toEqual(['microphone']));
+  await tap('Start video');
+  await waitFor(() => expect(capturing()).toEqual(['microphone', 'camera']));
+});
+
+test('a share stops when the other person leaves, and so does the call once nobody can come back', async () => {
+  await openCall();
+  await joinBoth();
+  await tap('Share screen');
+  await hostSees({ isMuted: false, video: 'screen' });
+  act(() => host.leave());
+  await screen.findByText('They have left the call.');
+  await waitFor(() => expect(capturing()).toEqual(['microphone', 'camera']));
+
+  await portal.run('advanceClock', 35 * 60_000);
+  await portal.run('catchUp');
+  await screen.findByText('The time booked for this consultation has passed.');
+  expect([capturing(), device.audioRoute]).toEqual([[], 'none']);
+});
+
 test('the device check explains a refusal, survives a failed token, and lets go of the camera', async () => {
   device.allowed.microphone = false;
   await openCall();

@@ -20,6 +20,16 @@ function playOtherSide({ state }: CallService): () => void {
   return state.subscribe(follow);
 }
 
+/** Otherwise someone who came back would see whatever had been opened since, such as another client's records. */
+function stopSharingWhenLeft({ service: { state }, media }: Call): () => void {
+  let hadLeft = state.get().hasOtherLeft;
+  return state.subscribe(() => {
+    const { hasOtherLeft } = state.get();
+    if (hasOtherLeft && !hadLeft) media.stopSharing();
+    hadLeft = hasOtherLeft;
+  });
+}
+
 /** Makes a call that has been joined the current one, and tidies up after it however it ends. */
 export function runCall(call: Call, store: AppStore): void {
   const { service, media } = call;
@@ -34,6 +44,7 @@ export function runCall(call: Call, store: AppStore): void {
 
   const stops = [
     playOtherSide(service),
+    stopSharingWhenLeft(call),
     onPageClose(leave),
     store.subscribe(() => signedInId() !== userId && leave()),
     service.state.subscribe(() => service.state.get().phase === 'ended' && finish()),

@@ -101,9 +101,28 @@ test('waiting alone is not a live call', async () => {
   portal.clock.set(booking.end);
   await portal.catchUp();
   expect(await alone.heard()).toEqual([]);
+  expect(alone.socket.readyState).toBe(alone.socket.CLOSED);
   for (const api of [asClient, asAccountant]) {
     expect(await api.refusal('createCallToken', request())).toMatchObject({ code: 'conflict' });
   }
+});
+
+test('after the end time, someone alone is kept for as long as the other can come back, also across a restart', async () => {
+  const { portal, booking, asClient, asAccountant } = await setUp();
+  portal.clock.set(new Date(Date.parse(booking.end) - MINUTE_MS));
+  await joinAs(portal, asAccountant, booking.id, { joinId: 'theirs' });
+  const [{ livePass }] = await (await joinAs(portal, asClient, booking.id, { joinId: 'one' })).heard();
+
+  await portal.restart();
+  const alone = await joinAs(portal, asClient, booking.id, { joinId: 'one', isResuming: true, livePass });
+  async function isKeptAfter(ms) {
+    portal.clock.advance(ms);
+    await portal.catchUp();
+    await alone.heard();
+    return alone.socket.readyState === alone.socket.OPEN;
+  }
+  expect(await isKeptAfter(15 * MINUTE_MS - 1)).toBe(true);
+  expect(await isKeptAfter(1)).toBe(false);
 });
 
 test('one person gets 60 tokens a minute', async () => {

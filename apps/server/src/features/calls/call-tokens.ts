@@ -10,6 +10,8 @@ export interface Admission {
   bookingId: string;
   joinId: string;
   isResuming: boolean;
+  /** Until when the call counts as live, by the pass that was shown. */
+  liveUntilMs: number;
 }
 
 /** A token is random, and opens the signalling socket once. Nothing else on the server knows of it. */

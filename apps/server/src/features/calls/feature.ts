@@ -8,7 +8,7 @@ import type { Feature } from '../../http/feature';
 import type { BookingRow } from '../bookings';
 import { requireOwnBooking } from './call-access';
 import { CallTokens } from './call-tokens';
-import { isLivePass } from './live-pass';
+import { livePassExpiryMs } from './live-pass';
 import { Rooms } from './rooms';
 import { registerSignalling } from './signalling-socket';
 import { relayFor } from './turn-credentials';
@@ -36,11 +36,12 @@ export function callFeature(deps: Dependencies): Feature<typeof callRoutes> {
         const { userId, sessionId } = caller;
         requests.take(userId);
         const booking = await requireOwnBooking(deps.db, caller, bookingId);
-        const isLive = rooms.isLive(bookingId) || isLivePass(deps, { bookingId, userId }, livePass);
-        requireJoinable(booking, deps.clock.now(), isLive);
+        const now = deps.clock.now();
+        const liveUntilMs = livePassExpiryMs(deps, { bookingId, userId }, livePass);
+        requireJoinable(booking, now, rooms.isLive(bookingId) || liveUntilMs > now.getTime());
         return {
           callId: booking.id,
-          token: tokens.issue({ sessionId, bookingId, joinId, isResuming }),
+          token: tokens.issue({ sessionId, bookingId, joinId, isResuming, liveUntilMs }),
           relay: relayFor(deps, userId, booking.end),
         };
       },

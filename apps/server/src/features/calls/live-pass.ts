@@ -19,9 +19,10 @@ export function issueLivePass(deps: Dependencies, holder: Holder): string {
   return passUntil(deps, holder, deps.clock.now().getTime() + LIVE_FOR_MS);
 }
 
-export function isLivePass(deps: Dependencies, holder: Holder, pass = ''): boolean {
+/** When a pass runs out, or 0 for one that is not genuine. */
+export function livePassExpiryMs(deps: Dependencies, holder: Holder, pass = ''): number {
   const expiresAtMs = Number.parseInt(pass, 10);
   const [given, expected] = [Buffer.from(pass), Buffer.from(passUntil(deps, holder, expiresAtMs))];
   const isGenuine = given.length === expected.length && timingSafeEqual(given, expected);
-  return isGenuine && expiresAtMs > deps.clock.now().getTime();
+  return isGenuine ? expiresAtMs : 0;
 }

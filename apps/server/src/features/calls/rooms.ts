@@ -1,4 +1,5 @@
 import type { CallEnding, CallServerMessage, CallSignal } from '@portal/contract';
+import { type BookedTime, joinWindow } from '@portal/domain';
 import type { WebSocket } from 'ws';
 import type { Dependencies } from '../../core/dependencies';
 import { standingOf } from './call-access';
@@ -59,6 +60,7 @@ export class Rooms {
     if (isOtherDevice) turnAway(earlier.socket, 'replaced');
     else earlier?.socket.terminate();
     room.seats.set(seat.userId, seat);
+    room.liveUntilMs = Math.max(room.liveUntilMs, seat.liveUntilMs);
 
     const other = this.#otherThan(seat);
     if (!other || !isConnected(other)) return;
@@ -86,7 +88,12 @@ export class Rooms {
     for (const [bookingId, { seats }] of this.#rooms) {
       for (const seat of [...seats.values()]) {
         const standing = await standingOf(this.deps, seat);
-        if (typeof standing === 'string' && this.leave(seat)) turnAway(seat.socket, standing);
+        if (typeof standing === 'string') {
+          if (this.leave(seat)) turnAway(seat.socket, standing);
+        } else if (this.#waitsInVain(seat, standing.booking)) {
+          // The app is then refused a new token, and hangs up unless its media is still flowing.
+          seat.socket.close();
+        }
       }
       if (![...seats.values()].some(isConnected)) this.#rooms.delete(bookingId);
     }
@@ -111,6 +118,11 @@ export class Rooms {
       const relay = relayFor(this.deps, seat.userId, seat.endsAt);
       send(seat, { type: 'renewal', livePass: issueLivePass(this.deps, seat), relay });
     }
+  }
+
+  #waitsInVain(seat: Seat, booking: BookedTime): boolean {
+    if (this.#otherThan(seat) || this.isLive(seat.bookingId)) return false;
+    return joinWindow(booking, this.deps.clock.now()) === 'closed';
   }
 
   #isSeated(seat: Seat): boolean {

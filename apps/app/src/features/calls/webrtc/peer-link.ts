@@ -25,6 +25,10 @@ export class PeerLink {
   #lastStep: Promise<void> = Promise.resolve();
   #round = 0;
   #isClosed = false;
+  #announceClosing = (): void => {};
+  readonly #closing = new Promise<void>((resolve) => {
+    this.#announceClosing = resolve;
+  });
 
   constructor(
     readonly otherJoinId: string,
@@ -72,12 +76,14 @@ export class PeerLink {
 
   sendNewestTracks(): Promise<void> {
     this.#inTurn(() => this.#attachTracks());
-    return this.#lastStep;
+    // A step that is under way when the connection closes never ends, and a capture may be waiting on this.
+    return Promise.race([this.#lastStep, this.#closing]);
   }
 
   close(): void {
     this.#isClosed = true;
     this.#connection.close();
+    this.#announceClosing();
   }
 
   async #apply(signal: CallSignal): Promise<void> {
