@@ -30,6 +30,9 @@ test('check 6: of two clients who confirm one slot, one is booked and the other 
   await link(page, 'Book a consultation').click();
   await expect(text(page, 'Morgan Example')).toBeVisible();
   await lookEveryWay(page, 'book');
+  await other.setViewportSize({ width: 360, height: 640 });
+  await radio(other, 'Monday 18 January').click();
+  await expect(button(other, '09:00, 30 min')).toBeInViewport({ ratio: 1 });
 
   for (const [each, topic] of [
     [page, 'Salary or dividends?'],
@@ -48,6 +51,7 @@ test('check 6: of two clients who confirm one slot, one is booked and the other 
   await request.continue();
   await page.unroute('**/api/bookings');
   await expect(page.getByRole('alert')).toContainText('Slot no longer available');
+  await expect(text(page, 'This is within 24 hours')).toHaveCount(0);
   await lookEveryWay(page, 'book-slot-taken');
 
   await button(page, 'Choose another time').click();

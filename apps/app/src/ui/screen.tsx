@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import { createContext, type ReactNode, useCallback, useContext, useRef } from 'react';
 import { ScrollView, type ViewStyle } from 'react-native';
 import { setPageTitle } from '@/platform/page-title';
 import { Button } from './button';
@@ -9,6 +9,13 @@ import { useWidth } from './theme';
 
 export function usePageTitle(title: string): void {
   useFocusEffect(useCallback(() => setPageTitle(`${title} – Client Portal`), [title]));
+}
+
+const ScrollContext = createContext<(y: number) => void>(() => {});
+
+/** Scrolls the screen to a height, as `onLayout` gives it for one of the screen's own children. */
+export function useScrollScreen(): (y: number) => void {
+  return useContext(ScrollContext);
 }
 
 interface ScreenProps {
@@ -34,6 +41,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { isWide } = useWidth();
   usePageTitle(title);
+  const scroller = useRef<ScrollView>(null);
+  const scrollTo = useCallback((y: number) => scroller.current?.scrollTo({ y, animated: false }), []);
   const frame: ViewStyle = { width: '100%', maxWidth, padding: isWide ? 32 : 16, gap: isWide ? 24 : 16 };
 
   const header = (
@@ -61,6 +70,7 @@ export function Screen({
   const filling: ViewStyle = { flex: 1, minHeight: 560, paddingBottom: isWide ? 32 : 0 };
   return (
     <ScrollView
+      ref={scroller}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[frame, hasOwnScroll && filling]}
       bounces={!hasOwnScroll}
@@ -68,7 +78,7 @@ export function Screen({
       style={{ outlineOffset: -2 }}
     >
       {header}
-      {children}
+      <ScrollContext value={scrollTo}>{children}</ScrollContext>
     </ScrollView>
   );
 }

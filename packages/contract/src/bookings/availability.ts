@@ -66,7 +66,14 @@ const availability = editable.extend({
 });
 export type SavedAvailability = z.infer<typeof availability>;
 
-const slot = z.object({ id, accountantId: id, start: timestamp, end: timestamp, durationMin: slotLength });
+const slot = z.object({
+  id,
+  accountantId: id,
+  start: timestamp,
+  end: timestamp,
+  durationMin: slotLength,
+  bookingId: id.nullable().describe('Null, since only free slots are listed'),
+});
 export type Slot = z.infer<typeof slot>;
 
 const accountant = z.object({ id, name: z.string(), nextFreeAt: timestamp.nullable() });

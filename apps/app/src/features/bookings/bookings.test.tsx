@@ -51,6 +51,7 @@ test('check 6: the second to confirm sees "Slot no longer available", keeps the 
   await tap('Book a consultation', 'link');
   await tap((await screen.findAllByRole('button', { name: /, 30 min$/ }))[0].props.accessibilityLabel);
   await type('Topic', 'Dividends');
+  await screen.findByText(/^This is within 24 hours, so you would have to contact the firm/);
 
   await bookElsewhere(await portal.run('addClient'), slots[0]);
   await tap('Confirm');

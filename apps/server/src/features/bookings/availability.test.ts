@@ -15,7 +15,7 @@ test('row 1: Tuesday 09:00 stays 09:00 in London across both clock changes, and 
   const starts = ['2027-03-23T09', '2027-03-30T08', '2027-10-26T08', '2027-11-02T09'].map(
     (hour) => `${hour}:00:00.000Z`,
   );
-  expect(slots.map(({ start }) => start)).toEqual(starts);
+  expect(slots).toMatchObject(starts.map((start) => ({ start, bookingId: null })));
   for (const slot of slots)
     expect(await book(slot)).toMatchObject({ status: 'booked', start: slot.start, durationMin: 60 });
 });

@@ -3,6 +3,7 @@ import {
   addDays,
   type CalendarDate,
   type Diary,
+  type FreeSlot,
   freeSlotFinder,
   lastBookableDay,
   londonDate,
@@ -14,7 +15,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { invalidCursor } from '../../core/paging';
 import { loadDiaries } from './diaries';
 
-function inOrder(one: Slot, other: Slot): number {
+function inOrder(one: FreeSlot, other: FreeSlot): number {
   if (one.start !== other.start) return one.start < other.start ? -1 : 1;
   return Number(one.id > other.id) - Number(one.id < other.id);
 }
@@ -25,7 +26,7 @@ function* freeSlots(
   from: CalendarDate,
   to: CalendarDate,
   now: Date,
-): Generator<Slot> {
+): Generator<FreeSlot> {
   const finders = diaries.map((diary) => freeSlotFinder(diary, now));
   for (let day = from; day <= to; day = addDays(day, 1)) {
     yield* finders.flatMap((find) => find(day)).sort(inOrder);
@@ -57,7 +58,7 @@ export async function listSlots(
   for (const slot of freeSlots(diaries, from, to, now)) {
     if (after && inOrder(slot, after) <= 0) continue;
     if (items.length === query.limit) return { items, nextCursor: items.at(-1)?.id ?? null };
-    items.push(slot);
+    items.push({ ...slot, bookingId: null });
   }
   return { items, nextCursor: null };
 }

@@ -1,5 +1,5 @@
 import type { Slot } from '@portal/contract';
-import { formatSpan, SLOT_TAKEN, wallClock } from '@portal/domain';
+import { CHANGE_NOTICE_HOURS, changeDeadline, formatSpan, SLOT_TAKEN, wallClock } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { refetchEverything } from '@/state/api';
 import { useAppDispatch, useAppSelector } from '@/state/store';
@@ -122,6 +122,11 @@ export function ConfirmSheet({
           </Text>
         </Column>
       </Row>
+      {time.now >= changeDeadline(slot) && (
+        <Text size="small" colour="muted">
+          {`This is within ${CHANGE_NOTICE_HOURS} hours, so you would have to contact the firm to move or cancel it.`}
+        </Text>
+      )}
       {children}
     </Sheet>
   );

@@ -9,9 +9,10 @@ import {
   wallClock,
   zoneLabel,
 } from '@portal/domain';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Divider, Row } from '@/ui/layout';
+import { useScrollScreen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Heading, Text } from '@/ui/text';
 import { RADIUS, useColours, useWidth } from '@/ui/theme';
@@ -68,7 +69,9 @@ function Times({
 
 /** A month of one accountant's free days, and the times on the chosen one. It opens on their first free day. */
 export function SlotPicker({ accountant, time, onPick }: SlotPickerProps): ReactNode {
-  const { isVeryWide } = useWidth();
+  const { isWide, isVeryWide } = useWidth();
+  const scrollScreen = useScrollScreen();
+  const top = useRef(0);
   const hairline = useColours().hairline;
   const [chosenMonth, setMonth] = useState<CalendarDate>();
   const [chosenDay, setDay] = useState<CalendarDate>();
@@ -79,6 +82,12 @@ export function SlotPicker({ accountant, time, onPick }: SlotPickerProps): React
   useFreeDays(accountant.id, addMonths(month, 1), time);
   const day = chosenDay && monthOf(chosenDay) === month ? chosenDay : free.data?.keys().next().value;
 
+  function choose(date: CalendarDate): void {
+    setDay(date);
+    // On a phone the times are under the calendar, and out of sight until it is at the top.
+    if (!isWide) scrollScreen(top.current);
+  }
+
   /** Holds the day from then on, so that another is never swapped in under the person's finger. */
   function pick(slot: Slot): void {
     setMonth(month);
@@ -87,7 +96,12 @@ export function SlotPicker({ accountant, time, onPick }: SlotPickerProps): React
   }
 
   return (
-    <Card style={isVeryWide && { flexDirection: 'row' }}>
+    <Card
+      style={isVeryWide && { flexDirection: 'row' }}
+      onLayout={({ nativeEvent }) => {
+        top.current = nativeEvent.layout.y;
+      }}
+    >
       <Column
         padding={isVeryWide ? 16 : 8}
         style={isVeryWide && [styles.calendar, { borderColor: hairline }]}
@@ -99,7 +113,7 @@ export function SlotPicker({ accountant, time, onPick }: SlotPickerProps): React
           chosen={day}
           freeCountOn={(date) => free.data?.get(date)?.length ?? 0}
           onMonthChange={setMonth}
-          onChoose={setDay}
+          onChoose={choose}
         />
       </Column>
       {!isVeryWide && <Divider />}
