@@ -4,6 +4,9 @@ import { publishHours } from '../apps/server/src/features/bookings/testing/publi
 import { button, expect, field, fill, goTo, heading, link, PHONE, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
 
+// The journeys have two browsers, and up to sixteen accessibility scans.
+test.slow();
+
 const radio = (page, name) => page.getByRole('radio', { name });
 
 async function practice(portal, availability = {}) {
@@ -167,8 +170,6 @@ test('staff publish hours that a client sees live, take time off over a booking,
   portal,
   anotherBrowser,
 }) => {
-  // It has two browsers and sixteen accessibility scans.
-  test.slow();
   const { accountant, company, client } = await practice(portal, { hours: [] });
   const people = { clientId: client.id, accountantId: accountant.id, entityId: company.id };
   await addBooking(portal, { ...people, startsInMin: 4320 });

@@ -94,10 +94,13 @@ test('row 48: media returns both ways after either side changes network, or both
   for (const page of [guest, host]) {
     await expect(text(page, /^Reconnecting… try \d of 3$/)).toBeVisible({ timeout: GIVES_UP_WITHIN_MS });
   }
-  // One more than three, since the first may not have begun.
+  await expect(async () => {
+    await guest.clock.fastForward(TRY_MS / 4);
+    expect(await text(guest, 'Reconnecting… try 3 of 3').count()).toBe(1);
+  }).toPass({ intervals: [250], timeout: GIVES_UP_WITHIN_MS });
   await skipTries([guest, host], 4);
   for (const page of [guest, host]) await expect(button(page, 'Reconnect')).toBeVisible();
-  await expect.poll(() => tries).toBe(3);
+  expect(tries).toBe(3);
 
   guestPath.setDown(false);
   await button(host, 'Reconnect').click();
