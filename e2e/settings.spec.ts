@@ -118,7 +118,7 @@ test('a client turns on two-factor sign-in, and a link and a reset both ask for 
   await lookEveryWay(page, 'settings-with-two-factor');
 });
 
-test('an admin resets a client’s second factor, and requires one of staff who are signed in', async ({
+test('an admin resets a client’s second factor and restores their access, and requires one of staff who are signed in', async ({
   page,
   portal,
   anotherBrowser,
@@ -134,6 +134,14 @@ test('an admin resets a client’s second factor, and requires one of staff who 
   await field(page, 'Your current password').fill(TEST_PASSWORD);
   await inDialog(page, 'Reset').click();
   await expect(text(page, 'Jo Example can now sign in without a code')).toBeVisible();
+
+  await button(page, 'Restore access').click();
+  await field(page, 'Their e-mail').fill('jo@elsewhere.test');
+  await field(page, 'Your current password').fill(TEST_PASSWORD);
+  await lookEveryWay(page, 'restore-access');
+  await button(page, 'Sign out and invite').click();
+  await expect(text(page, 'An invitation is on its way to jo@elsewhere.test.')).toBeVisible();
+  await button(page, 'Done').click();
 
   await goTo(page, 'Firm');
   await page.getByRole('switch', { name: 'Require two-factor sign-in' }).click();

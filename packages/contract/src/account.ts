@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { email, id, newPassword, secret, timestamp } from './fields';
-import { personDetails, user } from './people';
+import { invitation, personDetails, user } from './people';
 import { ADMIN, EVERYONE, type Route } from './route';
 import { authenticatorCode, secondFactor, signInCode } from './sign-in';
 
@@ -200,5 +200,18 @@ export const accountRoutes = {
     params,
     body: proof,
     errors: [...PROOF_ERRORS, 'conflict'],
+  },
+  restoreAccess: {
+    ...write,
+    method: 'POST',
+    path: '/api/people/{userId}/restore-access',
+    summary:
+      'Remove another person’s password and sessions, and invite them again at this address. The proof is the admin’s own',
+    roles: ADMIN,
+    params,
+    body: emailChange,
+    output: invitation,
+    errors: [...PROOF_ERRORS, 'conflict'],
+    changes: ['people', 'entities'],
   },
 } as const satisfies Record<string, Route>;

@@ -20,7 +20,7 @@ const person = user.extend({
 });
 export type Person = z.infer<typeof person>;
 
-const invitation = z.object({
+export const invitation = z.object({
   person,
   link: z.string().describe('Lets its holder choose the password. Shown once'),
   isMailed: z.boolean().describe('False when no mail server is set, so the link must be passed on by hand'),

@@ -22,6 +22,7 @@ const SENTENCES: Record<string, string> = {
   'entity.resumed': 'Engagement resumed',
   'entity.handed_over': 'Handover ZIP downloaded',
   'entity.erased': 'Client’s records deleted',
+  'access.restored': 'Password removed, and invited again',
   'person.deleted': 'Account deleted',
   'document.started': 'Upload started',
   'document.abandoned': 'Unfinished upload cleared away',

@@ -70,9 +70,17 @@ export async function sealChain(tx: Database, keys: Keys): Promise<void> {
       .execute();
 }
 
-/** The sequence number of the first row that was altered, follows a gap or was cut off, or null if the chain holds. */
+/** The sequence number of the first row that was altered or put in, follows a gap or was cut off, or null if the chain holds. */
 export async function findAuditBreak(db: Database, keys: Keys): Promise<number | null> {
   const end = await readEnd(db, keys);
+  const beforeStart = await db
+    .selectFrom('auditLog')
+    .select('sequence')
+    .where('sequence', '<=', START.sequence)
+    .limit(1)
+    .executeTakeFirst();
+  if (beforeStart) return beforeStart.sequence;
+
   let previous = START;
   while (previous.sequence < end.sequence) {
     const rows = await db

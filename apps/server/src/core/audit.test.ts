@@ -97,6 +97,19 @@ test('portal verify fails on an edited row, and on a log that was emptied and be
   });
 });
 
+test('portal verify fails on a row put in before the first', async () => {
+  const portal = await openPortal();
+  const [first] = await readLog(portal);
+  await portal.deps.db
+    .insertInto('auditLog')
+    .values({ ...first, sequence: 0, action: 'letter.signed' })
+    .execute();
+  expect(await portal.runCli(['verify'])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('row 0'),
+  });
+});
+
 test('a log from before seals still holds, and carries on', async () => {
   const portal = await openPortal();
   const { db, keys } = portal.deps;

@@ -3,7 +3,7 @@ import { ENTITY_KIND_NAMES, formatDate, isStaff, londonDate, ROLE_NAMES } from '
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useList, useRead, useWrite } from '@/state/requests';
-import { useIsAdmin } from '@/state/store';
+import { useIdentity, useIsAdmin } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Card, Divided, Row } from '@/ui/layout';
@@ -11,6 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Facts, Section, SectionNote } from '@/ui/section';
 import { Loaded } from '@/ui/states';
+import { RestoreAccess } from '../account/restore-access';
 import { PersonTwoFactor } from '../account/two-factor/person-two-factor';
 import { PersonIdCheck } from '../id-checks/person-id-check';
 import { LeftNotice, StaffStandingButton } from '../leavers/staff-standing';
@@ -24,6 +25,8 @@ function AdminActions({ person }: { person: Person }): ReactNode {
   const renew = useWrite('renewInvitation');
   const { run, isBusy } = useAction();
   const [isEditing, setIsEditing] = useState(false);
+  const [isRestoring, setIsRestoring] = useState(false);
+  const isOwnPage = useIdentity().userId === person.id;
   const [invitation, setInvitation] = useState<Invitation>();
 
   async function inviteAgain(): Promise<void> {
@@ -42,8 +45,14 @@ function AdminActions({ person }: { person: Person }): ReactNode {
         />
       )}
       <Button icon="edit" label="Edit" onPress={() => setIsEditing(true)} />
+      {person.hasJoined && !person.leftAt && !isOwnPage && (
+        <Button icon="lock" label="Restore access" onPress={() => setIsRestoring(true)} />
+      )}
       {isStaff(person.role) && <StaffStandingButton person={person} />}
       {isEditing && <EditPerson person={person} onClose={() => setIsEditing(false)} />}
+      {isRestoring && (
+        <RestoreAccess person={person} onInvited={setInvitation} onClose={() => setIsRestoring(false)} />
+      )}
       {invitation && <InvitationSent invitation={invitation} onClose={() => setInvitation(undefined)} />}
     </Row>
   );

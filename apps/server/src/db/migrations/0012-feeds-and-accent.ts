@@ -5,6 +5,7 @@ export function feedsAndAccent(engine: Engine): string[] {
   return [
     `create table "calendarFeeds" (
       "userId" ${text} primary key references users,
+      "sessionId" ${text} not null,
       "tokenHash" ${text} not null unique,
       "createdAt" ${text} not null)`,
     `alter table firms add column accent ${text}`,

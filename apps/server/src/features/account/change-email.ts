@@ -7,8 +7,7 @@ import { queueMail } from '../../core/mail';
 import type { Tx } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { saveDetails } from '../people';
-import { cancelLinks, envelopeFor, inFours, randomCode, secretHash } from '../sign-in';
-import { tellOfChange } from './security-letters';
+import { cancelLinks, envelopeFor, inFours, randomCode, secretHash, tellOfChange } from '../sign-in';
 
 const CODE_LIFE_MS = 30 * MINUTE_MS;
 

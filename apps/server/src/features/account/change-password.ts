@@ -1,9 +1,8 @@
 import type { User } from '@portal/contract';
 import type { Dependencies } from '../../core/dependencies';
 import type { Tx } from '../../core/transaction';
-import { cancelLinks, setPassword } from '../sign-in';
+import { cancelLinks, setPassword, tellOfChange } from '../sign-in';
 import { cancelEmailChange } from './change-email';
-import { tellOfChange } from './security-letters';
 
 /** Whatever was begun by someone who knew the old password is cancelled. */
 export async function changePassword(

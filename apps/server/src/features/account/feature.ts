@@ -8,9 +8,8 @@ import { RateLimit } from '../../core/rate-limit';
 import { transact } from '../../core/transaction';
 import type { Feature } from '../../http/feature';
 import type { Handlers } from '../../http/handler';
+import { getPerson } from '../people';
 import {
-  endOtherSessions,
-  endSessions,
   findSecondFactor,
   hashChosenPassword,
   type Proofs,
@@ -19,6 +18,7 @@ import {
   secretHash,
   sendProofCode,
   setTwoFactorRequired,
+  shutOutDevices,
 } from '../sign-in';
 import {
   cancelEmailChange,
@@ -30,6 +30,7 @@ import {
 import { changeName } from './change-name';
 import { changePassword } from './change-password';
 import { getAccount, getTwoFactorPolicy, listDevices } from './read-account';
+import { restoreAccess } from './restore-access';
 import {
   renewRecoveryCodes,
   resetTwoFactor,
@@ -67,7 +68,7 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
       const passwordHash = await hashChosenPassword(body.password, [name, email, firmName]);
       await proofs.transact(exchange, async (tx, user) => {
         await changePassword(tx, deps, user, passwordHash);
-        if (body.endsOtherSessions) await endOtherSessions(tx, caller);
+        if (body.endsOtherSessions) await shutOutDevices(tx, deps, user, { keptId: caller.sessionId });
       });
     },
 
@@ -98,10 +99,16 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
 
     signOutDevice: ({ caller, params }) =>
       transact(deps, caller.userId, async (tx) => {
-        if ((await endSessions(tx, { ...caller, ...params }, 'session.ended')) === 0) throw notFound();
+        const user = await requireSignedInUser(tx.db, caller);
+        if ((await shutOutDevices(tx, deps, user, params)) === 0) throw notFound();
       }),
 
-    signOutOtherDevices: ({ caller }) => transact(deps, caller.userId, (tx) => endOtherSessions(tx, caller)),
+    signOutOtherDevices: ({ caller }) =>
+      transact(deps, caller.userId, async (tx) => {
+        await shutOutDevices(tx, deps, await requireSignedInUser(tx.db, caller), {
+          keptId: caller.sessionId,
+        });
+      }),
 
     startTwoFactor: ({ caller }) => startTwoFactor(deps, caller),
 
@@ -131,6 +138,15 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
       if (person.id === caller.userId)
         throw new ApiError('conflict', 'Change your own second factor in Settings.');
       await proofs.transact(exchange, (tx) => resetTwoFactor(tx, deps, person));
+    },
+
+    async restoreAccess(exchange) {
+      const { caller, params, body } = exchange;
+      const { id } = await requirePerson(deps.db, caller.firmId, params.userId);
+      if (id === caller.userId) throw new ApiError('conflict', 'Change how you sign in under Settings.');
+      return proofs.transact(exchange, async (tx) =>
+        restoreAccess(tx, deps, await getPerson(tx.db, caller.firmId, id), body.email),
+      );
     },
   };
   return { handlers, nightly: [deleteExpiredEmailChanges] };

@@ -7,17 +7,16 @@ import { ApiError, fieldError } from '../../core/errors';
 import { findFirm } from '../../core/firm';
 import type { Tx } from '../../core/transaction';
 import {
-  endOtherSessions,
-  endSessions,
   findSecondFactor,
   isTwoFactorRequired,
   removeSecondFactor,
   replaceRecoveryCodes,
   requireSignedInUser,
   saveSecondFactor,
+  shutOutDevices,
   stepOfCode,
+  tellOfChange,
 } from '../sign-in';
-import { tellOfChange } from './security-letters';
 
 const ticketRecord = ({ sessionId }: Caller): string => `enrolment:${sessionId}`;
 
@@ -60,7 +59,7 @@ export async function turnOnTwoFactor(
     const message = 'This code is not right. Try the next one, and check that your phone sets its own time.';
     throw fieldError('code', message, 'wrong_code');
   }
-  await endOtherSessions(tx, caller);
+  await shutOutDevices(tx, deps, user, { keptId: caller.sessionId });
   const recoveryCodes = await saveSecondFactor(tx, user.id, key, step);
   await record(tx, user, 'twoFactor.on');
   await tellOfChange(tx, deps, user, {
@@ -96,7 +95,7 @@ export async function renewRecoveryCodes(tx: Tx, user: User): Promise<string[]> 
 /** For someone who has lost their phone and codes. Their sessions end, since one may be on that phone. */
 export async function resetTwoFactor(tx: Tx, deps: Dependencies, user: User): Promise<void> {
   if (!(await removeSecondFactor(tx, user.id))) throw notOn();
-  await endSessions(tx, { userId: user.id, firmId: user.firmId }, 'session.ended');
+  await shutOutDevices(tx, deps, user);
   await record(tx, user, 'twoFactor.reset');
   await tellOfChange(tx, deps, user, {
     subject: 'Your two-factor sign-in has been reset',

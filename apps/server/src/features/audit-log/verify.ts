@@ -11,7 +11,9 @@ export async function verifyAuditLog({ db, keys }: Dependencies): Promise<number
   const hasStart = !firm || (await start.where('subjectId', '=', firm.id).executeTakeFirst()) !== undefined;
   const brokenAt = hasStart ? await findAuditBreak(db, keys) : 1;
   if (brokenAt !== null) {
-    throw new CommandError(`The audit log is broken at row ${brokenAt}: a row there was edited or removed.`);
+    throw new CommandError(
+      `The audit log is broken at row ${brokenAt}: a row there was edited, added or removed.`,
+    );
   }
   const last = await db
     .selectFrom('auditLog')

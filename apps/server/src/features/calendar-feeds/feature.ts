@@ -24,13 +24,14 @@ export function calendarFeedFeature(deps: Dependencies): Feature<typeof calendar
         return { createdAt: feed?.createdAt ?? null };
       },
 
-      async renewCalendarFeed({ caller: { userId: id, firmId } }) {
-        const token = await transact(deps, id, (tx) => renewCalendarFeed(tx, { id, firmId }));
+      async renewCalendarFeed({ caller: { userId: id, firmId, sessionId } }) {
+        const token = await transact(deps, id, (tx) => renewCalendarFeed(tx, { id, firmId }, sessionId));
         return { url: `${deps.url}${FEEDS_PATH}/${token}/portal.ics` };
       },
 
-      revokeCalendarFeed: ({ caller: { userId: id, firmId } }) =>
-        transact(deps, id, (tx) => revokeCalendarFeed(tx, { id, firmId })),
+      async revokeCalendarFeed({ caller: { userId: id, firmId } }) {
+        await transact(deps, id, (tx) => revokeCalendarFeed(tx, { id, firmId }));
+      },
     },
 
     endpoints(app) {

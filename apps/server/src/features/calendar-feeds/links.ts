@@ -12,22 +12,30 @@ async function recordChange(tx: Tx, { id, firmId }: Owner, event: 'made' | 'stop
   tx.notices.push({ event: { topic: 'account' }, userIds: [id] });
 }
 
-export async function revokeCalendarFeed(tx: Tx, owner: Owner): Promise<void> {
+/** Any link, or only one made by `sessionId`, or one not made by `keptId`. False if there was none. */
+export async function revokeCalendarFeed(
+  tx: Tx,
+  owner: Owner,
+  { sessionId, keptId = '' }: { sessionId?: string; keptId?: string } = {},
+): Promise<boolean> {
   const { numDeletedRows } = await tx.db
     .deleteFrom('calendarFeeds')
-    .where('userId', '=', owner.id)
+    .where((eb) => eb.and({ userId: owner.id, sessionId }))
+    .where('sessionId', '!=', keptId)
     .executeTakeFirstOrThrow();
   if (numDeletedRows > 0) await recordChange(tx, owner, 'stopped');
+  return numDeletedRows > 0;
 }
 
 /** Resolves to the token, of which only a hash is kept. */
-export async function renewCalendarFeed(tx: Tx, owner: Owner): Promise<string> {
+export async function renewCalendarFeed(tx: Tx, owner: Owner, sessionId: string): Promise<string> {
   const token = randomToken();
   await revokeCalendarFeed(tx, owner);
   await tx.db
     .insertInto('calendarFeeds')
     .values({
       userId: owner.id,
+      sessionId,
       tokenHash: tx.keys.hash('storedSecrets', token),
       createdAt: tx.now.toISOString(),
     })

@@ -1,2 +1,3 @@
+export { getPerson } from './find-people';
 export { anonymisePerson, markDeactivated, markDeleted, markReactivated } from './leaving';
-export { createUser, saveDetails } from './save-user';
+export { createUser, saveDetails, updateUser } from './save-user';

@@ -52,7 +52,7 @@ export async function updateUser(tx: Tx, before: Person, changes: Partial<Detail
 
   if (person.email !== before.email) {
     if (before.hasJoined) {
-      const message = `${before.name} already signs in with their address, so it cannot be changed here.`;
+      const message = `${before.name} already signs in with their address, so it cannot be changed here. If they have lost it, choose Restore access.`;
       throw fieldError('email', message, 'conflict');
     }
     await requireFreeEmail(tx, person.firmId, person.email);

@@ -5,7 +5,8 @@ import { transact } from '../../core/transaction';
 import { findUserByEmail, setPassword } from './credentials';
 import { cancelLinks, type Link, linkExpired, requireLink, useUpLink } from './one-time-links';
 import { hashChosenPassword } from './passwords';
-import { type Arrival, endSessions, type Session, startSession } from './sessions';
+import { type Arrival, type Session, startSession } from './sessions';
+import { shutOutDevices } from './shut-out-devices';
 
 type Purpose = 'invitation' | 'passwordReset';
 
@@ -35,7 +36,7 @@ export async function choosePassword(
     await useUpLink(tx, purpose, link);
     await cancelLinks(tx, user.email);
     await setPassword(tx, user, passwordHash);
-    await endSessions(tx, { userId: user.id, firmId: user.firmId }, 'session.ended');
+    await shutOutDevices(tx, deps, user);
     return startSession(tx, user, arrival);
   });
 }

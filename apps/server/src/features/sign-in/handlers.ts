@@ -8,12 +8,13 @@ import type { Exchange, Handlers } from '../../http/handler';
 import { choosePassword, requireLinkHolder } from './choose-password';
 import { findPasswordHash, findUserByEmail } from './credentials';
 import { deviceNameOf } from './device-name';
+import { endSessions } from './end-sessions';
 import { GuessLimits, networkOf } from './guess-limits';
 import { isRightPassword } from './passwords';
 import type { Proofs } from './proofs';
 import { requireMailer, sendPasswordReset, sendSignInLink } from './send-links';
 import type { SessionReplies } from './session-replies';
-import { endSessions, rotateSession, startSession } from './sessions';
+import { rotateSession, startSession } from './sessions';
 import { signInWithCode, signInWithLink } from './sign-in-with-link';
 
 /** The hash that the password matches. */

@@ -1,5 +1,6 @@
 export { inFours, randomCode } from './codes';
 export { findUserByEmail, removeCredentials, setPassword, USER_COLUMNS } from './credentials';
+export { endSessions } from './end-sessions';
 export { cancelLinks, issueLink, requireLink, secretHash, useUpLink } from './one-time-links';
 export { hashChosenPassword, hashPassword } from './passwords';
 export { type Proofs, requireSignedInUser } from './proofs';
@@ -12,6 +13,8 @@ export {
   setTwoFactorRequired,
   stepOfCode,
 } from './second-factors';
+export { tellOfChange } from './security-letters';
 export { envelopeFor, requireMailer, sendInvitation, sendProofCode } from './send-links';
 export type { SessionReplies } from './session-replies';
-export { type Arrival, endOtherSessions, endSessions, type Session, startSession } from './sessions';
+export { type Arrival, type Session, startSession } from './sessions';
+export { shutOutDevices } from './shut-out-devices';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@portal/contract';
-import { type Caller, requirePerson } from '../../core/access';
-import { type AuditEntry, audit } from '../../core/audit';
+import { requirePerson } from '../../core/access';
+import { audit } from '../../core/audit';
 import { randomToken } from '../../core/cipher';
 import { MINUTE_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
@@ -12,6 +12,7 @@ import type { Row } from '../../db/schema';
 import { USER_COLUMNS } from './credentials';
 import { secretHash } from './one-time-links';
 import { findSecondFactor, isTwoFactorRequired } from './second-factors';
+import { shutOutDevices } from './shut-out-devices';
 
 /** For this long the previous token still works, since two tabs may have sent it together. */
 const GRACE_MS = MINUTE_MS;
@@ -69,32 +70,6 @@ export async function startSession(tx: Tx, user: User, arrival: Arrival): Promis
   return { id, user, refreshToken };
 }
 
-/** Ends one of a person's sessions or, with no `sessionId`, all of them but `keptId`. Resolves to how many. */
-export async function endSessions(
-  tx: Tx,
-  {
-    userId,
-    firmId,
-    sessionId,
-    keptId = '',
-  }: { userId: string; firmId: string; sessionId?: string; keptId?: string },
-  action: AuditEntry['action'],
-): Promise<number> {
-  const ended = await tx.db
-    .deleteFrom('sessions')
-    .where((eb) => eb.and({ userId, id: sessionId }))
-    .where('id', '!=', keptId)
-    .returning('id')
-    .execute();
-  for (const { id } of ended) await audit(tx, { action, firmId, subjectId: id, relatedId: userId });
-  tx.notices.push({ event: { topic: 'account' }, userIds: [userId] });
-  return ended.length;
-}
-
-export async function endOtherSessions(tx: Tx, { userId, firmId, sessionId }: Caller): Promise<void> {
-  await endSessions(tx, { userId, firmId, keptId: sessionId }, 'session.ended');
-}
-
 /** What to store for a refresh that is allowed. Null when the token's reuse suggests that it was stolen. */
 function rotationOf(
   { keys, now }: Tx,
@@ -143,11 +118,7 @@ export async function rotateSession(
 
     const rotation = rotationOf(tx, session, token, requestId);
     if (!rotation) {
-      await endSessions(
-        tx,
-        { userId: user.id, firmId: user.firmId, sessionId: session.id },
-        'session.reused',
-      );
+      await shutOutDevices(tx, deps, user, { sessionId: session.id }, 'session.reused');
       return null;
     }
     await tx.db

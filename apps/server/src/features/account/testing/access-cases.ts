@@ -58,6 +58,13 @@ export const accountCases: CasesFor<typeof accountRoutes> = {
   getTwoFactorPolicy: { rightful: ADMINS, input: nothing },
   setTwoFactorPolicy: { rightful: ADMINS, input: () => ({ body: { isRequired: true } }) },
   getPersonTwoFactor: { rightful: ['admin'], input: ({ linked }) => ({ params: { userId: linked.id } }) },
+  restoreAccess: {
+    rightful: ['admin'],
+    async input({ portal }) {
+      const { id: userId, email } = await portal.addClient();
+      return { params: { userId }, body: { ...proof, email } };
+    },
+  },
   resetTwoFactor: {
     rightful: ['admin'],
     async input({ portal }) {

@@ -3,7 +3,7 @@ import { DAY_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { queueMail } from '../../core/mail';
 import type { Tx } from '../../core/transaction';
-import { envelopeFor } from '../sign-in';
+import { envelopeFor } from './send-links';
 
 /** Tells a person of a change to how they sign in. These cannot be turned off. */
 export async function tellOfChange(
