@@ -2,7 +2,7 @@ import { type Mail, MailRejected } from '../ports/mail';
 import { enqueue, type JobKind } from './jobs';
 import { type Letter, writeOut } from './letter';
 import { readLetterhead, withLogo } from './letterhead';
-import { isLogged, logLetter, recordOutcome } from './sent-log';
+import { currentAddress, dropMessage, logLetter, recordOutcome } from './sent-log';
 import type { Tx } from './transaction';
 
 export { escapeHtml, type Letter } from './letter';
@@ -11,14 +11,19 @@ interface QueuedMail extends Mail {
   logoId?: string | null;
   /** Its row in the sent log. */
   messageId?: string;
+  /** It goes only while its reader is a client of this entity. */
+  entityId?: string;
 }
 
 export const mailJob: JobKind<QueuedMail> = {
   kind: 'mail',
-  async run(deps, { logoId, messageId, ...mail }) {
+  async run(deps, { logoId, messageId, entityId, ...mail }) {
     if (!deps.mailer) throw new Error('no mail server is set');
-    // Its reader has been forgotten since.
-    if (messageId && !(await isLogged(deps.db, messageId))) return;
+    if (messageId) {
+      const to = await currentAddress(deps.db, messageId, { to: mail.to, entityId });
+      if (!to) return dropMessage(deps.db, messageId);
+      mail.to = to;
+    }
     try {
       await deps.mailer.send(await withLogo(deps, mail, logoId));
     } catch (error) {
@@ -42,14 +47,14 @@ export async function queueMail(
   tx: Tx,
   letter: Letter,
   usefulForMs: number,
-  reader?: { id: string; firmId: string },
+  reader?: { id: string; firmId: string; entityId?: string },
 ): Promise<void> {
   const letterhead = await readLetterhead(tx.db);
   const messageId = reader && (await logLetter(tx, reader, letter.subject));
   await enqueue(
     tx,
     mailJob,
-    { ...writeOut(letter, letterhead), logoId: letterhead.logoId, messageId },
+    { ...writeOut(letter, letterhead), logoId: letterhead.logoId, messageId, entityId: reader?.entityId },
     usefulForMs,
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { compileOnce } from '../db/compile-once';
 import type { Database, Row } from '../db/schema';
+import { clientsOf } from './audience';
 import type { Dependencies } from './dependencies';
 import { type Tx, transact } from './transaction';
 
@@ -41,8 +42,31 @@ export async function logLetter(
   return id;
 }
 
-export async function isLogged(db: Database, id: string): Promise<boolean> {
-  return Boolean(await db.selectFrom('messages').select('id').where('id', '=', id).executeTakeFirst());
+/**
+ * Where a logged letter goes now. Null if its reader has left or is no longer a client of `entityId`,
+ * or if it was written to an invitee's address that has since been corrected.
+ */
+export async function currentAddress(
+  db: Database,
+  id: string,
+  { to, entityId }: { to: string; entityId?: string },
+): Promise<string | null> {
+  const reader = await db
+    .selectFrom('messages')
+    .innerJoin('users', 'users.id', 'messages.userId')
+    .leftJoin('credentials', 'credentials.userId', 'users.id')
+    .select(['users.id', 'email', 'credentials.userId as joinedId'])
+    .where('messages.id', '=', id)
+    .where('leftAt', 'is', null)
+    .executeTakeFirst();
+  if (!reader || (reader.email !== to && !reader.joinedId)) return null;
+  if (entityId && !(await clientsOf(db, entityId)).includes(reader.id)) return null;
+  return reader.email;
+}
+
+/** A message that nobody needs any more leaves no trace. */
+export async function dropMessage(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('messages').where('id', '=', id).execute();
 }
 
 /** A failure is flagged to staff, unless it is only that someone has removed the app. */

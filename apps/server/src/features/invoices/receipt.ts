@@ -44,7 +44,7 @@ async function sendReceipt(deps: Dependencies, { paymentId }: { paymentId: strin
     .executeTakeFirstOrThrow();
   const clients = await reachablePeople(db, deps.clock.now())
     .innerJoin('entityClients', 'entityClients.userId', 'users.id')
-    .select(['users.id', 'users.firmId', 'users.email'])
+    .select(['users.id', 'users.firmId', 'users.email', 'entityId'])
     .where('entityId', '=', invoice.entityId)
     .execute();
   if (clients.length === 0) return;

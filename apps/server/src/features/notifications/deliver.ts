@@ -4,7 +4,7 @@ import { mutedKinds, reachablePeople } from '../../core/audience';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { messageOf } from '../../core/errors';
-import type { Outcome } from '../../core/sent-log';
+import { dropMessage, type Outcome } from '../../core/sent-log';
 import type { Addressed, Send } from './channels';
 import { type Claimed, claimDue, settle } from './queue';
 import { putIntoWords } from './wording';
@@ -26,7 +26,6 @@ async function address({ db, clock }: Dependencies, { message, news }: Claimed):
   return wording && { message, reader, wording };
 }
 
-/** A message that nobody needs any more leaves no trace. */
 async function deliver(deps: Dependencies, send: Send, claimed: Claimed): Promise<void> {
   const { message } = claimed;
   const addressed = await address(deps, claimed);
@@ -36,10 +35,7 @@ async function deliver(deps: Dependencies, send: Send, claimed: Claimed): Promis
       deps.log.warn(`Message ${message.id} could not be sent by ${message.channel}: ${messageOf(error)}`);
       return { state: 'waiting', problem: 'unreachable' };
     }));
-  if (!outcome) {
-    await deps.db.deleteFrom('messages').where('id', '=', message.id).execute();
-    return;
-  }
+  if (!outcome) return dropMessage(deps.db, message.id);
   const title = message.channel === 'push' ? addressed.wording.push : addressed.wording.subject;
   await settle(deps, message, {
     ...outcome,

@@ -51,6 +51,37 @@ test('check 2: while the mail server is down the gaps grow, and a restart loses 
   expect((await logOf(portal, person)).items).toMatchObject([{ state: 'sent', problem: null }]);
 });
 
+test('a receipt that was held up does not reach a director who has been unlinked since', async () => {
+  const { portal, admin, person, entityId, add } = await openBilling();
+  const former = await portal.addClient({ entityIds: [entityId] });
+  await portal.mailbox.whileDown(async () => {
+    await admin.call('recordBankTransfer', paying(await add(), 100));
+    await portal.catchUp();
+  });
+  await admin.call('unlinkClient', { params: { entityId, userId: former.id } });
+  await after(portal, HOUR_MS);
+  expect(portal.mailbox.unread.map(({ to }) => to)).toEqual([[person.email]]);
+  expect((await logOf(portal, former)).items).toEqual([]);
+});
+
+test('mail that was held up does not reach staff who have left since, or an address that was corrected', async () => {
+  const { portal, admin } = await openBilling();
+  const successor = await portal.addStaff();
+  const invite = async (email, role) =>
+    (await admin.call('invitePerson', { body: { name: 'Jo', email, role } })).person.id;
+  await portal.mailbox.whileDown(async () => {
+    const leaver = { userId: await invite('leaver@example.test', 'accountant') };
+    const mistyped = { userId: await invite('stranger@example.test', 'client') };
+    await portal.catchUp();
+    await admin.call('deactivateStaff', { params: leaver, body: { successorId: successor.id } });
+    await admin.call('updatePerson', { params: mistyped, body: { email: 'jo@example.test' } });
+    await admin.call('renewInvitation', { params: mistyped });
+    await portal.catchUp();
+  });
+  await after(portal, HOUR_MS);
+  expect(portal.mailbox.unread.map(({ to }) => to)).toEqual([['jo@example.test']]);
+});
+
 test('what never gets through is given up and flagged', async () => {
   const { portal, admin, issuing } = await openBilling();
   await portal.mailbox.whileDown(async () => {
