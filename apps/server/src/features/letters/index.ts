@@ -1,6 +1,6 @@
 export { eraseLetters } from './erase-letters';
 export { letterStepFor } from './list-letters';
-export { requireLetter } from './rows';
+export { findLetter, requireLetter } from './rows';
 export { firmCertificate } from './sealing/firm-certificate';
 export { keepLetter } from './send-letter';
 export { signLetter } from './sign-letter';

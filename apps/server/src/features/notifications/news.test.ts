@@ -110,6 +110,18 @@ test('a letter goes to its signers, and their answers to the accountant', async 
   ]);
 });
 
+test('nobody is asked to approve a report that has since been published again', async () => {
+  const { portal, jo, asha, upload, send } = await open();
+  await portal.mailbox.whileDown(async () => {
+    await send('approval', [jo]);
+    await upload(asha, { category: 'report' });
+    await portal.catchUp();
+  });
+  await after(portal, 10 * MINUTE_MS);
+  const toJo = portal.mailbox.unread.filter(({ to }) => to[0] === jo.email);
+  expect(toJo.map(({ subject }) => subject)).toEqual(['1 new report for Alder Ltd']);
+});
+
 test('an ID check is between the person and their accountant', async () => {
   const { portal, jo, told } = await open();
   const first = await submitId(portal, jo);

@@ -1,3 +1,4 @@
+import { findLetter } from '../../letters';
 import { findVisible, forWhom, nameOf, type Reading, type Worded } from './wording';
 
 const WORDS = {
@@ -22,6 +23,7 @@ export async function wordLetter(reading: Reading, letterId: string): Worded {
   const place = await findPlace(reading, letterId, reading.reader.userId);
   if (place?.state !== 'waiting' || place.closedAt) return null;
   if (!reading.wants(place.kind === 'approval' ? 'reports' : 'letters')) return null;
+  if ((await findLetter(reading.db, letterId))?.newerDocumentId) return null;
   const { noun, verb } = WORDS[place.kind];
   const whose = forWhom(place.entity);
   return {
