@@ -144,6 +144,27 @@ test('a reminder that could not go waits out the night, joins the next, and leav
   expect(new Set(portal.mailbox.unread[0].text.match(/[\da-f-]{36}/g))).toEqual(new Set([open.id, later.id]));
 });
 
+test('a deadline that is added after its last reminder day is still mentioned before it is late', async () => {
+  const { portal, entityId } = await openBilling();
+  await portal.catchUp();
+  const { id } = await portal.addObligation({ entityId, dueDate: '2027-01-16' });
+  await at(portal, '2027-01-16T09:00Z');
+  expect(portal.mailbox.unread).toMatchObject([{ text: expect.stringContaining(id) }]);
+});
+
+test('a deadline that is added at short notice is mentioned the next day, and not on each day after', async () => {
+  const { portal, admin, entityId } = await openBilling();
+  await admin.call('saveReminderTiming', { body: { hour: 9, leadDays: [14] } });
+  await portal.catchUp();
+  await portal.addObligation({ entityId, dueDate: '2027-01-20' });
+  const counts = [];
+  for (const day of [16, 17, 18]) {
+    await at(portal, `2027-01-${day}T09:00Z`);
+    counts.push(subjects(portal).length);
+  }
+  expect(counts).toEqual([1, 0, 0]);
+});
+
 test('days on which the portal was stopped are made up in one reminder', async () => {
   const { portal, entityId } = await openBilling();
   for (const dueDate of ['2027-01-23', '2027-01-24']) await portal.addObligation({ entityId, dueDate });

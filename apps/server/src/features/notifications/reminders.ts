@@ -1,9 +1,10 @@
-import { dueDatesToRemind, londonInstant, pence, REMINDERS_STOP_HOUR } from '@portal/domain';
+import { addDays, dueDatesToRemind, londonInstant, pence, REMINDERS_STOP_HOUR } from '@portal/domain';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { HOUR_MS, timestampAfter, todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { type News, notify, notifyEach } from '../../core/notify';
 import { type Tx, transact } from '../../core/transaction';
-import type { Database, Row } from '../../db/schema';
+import type { Database, Row, Schema } from '../../db/schema';
 import { openObligations } from '../obligations';
 import { changeSchedule, readSchedules, type Schedule } from './schedule';
 
@@ -16,10 +17,28 @@ function isDailyRunDue({ hour, lastRunOn }: Schedule, now: Date): boolean {
   return now >= londonInstant(today, hour * 60) && now < londonInstant(today, REMINDERS_STOP_HOUR * 60);
 }
 
+/** Deadlines added since the last run with every reminder day behind them, which would else go unmentioned until late. */
+function addedAtShortNotice(
+  eb: ExpressionBuilder<Schema, 'obligations'>,
+  { today }: Tx,
+  { hour, lastRunOn, leadDays }: Schedule,
+): Expression<SqlBool> {
+  if (!lastRunOn || leadDays.length === 0) return eb.or([]);
+  return eb.and([
+    eb('dueDate', '>=', today),
+    eb('dueDate', '<', addDays(today, Math.min(...leadDays))),
+    eb('createdOn', '>=', lastRunOn),
+    eb('updatedAt', '>=', londonInstant(lastRunOn, hour * 60).toISOString()),
+  ]);
+}
+
 /** An invoice has its own message on the day that it is issued. */
-async function queueDaily(tx: Tx, { firmId, lastRunOn, leadDays }: Schedule): Promise<void> {
+async function queueDaily(tx: Tx, schedule: Schedule): Promise<void> {
+  const { firmId, lastRunOn, leadDays } = schedule;
   const dueDates = dueDatesToRemind(tx.today, lastRunOn, leadDays);
-  const deadlines = openObligations(tx.db).select(['id', 'entityId']).where('dueDate', 'in', dueDates);
+  const deadlines = openObligations(tx.db)
+    .select(['id', 'entityId'])
+    .where((eb) => eb('dueDate', 'in', dueDates).or(addedAtShortNotice(eb, tx, schedule)));
   const invoices = tx.db
     .selectFrom('invoices')
     .select(['id', 'entityId'])
