@@ -1,5 +1,5 @@
 import { addInvoice } from '../apps/server/src/features/invoices/testing/add-invoice';
-import { ADMIN_EMAIL, button, expect, goTo, heading, link, signIn, test, text } from './fixtures';
+import { ADMIN_EMAIL, button, expect, field, goTo, heading, link, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
 
 test('a reminder goes when the admin says, a failure is flagged, and the button opens the right company', async ({
@@ -38,7 +38,11 @@ test('a reminder goes when the admin says, a failure is flagged, and the button 
 
   const client = await anotherBrowser();
   await client.setContent((await portal.nextMail(jo.email)).html);
-  await signIn(client, jo.email, { path: await link(client, 'Open it').getAttribute('href') });
+  await client.goto(await link(client, 'Open it').getAttribute('href'));
+  await field(client, 'E-mail').fill(jo.email);
+  await button(client, 'E-mail me a sign-in link').click();
+  await client.goto((await portal.nextMail(jo.email)).link);
+  await button(client, 'Sign in').click();
   await expect(heading(client, /INV-0001/)).toBeVisible();
   await expect(button(client, /^Birch Ltd.*Switch company$/)).toBeVisible();
 

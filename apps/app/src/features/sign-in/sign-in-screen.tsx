@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { portalAddress } from '@/platform/portal-address';
 import { api } from '@/state/api';
 import { useRead, useWrite } from '@/state/requests';
@@ -7,14 +7,10 @@ import { useAppDispatch, useAppSelector, useSession } from '@/state/store';
 import { Button } from '@/ui/button';
 import { AddressForm } from './address-form';
 import { CodeForm } from './code-form';
+import { keepDestination, safePath, takeDestination } from './destination';
 import { Entrance } from './entrance';
 import { ForgotForm } from './forgot-form';
 import { PasswordForm } from './password-form';
-
-/** Only a path inside the app, so that a crafted link cannot send someone elsewhere after signing in. */
-function safePath(next: unknown): string {
-  return typeof next === 'string' && /^(\/[\w-]+)+$/.test(next) ? next : '/';
-}
 
 export function SignInScreen(): ReactNode {
   const { next } = useLocalSearchParams();
@@ -29,6 +25,15 @@ export function SignInScreen(): ReactNode {
   const portal = useRead('getPortal', address ? {} : null);
   const signInWithCode = useWrite('signInWithCode');
   const back = (): void => setProgress({ step: 'password', email });
+
+  useEffect(() => {
+    if (isSignedIn) takeDestination();
+  }, [isSignedIn]);
+
+  function turnToMail(to: 'code' | 'forgot', typed: string): void {
+    keepDestination(next);
+    setProgress({ step: to, email: typed });
+  }
 
   async function changeAddress(url: string | null): Promise<void> {
     // One firm's token must never be offered to another firm's server.
@@ -67,8 +72,8 @@ export function SignInScreen(): ReactNode {
     <PasswordForm
       portal={portal.data}
       email={email}
-      onLinkSent={(to) => setProgress({ step: 'code', email: to })}
-      onForgot={(typed) => setProgress({ step: 'forgot', email: typed })}
+      onLinkSent={(to) => turnToMail('code', to)}
+      onForgot={(typed) => turnToMail('forgot', typed)}
       onChangeAddress={onChangeAddress}
     />
   );

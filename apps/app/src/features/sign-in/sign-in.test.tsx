@@ -25,6 +25,21 @@ test('a first run asks for the firm’s address, then signs in with the e-mailed
   expect(await screen.findByRole('button', { name: 'Personal. Switch company' })).toBeOnTheScreen();
 });
 
+test('signing in by the e-mailed link goes on to the screen that was asked for', async () => {
+  const client = await portal.run('addClient');
+  const lines = [{ desc: 'Year end', unitPricePence: 100 }];
+  const invoice = await portal.run('addInvoice', { entityId: client.personalEntityId, lines });
+  openApp(`/invoices/${invoice.id}`);
+  await type('E-mail', client.email);
+  await tap('E-mail me a sign-in link');
+  await screen.findByText('Check your e-mail');
+
+  screen.unmount();
+  openApp((await portal.run('nextMail', client.email)).link.replace(portal.url, ''));
+  await tap('Sign in');
+  expect(await screen.findByText('Year end')).toBeOnTheScreen();
+});
+
 test('someone with no invitation is told so', async () => {
   openApp();
   await signInByCode('stranger@example.test');
