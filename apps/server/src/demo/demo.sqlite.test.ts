@@ -124,6 +124,10 @@ test('staff see 40 other clients, a few who have not joined, one flagged company
   expect(clients).toHaveLength(42);
   expect(clients.filter(({ hasJoined }) => !hasJoined)).toHaveLength(4);
   expect(await admin.call('countEntities')).toMatchObject({ flagged: 1 });
+  expect((await admin.call('listFailedMessages')).items).toMatchObject([{ problem: 'mail_rejected' }]);
+  const params = { userId: clients.find(({ email }) => email === 'client@demo.test').id };
+  const { items: sent } = await admin.call('listSentMessages', { params, query: {} });
+  expect(sent[0]).toMatchObject({ state: 'sent', title: expect.stringMatching(/^Invoice /) });
 
   const entities = await entitiesOf(admin);
   for (const [field, tidy] of [
