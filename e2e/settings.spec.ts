@@ -14,7 +14,7 @@ import {
   text,
 } from './fixtures';
 import { lookEveryWay } from './look';
-import { clientOfAlder } from './offline-steps';
+import { banner, clientOfAlder } from './offline-steps';
 
 const NEW_PASSWORD = 'otter-granite-violin-7';
 const inDialog = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
@@ -78,6 +78,30 @@ test('check 3: signing out there wipes that device, and a client changes their n
   await inDialog(page, 'Change e-mail').click();
   await expect(text(page, 'You now sign in as jo@new.test')).toBeVisible();
   await signIn(other, 'jo@new.test', { path: portal.url, password: NEW_PASSWORD });
+});
+
+test('a name and a toggle that are changed offline are sent when the connection returns', async ({
+  page,
+  portal,
+  context,
+}) => {
+  const { client } = await clientOfAlder(page, portal);
+  await goTo(page, 'Settings');
+  const invoices = page.getByRole('switch', { name: /^Invoices/ });
+  await expect(invoices).toBeChecked();
+  await context.setOffline(true);
+
+  await invoices.click();
+  await button(page, 'Edit name').click();
+  await field(page, 'Full name').fill('Jo Offline');
+  await button(page, 'Save').click();
+  await expect(banner(page)).toContainText('2 waiting');
+  await expect(invoices).not.toBeChecked();
+
+  await context.setOffline(false);
+  await expect(page.getByRole('main').getByText('Jo Offline', { exact: true })).toBeVisible();
+  const { items } = await portal.as(client.email).call('getNotificationToggles');
+  expect(items).toContainEqual({ kind: 'invoices', email: false, push: true });
 });
 
 test('a client turns on two-factor sign-in, and a link and a reset both ask for it', async ({

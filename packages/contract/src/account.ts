@@ -67,6 +67,7 @@ export const accountRoutes = {
     body: profile,
     output: user,
     changes: ['people', 'entities'],
+    offline: 'queued',
   },
   requestProofCode: {
     ...write,

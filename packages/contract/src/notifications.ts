@@ -65,7 +65,7 @@ export const notificationRoutes = {
     roles: EVERYONE,
     body: z.object({ kind, channel, isOn: z.boolean() }),
     changes: ['notifications'],
-    offline: 'blocked',
+    offline: 'queued',
   },
   registerPushToken: {
     method: 'PUT',

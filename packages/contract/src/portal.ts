@@ -43,7 +43,7 @@ export const portalRoutes = {
     roles: ADMIN,
     body: accentChoice,
     changes: ['portal'],
-    offline: 'blocked',
+    offline: 'queued',
   },
   getHealth: {
     method: 'GET',

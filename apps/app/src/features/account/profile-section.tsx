@@ -1,7 +1,8 @@
 import { profile } from '@portal/contract';
 import { ROLE_NAMES } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { useRead, useWrite } from '@/state/requests';
+import { useChange } from '@/state/outbox/use-change';
+import { useRead } from '@/state/requests';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -12,11 +13,15 @@ import { ListRow } from '@/ui/list-row';
 import { Loaded } from '@/ui/states';
 
 function NameSheet({ name, onClose }: { name: string; onClose(): void }): ReactNode {
-  const update = useWrite('updateProfile');
+  const update = useChange('updateProfile');
   const form = useForm({
     schema: profile,
     defaults: { name },
-    onSubmit: (body) => update({ body }).then(onClose),
+    onSubmit: (body) =>
+      update(
+        { body },
+        { entityId: null, label: `Change your name to ${body.name}`, done: 'Name saved' },
+      ).then(onClose),
   });
   return (
     <FormSheet title="Your name" form={form} submitLabel="Save" onClose={onClose}>

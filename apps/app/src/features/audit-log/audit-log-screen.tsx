@@ -53,7 +53,7 @@ export function AuditLogScreen(): ReactNode {
   return (
     <Screen
       title="Audit log"
-      subtitle="Who did what, in London time. Nobody can edit it."
+      subtitle="Who did what, in London time"
       actions={
         <DownloadButton
           label="Export CSV"

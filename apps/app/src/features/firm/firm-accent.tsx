@@ -1,7 +1,8 @@
 import { accentChoice } from '@portal/contract';
 import { accentColours, USUAL_ACCENT } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { useRead, useWrite } from '@/state/requests';
+import { useChange } from '@/state/outbox/use-change';
+import { useRead } from '@/state/requests';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -15,12 +16,14 @@ import { Touchable } from '@/ui/touchable';
 
 const SWATCHES = { Navy: null, Teal: '#0F6470', Forest: '#2E5E34', Plum: '#6B2F6B', Slate: '#44505C' };
 
+const WORDING = { entityId: null, label: 'Change the firm’s colour', done: 'Colour saved' };
+
 function OwnColour({ accent, onClose }: { accent: string | null; onClose(): void }): ReactNode {
-  const setAccent = useWrite('setAccent');
+  const setAccent = useChange('setAccent');
   const form = useForm({
     schema: accentChoice,
     defaults: { accent: accent ?? USUAL_ACCENT },
-    onSubmit: (body) => setAccent({ body }).then(onClose),
+    onSubmit: (body) => setAccent({ body }, WORDING).then(onClose),
   });
   return (
     <FormSheet title="Your own colour" form={form} submitLabel="Save" onClose={onClose}>
@@ -38,7 +41,7 @@ function OwnColour({ accent, onClose }: { accent: string | null; onClose(): void
 
 export function FirmAccent(): ReactNode {
   const accent = useRead('getPortal', {}).data?.accent ?? null;
-  const setAccent = useWrite('setAccent');
+  const setAccent = useChange('setAccent');
   const { run } = useAction();
   const [isTyping, setIsTyping] = useState(false);
   const isOwn = !Object.values(SWATCHES).includes(accent);
@@ -62,7 +65,7 @@ export function FirmAccent(): ReactNode {
             role="radio"
             aria-label={name}
             aria-checked={colour === accent}
-            onPress={() => run(() => setAccent({ body: { accent: colour } }))}
+            onPress={() => run(() => setAccent({ body: { accent: colour } }, WORDING))}
             box={{
               width: TARGET,
               borderRadius: TARGET / 2,

@@ -1,6 +1,7 @@
 import type { NotificationChannel, NotificationKind } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { useRead, useWrite } from '@/state/requests';
+import { useChange } from '@/state/outbox/use-change';
+import { useRead } from '@/state/requests';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
@@ -32,18 +33,21 @@ const CHANNELS = [
 /** Moves at once, and back again if the server refuses. */
 function Toggle(props: { kind: NotificationKind; channel: NotificationChannel; isOn: boolean }): ReactNode {
   const { kind, channel } = props;
-  const save = useWrite('setNotificationToggle');
+  const save = useChange('setNotificationToggle');
   const { run } = useAction();
   const [wanted, setWanted] = useState<boolean>();
   if (wanted === props.isOn) setWanted(undefined);
 
   function change(isOn: boolean): void {
     setWanted(isOn);
+    const label = `${KINDS[kind].title} ${channel === 'email' ? 'by e-mail' : 'on your phone'}: ${isOn ? 'on' : 'off'}`;
     run(() =>
-      save({ body: { kind, channel, isOn } }).catch((error: unknown) => {
-        setWanted(undefined);
-        throw error;
-      }),
+      save({ body: { kind, channel, isOn } }, { entityId: null, label, done: label }).catch(
+        (error: unknown) => {
+          setWanted(undefined);
+          throw error;
+        },
+      ),
     );
   }
   return <SwitchRow {...KINDS[kind]} isOn={wanted ?? props.isOn} onChange={change} />;

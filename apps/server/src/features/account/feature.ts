@@ -50,10 +50,8 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
   const handlers: Handlers<typeof accountRoutes> = {
     getAccount: ({ caller }) => getAccount(deps, caller),
 
-    updateProfile: ({ caller, body: { name } }) =>
-      transact(deps, caller.userId, async (tx) =>
-        changeName(tx, deps, await requireSignedInUser(tx.db, caller), name),
-      ),
+    updateProfile: async ({ caller, body: { name }, tx }) =>
+      changeName(tx, deps, await requireSignedInUser(tx.db, caller), name),
 
     requestProofCode: ({ caller }) =>
       transact(deps, caller.userId, async (tx) => {

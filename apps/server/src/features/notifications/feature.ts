@@ -31,8 +31,7 @@ export function notificationFeature(deps: Dependencies, pusher?: Pusher): Featur
     handlers: {
       getNotificationToggles: ({ caller }) => readToggles(db, caller),
 
-      setNotificationToggle: ({ caller, body }) =>
-        transact(deps, caller.userId, (tx) => setToggle(tx, caller, body)),
+      setNotificationToggle: ({ caller, body, tx }) => setToggle(tx, caller, body),
 
       registerPushToken: ({ caller, body }) =>
         transact(deps, caller.userId, (tx) => registerDevice(tx, caller, body.token)),

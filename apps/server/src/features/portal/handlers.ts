@@ -3,7 +3,6 @@ import { audit } from '../../core/audit';
 import type { Dependencies } from '../../core/dependencies';
 import { findFirm } from '../../core/firm';
 import type { LiveHub } from '../../core/live';
-import { transact } from '../../core/transaction';
 import { type Handlers, Serialised } from '../../http/handler';
 import { openApiDocument } from '../../http/openapi';
 import { type Proofs, requireLink, type SessionReplies } from '../sign-in';
@@ -41,12 +40,11 @@ export function portalHandlers(
       };
     },
 
-    setAccent: ({ caller: { userId, firmId }, body: { accent } }) =>
-      transact(deps, userId, async (tx) => {
-        await tx.db.updateTable('firms').set({ accent }).where('id', '=', firmId).execute();
-        await audit(tx, { action: 'firm.colour_changed', firmId, subjectId: firmId });
-        tx.notices.push({ event: { topic: 'portal' }, everyoneOf: firmId });
-      }),
+    async setAccent({ caller: { firmId }, body: { accent }, tx }) {
+      await tx.db.updateTable('firms').set({ accent }).where('id', '=', firmId).execute();
+      await audit(tx, { action: 'firm.colour_changed', firmId, subjectId: firmId });
+      tx.notices.push({ event: { topic: 'portal' }, everyoneOf: firmId });
+    },
 
     async startSetUp({ body }) {
       await requireLink(deps, 'setUp', body.token);
