@@ -54,7 +54,12 @@ test('the first start leads from a one-time link to the firm and its admin', asy
   const { serve, keyFile } = await installation();
   const first = await serve({
     async whileRunning(api, token) {
-      expect(await api.call('getPortal')).toEqual({ firmName: null, canSendMail: false, demo: null });
+      expect(await api.call('getPortal')).toEqual({
+        firmName: null,
+        accent: null,
+        canSendMail: false,
+        demo: null,
+      });
       const { masterKey } = await api.call('startSetUp', { body: { token } });
       expect(`${masterKey}\n`).toBe(await readFile(keyFile, 'utf8'));
       const unsaved = await api.refusal('finishSetUp', { body: { ...FIRM, token, hasSavedKey: false } });

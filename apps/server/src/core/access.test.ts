@@ -22,14 +22,34 @@ function clientFor({ portal, actors }, actor) {
   return actors[actor].email ? portal.as(actors[actor].email) : portal.anonymous;
 }
 
-async function expectRefusedWithNoChange(portal, client, name, input) {
-  await portal.catchUp();
-  const before = await dumpTables(portal.deps.db);
+async function expectRefused(client, name, input) {
   const { status, body } = await client.send(name, input);
   expect(status).toBeGreaterThanOrEqual(400);
   expect(errorReply.parse(body)).toEqual(body);
-  expect(await dumpTables(portal.deps.db)).toEqual(before);
   return { status, body };
+}
+
+async function expectNoChangeFrom(portal, attempt) {
+  await portal.catchUp();
+  const before = await dumpTables(portal.deps.db);
+  const result = await attempt();
+  expect(await dumpTables(portal.deps.db)).toEqual(before);
+  return result;
+}
+
+function expectRefusedWithNoChange(portal, client, name, input) {
+  return expectNoChangeFrom(portal, () => expectRefused(client, name, input));
+}
+
+async function expectAllRefused(world, actors, name, request) {
+  // Signs in ahead of the comparison, since that writes a session.
+  await Promise.all(actors.map((actor) => clientFor(world, actor).send('getHealth')));
+  await expectNoChangeFrom(world.portal, async () => {
+    for (const actor of actors) {
+      const { status } = await expectRefused(clientFor(world, actor), name, request);
+      expect(status, actor).toBe(refusalStatus(routes[name], actor));
+    }
+  });
 }
 
 /** Parsing drops unknown fields, so equality shows that the reply holds nothing beyond the contract. */
@@ -60,13 +80,7 @@ describe.each(Object.entries(routes))('%s', (name, route) => {
 
       for (const [index, user] of rightful.entries()) {
         const request = await input(world, user);
-        for (const actor of index === 0 ? others : []) {
-          const client = clientFor(world, actor);
-          // Signs in ahead of the comparison, since that writes a session.
-          await client.send('getHealth');
-          const { status } = await expectRefusedWithNoChange(world.portal, client, name, request);
-          expect(status, actor).toBe(refusalStatus(route, actor));
-        }
+        if (index === 0) await expectAllRefused(world, others, name, request);
         await expectSuccess(clientFor(world, user), name, request, world.actors[user].foreignIds);
       }
     });

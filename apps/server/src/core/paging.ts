@@ -31,3 +31,19 @@ export async function pageByName<DB, Table extends keyof DB, Item extends { id: 
     nextCursor: last ? Buffer.from(`${last.id} ${last.sortName}`).toString('base64url') : null,
   };
 }
+
+/** One page of rows that have a `sequence`, newest first unless told otherwise. */
+export async function pageBySequence<DB, Table extends keyof DB, Item extends { sequence: number }>(
+  query: SelectQueryBuilder<DB, Table, Item>,
+  { cursor, limit }: { cursor?: string; limit: number },
+  order: 'asc' | 'desc' = 'desc',
+): Promise<Page<Item>> {
+  if (cursor && !/^\d{1,15}$/.test(cursor)) throw invalidCursor();
+  const isBeyond = sql<SqlBool>`sequence ${sql.raw(order === 'desc' ? '<' : '>')} cast(${Number(cursor)} as bigint)`;
+  const rows = await (cursor ? query.where(isBeyond) : query)
+    .orderBy(sql`sequence`, order)
+    .limit(limit + 1)
+    .execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return { items: rows.slice(0, limit), nextCursor: last ? String(last.sequence) : null };
+}

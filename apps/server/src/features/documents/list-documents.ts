@@ -2,7 +2,7 @@ import type { Document, DocumentFilters, Page } from '@portal/contract';
 import { isStaff } from '@portal/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import { requireEntity } from '../../core/access';
-import { invalidCursor } from '../../core/paging';
+import { pageBySequence } from '../../core/paging';
 import { containsWord, searchWords } from '../../core/search';
 import type { Database, Schema } from '../../db/schema';
 import { type Person, toDocuments } from './rows';
@@ -35,17 +35,8 @@ export async function listDocuments(
   entityId: string,
   { cursor, limit, ...filters }: DocumentFilters & { cursor?: string; limit: number },
 ): Promise<Page<Document>> {
-  if (cursor && !/^\d{1,15}$/.test(cursor)) throw invalidCursor();
   await requireEntity(db, person, entityId);
-  const matching = matchingDocuments(db, person, entityId, filters);
-  const rows = await (cursor ? matching.where('sequence', '<', Number(cursor)) : matching)
-    .selectAll()
-    .orderBy('sequence', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: await toDocuments(db, rows.slice(0, limit)),
-    nextCursor: last ? String(last.sequence) : null,
-  };
+  const matching = matchingDocuments(db, person, entityId, filters).selectAll();
+  const { items, nextCursor } = await pageBySequence(matching, { cursor, limit });
+  return { items: await toDocuments(db, items), nextCursor };
 }

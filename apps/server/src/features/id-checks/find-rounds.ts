@@ -1,7 +1,7 @@
 import type { IdRound, OutputOf, Page } from '@portal/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { notFound } from '../../core/errors';
-import { invalidCursor } from '../../core/paging';
+import { pageBySequence } from '../../core/paging';
 import type { Database, Schema } from '../../db/schema';
 import {
   type Client,
@@ -55,19 +55,11 @@ function toRound(reader: Reader, row: NamedRow): IdRound {
 export async function listQueue(
   reader: Reader,
   firmId: string,
-  { cursor = '0', limit }: { cursor?: string; limit: number },
+  { cursor, limit }: { cursor?: string; limit: number },
 ): Promise<Page<IdRound>> {
-  if (!/^\d{0,15}$/.test(cursor)) throw invalidCursor();
-  const rows = await withNames(queueOf(reader.db, firmId))
-    .where('sequence', '>', Number(cursor))
-    .orderBy('sequence')
-    .limit(limit + 1)
-    .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map((row) => toRound(reader, row)),
-    nextCursor: last ? String(last.sequence) : null,
-  };
+  const queue = withNames(queueOf(reader.db, firmId));
+  const { items, nextCursor } = await pageBySequence(queue, { cursor, limit }, 'asc');
+  return { items: items.map((row) => toRound(reader, row)), nextCursor };
 }
 
 export async function countQueue(db: Database, firmId: string): Promise<number> {

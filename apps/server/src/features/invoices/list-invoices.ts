@@ -4,7 +4,7 @@ import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool
 import { visibleTo } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { invalidCursor } from '../../core/paging';
+import { pageBySequence } from '../../core/paging';
 import { containsWord, searchWords } from '../../core/search';
 import type { Database, Schema } from '../../db/schema';
 import { readFirmDetails } from '../firm';
@@ -90,7 +90,6 @@ export async function listInvoices(
     limit,
   }: ParsedInput<Routes['listInvoices']>['query'] & { entityId?: string },
 ): Promise<InvoicePage> {
-  if (cursor && !/^\d{1,9}$/.test(cursor)) throw invalidCursor();
   const { db, keys } = deps;
   const today = todayAt(deps.clock.now());
   const all = entityId
@@ -99,13 +98,12 @@ export async function listInvoices(
 
   let listed = search ? await matching(db, viewer, all, search) : all;
   if (search && entityId) listed = listed.where('entityId', '=', entityId);
-  if (cursor) listed = listed.where('sequence', '<', Number(cursor));
-  const rows = await inTab(listed, tab, today)
+  const rows = inTab(listed, tab, today)
     .select([...LISTED_COLUMNS, 'sequence', 'sealedLines'])
-    .select(sql<string>`(select name from entities where entities.id = invoices."entityId")`.as('entityName'))
-    .orderBy('sequence', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .select(
+      sql<string>`(select name from entities where entities.id = invoices."entityId")`.as('entityName'),
+    );
+  const { items, nextCursor } = await pageBySequence(rows, { cursor, limit });
 
   const owed = await all
     .where(IS_OWED)
@@ -115,10 +113,9 @@ export async function listInvoices(
       balanceWhere(eb('dueDate', '<', today)).as('overduePence'),
     ])
     .executeTakeFirstOrThrow();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit).map((row) => toInvoice(keys, row)),
-    nextCursor: last ? String(last.sequence) : null,
+    items: items.map((row) => toInvoice(keys, row)),
+    nextCursor,
     owed,
     bankAccount: (await readFirmDetails(deps, viewer.firmId)).bankAccount,
     today,

@@ -3,7 +3,7 @@ import { isStaff, type LetterKind, type LetterStep, letterStepAmong } from '@por
 import type { SelectQueryBuilder } from 'kysely';
 import { requireEntity, visibleTo } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
-import { invalidCursor } from '../../core/paging';
+import { pageBySequence } from '../../core/paging';
 import type { Database, Schema } from '../../db/schema';
 import type { Person } from '../documents';
 import { newerReports } from './newer-reports';
@@ -17,22 +17,9 @@ interface Paging {
   limit: number;
 }
 
-async function pageOf(
-  deps: Dependencies,
-  letters: Letters,
-  { cursor, limit }: Paging,
-): Promise<Page<Letter>> {
-  if (cursor && !/^\d{1,15}$/.test(cursor)) throw invalidCursor();
-  const rows = await (cursor ? letters.where('sequence', '<', Number(cursor)) : letters)
-    .selectAll()
-    .orderBy('sequence', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: await toLetters(deps, rows.slice(0, limit)),
-    nextCursor: last ? String(last.sequence) : null,
-  };
+async function pageOf(deps: Dependencies, letters: Letters, paging: Paging): Promise<Page<Letter>> {
+  const { items, nextCursor } = await pageBySequence(letters.selectAll(), paging);
+  return { items: await toLetters(deps, items), nextCursor };
 }
 
 export async function listLetters(
