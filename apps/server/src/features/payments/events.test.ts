@@ -42,6 +42,10 @@ describe.each(GATEWAY_KINDS)('events from the %s gateway', (kind) => {
     await claim(url, 'paid');
     expect(await invoice()).toMatchObject({ status: 'void', paymentRef: null, refundDuePence: 15_000 });
     expect(await reviews()).toMatchObject([{ kind: 'paid_after_void', amountPence: 15_000 }]);
+    const { entityId, number } = await invoice();
+    expect((await admin.call('listAuditLog', { query: { entityId } })).items).toContainEqual(
+      expect.objectContaining({ action: 'money_review.raised', about: `${number} · Alder Ltd` }),
+    );
   });
 
   test('field fault 13: one payment told six times, under two ids, is recorded and receipted once', async () => {

@@ -25,7 +25,7 @@ async function announce(tx: Tx, attempt: Attempt, reviewId: string): Promise<voi
     action: 'money_review.raised',
     firmId: attempt.firmId,
     subjectId: reviewId,
-    relatedId: attempt.id,
+    relatedId: attempt.invoiceId,
   });
   tellStaff(tx, attempt);
 }

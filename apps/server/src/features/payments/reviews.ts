@@ -98,6 +98,11 @@ export async function resolveMoneyReview(
     .set({ resolvedAt: tx.now.toISOString(), version: version + 1 })
     .where('id', '=', reviewId)
     .execute();
-  await audit(tx, { action: 'money_review.resolved', firmId, subjectId: reviewId, relatedId: attempt.id });
+  await audit(tx, {
+    action: 'money_review.resolved',
+    firmId,
+    subjectId: reviewId,
+    relatedId: attempt.invoiceId,
+  });
   tellStaff(tx, attempt);
 }
