@@ -83,4 +83,8 @@ test('check 3: an accountant is deactivated, a client leaves and deletes their a
   await expectWiped(other);
   await goTo(page, 'Clients');
   await expect(button(page, '1 account was deleted')).toBeVisible();
+  await page.goto(`/staff/people/${client.id}`);
+  await button(page, 'Unlink Jo Example from Alder Ltd').click();
+  await inDialog(page, 'Unlink').click();
+  await expect(button(page, 'Unlink Jo Example from Alder Ltd')).toBeHidden();
 });

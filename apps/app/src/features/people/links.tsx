@@ -26,7 +26,13 @@ export function useLink(): (client: Named, entity: Named) => void {
     });
 }
 
-export function UnlinkButton({ client, entity }: { client: Named; entity: Named }): ReactNode {
+export function UnlinkButton({
+  client,
+  entity,
+}: {
+  client: Named & { isDeleted?: boolean };
+  entity: Named;
+}): ReactNode {
   const unlink = useWrite('unlinkClient');
   const toast = useToast();
   const { run } = useAction();
@@ -34,7 +40,7 @@ export function UnlinkButton({ client, entity }: { client: Named; entity: Named 
 
   async function unlinkNow(): Promise<void> {
     await unlink({ params: { entityId: entity.id, userId: client.id } });
-    toast(`${client.name} can no longer see ${entity.name}`);
+    toast(`${client.name} ${client.isDeleted ? 'is unlinked from' : 'can no longer see'} ${entity.name}`);
   }
 
   return (
@@ -47,7 +53,11 @@ export function UnlinkButton({ client, entity }: { client: Named; entity: Named 
       {isAsking && (
         <Confirm
           title={`Unlink ${client.name}?`}
-          message={`They will lose access to ${entity.name} at once. Nothing is deleted, and you can link them again.`}
+          message={
+            client.isDeleted
+              ? `Do this once they have left ${entity.name}. It starts the five years for which their ID must be kept, and cannot be undone.`
+              : `They will lose access to ${entity.name} at once. Nothing is deleted, and you can link them again.`
+          }
           confirmLabel="Unlink"
           onConfirm={() => run(unlinkNow)}
           onClose={() => setIsAsking(false)}

@@ -60,7 +60,8 @@ function AdminActions({ person }: { person: Person }): ReactNode {
 
 function TheirEntities({ person }: { person: Person }): ReactNode {
   const entities = useList('listEntities', { query: { personId: person.id, limit: 50 } });
-  const canLink = useIsAdmin() && person.role === 'client' && !person.isDeleted;
+  const canUnlink = useIsAdmin() && person.role === 'client';
+  const canLink = canUnlink && !person.isDeleted;
   const seen = person.isDeleted ? 'Was linked to' : 'Can see';
   const link = useLink();
   const [isPicking, setIsPicking] = useState(false);
@@ -70,7 +71,7 @@ function TheirEntities({ person }: { person: Person }): ReactNode {
       href={`/staff/entities/${entity.id}`}
       title={entity.name}
       subtitle={ENTITY_KIND_NAMES[entity.kind]}
-      action={canLink && entity.kind !== 'personal' && <UnlinkButton client={person} entity={entity} />}
+      action={canUnlink && entity.kind !== 'personal' && <UnlinkButton client={person} entity={entity} />}
     />
   );
 

@@ -31,10 +31,11 @@ export async function linkClient(tx: Tx, entity: Entity, client: Person): Promis
   return true;
 }
 
-export async function unlinkClient(tx: Tx, entity: Entity, client: Person): Promise<void> {
+/** A deleted account stays on record as the business's client until it is unlinked too. */
+export async function unlinkClient(tx: Tx, entity: Entity, client: Row<'users'>): Promise<void> {
   requireBusiness(entity);
   const removed = await tx.db
-    .deleteFrom('entityClients')
+    .deleteFrom(client.deletedAt ? 'formerClients' : 'entityClients')
     .where('entityId', '=', entity.id)
     .where('userId', '=', client.id)
     .returning('userId')

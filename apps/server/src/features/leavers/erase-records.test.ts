@@ -141,3 +141,17 @@ test('ID is kept for five years after a person was unlinked from a business', as
   await goTo(portal, '2032-01-16');
   expect(await roundsOf(portal, client)).toEqual([]);
 });
+
+test('a director who deleted their account can still be unlinked, so that their ID is not kept for ever', async () => {
+  const portal = await openPortal();
+  const client = await portal.addClient();
+  const business = await portal.addEntity({ clientIds: [client.id] });
+  await submitId(portal, client);
+  await portal.as(client.email).call('deleteAccount', { body: { currentPassword: TEST_PASSWORD } });
+  await portal.admin.call('unlinkClient', { params: { entityId: business.id, userId: client.id } });
+  await erase(portal, client.personalEntityId);
+  await goTo(portal, '2032-01-15');
+  expect(await roundsOf(portal, client)).toHaveLength(1);
+  await goTo(portal, '2032-01-16');
+  expect(await roundsOf(portal, client)).toEqual([]);
+});
