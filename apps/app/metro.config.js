@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Every checkout shares one cache, in which Expo keeps a DOM component's absolute path.
+config.cacheVersion = __dirname;
+
 // After the app's font come PDF.js's fonts, decoders and worker, which are served as they are.
 config.resolver.assetExts.push('woff2', 'pfb', 'wasm', 'worker.min.mjs');
 
