@@ -4,7 +4,7 @@ import { describeAuditAction } from '@portal/domain';
 import { audit } from '../../core/audit';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { invalidCursor } from '../../core/paging';
+import { pageBySequence } from '../../core/paging';
 import { transact } from '../../core/transaction';
 import { type Batches, csvDownload, textCell } from '../../http/csv';
 import type { Feature } from '../../http/feature';
@@ -30,12 +30,9 @@ export function auditLogFeature(deps: Dependencies): Feature<typeof auditLogRout
   return {
     handlers: {
       async listAuditLog({ caller, query: { cursor, limit, ...filters } }) {
-        if (cursor && !/^\d{1,9}$/.test(cursor)) throw invalidCursor();
         const { log } = await filteredLog(db, caller, filters);
-        const rest = cursor ? log.where('sequence', '<', Number(cursor)) : log;
-        const rows = await rest.limit(limit + 1).execute();
-        const items = (await nameRows(db, rows.slice(0, limit))).map(({ row, ...record }) => record);
-        return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+        const { items, nextCursor } = await pageBySequence(log, { cursor, limit });
+        return { items: (await nameRows(db, items)).map(({ row, ...record }) => record), nextCursor };
       },
 
       async exportAuditLog({ caller, query }) {
@@ -44,17 +41,18 @@ export function auditLogFeature(deps: Dependencies): Feature<typeof auditLogRout
         await transact(deps, caller.userId, (tx) => audit(tx, { action: 'audit_log.exported', ...entry }));
 
         async function* batches(): Batches {
-          let rows = await log.limit(BATCH_SIZE).execute();
-          for (let last = rows.at(-1); last; last = rows.at(-1)) {
-            yield (await nameRows(db, rows)).map(({ id, at, action, actorName, about, row }) => [
+          let cursor: string | undefined;
+          do {
+            const { items, nextCursor } = await pageBySequence(log, { cursor, limit: BATCH_SIZE });
+            yield (await nameRows(db, items)).map(({ id, at, action, actorName, about, row }) => [
               id,
               at,
               ...[actorName ?? '', describeAuditAction(action), about ?? '', action].map(textCell),
               ...[row.actorId, row.subjectId, row.relatedId, row.hash].map((text) => textCell(text ?? '')),
             ]);
             await yieldToRequests();
-            rows = await log.where('sequence', '<', last.sequence).limit(BATCH_SIZE).execute();
-          }
+            cursor = nextCursor ?? undefined;
+          } while (cursor);
         }
         return csvDownload(`Audit log ${todayAt(deps.clock.now())}.csv`, HEADER, batches());
       },

@@ -31,13 +31,9 @@ function rowsOfPerson(db: Database, personId: string, personalEntityId: string |
     .unionAll(rows.where('relatedId', '=', personId));
 }
 
-/** The firm's rows that pass the filters, newest first. The query is wrapped, since Kysely's cannot be awaited. */
+/** The firm's rows that pass the filters. The query is wrapped, since Kysely's cannot be awaited. */
 export async function filteredLog(db: Database, admin: Caller, filters: AuditFilters): Promise<{ log: Log }> {
-  let log = db
-    .selectFrom('auditLog')
-    .selectAll()
-    .where('firmId', '=', admin.firmId)
-    .orderBy('sequence', 'desc');
+  let log = db.selectFrom('auditLog').selectAll().where('firmId', '=', admin.firmId);
   if (filters.entityId) {
     const { id } = await requireEntity(db, admin, filters.entityId);
     log = log.where('sequence', 'in', rowsAbout(db, id));

@@ -2,7 +2,7 @@ import { FAILED_MESSAGES_SHOWN, type OutputOf, type Page, type SentMessage } fro
 import { audit } from '../../core/audit';
 import { DAY_MS, timestampAfter } from '../../core/clock';
 import type { NightlyTask } from '../../core/jobs';
-import { invalidCursor } from '../../core/paging';
+import { pageBySequence } from '../../core/paging';
 import type { MessageRow } from '../../core/sent-log';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
@@ -11,14 +11,13 @@ const KEPT_MS = 730 * DAY_MS;
 
 type Reader = Pick<Tx, 'db' | 'keys'>;
 
-function newestFirst(db: Database) {
+function logged(db: Database) {
   return db
     .selectFrom('messages')
     .innerJoin('users', 'users.id', 'messages.userId')
     .selectAll('messages')
     .select('users.name as userName')
-    .where('sealedTitle', 'is not', null)
-    .orderBy('sequence', 'desc');
+    .where('sealedTitle', 'is not', null);
 }
 
 function toReply({ keys }: Reader, row: MessageRow & { userName: string }): SentMessage {
@@ -30,22 +29,16 @@ function toReply({ keys }: Reader, row: MessageRow & { userName: string }): Sent
 export async function listSent(
   reader: Reader,
   userId: string,
-  { cursor, limit }: { cursor?: string; limit: number },
+  paging: { cursor?: string; limit: number },
 ): Promise<Page<SentMessage>> {
-  if (cursor && !/^\d{1,9}$/.test(cursor)) throw invalidCursor();
-  const rows = await newestFirst(reader.db)
-    .where('messages.userId', '=', userId)
-    .$if(Boolean(cursor), (query) => query.where('sequence', '<', Number(cursor)))
-    .limit(limit + 1)
-    .execute();
-  return {
-    items: rows.slice(0, limit).map((row) => toReply(reader, row)),
-    nextCursor: rows.length > limit ? String(rows[limit - 1]?.sequence) : null,
-  };
+  const theirs = logged(reader.db).where('messages.userId', '=', userId);
+  const { items, nextCursor } = await pageBySequence(theirs, paging);
+  return { items: items.map((row) => toReply(reader, row)), nextCursor };
 }
 
 export async function listFailed(reader: Reader, firmId: string): Promise<OutputOf<'listFailedMessages'>> {
-  const rows = await newestFirst(reader.db)
+  const rows = await logged(reader.db)
+    .orderBy('sequence', 'desc')
     .select((eb) => eb.fn.countAll().over().as('total'))
     .where('messages.firmId', '=', firmId)
     .where('messages.isFlagged', '=', 1)
