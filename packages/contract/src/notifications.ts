@@ -95,7 +95,7 @@ export const notificationRoutes = {
     roles: ADMIN,
     body: reminderTiming,
     changes: ['firm'],
-    offline: 'blocked',
+    offline: 'queued',
   },
   listSentMessages: {
     method: 'GET',

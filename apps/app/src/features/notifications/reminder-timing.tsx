@@ -1,6 +1,7 @@
 import { REMINDER_DAYS_LATE, REMINDER_HOURS, type ReminderTiming } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { useRead, useWrite } from '@/state/requests';
+import { useChange } from '@/state/outbox/use-change';
+import { useRead } from '@/state/requests';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Column, Divided } from '@/ui/layout';
@@ -12,6 +13,7 @@ import { Loaded } from '@/ui/states';
 import { SwitchRow } from '@/ui/switch-row';
 import { Text } from '@/ui/text';
 
+const WORDING = { entityId: null, label: 'Change when clients are reminded', done: 'Saved' };
 const OFFERED_DAYS = [60, 30, 14, 7, 3, 1, 0];
 
 const timeOf = (hour: number): string => `${String(hour).padStart(2, '0')}:00`;
@@ -27,14 +29,16 @@ function dayName(days: number): string {
 }
 
 function TimingSheet({ timing, onClose }: { timing: ReminderTiming; onClose(): void }): ReactNode {
-  const save = useWrite('saveReminderTiming');
+  const save = useChange('saveReminderTiming');
   const { run, isBusy } = useAction();
   const [hour, setHour] = useState(timing.hour);
   const [leadDays, setLeadDays] = useState(timing.leadDays);
   const [problem, setProblem] = useState<string>();
   const offered = [...new Set([...OFFERED_DAYS, ...timing.leadDays])].sort((one, other) => other - one);
   const submit = (): Promise<void> =>
-    run(() => save({ body: { hour, leadDays } }).then(onClose, ({ message }: Error) => setProblem(message)));
+    run(() =>
+      save({ body: { hour, leadDays } }, WORDING).then(onClose, ({ message }: Error) => setProblem(message)),
+    );
 
   return (
     <Sheet

@@ -38,8 +38,7 @@ export function notificationFeature(deps: Dependencies, pusher?: Pusher): Featur
 
       getReminderTiming: ({ caller }) => readTiming(db, caller.firmId),
 
-      saveReminderTiming: ({ caller, body }) =>
-        transact(deps, caller.userId, (tx) => saveTiming(tx, caller.firmId, body)),
+      saveReminderTiming: ({ tx, caller, body }) => saveTiming(tx, caller.firmId, body),
 
       async listSentMessages({ caller, params: { userId }, query }) {
         await requirePerson(db, caller.firmId, userId);
