@@ -9,6 +9,7 @@ import { mailJob } from './core/mail';
 import { deleteOldReplies } from './core/stored-replies';
 import { accountFeature } from './features/account/feature';
 import { auditLogFeature } from './features/audit-log/feature';
+import { backupFeature } from './features/backups/feature';
 import { bookingFeature } from './features/bookings/feature';
 import { calendarFeedFeature } from './features/calendar-feeds/feature';
 import { callFeature } from './features/calls/feature';
@@ -18,21 +19,29 @@ import { Thumbnails } from './features/documents/thumbnails';
 import { entityHandlers } from './features/entities/handlers';
 import { firmFeature } from './features/firm/feature';
 import { idCheckFeature } from './features/id-checks/feature';
+import { importFeature } from './features/import/feature';
+import { inboxFeature } from './features/inbox/feature';
 import { invoiceFeature } from './features/invoices/feature';
 import { leaverFeature } from './features/leavers/feature';
 import { letterFeature } from './features/letters/feature';
+import { messageFeature } from './features/messages/feature';
 import { notificationFeature } from './features/notifications/feature';
 import { obligationHandlers } from './features/obligations/handlers';
 import { markOverdue } from './features/obligations/mark-overdue';
+import { operationFeature } from './features/operations/feature';
 import { paymentFeature } from './features/payments/feature';
 import type { PaymentOptions } from './features/payments/gateways';
 import { peopleHandlers } from './features/people/handlers';
 import { portalHandlers } from './features/portal/handlers';
 import { issueSetUpLink } from './features/portal/set-up';
+import { registerFeature } from './features/register/feature';
+import { requestFeature } from './features/requests/feature';
 import { signInHandlers } from './features/sign-in/handlers';
 import { deleteExpiredLinks } from './features/sign-in/one-time-links';
 import { Proofs } from './features/sign-in/proofs';
 import { sessionReplies } from './features/sign-in/session-replies';
+import { taxPaymentFeature } from './features/tax-payments/feature';
+import { workListFeature } from './features/work-list/feature';
 import { buildApp, listen, type PageOptions } from './http/app';
 import type { Feature } from './http/feature';
 import type { Pusher } from './ports/push';
@@ -145,6 +154,15 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     leaver: leaverFeature(deps, { proofs, signedCopiesOf: letter.signedCopiesOf }),
     auditLog: auditLogFeature(deps),
     calendarFeed: calendarFeedFeature(deps),
+    import: importFeature(deps),
+    register: registerFeature(deps),
+    workList: workListFeature(deps),
+    taxPayment: taxPaymentFeature(deps),
+    request: requestFeature(deps),
+    message: messageFeature(deps),
+    inbox: inboxFeature(deps),
+    backup: backupFeature(deps),
+    operation: operationFeature(deps),
   };
   const handlers = {
     ...portalHandlers(deps, { replies, proofs, live, demo: options.demo ?? null }),
@@ -165,6 +183,15 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     ...features.leaver.handlers,
     ...features.auditLog.handlers,
     ...features.calendarFeed.handlers,
+    ...features.import.handlers,
+    ...features.register.handlers,
+    ...features.workList.handlers,
+    ...features.taxPayment.handlers,
+    ...features.request.handlers,
+    ...features.message.handlers,
+    ...features.inbox.handlers,
+    ...features.backup.handlers,
+    ...features.operation.handlers,
   };
 
   const app = await buildApp(

@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   internal: 500,
   gateway_unavailable: 503,
   mail_unavailable: 503,
+  register_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

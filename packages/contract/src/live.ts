@@ -15,6 +15,12 @@ export const TOPICS = [
   'bookings',
   'account',
   'notifications',
+  'imports',
+  'register',
+  'requests',
+  'messages',
+  'inbox',
+  'operations',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

@@ -13,6 +13,10 @@ const SEALING_PURPOSES = [
   'credentials',
   'bookings',
   'notifications',
+  'taxAmounts',
+  'imports',
+  'requests',
+  'messages',
 ] as const;
 const HASHING_PURPOSES = [
   'referenceIndex',

@@ -11,6 +11,15 @@ import { accountSecurity } from './migrations/0009-account-security';
 import { notifications } from './migrations/0010-notifications';
 import { leavers } from './migrations/0011-leavers';
 import { feedsAndAccent } from './migrations/0012-feeds-and-accent';
+import { services } from './migrations/0013-services';
+import { workStages } from './migrations/0014-work-stages';
+import { taxPayments } from './migrations/0015-tax-payments';
+import { imports } from './migrations/0016-imports';
+import { companyRegister } from './migrations/0017-company-register';
+import { requests } from './migrations/0018-requests';
+import { messages } from './migrations/0019-messages';
+import { processes } from './migrations/0020-processes';
+import { backups } from './migrations/0021-backups';
 import type { Database, Engine } from './schema';
 
 export type Migrations = Record<string, (engine: Engine) => string[]>;
@@ -29,6 +38,15 @@ export const MIGRATIONS: Migrations = {
   '0010-notifications': notifications,
   '0011-leavers': leavers,
   '0012-feeds-and-accent': feedsAndAccent,
+  '0013-services': services,
+  '0014-work-stages': workStages,
+  '0015-tax-payments': taxPayments,
+  '0016-imports': imports,
+  '0017-company-register': companyRegister,
+  '0018-requests': requests,
+  '0019-messages': messages,
+  '0020-processes': processes,
+  '0021-backups': backups,
 };
 
 export class NewerDataError extends Error {}

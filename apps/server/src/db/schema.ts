@@ -12,16 +12,24 @@ import type {
 } from '@portal/domain';
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/account';
+import type { BackupTables } from './tables/backups';
 import type { BookingTables } from './tables/bookings';
 import type { CalendarFeedTables } from './tables/calendar-feeds';
 import type { Flag, Timestamp } from './tables/columns';
 import type { FirmTables } from './tables/firm';
 import type { IdCheckTables } from './tables/id-checks';
+import type { ImportTables } from './tables/import';
+import type { InboxTables } from './tables/inbox';
 import type { InvoiceTables } from './tables/invoices';
 import type { LeaverTables } from './tables/leavers';
 import type { LetterTables } from './tables/letters';
+import type { MessageTables } from './tables/messages';
 import type { NotificationTables } from './tables/notifications';
 import type { PaymentTables } from './tables/payments';
+import type { ProcessTables } from './tables/processes';
+import type { RegisterTables } from './tables/register';
+import type { RequestTables } from './tables/requests';
+import type { TaxPaymentTables } from './tables/tax-payments';
 
 export interface Schema
   extends IdCheckTables,
@@ -33,6 +41,14 @@ export interface Schema
     AccountTables,
     NotificationTables,
     LeaverTables,
+    ImportTables,
+    RegisterTables,
+    TaxPaymentTables,
+    RequestTables,
+    MessageTables,
+    InboxTables,
+    BackupTables,
+    ProcessTables,
     CalendarFeedTables {
   migrations: { name: string };
   /** One row. `outsideWrites` counts commits by commands that ran beside the server, and `auditSeal` vouches for the audit log's last row. */

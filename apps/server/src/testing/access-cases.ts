@@ -2,16 +2,25 @@ import { randomUUID } from 'node:crypto';
 import type { Routes } from '@portal/contract';
 import { accountCases } from '../features/account/testing/access-cases';
 import { auditLogCases } from '../features/audit-log/testing/access-cases';
+import { backupCases } from '../features/backups/testing/access-cases';
 import { bookingCases } from '../features/bookings/testing/access-cases';
 import { calendarFeedCases } from '../features/calendar-feeds/testing/access-cases';
 import { callCases } from '../features/calls/testing/access-cases';
 import { firmCases } from '../features/firm/testing/access-cases';
 import { idCheckCases } from '../features/id-checks/testing/access-cases';
+import { importCases } from '../features/import/testing/access-cases';
+import { inboxCases } from '../features/inbox/testing/access-cases';
 import { invoiceCases } from '../features/invoices/testing/access-cases';
 import { leaverCases } from '../features/leavers/testing/access-cases';
 import { letterCases } from '../features/letters/testing/access-cases';
+import { messageCases } from '../features/messages/testing/access-cases';
 import { notificationCases } from '../features/notifications/testing/access-cases';
+import { operationCases } from '../features/operations/testing/access-cases';
 import { paymentCases } from '../features/payments/testing/access-cases';
+import { registerCases } from '../features/register/testing/access-cases';
+import { requestCases } from '../features/requests/testing/access-cases';
+import { taxPaymentCases } from '../features/tax-payments/testing/access-cases';
+import { workListCases } from '../features/work-list/testing/access-cases';
 import { ADMIN_EMAIL, samplePdf, TEST_PASSWORD, type TestPortal } from '.';
 import {
   ANY_STAFF,
@@ -50,6 +59,15 @@ export const GUARDED_CASES: CasesFor<Routes> = {
   ...leaverCases,
   ...auditLogCases,
   ...calendarFeedCases,
+  ...importCases,
+  ...registerCases,
+  ...workListCases,
+  ...taxPaymentCases,
+  ...requestCases,
+  ...messageCases,
+  ...inboxCases,
+  ...backupCases,
+  ...operationCases,
   setAccent: { rightful: ['admin', 'otherAdmin'], input: () => ({ body: { accent: '#7A1F4E' } }) },
   createLiveTicket: { rightful: SIGNED_IN, input: nothing },
   signOut: { rightful: SIGNED_IN, input: nothing },

@@ -1,0 +1,5 @@
+import type { Engine } from '../schema';
+
+export function services(_engine: Engine): string[] {
+  return [];
+}

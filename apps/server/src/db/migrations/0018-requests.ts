@@ -1,0 +1,5 @@
+import type { Engine } from '../schema';
+
+export function requests(_engine: Engine): string[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type { Engine } from '../schema';
+
+export function processes(_engine: Engine): string[] {
+  return [];
+}

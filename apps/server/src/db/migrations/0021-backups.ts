@@ -1,0 +1,5 @@
+import type { Engine } from '../schema';
+
+export function backups(_engine: Engine): string[] {
+  return [];
+}

@@ -1,0 +1,1 @@
+export type BackupTables = Record<never, never>;

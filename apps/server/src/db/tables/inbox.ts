@@ -1,0 +1,1 @@
+export type InboxTables = Record<never, never>;

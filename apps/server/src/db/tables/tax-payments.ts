@@ -1,0 +1,1 @@
+export type TaxPaymentTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Route } from './route';
+
+export const inboxRoutes = {} as const satisfies Record<string, Route>;

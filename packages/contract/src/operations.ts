@@ -1,0 +1,3 @@
+import type { Route } from './route';
+
+export const operationRoutes = {} as const satisfies Record<string, Route>;
