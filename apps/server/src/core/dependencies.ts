@@ -1,5 +1,5 @@
-import { diskStorage } from '../ports/disk-storage';
 import type { Mailer } from '../ports/mail';
+import { openStorage } from '../ports/open-storage';
 import type { Clock } from './clock';
 import { Files } from './files';
 import type { Notice } from './live';
@@ -38,7 +38,8 @@ export async function openDependencies(settings: Settings, options: OpenOptions)
   const log = createLog(options.stderr, clock);
   const mailer = options.mailer ?? (await mailerFor(settings));
   const url = settings.publicUrl ?? listeningUrl(settings.host, settings.port);
+  const storage = await openStorage(settings);
   const store = await openStore(settings, kind, log);
-  const files = new Files(diskStorage(settings.dataDir), store.keys);
+  const files = new Files(storage, store.keys);
   return { ...store, files, settings, clock, log, mailer, url, onCommit: null };
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { createReadStream, type Stats } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
-import type { Storage } from './storage';
+import { ABANDONED_AFTER_MS, MissingFileError, type Storage, type StoredFile } from './storage';
 
 const BUFFER_BYTES = 256 * 1024;
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
@@ -21,8 +21,31 @@ async function writeSynced(path: string, bytes: AsyncIterable<Uint8Array>): Prom
   await pipeline(bytes, handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES }));
 }
 
-/** Keeps each file at `files/KEY` in the data folder. It is written in `incoming` and then renamed. */
-export function diskStorage(dataDir: string): Storage {
+function isMissing(error: unknown): boolean {
+  return (error as NodeJS.ErrnoException).code === 'ENOENT';
+}
+
+function unlessMissing(error: unknown): undefined {
+  if (!isMissing(error)) throw error;
+}
+
+function statOf(path: string): Promise<Stats | undefined> {
+  return stat(path).catch(unlessMissing);
+}
+
+async function* filesUnder(folder: string, keyPrefix: string): AsyncIterable<StoredFile> {
+  for (const name of (await readdir(folder).catch(unlessMissing)) ?? []) {
+    const found = await statOf(join(folder, name));
+    if (found?.isDirectory()) yield* filesUnder(join(folder, name), `${keyPrefix}${name}/`);
+    else if (found) yield { key: keyPrefix + name, sizeBytes: found.size };
+  }
+}
+
+/**
+ * Keeps each file at `files/KEY` in the data folder. It is written in `incoming` and then renamed.
+ * In a shared folder, what is staged may be another server's upload.
+ */
+export function diskStorage(dataDir: string, { isShared }: { isShared: boolean }): Storage {
   const incoming = join(dataDir, 'incoming');
   const pathOf = (key: string): string => join(dataDir, 'files', key);
   const namesInUse = new Set<string>();
@@ -65,15 +88,24 @@ export function diskStorage(dataDir: string): Storage {
     },
 
     async *read(key) {
-      yield* createReadStream(pathOf(key), { highWaterMark: BUFFER_BYTES });
+      try {
+        yield* createReadStream(pathOf(key), { highWaterMark: BUFFER_BYTES });
+      } catch (error) {
+        throw isMissing(error) ? new MissingFileError(key) : error;
+      }
     },
+
+    list: () => filesUnder(join(dataDir, 'files'), ''),
 
     remove: (key) => rm(pathOf(key), { force: true }),
 
     async sweep() {
       await mkdir(incoming, PRIVATE_FOLDER);
       for (const name of await readdir(incoming)) {
-        if (!namesInUse.has(name)) await rm(join(incoming, name), { force: true });
+        if (namesInUse.has(name)) continue;
+        const path = join(incoming, name);
+        const idleMs = Date.now() - ((await statOf(path))?.mtimeMs ?? 0);
+        if (!isShared || idleMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
       }
     },
   };
