@@ -38,7 +38,7 @@ function masterKeyFrom(text: string, source: string): MasterKey {
 export function loadMasterKey(settings: Settings, hasData: boolean): MasterKey {
   if (settings.masterKey) return masterKeyFrom(settings.masterKey, 'PORTAL_KEY');
 
-  const file = `${settings.dataDir}.key`;
+  const file = settings.keyFile;
   if (!existsSync(file)) {
     if (hasData) {
       throw new CommandError(`The master key is missing. Put the saved copy in ${file}, or set PORTAL_KEY.`);

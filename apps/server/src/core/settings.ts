@@ -1,5 +1,5 @@
 import { isIPv4, isIPv6 } from 'node:net';
-import { resolve } from 'node:path';
+import { resolve, sep } from 'node:path';
 import { z } from 'zod';
 import { CommandError } from './errors';
 
@@ -13,6 +13,10 @@ export interface Settings {
   publicUrl: string | null;
   databaseUrl: string | null;
   masterKey: string | null;
+  /** Where the master key is kept, unless `masterKey` gives it. */
+  keyFile: string;
+  /** Null when no backups are scheduled. */
+  backups: { folder: string; everyHours: number; keep: number } | null;
   mail: { smtpUrl: string; from: string } | null;
   expoAccessToken: string | null;
   /** The firm's TURN server. With `isAlwaysUsed`, calls never connect directly. */
@@ -33,6 +37,7 @@ export function listeningUrl(host: string, port: number): string {
 
 const ORIGIN_HINT = 'must be an address with no path, such as https://portal.example.com';
 const RATE_HINT = 'must be a whole number of requests a minute, 1 or more';
+const COUNT_HINT = 'must be a whole number, 1 or more';
 const proxy = z.union(
   [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   'must be “none”, or IP addresses, ranges or “loopback” with commas between',
@@ -58,6 +63,10 @@ const variables = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/name'),
     PORTAL_KEY: z.string(),
+    PORTAL_KEY_FILE: z.string(),
+    PORTAL_BACKUP_DIR: z.string(),
+    PORTAL_BACKUP_HOURS: z.coerce.number(COUNT_HINT).int(COUNT_HINT).min(1, COUNT_HINT),
+    PORTAL_BACKUP_KEEP: z.coerce.number(COUNT_HINT).int(COUNT_HINT).min(1, COUNT_HINT),
     PORTAL_SMTP_URL: z.url({
       protocol: /^smtps?$/,
       hostname: /./,
@@ -103,6 +112,26 @@ function turnFrom(set: z.infer<typeof variables>): Settings['turn'] {
   throw new CommandError(`${name} needs PORTAL_TURN_URLS, the addresses of the TURN server.`);
 }
 
+/** Whatever is in the data folder is copied, lost and moved aside with it. */
+export function outsideData(dataDir: string, name: string, path: string): string {
+  if (!`${resolve(path)}${sep}`.startsWith(`${resolve(dataDir)}${sep}`)) return resolve(path);
+  throw new CommandError(`${name} must be outside the data folder, ${resolve(dataDir)}.`);
+}
+
+function backupsFrom(set: z.infer<typeof variables>, dataDir: string): Settings['backups'] {
+  const { PORTAL_BACKUP_DIR: folder, PORTAL_BACKUP_HOURS: everyHours, PORTAL_BACKUP_KEEP: keep } = set;
+  if (folder) {
+    return {
+      folder: outsideData(dataDir, 'PORTAL_BACKUP_DIR', folder),
+      everyHours: everyHours ?? 24,
+      keep: keep ?? 7,
+    };
+  }
+  if (!everyHours && !keep) return null;
+  const name = everyHours ? 'PORTAL_BACKUP_HOURS' : 'PORTAL_BACKUP_KEEP';
+  throw new CommandError(`${name} needs PORTAL_BACKUP_DIR, the folder that backups are written to.`);
+}
+
 export function readSettings(options: SettingsOptions, env: Env): Settings {
   const given = Object.entries(env)
     .map(([name, value = '']) => [name, value.trim()] as const)
@@ -121,6 +150,12 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     publicUrl: set.PORTAL_URL ?? null,
     databaseUrl: set.DATABASE_URL ?? null,
     masterKey: set.PORTAL_KEY ?? null,
+    keyFile: outsideData(
+      options.data,
+      'PORTAL_KEY_FILE',
+      set.PORTAL_KEY_FILE ?? `${resolve(options.data)}.key`,
+    ),
+    backups: backupsFrom(set, options.data),
     mail: smtpUrl && from ? { smtpUrl, from } : null,
     expoAccessToken: set.PORTAL_EXPO_ACCESS_TOKEN ?? null,
     turn: turnFrom(set),
