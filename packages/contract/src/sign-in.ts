@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { email, line, newPassword, secret } from './fields';
+import { screenPath } from './links';
 import { user } from './people';
 import { EVERYONE, type Route } from './route';
 
@@ -87,6 +88,9 @@ export const signInRoutes = {
     body: z.object({
       email,
       deviceSecret: secret.optional().describe('Random text kept on the device that asks'),
+      next: screenPath
+        .optional()
+        .describe('The screen that the link goes on to, in whichever browser opens it'),
     }),
     errors: ['mail_unavailable'],
   },

@@ -1,13 +1,13 @@
+import { screenPath } from '@portal/contract';
 import { deviceStorage } from '@/platform/device-storage';
 
 const STORED_AS = 'sign-in-destination';
 
-/** Only a path inside the app, so that a crafted link cannot send someone elsewhere after signing in. */
 export function safePath(next: unknown): string {
-  return typeof next === 'string' && /^(\/[\w-]+)+$/.test(next) ? next : '/';
+  return screenPath.safeParse(next).data ?? '/';
 }
 
-/** An e-mailed link opens in a new tab, or restarts the app, so where its owner was going waits on the device. */
+/** A reset link opens in a new tab, or restarts the app, so where its owner was going waits on the device. */
 export function keepDestination(next: unknown): void {
   deviceStorage.set(STORED_AS, safePath(next));
 }

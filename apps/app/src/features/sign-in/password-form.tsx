@@ -1,6 +1,5 @@
 import { credentials, type Portal } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
-import { deviceStorage } from '@/platform/device-storage';
 import { useWrite } from '@/state/requests';
 import { useSession } from '@/state/store';
 import { Button } from '@/ui/button';
@@ -8,11 +7,9 @@ import { FormFailure, SubmitButton } from '@/ui/form/submit';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { DemoAccounts } from './demo-accounts';
-import { deviceSecret } from './device-secret';
 import { Entrance } from './entrance';
+import { mayHaveCode, useAskForLink } from './use-ask-for-link';
 import { useWayIn } from './use-way-in';
-
-const CODE_LIFE_MS = 10 * 60 * 1000;
 
 interface PasswordFormProps {
   portal: Portal | undefined;
@@ -31,7 +28,7 @@ export function PasswordForm({
 }: PasswordFormProps): ReactNode {
   const session = useSession();
   const signIn = useWrite('signIn');
-  const requestLink = useWrite('requestSignInLink');
+  const askForLink = useAskForLink();
   const { attempt, secondStep } = useWayIn(session.begin);
   const [isSending, setIsSending] = useState(false);
   const form = useForm({
@@ -49,16 +46,9 @@ export function PasswordForm({
     const address = await checkedEmail();
     if (!address) return;
     setIsSending(true);
-    deviceStorage.set('link-asked-at', String(Date.now()));
-    await requestLink({ body: { email: address, deviceSecret: deviceSecret() } }).then(
-      () => onLinkSent(address),
-      form.showFailure,
-    );
+    await askForLink(address).then(() => onLinkSent(address), form.showFailure);
     setIsSending(false);
   }
-
-  // A phone may discard this page while its owner fetches the code.
-  const mayHaveCode = !isSending && Date.now() - Number(deviceStorage.get('link-asked-at')) < CODE_LIFE_MS;
 
   function tryDemo(address: string): void {
     form.setValue('email', address);
@@ -73,7 +63,7 @@ export function PasswordForm({
       <FormFailure form={form} />
       <SubmitButton form={form} label="Sign in" />
       <Button label="E-mail me a sign-in link" icon="mail" isBusy={isSending} onPress={sendLink} />
-      {mayHaveCode && (
+      {!isSending && mayHaveCode() && (
         <Button
           kind="plain"
           label="I already have a code"

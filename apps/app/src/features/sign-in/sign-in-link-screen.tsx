@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '@/state/requests';
 import type { ApiError } from '@/state/transport';
@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { CodeForm } from './code-form';
 import { DeadLink } from './dead-link';
+import { safePath } from './destination';
 import { deviceSecret } from './device-secret';
 import { Entrance } from './entrance';
 import { isDeadLink, useLinkToken } from './link-token';
@@ -21,7 +22,8 @@ export function SignInLinkScreen(): ReactNode {
   const signInWithLink = useWrite('signInWithLink');
   const [error, setError] = useState<ApiError>();
   const [isBusy, setIsBusy] = useState(false);
-  const back = (): void => router.replace('/sign-in');
+  const signInHref = `/sign-in?next=${safePath(useLocalSearchParams().next)}`;
+  const back = (): void => router.replace(signInHref);
 
   async function signIn(): Promise<void> {
     setIsBusy(true);
@@ -30,7 +32,7 @@ export function SignInLinkScreen(): ReactNode {
     setIsBusy(false);
   }
 
-  if (isDeadLink(error)) return <DeadLink advice="You can ask for a new one." />;
+  if (isDeadLink(error)) return <DeadLink advice="You can ask for a new one." href={signInHref} />;
   if (error?.code === 'not_invited') return <NotAdded onBack={back} />;
   if (error?.code === 'code_needed') {
     return (
@@ -44,7 +46,7 @@ export function SignInLinkScreen(): ReactNode {
     );
   }
   return (
-    <Entrance title="Welcome back" lead="One more tap and you are in.">
+    <Entrance title="Welcome" lead="One more tap and you are in.">
       {error && <Notice tone="bad">{error.message}</Notice>}
       <Button kind="primary" label="Sign in" isBusy={isBusy} onPress={signIn} />
       {secondStep}

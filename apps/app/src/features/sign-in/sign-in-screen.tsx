@@ -10,6 +10,7 @@ import { CodeForm } from './code-form';
 import { keepDestination, safePath, takeDestination } from './destination';
 import { Entrance } from './entrance';
 import { ForgotForm } from './forgot-form';
+import { LinkForm } from './link-form';
 import { PasswordForm } from './password-form';
 
 export function SignInScreen(): ReactNode {
@@ -19,12 +20,12 @@ export function SignInScreen(): ReactNode {
   const isSignedIn = useAppSelector((state) => state.session.identity !== null);
   const [address, setAddress] = useState(portalAddress.get);
   const [{ step, email }, setProgress] = useState({
-    step: 'password' as 'password' | 'code' | 'forgot',
+    step: 'first' as 'first' | 'password' | 'code' | 'forgot',
     email: '',
   });
   const portal = useRead('getPortal', address ? {} : null);
   const signInWithCode = useWrite('signInWithCode');
-  const back = (): void => setProgress({ step: 'password', email });
+  const back = (): void => setProgress({ step: 'first', email });
 
   useEffect(() => {
     if (isSignedIn) takeDestination();
@@ -65,6 +66,16 @@ export function SignInScreen(): ReactNode {
         redeem={(code) => (arrival) => signInWithCode({ body: { email, code, ...arrival } })}
         onSignedIn={session.begin}
         onBack={back}
+      />
+    );
+  }
+  // Someone who follows a request for records may never have chosen a password.
+  if (step === 'first' && safePath(next).startsWith('/requests/') && portal.data?.canSendMail !== false) {
+    return (
+      <LinkForm
+        email={email}
+        onLinkSent={(to) => turnToMail('code', to)}
+        onUsePassword={(typed) => setProgress({ step: 'password', email: typed })}
       />
     );
   }

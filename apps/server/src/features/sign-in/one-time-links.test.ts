@@ -39,6 +39,18 @@ test('a mail scanner that opens the link and presses its button gets nothing and
   expect(user.email).toBe(email);
 });
 
+test('a link names the screen that was asked for, which must be inside the portal', async () => {
+  const portal = await openPortal();
+  for (const next of ['https://example.com', '//example.com', '/a#b', '/a?b', '/a\n/b', '/a'.repeat(101)]) {
+    const refusal = await portal.anonymous.refusal('requestSignInLink', { body: { email, next } });
+    expect(refusal).toMatchObject({ code: 'invalid_input', fields: { next: expect.any(String) } });
+  }
+
+  await portal.anonymous.call('requestSignInLink', { body: { email, next: '/requests/abc-123' } });
+  const { link, token } = await portal.nextMail(email);
+  expect(link).toBe(`${portal.url}/sign-in-link?next=/requests/abc-123#${token}`);
+});
+
 test('on another device the link works with the code, however it is typed', async () => {
   const portal = await openPortal();
   const { token, code } = await signInMail(portal);

@@ -29,11 +29,12 @@ export async function envelopeFor(tx: Tx, to: string): Promise<{ to: string; fir
 export async function sendSignInLink(
   tx: Tx,
   portalUrl: string,
-  { email, deviceSecret }: { email: string; deviceSecret?: string },
+  { email, deviceSecret, next }: { email: string; deviceSecret?: string; next?: string },
 ): Promise<void> {
   if (await isAtCap(tx, 'signIn', email)) return;
   const code = randomCode();
-  const link = oneTimeLink(portalUrl, 'signIn', await issueLink(tx, 'signIn', email, { code, deviceSecret }));
+  const token = await issueLink(tx, 'signIn', email, { code, deviceSecret });
+  const link = oneTimeLink(portalUrl, 'signIn', token, next);
   await queueMail(tx, signInLetter(await envelopeFor(tx, email), link, code), LINK_LIFE_MS.signIn);
 }
 
