@@ -15,7 +15,7 @@ const SEALING_PURPOSES = [
   'notifications',
   'taxAmounts',
   'imports',
-  'requests',
+  'checklists',
   'messages',
 ] as const;
 const HASHING_PURPOSES = [
