@@ -4,6 +4,7 @@ import {
   expect,
   field,
   fill,
+  goTo,
   heading,
   link,
   PHONE,
@@ -49,6 +50,7 @@ test.describe('with the register’s extract of May 2020', () => {
 
     const imported = await portal.runCli(['import', join(samples, 'uk/companies-house-extract.csv')]);
     expect(imported.exitCode).toBe(0);
+    await goTo(page, 'Clients');
     await expect(page.getByRole('radio', { name: 'All 1,481' })).toBeVisible();
 
     await button(page, 'Invite').click();
@@ -123,6 +125,7 @@ test.describe('with no mail server', () => {
     await setUpFirm(page, portal);
     await expect(text(page, 'No mail server is set')).toBeVisible();
 
+    await goTo(page, 'Clients');
     await button(page, 'Invite').click();
     await fill(page, { Name: 'Example Client', 'E-mail': 'client@example.test' });
     await button(page, 'Send invitation').click();

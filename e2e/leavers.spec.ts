@@ -53,7 +53,7 @@ test('check 3: an accountant is deactivated, a client leaves and deletes their a
   await expect(button(page, 'Reactivate')).toBeVisible();
   await lookEveryWay(page, 'deactivated');
 
-  await goTo(page, 'Clients');
+  await goTo(page, 'Home');
   await button(page, /due for deletion/).click();
   await lookEveryWay(page, 'retention');
   await button(page, 'Delete the records of Bygone Ltd').click();
@@ -61,6 +61,7 @@ test('check 3: an accountant is deactivated, a client leaves and deletes their a
   await expect(text(page, 'The records of Bygone Ltd are deleted')).toBeVisible();
   await expect(button(page, /due for deletion/)).toBeHidden();
 
+  await goTo(page, 'Clients');
   await link(page, /Alder Ltd/).click();
   await button(page, 'End engagement').click();
   await inDialog(page, 'End engagement').click();
@@ -81,7 +82,7 @@ test('check 3: an accountant is deactivated, a client leaves and deletes their a
   await button(other, 'Delete for good').click();
   await expect(text(other, 'Your account has been deleted')).toBeVisible();
   await expectWiped(other);
-  await goTo(page, 'Clients');
+  await goTo(page, 'Home');
   await expect(button(page, '1 account was deleted')).toBeVisible();
   await page.goto(`/staff/people/${client.id}`);
   await button(page, 'Unlink Jo Example from Alder Ltd').click();

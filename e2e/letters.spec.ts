@@ -223,7 +223,7 @@ test('a client queries a report, and approves its new version', async ({ page, p
   await choose(page, 'VAT return.pdf', samplePdf('VAT due: 1,200'));
   await button(page, 'Send').click();
   await expect(text(page, 'Waiting for 1 approval')).toBeVisible();
-  await goTo(page, 'Clients');
+  await goTo(page, 'Home');
 
   const theirs = await anotherBrowser();
   await signIn(theirs, jo.email, { path: `${portal.url}/obligations/${task.id}` });

@@ -113,7 +113,7 @@ test('the admin connects Stripe, a Pay button appears, and a dispute reaches Sta
   await lookEveryWay(page, 'stripe-connected');
   await expect(button(client, 'Pay £150.00')).toBeVisible();
 
-  await link(page, 'Clients').click();
+  await link(page, 'Home').click();
   const { url } = await portal.as(email).call('startCheckout', { params, body: { returnTo: 'app' } });
   const money = await portal.gateway.pay(url);
   await client.goto(portal.gateway.sessionAt(url).request.successUrl);
@@ -126,7 +126,7 @@ test('the admin connects Stripe, a Pay button appears, and a dispute reaches Sta
   await lookEveryWay(page, 'money-to-review');
   await button(page, /^Open invoice/).click();
   await expect(page).toHaveURL(`/staff${path}`);
-  await link(page, 'Clients').first().click();
+  await link(page, 'Home').click();
   await button(page, '1 payment needs a look').click();
   await button(page, 'Mark as dealt with').click();
   await expect(heading(page, 'All dealt with')).toBeVisible();

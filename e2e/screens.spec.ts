@@ -124,7 +124,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
       test('the staff’s screens are accessible', async ({ page, demoUrl, anotherBrowser }) => {
         await page.goto(demoUrl);
         await button(page, /^admin@demo.test/).click();
-        await look(page, 'staff-home', link(page, 'Anytown Bakery Ltd'));
+        await look(page, 'staff-home', heading(page, 'Work list'));
+        await goTo(page, 'Clients');
+        await look(page, 'clients', link(page, 'Anytown Bakery Ltd'));
         await lookAtSheet(page, button(page, 'Add business'), 'add-business');
         await link(page, 'Anytown Bakery Ltd').click();
         await look(page, 'entity', heading(page, 'To do'));

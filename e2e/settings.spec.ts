@@ -199,6 +199,6 @@ test.describe('on a new portal', () => {
     await button(page, 'Create the portal').click();
     await button(page, 'Set it up').click();
     await enrol(page, portal);
-    await expect(heading(page, 'Clients')).toBeVisible();
+    await expect(heading(page, 'Work list')).toBeVisible();
   });
 });

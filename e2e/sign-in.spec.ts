@@ -41,7 +41,7 @@ test('a wrong password is explained, and what was typed stays', async ({ page })
 
   await field(page, 'Password').fill(TEST_PASSWORD);
   await field(page, 'Password').press('Enter');
-  await expect(heading(page, 'Clients')).toBeVisible();
+  await expect(heading(page, 'Work list')).toBeVisible();
 });
 
 test('a mail scanner gets no session from a sign-in link, and its owner still does', async ({
@@ -103,7 +103,7 @@ test('an invitation survives a scanner, and letter case makes no second account'
   portal,
   anotherBrowser,
 }) => {
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await button(page, 'Invite').click();
   await fill(page, { Name: 'Jo Example', 'E-mail': 'Jo.Bloggs@Example.com ' });
   await page.getByRole('radio', { name: 'Accountant' }).click();
@@ -122,7 +122,7 @@ test('an invitation survives a scanner, and letter case makes no second account'
   await link(jo, 'Settings').click();
   await button(jo, 'Sign out').click();
   await signIn(jo, 'jo.bloggs@example.com', { path: portal.url });
-  await expect(heading(jo, 'Clients')).toBeVisible();
+  await expect(heading(jo, 'Work list')).toBeVisible();
   await expect(button(jo, 'Invite')).toHaveCount(0);
 });
 

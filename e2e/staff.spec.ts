@@ -7,7 +7,7 @@ test('a business’s references are tidied and checked, and its deadlines appear
   portal,
 }) => {
   await portal.addEntity({ name: 'Birch Ltd', companyNumber: '07654321' });
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await button(page, 'Add business').click();
   await fill(page, {
     Name: 'Alder Ltd',
@@ -44,7 +44,7 @@ test('a business’s references are tidied and checked, and its deadlines appear
 });
 
 test('a half-typed date is refused rather than dropped', async ({ page }) => {
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await button(page, 'Add business').click();
   await field(page, 'Name').fill('Alder Ltd');
   await field(page, 'Year end').pressSequentially('0303');
@@ -53,7 +53,7 @@ test('a half-typed date is refused rather than dropped', async ({ page }) => {
 });
 
 test('closing a form asks before it loses what was typed', async ({ page }) => {
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await button(page, 'Add business').click();
   await field(page, 'Name').fill('Alder Ltd');
   await page.keyboard.press('Escape');
@@ -67,7 +67,7 @@ test('closing a form asks before it loses what was typed', async ({ page }) => {
 
 test('Back, a reload or turning a tablet never drops a form without asking', async ({ page, portal }) => {
   await portal.addEntity({ name: 'Alder Ltd' });
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await link(page, 'Alder Ltd').click();
   await button(page, 'Edit details').click();
   await field(page, 'Name').fill('Alder Group Ltd');
@@ -104,7 +104,7 @@ test('the client list keeps its search on reload, and can be reached on a short 
   await portal.addEntity({ name: 'Alder Ltd' });
   await portal.addEntity({ name: 'Birch Ltd' });
   await page.setViewportSize({ width: 640, height: 300 });
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await field(page, 'Search clients').fill('birch');
   await expect(page).toHaveURL(/\?search=birch$/);
   await page.reload();
@@ -208,7 +208,7 @@ test('the admin corrects a mistyped address and invites again', async ({ page, p
 
 test('a long client list loads as it scrolls, with few rows mounted', async ({ page, portal }) => {
   for (let number = 100; number < 350; number++) await portal.addEntity({ name: `Example ${number} Ltd` });
-  await signIn(page, ADMIN_EMAIL);
+  await signIn(page, ADMIN_EMAIL, { path: '/staff/clients' });
   await link(page, 'Example 100 Ltd').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

@@ -22,3 +22,4 @@ export * from './obligations';
 export * from './payments';
 export * from './people';
 export * from './tasks';
+export * from './work-stages';

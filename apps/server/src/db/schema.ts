@@ -8,6 +8,7 @@ import type {
   ObligationAction,
   ObligationStatus,
   ObligationType,
+  OpenStage,
   Role,
 } from '@portal/domain';
 import type { Generated, Kysely, Selectable } from 'kysely';
@@ -161,6 +162,8 @@ export interface Schema
     /** Set exactly when the status is done. */
     doneOn: CalendarDate | null;
     madeUpTo: CalendarDate | null;
+    /** Counts only while it is open: see `workStageOf`. */
+    stage: Generated<OpenStage>;
     note: string;
     version: number;
     createdOn: CalendarDate;

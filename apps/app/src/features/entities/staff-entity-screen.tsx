@@ -63,7 +63,7 @@ export function StaffEntityScreen(): ReactNode {
     <Screen
       title={entity.data?.name ?? 'Client'}
       subtitle={entity.data && kindName(entity.data)}
-      back={{ label: 'Clients', href: '/staff' }}
+      back={{ label: 'Clients', href: '/staff/clients' }}
       actions={
         entity.data && (
           <>

@@ -44,12 +44,13 @@ export const CLIENT_DESTINATIONS: Destinations = {
 
 export const STAFF_DESTINATIONS: Destinations = {
   tabs: [
-    { route: '(clients)', href: '/staff', label: 'Clients', icon: 'business' },
-    { route: 'id-checks', href: '/staff/id-checks', label: 'ID checks', icon: 'idCard' },
+    { route: '(home)', href: '/staff', label: 'Home', icon: 'home' },
+    { route: '(clients)', href: '/staff/clients', label: 'Clients', icon: 'business' },
     { route: 'invoices', href: '/staff/invoices', label: 'Invoices', icon: 'invoice' },
     { ...CONSULTATIONS, href: '/staff/consultations' },
   ],
   others: [
+    { route: 'id-checks', href: '/staff/id-checks', label: 'ID checks', icon: 'idCard' },
     { route: 'people', href: '/staff/people', label: 'People', icon: 'people' },
     { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'bank', isAdminOnly: true },
     { route: 'audit-log', href: '/staff/audit-log', label: 'Audit log', icon: 'shield', isAdminOnly: true },

@@ -53,7 +53,7 @@ test('an invitation link opens in the app', async () => {
   await screen.findByText('Welcome, Jo Example');
   await type('New password', 'quince-harbour-violin');
   await tap('Join the portal');
-  expect(await screen.findByLabelText('Search clients')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Work list' })).toBeOnTheScreen();
 });
 
 test.each([

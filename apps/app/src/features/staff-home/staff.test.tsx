@@ -13,6 +13,7 @@ test('staff find a client, add a deadline with the date picker and mark it done'
   await portal.run('addEntity', { name: 'Alder Ltd' });
   await portal.run('addEntity', { name: 'Birch Ltd' });
   await signIn((await portal.run('addStaff')).email);
+  await tap('Clients', 'link');
   await screen.findByText('Alder Ltd');
   await type('Search clients', 'birch');
   await waitFor(() => expect(screen.queryByText('Alder Ltd')).toBeNull());
@@ -31,6 +32,7 @@ test('staff find a client, add a deadline with the date picker and mark it done'
 
 test('a mistyped reference is explained beside its field, and the rest is kept', async () => {
   await signIn(ADMIN);
+  await tap('Clients', 'link');
   await tap('Add business');
   await type('Name', 'Cedar Ltd');
   await type('VAT number', '123456789');
@@ -48,6 +50,7 @@ test('a mistyped reference is explained beside its field, and the rest is kept',
 test('the admin invites a client to a business, and finds them under People', async () => {
   await portal.run('addEntity', { name: 'Damson Ltd' });
   await signIn(ADMIN);
+  await tap('Clients', 'link');
   await tap('Invite');
   await type('Name', 'Jo Example');
   await type('E-mail', 'jo@example.test');

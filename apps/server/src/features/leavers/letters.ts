@@ -24,7 +24,7 @@ export function handoverLetter(portalUrl: string, successor: User, handover: Han
           `The consultation with ${row.clientName} on ${formatSpan(row, LONDON)} UK time clashed with your diary, so it is cancelled. They have been asked to book again.`,
       ),
     ],
-    button: { label: 'See your clients', link: `${portalUrl}/staff?view=mine` },
+    button: { label: 'See your clients', link: `${portalUrl}/staff/clients?view=mine` },
     closing: 'Each consultation that is now yours comes as a calendar invitation of its own.',
   };
 }

@@ -47,7 +47,7 @@ function storedStatus(
 
 type NewRow = Omit<
   ObligationRow,
-  'id' | 'entityId' | 'status' | 'madeUpTo' | 'version' | 'createdOn' | 'updatedAt' | 'deletedAt'
+  'id' | 'entityId' | 'status' | 'stage' | 'madeUpTo' | 'version' | 'createdOn' | 'updatedAt' | 'deletedAt'
 >;
 
 export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<ObligationRow> {
@@ -56,6 +56,7 @@ export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<
     id: randomUUID(),
     entityId: entity.id,
     status: storedStatus(tx, fields),
+    stage: 'not_started',
     madeUpTo: null,
     version: 1,
     createdOn: tx.today,

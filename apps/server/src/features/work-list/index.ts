@@ -1,0 +1,1 @@
+export { setStage } from './set-stage';
