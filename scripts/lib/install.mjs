@@ -5,8 +5,8 @@ import { whenStale } from './stamps.mjs';
 
 const SQLITE = 'better-sqlite3-multiple-ciphers';
 
-/** `npm run -s` passes its silence down, which would hide why an install failed. */
-const NPM_FLAGS = ['--include=dev', '--no-audit', '--no-fund', '--loglevel=error'];
+/** npm passes its own flags down: `-s` would hide why an install failed, and `-g` would install elsewhere. */
+const NPM_FLAGS = ['--include=dev', '--no-audit', '--no-fund', '--loglevel=error', '--global=false'];
 
 /** @returns {string[]} */
 function npm() {
