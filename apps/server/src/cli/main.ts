@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { systemClock } from '../core/clock';
 import { runPortal } from './program';
 
