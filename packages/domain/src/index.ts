@@ -13,6 +13,7 @@ export * from './entities';
 export * from './files';
 export * from './id-checks';
 export * from './identifiers';
+export * from './inbox';
 export * from './invoices';
 export * from './leavers';
 export * from './letters';

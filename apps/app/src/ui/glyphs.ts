@@ -32,6 +32,7 @@ import flag from 'lucide-react-native/icons/flag';
 import home from 'lucide-react-native/icons/house';
 import idCard from 'lucide-react-native/icons/id-card';
 import image from 'lucide-react-native/icons/image';
+import inbox from 'lucide-react-native/icons/inbox';
 import info from 'lucide-react-native/icons/info';
 import bank from 'lucide-react-native/icons/landmark';
 import link from 'lucide-react-native/icons/link';
@@ -40,6 +41,7 @@ import signOut from 'lucide-react-native/icons/log-out';
 import mail from 'lucide-react-native/icons/mail';
 import expand from 'lucide-react-native/icons/maximize-2';
 import question from 'lucide-react-native/icons/message-circle-question-mark';
+import message from 'lucide-react-native/icons/message-square-text';
 import microphone from 'lucide-react-native/icons/mic';
 import noMicrophone from 'lucide-react-native/icons/mic-off';
 import attach from 'lucide-react-native/icons/paperclip';
@@ -107,11 +109,13 @@ export const GLYPHS = {
   hours,
   idCard,
   image,
+  inbox,
   info,
   invoice,
   link,
   lock,
   mail,
+  message,
   microphone,
   money,
   more,

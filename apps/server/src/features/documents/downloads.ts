@@ -4,6 +4,7 @@ import { fileNameFor, isIdentityCategory, isStaff } from '@portal/domain';
 import { requireEntity } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, notFound } from '../../core/errors';
+import { clearFromInbox } from '../../core/inbox';
 import { type Tx, transact } from '../../core/transaction';
 import type { Download } from '../../http/download';
 import { matchingDocuments } from './list-documents';
@@ -29,6 +30,7 @@ async function auditIdentityViews(tx: Tx, person: Person, rows: readonly Documen
 async function recordOpening(tx: Tx, person: Person, id: string): Promise<void> {
   const row = await requireDocument(tx.db, person, id);
   await auditIdentityViews(tx, person, [row]);
+  await clearFromInbox(tx, [id]);
   if (!row.isOpenedByStaff) announce(tx, person.firmId, await updateRow(tx, row, { isOpenedByStaff: 1 }));
 }
 
@@ -73,6 +75,7 @@ export async function downloadZip(
     const rows = await matching.selectAll().orderBy('sequence').execute();
     await auditIdentityViews(tx, person, rows);
     const unopenedIds = matching.select('id').where('isOpenedByStaff', '=', 0);
+    await clearFromInbox(tx, unopenedIds);
     await tx.db.updateTable('documents').set({ isOpenedByStaff: 1 }).where('id', 'in', unopenedIds).execute();
     for (const row of rows) if (!row.isOpenedByStaff) announce(tx, person.firmId, row);
     return { entity, rows };

@@ -1,6 +1,7 @@
 import { mayChangeDocument, mayRemoveDocument } from '@portal/domain';
 import { DAY_MS, timestampAfter } from '../../core/clock';
 import { ApiError } from '../../core/errors';
+import { clearFromInbox } from '../../core/inbox';
 import { enqueue, type JobKind, type NightlyTask } from '../../core/jobs';
 import { type Tx, transact } from '../../core/transaction';
 import { dropAttachments } from './attachments';
@@ -51,6 +52,7 @@ export async function removeDocument(tx: Tx, person: Person, row: DocumentRow): 
     thumbnail: 'none',
     thumbnailChecksum: null,
   });
+  await clearFromInbox(tx, [row.id]);
   await recordChange(tx, person.firmId, row, 'document.removed');
   const storageKeys = [contentPlace(row).storageKey, thumbnailPlace(row).storageKey];
   await removeFiles(tx, storageKeys);

@@ -2,6 +2,7 @@ import type { NewDocument } from '@portal/contract';
 import { categoriesFor, isIdentityCategory, isStaff, mayChangeDocument } from '@portal/domain';
 import { requireEntity, requireNotErased, requirePerson } from '../../core/access';
 import { ApiError, fieldError, notFound, requireVersion } from '../../core/errors';
+import { refileInInbox } from '../../core/inbox';
 import { fold } from '../../core/search';
 import type { Tx } from '../../core/transaction';
 import { attach, dropAttachments, findObligation } from './attachments';
@@ -54,6 +55,7 @@ async function applyColumns(
 ): Promise<DocumentRow> {
   if (Object.entries(columns).every(([name, value]) => row[name as keyof Columns] === value)) return row;
   if (columns.entityId !== row.entityId) await dropAttachments(tx, row);
+  await refileInInbox(tx, row.id, columns.entityId);
   const changed = await updateRow(tx, row, { ...columns, version: row.version + 1 });
   await recordChange(tx, person.firmId, changed, 'document.changed');
   // Those who could see it before must hear too.

@@ -1,4 +1,5 @@
 import { isIdentityCategory, isStaff } from '@portal/domain';
+import { addToInbox } from '../../core/inbox';
 import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { DocumentRow, Person } from './rows';
@@ -24,5 +25,6 @@ export async function tellOfUpload(
   if (before.state === 'done' || isIdentityCategory(after.category)) return;
   if (isStaff(owner.role)) return tellOfReport(tx, before, after);
   const { id, entityId } = after;
+  await addToInbox(tx, { kind: 'upload', entityId, subjectId: id, fromId: owner.userId });
   await notify(tx, { staffFor: entityId }, { type: 'uploads', entityId, ids: [id] });
 }

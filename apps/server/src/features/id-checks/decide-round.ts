@@ -2,6 +2,7 @@ import type { IdApproval } from '@portal/contract';
 import type { CalendarDate } from '@portal/domain';
 import { requirePerson } from '../../core/access';
 import { ApiError, fieldError, notFound } from '../../core/errors';
+import { clearFromInbox } from '../../core/inbox';
 import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Person } from '../documents';
@@ -34,6 +35,7 @@ async function decide(
     .where('id', '=', roundId)
     .execute();
   await recordRound(tx, round, `id_check.${decision.status}`);
+  await clearFromInbox(tx, [roundId]);
   await notify(tx, [round.userId], { type: 'idDecided', roundId });
   return round;
 }

@@ -1,5 +1,6 @@
 import { CATEGORY_NAMES, type IdSlot, idSubmissionProblem } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
+import { addToInbox } from '../../core/inbox';
 import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import { type DocumentRow, holdDocument, type Person, requireDocument } from '../documents';
@@ -62,6 +63,12 @@ export async function submitRound(tx: Tx, client: Person, submission: Submission
   });
   for (const row of [id, address]) await holdDocument(tx, client.firmId, row, round.id);
   await recordRound(tx, round, 'id_check.submitted');
+  await addToInbox(tx, {
+    kind: 'idCheck',
+    entityId: id.entityId,
+    subjectId: round.id,
+    fromId: client.userId,
+  });
   await notify(tx, { staffForClient: client.userId }, { type: 'idSubmitted', roundId: round.id });
   return round;
 }

@@ -1,4 +1,5 @@
 import { hasAnyoneSigned, mayWithdrawLetter } from '@portal/domain';
+import { clearFromInbox } from '../../core/inbox';
 import type { Tx } from '../../core/transaction';
 import { findDocument, type Person, releaseDocument } from '../documents';
 import { type LetterRecord, recordChange, statusRefusal, updateLetter } from './rows';
@@ -13,6 +14,7 @@ export async function closeLetter(
   const status = replacedById ? 'replaced' : 'withdrawn';
   await updateLetter(tx, letter, { status, replacedById, closedAt: tx.now.toISOString() });
   await recordChange(tx, firmId, letter, `letter.${status}`, replacedById ?? undefined);
+  await clearFromInbox(tx, [letter.id]);
   if (hasAnyoneSigned(letter.signers)) return;
   const document = letter.documentId && (await findDocument(tx.db, letter.documentId));
   if (document) await releaseDocument(tx, firmId, document, letter.id);

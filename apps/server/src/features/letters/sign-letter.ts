@@ -2,6 +2,7 @@ import type { LetterSigning, PaperSigning } from '@portal/contract';
 import { isIdentityCategory, maySignLetter, SIGNING_STATEMENTS } from '@portal/domain';
 import { requirePerson } from '../../core/access';
 import { ApiError, fieldError } from '../../core/errors';
+import { addToInbox } from '../../core/inbox';
 import { notify } from '../../core/notify';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
@@ -82,6 +83,12 @@ export async function signLetter(
     scanDocumentId: null,
   });
   await recordChange(tx, client.firmId, letter, 'letter.signed', client.userId);
+  await addToInbox(tx, {
+    kind: 'signed',
+    entityId: letter.entityId,
+    subjectId: letter.id,
+    fromId: client.userId,
+  });
   await notify(
     tx,
     { staffFor: letter.entityId },
@@ -113,6 +120,12 @@ export async function declineLetter(
     sealedReason: tx.keys.seal('signing', recordId, reasons),
   });
   await recordChange(tx, client.firmId, letter, 'letter.declined', client.userId);
+  await addToInbox(tx, {
+    kind: 'declined',
+    entityId: letter.entityId,
+    subjectId: letter.id,
+    fromId: client.userId,
+  });
   await notify(
     tx,
     { staffFor: letter.entityId },
