@@ -42,6 +42,9 @@ export const documentDetails = z.object({
 
 const newDocument = documentDetails.extend({
   obligationId: id.optional().describe('Attaches it to this obligation of the same entity'),
+  requestItemId: id
+    .optional()
+    .describe('Sends it to this item of a request, which sets its entity, category, tax year and obligation'),
 });
 export type NewDocument = z.infer<typeof newDocument>;
 

@@ -22,5 +22,6 @@ export * from './notifications';
 export * from './obligations';
 export * from './payments';
 export * from './people';
+export * from './requests';
 export * from './tasks';
 export * from './work-stages';

@@ -1,0 +1,3 @@
+export * from './chasing';
+export * from './items';
+export * from './templates';
