@@ -67,9 +67,8 @@ export function recordsWantedBy(
   deadline: CalendarDate,
   chosen?: CalendarDate | null,
 ): CalendarDate {
-  const inAWeek = addDays(today, DAYS_TO_GATHER);
-  const early = addDays(deadline, -LEAD_DAYS);
-  const wanted = chosen ?? (early > inAWeek ? early : inAWeek);
+  const usualDays = Math.max(DAYS_TO_GATHER, daysBetween(today, deadline) - LEAD_DAYS);
+  const wanted = chosen ?? addDays(today, usualDays);
   return deadline >= today && wanted > deadline ? deadline : wanted;
 }
 
