@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join, relative } from 'node:path';
 import { buildServer } from './lib/build-server.mjs';
 import { buildWeb } from './lib/build-web.mjs';
 import { install } from './lib/install.mjs';
@@ -7,8 +7,8 @@ import { ROOT } from './lib/programs.mjs';
 
 // npm runs this before it packs the package, for a tarball or from a git URL, and also after each
 // install in a checkout. That last needs no build: each command makes what it needs.
-const { npm_command: command = '', npm_config_local_prefix: project = '' } = process.env;
-const isPacking = ['pack', 'publish'].includes(command) || resolve(project) !== resolve(ROOT);
+const { npm_command: command = '', INIT_CWD: typedIn = ROOT } = process.env;
+const isPacking = ['pack', 'publish'].includes(command) || relative(ROOT, typedIn).startsWith('..');
 
 if (isPacking) {
   await install();
