@@ -36,6 +36,7 @@ import inbox from 'lucide-react-native/icons/inbox';
 import info from 'lucide-react-native/icons/info';
 import bank from 'lucide-react-native/icons/landmark';
 import link from 'lucide-react-native/icons/link';
+import checklist from 'lucide-react-native/icons/list-checks';
 import lock from 'lucide-react-native/icons/lock';
 import signOut from 'lucide-react-native/icons/log-out';
 import mail from 'lucide-react-native/icons/mail';
@@ -89,6 +90,7 @@ export const GLYPHS = {
   cancelled,
   card,
   check,
+  checklist,
   clock,
   close,
   copy,

@@ -5,13 +5,13 @@ import { Card, Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
-import { ApprovalsToGive } from '../letters/waiting-letters';
 import { PushOffer } from '../notifications/push-offer';
 import { TaskLists } from '../obligations/task-lists';
 import { useDashboard } from '../obligations/use-dashboard';
 import { OnboardingBanner } from '../onboarding/onboarding-banner';
 import { useCurrentEntity } from '../switcher/current-entity';
 import { Bars } from './bars';
+import { DoNow } from './do-now';
 import { NextUp } from './next-up';
 import { Ring } from './ring';
 
@@ -59,7 +59,7 @@ export function DashboardScreen(): ReactNode {
   return (
     <Screen title="Dashboard">
       <OnboardingBanner />
-      <ApprovalsToGive />
+      {entityId && <DoNow entityId={entityId} today={dashboard.data?.today} />}
       <Loaded from={entity}>
         {({ endedOn }) =>
           endedOn ? (

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type LocalFile, pickFiles, pickPhotos } from '@/platform/pick-files';
+import { useUpload } from '@/state/outbox/use-change';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import type { IconName } from '@/ui/icon';
@@ -9,7 +10,7 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Skeleton } from '@/ui/states';
 import { forgetScan } from '../capture/interrupted-scan';
-import { prepareFiles } from '../capture/prepare-file';
+import { prepareFiles, type ReadyFile } from '../capture/prepare-file';
 import { Scanner } from '../capture/scanner';
 import type { Target } from './target';
 import { UploadForm } from './upload-form';
@@ -18,7 +19,9 @@ import { UploadForm } from './upload-form';
 const MOST_FILES = 30;
 
 type Step =
-  { step: 'choose' | 'scan' | 'prepare' } | ({ step: 'describe' } & Awaited<ReturnType<typeof prepareFiles>>);
+  | { step: 'choose' | 'prepare' }
+  | { step: 'scan'; title?: string }
+  | ({ step: 'describe' } & Awaited<ReturnType<typeof prepareFiles>>);
 
 export interface Source {
   title: string;
@@ -29,6 +32,10 @@ export interface Source {
 
 export interface AddDocuments {
   begin(target: Target, step?: Step): void;
+  /** Opens the camera. The scan is queued under this title, with no form to fill in. */
+  scan(target: Target, title: string): void;
+  /** Opens the file picker, or the choice of sources where there is a photo library too. */
+  pick(target: Target): void;
   /** For files that were dropped on the screen. */
   take(target: Target, files: LocalFile[]): void;
   /** Whichever sheet is open. */
@@ -46,6 +53,7 @@ async function prepare(files: LocalFile[]): Promise<Step> {
 export function useAddDocuments(extraSources: readonly Source[] = []): AddDocuments {
   const [open, setOpen] = useState<{ target: Target } & Step>();
   const { run } = useAction();
+  const upload = useUpload();
   function close(): void {
     forgetScan();
     setOpen(undefined);
@@ -60,6 +68,13 @@ export function useAddDocuments(extraSources: readonly Source[] = []): AddDocume
     setOpen((now) => (now === preparing ? { target, ...next } : now));
   }
 
+  function finishScan(target: Target, title: string | undefined, file: ReadyFile): void {
+    const describe = (): void => begin(target, { step: 'describe', ready: [file], refused: [] });
+    // If the device cannot store it, the form holds on to the scan, and sending from there says why.
+    if (title) upload({ ...target, title }, file).then(close, describe);
+    else describe();
+  }
+
   function sheetFor(state: { target: Target } & Step): ReactNode {
     const { target } = state;
     const pickWith = (pick: () => Promise<LocalFile[]>) => () => run(async () => take(target, await pick()));
@@ -68,7 +83,7 @@ export function useAddDocuments(extraSources: readonly Source[] = []): AddDocume
       return (
         <Scanner
           context={JSON.stringify(target)}
-          onDone={(file) => begin(target, { step: 'describe', ready: [file], refused: [] })}
+          onDone={(file) => finishScan(target, state.title, file)}
           onPickInstead={pickWith(pickFiles)}
           onClose={close}
         />
@@ -146,5 +161,11 @@ export function useAddDocuments(extraSources: readonly Source[] = []): AddDocume
     );
   }
 
-  return { begin, take, sheet: open && sheetFor(open) };
+  return {
+    begin,
+    take,
+    scan: (target, title) => begin(target, { step: 'scan', title }),
+    pick: (target) => (pickPhotos ? begin(target) : run(async () => take(target, await pickFiles()))),
+    sheet: open && sheetFor(open),
+  };
 }

@@ -8,7 +8,10 @@ import {
 } from '@portal/domain';
 
 /** What the upload form starts with. It holds ids only, as it is kept on the device while the camera is open. */
-export type Target = Pick<NewDocument, 'entityId' | 'category' | 'taxYear' | 'obligationId'>;
+export type Target = Pick<
+  NewDocument,
+  'entityId' | 'category' | 'taxYear' | 'obligationId' | 'requestItemId'
+>;
 
 export function targetForEntity(entityId: string, category: DocumentCategory = 'receipts'): Target {
   return { entityId, category, taxYear: taxYearOf(londonDate(new Date())) };

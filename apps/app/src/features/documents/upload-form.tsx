@@ -1,11 +1,13 @@
-import { formatSize, titleFromFileName } from '@portal/domain';
+import { CATEGORY_NAMES, formatSize, isStaff, titleFromFileName } from '@portal/domain';
 import { type ReactNode, useRef } from 'react';
 import { useUpload } from '@/state/outbox/use-change';
-import { useAppSelector } from '@/state/store';
+import { useRead } from '@/state/requests';
+import { useAppSelector, useIdentity } from '@/state/store';
 import { useToast } from '@/state/use-action';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
+import { Text } from '@/ui/text';
 import type { ReadyFile } from '../capture/prepare-file';
 import { FilingFields, filing } from './filing-fields';
 import type { Target } from './target';
@@ -18,8 +20,18 @@ interface UploadFormProps {
   onClose(): void;
 }
 
+function FiledByRequest({ target: { entityId, category, taxYear } }: { target: Target }): ReactNode {
+  const name = useRead('getEntity', { params: { entityId } }).data?.name;
+  const label = isStaff(useIdentity().role) ? ' It will be shown as uploaded by you for the client.' : '';
+  return (
+    <Text size="small" colour="muted">
+      {`Filed${name ? ` for ${name}` : ''} under ${CATEGORY_NAMES[category]}, ${taxYear}.${label}`}
+    </Text>
+  );
+}
+
 export function UploadForm({ target, files, children, onClose }: UploadFormProps): ReactNode {
-  const { obligationId, ...place } = target;
+  const { obligationId, requestItemId, ...place } = target;
   const upload = useUpload();
   const toast = useToast();
   const isReachable = useAppSelector((state) => state.session.isReachable);
@@ -38,7 +50,7 @@ export function UploadForm({ target, files, children, onClose }: UploadFormProps
     async onSubmit({ titles, ...details }) {
       for (const [index, file] of files.entries()) {
         if (!queued.has(file))
-          await upload({ ...details, obligationId, title: titles[index] ?? file.name }, file);
+          await upload({ ...details, obligationId, requestItemId, title: titles[index] ?? file.name }, file);
         queued.add(file);
       }
       if (!isReachable) toast('Saved on this device. It will be sent when you are back online.');
@@ -66,7 +78,11 @@ export function UploadForm({ target, files, children, onClose }: UploadFormProps
           hint={`${file.mime === 'application/pdf' ? 'PDF' : 'Picture'}, ${formatSize(file.bytes.length)}`}
         />
       ))}
-      <FilingFields form={form} isEntityFixed={obligationId !== undefined} />
+      {requestItemId ? (
+        <FiledByRequest target={target} />
+      ) : (
+        <FilingFields form={form} isEntityFixed={obligationId !== undefined} />
+      )}
     </FormSheet>
   );
 }

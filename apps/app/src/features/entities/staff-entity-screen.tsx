@@ -15,6 +15,7 @@ import { MarkDone } from '../obligations/mark-done';
 import { AddObligation } from '../obligations/obligation-forms';
 import { TaskLists } from '../obligations/task-lists';
 import { useDashboard } from '../obligations/use-dashboard';
+import { EntityRequests } from '../requests/entity-requests';
 import { EntityFacts, kindName } from './entity-facts';
 import { EditEntity } from './entity-forms';
 import { EntityAccountant, EntityClients } from './entity-people';
@@ -92,7 +93,12 @@ export function StaffEntityScreen(): ReactNode {
               </Notice>
             )}
             <TwoColumns
-              main={<Deadlines entity={data} />}
+              main={
+                <>
+                  <EntityRequests entity={data} />
+                  <Deadlines entity={data} />
+                </>
+              }
               aside={
                 <>
                   <Section

@@ -7,6 +7,7 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Attachments } from '../documents/attachments';
 import { ObligationApprovals } from '../letters/approvals';
+import { ObligationRequest } from '../requests/obligation-request';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useFollowEntity } from '../switcher/follow-entity';
 import { ObligationFacts } from './obligation-facts';
@@ -34,6 +35,7 @@ export function ClientObligationScreen(): ReactNode {
       <Loaded from={obligation}>
         {(data) => (
           <>
+            <ObligationRequest obligation={data} />
             <ObligationApprovals obligation={data} />
             <ObligationFacts obligation={data} today={data.today}>
               <Attachments obligation={data} />

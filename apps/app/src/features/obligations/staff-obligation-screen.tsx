@@ -12,6 +12,8 @@ import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Attachments } from '../documents/attachments';
 import { ObligationApprovals } from '../letters/approvals';
+import { ObligationRequest } from '../requests/obligation-request';
+import { ProofOfChasing } from '../requests/review/proof-of-chasing';
 import { about } from './about';
 import { MarkDone } from './mark-done';
 import { ObligationFacts } from './obligation-facts';
@@ -76,10 +78,12 @@ export function StaffObligationScreen(): ReactNode {
         {(data) => (
           <>
             <Actions obligation={data} />
+            <ObligationRequest obligation={data} />
             <ObligationApprovals obligation={data} />
             <ObligationFacts obligation={data} today={data.today} isForStaff>
               <Attachments obligation={data} />
             </ObligationFacts>
+            <ProofOfChasing obligationId={data.id} subject={`${entity?.name ?? ''} - ${taskName(data)}`} />
           </>
         )}
       </Loaded>

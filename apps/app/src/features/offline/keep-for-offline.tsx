@@ -27,6 +27,7 @@ export function KeepForOffline(): ReactNode {
   useRead('getPortal', {});
   useRead('getOnboarding', {});
   useRead('getMyIdCheck', {});
+  useRead('listMyRequests', {});
   useEffect(() => {
     if (entities.length > 0) dispatch(entitiesConfirmed(entities.map(({ id }) => id)));
   }, [entities, dispatch]);

@@ -18,7 +18,7 @@ export interface Wording {
 }
 
 /** The first of these in a write's path names the record that it is for. */
-const RECORD_PARAMS = ['documentId', 'obligationId', 'invoiceId', 'repeatingInvoiceId', 'userId'];
+const RECORD_PARAMS = ['documentId', 'itemId', 'obligationId', 'invoiceId', 'repeatingInvoiceId', 'userId'];
 
 function noRoom(): never {
   throw { code: 'internal', message: 'This device could not store it. Free some space and try again.' };

@@ -5,6 +5,9 @@ import { ListBesideDetail } from '@/features/shell/list-beside-detail';
 
 export default function DashboardLayout(): ReactNode {
   return (
-    <ListBesideDetail list={<DashboardScreen />} isDetailOpen={usePathname().startsWith('/obligations/')} />
+    <ListBesideDetail
+      list={<DashboardScreen />}
+      isDetailOpen={/^\/(obligations|requests)\//.test(usePathname())}
+    />
   );
 }

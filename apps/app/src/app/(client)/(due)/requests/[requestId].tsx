@@ -1,0 +1,1 @@
+export { ClientRequestScreen as default } from '@/features/requests/checklist/client-request-screen';

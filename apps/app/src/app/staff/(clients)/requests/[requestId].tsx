@@ -1,0 +1,1 @@
+export { StaffRequestScreen as default } from '@/features/requests/review/staff-request-screen';

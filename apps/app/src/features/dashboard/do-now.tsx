@@ -1,0 +1,117 @@
+import { type CalendarDate, formatDate, formatPence, londonDate } from '@portal/domain';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useList } from '@/state/requests';
+import { useAppSelector, useIdentity } from '@/state/store';
+import { Button } from '@/ui/button';
+import { Icon, type IconName } from '@/ui/icon';
+import { Divided } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Section } from '@/ui/section';
+import { useAccount } from '../invoices/use-invoices';
+import { letterPath } from '../letters/wording';
+import { countMissing, withUnsentWork } from '../requests/unsent-work';
+import { useMyRequests } from '../requests/use-requests';
+import { counted, requestHref } from '../requests/wording';
+import { ownName, useCurrentEntity } from '../switcher/current-entity';
+
+/** Any more would push the charts off a phone's first screen. */
+const SHOWN_AT_FIRST = 2;
+
+interface Chore {
+  id: string;
+  href: string;
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  isLate?: boolean;
+}
+
+/** Names the entity only for someone who has several. */
+function useWithEntity(): (entityId: string, words: string) => string {
+  const { entities } = useCurrentEntity();
+  return (entityId, words) => {
+    const entity = entities.length > 1 && entities.find(({ id }) => id === entityId);
+    return entity ? `${ownName(entity)} · ${words}` : words;
+  };
+}
+
+function useRecordsToSend(today: CalendarDate): Chore[] {
+  const entries = useAppSelector((state) => state.outbox.entries);
+  const withEntity = useWithEntity();
+  return useMyRequests().flatMap(({ id, entityId, title, wantedBy, items }) => {
+    const missingCount = countMissing(items.map((item) => withUnsentWork(item, entries)));
+    if (missingCount === 0) return [];
+    const isLate = wantedBy < today;
+    const when = isLate ? 'now: overdue' : `by ${formatDate(wantedBy, today)}`;
+    const subtitle = withEntity(entityId, `Send ${counted(missingCount, 'item')} ${when}`);
+    return { id, href: requestHref('client', id), icon: 'checklist', title, subtitle, isLate };
+  });
+}
+
+/** Engagement letters are the onboarding banner's to show. */
+function useApprovalsToGive(): Chore[] {
+  const { userId } = useIdentity();
+  const withEntity = useWithEntity();
+  return (useList('listWaitingLetters', { query: {} }).data ?? [])
+    .filter(({ kind }) => kind === 'approval')
+    .filter(({ signers }) => signers.some((signer) => signer.userId === userId && signer.state === 'waiting'))
+    .map((letter) => ({
+      id: letter.id,
+      href: letterPath('client', letter),
+      icon: 'sign',
+      title: letter.title,
+      subtitle: withEntity(letter.entityId, 'Read and approve'),
+    }));
+}
+
+function useOverdueFees(entityId: string): Chore[] {
+  const overduePence = useAccount(entityId)?.owed.overduePence;
+  if (!overduePence) return [];
+  const subtitle = `Pay ${formatPence(overduePence)} now: overdue`;
+  return [
+    {
+      id: 'fees',
+      href: '/invoices',
+      icon: 'invoice',
+      title: 'Your accountant’s fees',
+      subtitle,
+      isLate: true,
+    },
+  ];
+}
+
+/** What only the client can move on. Records and approvals are those of all their entities. */
+export function DoNow(props: { entityId: string; today: CalendarDate | undefined }): ReactNode {
+  const pathname = usePathname();
+  const [isAllShown, setIsAllShown] = useState(false);
+  const chores = [
+    ...useApprovalsToGive(),
+    ...useRecordsToSend(props.today ?? londonDate(new Date())),
+    ...useOverdueFees(props.entityId),
+  ];
+  if (chores.length === 0) return null;
+  const toggle = (
+    <Button
+      kind="plain"
+      label={isAllShown ? 'Show fewer' : `Show all ${chores.length}`}
+      onPress={() => setIsAllShown(!isAllShown)}
+    />
+  );
+  return (
+    <Section title="Waiting for you" action={chores.length > SHOWN_AT_FIRST && toggle}>
+      <Divided items={isAllShown ? chores : chores.slice(0, SHOWN_AT_FIRST)}>
+        {({ href, icon, title, subtitle, isLate }) => (
+          <ListRow
+            href={href}
+            isCurrent={pathname === href}
+            title={title}
+            subtitle={subtitle}
+            leading={<Icon name={isLate ? 'alert' : icon} colour={isLate ? 'bad' : 'accent'} size={24} />}
+            trailing={<Icon name="forward" />}
+          />
+        )}
+      </Divided>
+    </Section>
+  );
+}

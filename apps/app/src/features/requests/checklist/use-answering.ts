@@ -1,0 +1,30 @@
+import type { RecordsRequest, RequestAnswer, RequestItem } from '@portal/contract';
+import { useChange } from '@/state/outbox/use-change';
+import type { Target } from '../../documents/target';
+
+interface Answering {
+  answer(body: RequestAnswer): Promise<unknown>;
+  takeBack(): Promise<unknown>;
+}
+
+export function useAnswering({ entityId }: RecordsRequest, item: RequestItem): Answering {
+  const answer = useChange('answerRequestItem');
+  const clear = useChange('clearRequestAnswer');
+  const params = { itemId: item.id };
+  return {
+    answer: (body) =>
+      answer({ params, body }, { entityId, label: `Answer: ${item.label}`, done: 'Answer sent' }),
+    takeBack: () =>
+      clear(
+        { params },
+        { entityId, label: `Take back the answer: ${item.label}`, done: 'Answer taken back' },
+      ),
+  };
+}
+
+export function targetForItem(
+  { entityId, obligationId, taxYear }: RecordsRequest,
+  item: RequestItem,
+): Target {
+  return { entityId, obligationId, taxYear, category: item.category, requestItemId: item.id };
+}

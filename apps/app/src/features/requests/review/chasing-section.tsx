@@ -1,0 +1,90 @@
+import type { OutputOf, RecordsRequest } from '@portal/contract';
+import { type CalendarDate, formatDate } from '@portal/domain';
+import { type ReactNode, useState } from 'react';
+import { useWrite } from '@/state/requests';
+import { useAction, useToast } from '@/state/use-action';
+import { Button } from '@/ui/button';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Facts, Section } from '@/ui/section';
+import { londonMoment } from '../../letters/wording';
+import { useToday } from '../use-requests';
+import { PauseSheet, WantedBySheet } from './chasing-sheets';
+
+type Chasing = NonNullable<RecordsRequest['chasing']>;
+
+function nextReminder({ status }: RecordsRequest, { isPaused, resumesOn, nextOn }: Chasing): string {
+  if (status !== 'open') return 'None needed';
+  if (isPaused) return resumesOn ? `Paused until ${formatDate(resumesOn)}` : 'Paused';
+  return nextOn ? formatDate(nextOn) : 'None planned';
+}
+
+function nudged({ people }: OutputOf<'nudgeRequest'>, today: CalendarDate): string {
+  if (people.length === 0) return 'Nobody here can be reminded.';
+  return people
+    .map(({ name, goesOn }) =>
+      goesOn > today
+        ? `${name} gets one reminder a day, so this goes on ${formatDate(goesOn, today)}.`
+        : `A reminder is on its way to ${name}.`,
+    )
+    .join(' ');
+}
+
+export function ChasingSection({ request }: { request: RecordsRequest }): ReactNode {
+  const nudge = useWrite('nudgeRequest');
+  const change = useWrite('changeChasing');
+  const nudging = useAction();
+  const resuming = useAction();
+  const toast = useToast();
+  const today = useToday(request);
+  const [sheet, setSheet] = useState<'pause' | 'date'>();
+  const close = (): void => setSheet(undefined);
+  const { chasing } = request;
+  if (!chasing) return null;
+
+  const params = { requestId: request.id };
+  const isChased = request.status === 'open';
+  const changeDate = <Button kind="plain" icon="edit" label="Change date" onPress={() => setSheet('date')} />;
+  return (
+    <Section title="Chasing" action={isChased && changeDate}>
+      <Facts
+        facts={{
+          'Wanted by': formatDate(request.wantedBy),
+          Deadline: formatDate(request.deadline),
+          'Last reminder': chasing.lastRemindedAt ? londonMoment(chasing.lastRemindedAt) : 'None yet',
+          'Next reminder': nextReminder(request, chasing),
+        }}
+      />
+      {isChased && <Divider />}
+      {isChased && (
+        <Column padding={16} gap={12}>
+          {!chasing.isReachable && (
+            <Notice tone="warning" title="Nobody is being told">
+              No client of this business has joined or holds a working invitation. Invite one under People.
+            </Notice>
+          )}
+          <Row wrap gap={8}>
+            <Button
+              icon="bell"
+              label="Nudge now"
+              isBusy={nudging.isBusy}
+              onPress={() => nudging.run(async () => toast(nudged(await nudge({ params }), today)))}
+            />
+            {chasing.isPaused ? (
+              <Button
+                icon="repeat"
+                label="Resume"
+                isBusy={resuming.isBusy}
+                onPress={() => resuming.run(() => change({ params, body: { isPaused: false } }))}
+              />
+            ) : (
+              <Button icon="pause" label="Pause" onPress={() => setSheet('pause')} />
+            )}
+          </Row>
+        </Column>
+      )}
+      {sheet === 'pause' && <PauseSheet request={request} onClose={close} />}
+      {sheet === 'date' && <WantedBySheet request={request} onClose={close} />}
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import { type RequestItem, requestItemReturn } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { useWrite } from '@/state/requests';
+import { useToast } from '@/state/use-action';
+import { Button } from '@/ui/button';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { TextField } from '@/ui/form/text-field';
+import { useEditVersion } from '@/ui/form/use-edit-version';
+import { useForm } from '@/ui/form/use-form';
+import { Row } from '@/ui/layout';
+
+const USUAL_REASONS = {
+  'Hard to read': 'We cannot read this. Please send a clearer copy.',
+  'Pages missing': 'Some pages are missing. Please send the whole document.',
+  'Wrong period': 'This is for a different period. Please check the dates.',
+};
+
+export function ReturnSheet({ item, onClose }: { item: RequestItem; onClose(): void }): ReactNode {
+  const returnItem = useWrite('returnRequestItem');
+  const withVersion = useEditVersion(item.version);
+  const toast = useToast();
+  const form = useForm({
+    schema: requestItemReturn,
+    defaults: { reason: '' },
+    async onSubmit({ reason }) {
+      await withVersion((version) => returnItem({ params: { itemId: item.id }, body: { reason, version } }));
+      toast('Returned to the client');
+      onClose();
+    },
+  });
+
+  function addReason(sentence: string): void {
+    const reason = `${form.getValues('reason')} ${sentence}`.trim();
+    form.setValue('reason', reason, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <FormSheet title={`Return “${item.label}”`} form={form} submitLabel="Return to client" onClose={onClose}>
+      <TextField
+        form={form}
+        name="reason"
+        kind="paragraph"
+        label="Reason"
+        hint="The client sees this, and is chased for the item again."
+        autoFocus
+      />
+      {item.documents.length > 0 && (
+        <Row wrap gap={8}>
+          {Object.entries(USUAL_REASONS).map(([label, sentence]) => (
+            <Button key={label} icon="add" label={label} onPress={() => addReason(sentence)} />
+          ))}
+        </Row>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { RecordsRequest, RequestAnswer, RequestItem } from '@portal/contract';
+import { isItemMissing } from '@portal/domain';
+import { type Entry, isUpload } from '@/state/outbox/entry';
+import { useAppSelector } from '@/state/store';
+
+/** An item as it will stand once this device has sent what it holds for it. */
+export interface ShownItem extends RequestItem {
+  /** Uploads on their way, and anything that the server refused. */
+  unsent: Entry[];
+  isQueued: boolean;
+}
+
+function itemIdOf(entry: Entry): string | undefined {
+  if (isUpload(entry)) return entry.input.body.requestItemId;
+  return (entry.input.params as { itemId?: string } | undefined)?.itemId;
+}
+
+export function withUnsentWork(item: RequestItem, entries: readonly Entry[]): ShownItem {
+  const own = entries.filter(
+    (entry) => itemIdOf(entry) === item.id && !item.documents.some(({ id }) => id === entry.id),
+  );
+  const unsent = own.filter((entry) => entry.refusal || isUpload(entry));
+  const waiting = own.filter(({ refusal }) => !refusal);
+  if (waiting.length === 0 || item.state === 'accepted') return { ...item, unsent, isQueued: false };
+
+  const lastChange = waiting.filter((entry) => !isUpload(entry)).at(-1);
+  const queuedAnswer = lastChange?.input.body as RequestAnswer | undefined;
+  const hasFile = waiting.some(isUpload) || item.documents.some(({ isReturned }) => !isReturned);
+  return {
+    ...item,
+    unsent,
+    isQueued: true,
+    answer: lastChange ? (queuedAnswer ?? null) : item.answer,
+    state: hasFile || queuedAnswer ? 'sent' : 'missing',
+  };
+}
+
+export function useShownItems({ items }: RecordsRequest): ShownItem[] {
+  const entries = useAppSelector((state) => state.outbox.entries);
+  return items.map((item) => withUnsentWork(item, entries));
+}
+
+export function countMissing(items: readonly RequestItem[]): number {
+  return items.filter(({ state }) => isItemMissing(state)).length;
+}
