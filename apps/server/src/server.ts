@@ -1,12 +1,9 @@
 import type { Portal } from '@portal/contract';
+import { type Background, startBackground } from './background';
+import { joinCluster } from './cluster/join';
 import { AccessTokens } from './core/access-tokens';
-import { BackgroundTask } from './core/background';
-import { SECOND_MS } from './core/clock';
 import type { Dependencies } from './core/dependencies';
-import { JobRunner } from './core/jobs';
-import { LiveHub, type Notice } from './core/live';
-import { mailJob } from './core/mail';
-import { deleteOldReplies } from './core/stored-replies';
+import { LiveHub } from './core/live';
 import { accountFeature } from './features/account/feature';
 import { auditLogFeature } from './features/audit-log/feature';
 import { backupFeature } from './features/backups/feature';
@@ -14,7 +11,6 @@ import { bookingFeature } from './features/bookings/feature';
 import { calendarFeedFeature } from './features/calendar-feeds/feature';
 import { callFeature } from './features/calls/feature';
 import { documentHandlers } from './features/documents/handlers';
-import { removeFilesJob, sweepUploads } from './features/documents/remove-document';
 import { Thumbnails } from './features/documents/thumbnails';
 import { entityHandlers } from './features/entities/handlers';
 import { firmFeature } from './features/firm/feature';
@@ -27,7 +23,6 @@ import { letterFeature } from './features/letters/feature';
 import { messageFeature } from './features/messages/feature';
 import { notificationFeature } from './features/notifications/feature';
 import { obligationHandlers } from './features/obligations/handlers';
-import { markOverdue } from './features/obligations/mark-overdue';
 import { operationFeature } from './features/operations/feature';
 import { paymentFeature } from './features/payments/feature';
 import type { PaymentOptions } from './features/payments/gateways';
@@ -37,13 +32,11 @@ import { issueSetUpLink } from './features/portal/set-up';
 import { registerFeature } from './features/register/feature';
 import { requestFeature } from './features/requests/feature';
 import { signInHandlers } from './features/sign-in/handlers';
-import { deleteExpiredLinks } from './features/sign-in/one-time-links';
 import { Proofs } from './features/sign-in/proofs';
 import { sessionReplies } from './features/sign-in/session-replies';
 import { taxPaymentFeature } from './features/tax-payments/feature';
 import { workListFeature } from './features/work-list/feature';
 import { buildApp, listen, type PageOptions } from './http/app';
-import type { Feature } from './http/feature';
 import type { Pusher } from './ports/push';
 
 export interface ServerOptions extends PageOptions {
@@ -52,12 +45,6 @@ export interface ServerOptions extends PageOptions {
   payments?: PaymentOptions;
   /** Without one, no push is sent. */
   pusher?: Pusher;
-}
-
-interface Background {
-  /** Resolves once every job, thumbnail, nightly task and live event that is due by the clock has been seen to. */
-  catchUp(): Promise<void>;
-  close(): Promise<void>;
 }
 
 /** Closing it leaves the database open, for whoever opened that to close. */
@@ -69,73 +56,20 @@ export interface Server extends Background {
   setUpLink: string | null;
 }
 
-function startBackground(
-  deps: Dependencies,
-  live: LiveHub,
-  thumbnails: Thumbnails,
-  features: readonly Feature<object>[],
-): Background & { onUpload(): void } {
-  const runner = new JobRunner(
-    deps,
-    [mailJob, removeFilesJob, ...features.flatMap(({ jobs = [] }) => jobs)],
-    [
-      markOverdue,
-      deleteExpiredLinks,
-      deleteOldReplies,
-      sweepUploads,
-      ...features.flatMap(({ nightly = [] }) => nightly),
-    ],
-  );
-  const notices: Notice[] = [];
-  const nightly = new BackgroundTask('The nightly tasks', 5 * SECOND_MS, deps.log, () =>
-    runner.runNightlyTasks(),
-  );
-  const jobs = new BackgroundTask('Running jobs', 2 * SECOND_MS, deps.log, () =>
-    runner.runDueJobs({ kind: mailJob.kind, is: '!=' }),
-  );
-  // By itself, so that a sign-in link never waits while a letter is sealed.
-  const mail = new BackgroundTask('Sending mail', 2 * SECOND_MS, deps.log, () =>
-    runner.runDueJobs({ kind: mailJob.kind, is: '=' }),
-  );
-  const relay = new BackgroundTask('Watching commands', 2 * SECOND_MS, deps.log, () =>
-    live.relayOutsideWrites(),
-  );
-  const events = new BackgroundTask('Live events', 30 * SECOND_MS, deps.log, () =>
-    live.deliver(notices.splice(0)),
-  );
-  const drawing = new BackgroundTask('Making thumbnails', 30 * SECOND_MS, deps.log, () =>
-    thumbnails.makePending(),
-  );
-  const pings = new BackgroundTask('Pinging sockets', 30 * SECOND_MS, deps.log, () => live.ping());
-  const sweeps = features
-    .flatMap(({ sweeps = [] }) => sweeps)
-    .map(({ name, everyMs, run }) => new BackgroundTask(name, everyMs, deps.log, run));
-
-  deps.onCommit = (committed) => {
-    for (const notice of committed.notices) notices.push(notice);
-    if (notices.length > 0) void events.run();
-    if (committed.hasJobs) for (const task of [jobs, mail]) void task.run();
-  };
-
-  return {
-    onUpload: () => void drawing.run(),
-    async catchUp() {
-      for (const task of [nightly, ...sweeps, relay, events, jobs, mail, drawing, events]) await task.run();
-    },
-    async close() {
-      deps.onCommit = null;
-      runner.stop();
-      const tasks = [nightly, jobs, mail, relay, events, drawing, pings, ...sweeps];
-      await Promise.all([thumbnails.close(), ...tasks.map((task) => task.stop())]);
-      for (const feature of features) await feature.close?.();
-    },
-  };
-}
-
 /** Serves the API, the live channel and the web app, and runs the jobs. */
 export async function startServer(deps: Dependencies, options: ServerOptions = {}): Promise<Server> {
+  deps.cluster = await joinCluster(deps);
+  try {
+    return await serve(deps, options);
+  } catch (error) {
+    await deps.cluster.leave();
+    throw error;
+  }
+}
+
+async function serve(deps: Dependencies, options: ServerOptions): Promise<Server> {
   const accessTokens = new AccessTokens(deps.keys.accessTokenKey, deps.clock);
-  const live = new LiveHub(deps.db, deps.clock);
+  const live = new LiveHub(deps);
   const replies = sessionReplies(deps, accessTokens);
   const proofs = new Proofs(deps);
   const thumbnails = new Thumbnails(deps);
@@ -213,6 +147,7 @@ export async function startServer(deps: Dependencies, options: ServerOptions = {
     async close() {
       await app.close();
       await background.close();
+      await deps.cluster.leave();
     },
   };
 }

@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   unsupported_file: 415,
   rate_limited: 429,
   internal: 500,
+  unavailable: 503,
   gateway_unavailable: 503,
   mail_unavailable: 503,
   register_unavailable: 503,

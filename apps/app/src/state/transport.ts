@@ -53,7 +53,10 @@ function readReply(route: Route, status: number, text: string): Result<unknown> 
   const isProxysRefusal = status >= 400 && status < 500 && status !== 408 && !text.startsWith('{');
   if (route.takes && isProxysRefusal) return { error: refusalOfFile(status) };
   const reply = JSON.parse(text);
-  return status < 300 && route.output ? { data: reply } : { error: errorReply.parse(reply) };
+  if (status < 300 && route.output) return { data: reply };
+  const error = errorReply.parse(reply);
+  // Without its database the portal is as good as away: kept data shows, and the outbox waits.
+  return { error: error.code === 'unavailable' ? { code: 'unreachable', message: error.message } : error };
 }
 
 async function exchange(

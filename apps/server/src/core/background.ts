@@ -1,3 +1,4 @@
+import { DatabaseUnavailableError } from '../db/unavailable';
 import type { Log } from './log';
 
 /** Work that runs on a timer and on demand, never two runs at once. A failure is logged, not thrown. */
@@ -25,7 +26,10 @@ export class BackgroundTask {
         this.#hasRunWaiting = false;
         return this.work();
       })
-      .catch((error: unknown) => this.log.error(this.name, error));
+      .catch((error: unknown) => {
+        // A lost database is logged once, and not by every task every second.
+        if (!(error instanceof DatabaseUnavailableError)) this.log.error(this.name, error);
+      });
     return this.#lastRun;
   }
 

@@ -1,6 +1,7 @@
 import type { Mailer } from '../ports/mail';
 import { openStorage } from '../ports/open-storage';
 import type { Clock } from './clock';
+import { type Cluster, clusterOfOne } from './cluster';
 import { Files } from './files';
 import type { Notice } from './live';
 import { createLog, type Log, type Output } from './log';
@@ -12,6 +13,8 @@ export interface Dependencies extends Store {
   clock: Clock;
   log: Log;
   files: Files;
+  /** A cluster of one until this process starts to serve. */
+  cluster: Cluster;
   /** Null when no mail server is set. */
   mailer: Mailer | null;
   /** The origin that links point to. Final once the server is listening. */
@@ -41,5 +44,5 @@ export async function openDependencies(settings: Settings, options: OpenOptions)
   const storage = await openStorage(settings);
   const store = await openStore(settings, kind, log);
   const files = new Files(storage, store.keys);
-  return { ...store, files, settings, clock, log, mailer, url, onCommit: null };
+  return { ...store, files, settings, clock, log, mailer, url, cluster: clusterOfOne(clock), onCommit: null };
 }

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDate } from '@portal/domain';
 import type { Row } from '../db/schema';
-import { HOUR_MS, MINUTE_MS, SECOND_MS, timestampAfter, todayAt } from './clock';
+import { DAY_MS, HOUR_MS, SECOND_MS, timestampAfter, todayAt } from './clock';
+import type { Expiring, SharedMap } from './cluster';
 import type { Dependencies } from './dependencies';
 import { messageOf } from './errors';
 import type { Tx } from './transaction';
 
-/** A job whose process died is taken up again after this long. */
-const LEASE_MS = 2 * MINUTE_MS;
+/** A job whose process died is taken up again after this long. One that is only slow still holds its lane. */
+const LEASE_MS = 15 * SECOND_MS;
 
 export interface JobKind<Payload> {
   kind: string;
@@ -48,6 +49,9 @@ export function backOffMs(failures: number): number {
 }
 
 export class JobRunner {
+  /** The date for which some server last finished the nightly tasks. */
+  readonly #nights: SharedMap<Expiring & { date: CalendarDate }>;
+  readonly #tasksDoneOn = new Map<NightlyTask, CalendarDate>();
   #nightlyDoneOn: CalendarDate | null = null;
   #isStopped = false;
 
@@ -55,12 +59,27 @@ export class JobRunner {
     private readonly deps: Dependencies,
     private readonly kinds: readonly JobKind<never>[],
     private readonly nightlyTasks: readonly NightlyTask[],
-  ) {}
+  ) {
+    this.#nights = deps.cluster.map('nights');
+  }
 
+  /** A task that fails holds up no other, and is tried again by itself. */
   async runNightlyTasks(): Promise<void> {
-    const today = todayAt(this.deps.clock.now());
+    const now = this.deps.clock.now();
+    const today = todayAt(now);
     if (today === this.#nightlyDoneOn) return;
-    for (const task of this.nightlyTasks) await task(this.deps);
+    const leavesItToOthers = this.#nightlyDoneOn !== null || this.deps.cluster.hadOthers;
+    if (!leavesItToOthers || (await this.#nights.get('last'))?.date !== today) {
+      const failures: unknown[] = [];
+      for (const task of this.nightlyTasks.filter((each) => this.#tasksDoneOn.get(each) !== today)) {
+        await task(this.deps).then(
+          () => this.#tasksDoneOn.set(task, today),
+          (error: unknown) => failures.push(error),
+        );
+      }
+      if (failures.length > 0) throw failures[0];
+      await this.#nights.change('last', () => ({ date: today, expiresAtMs: now.getTime() + 2 * DAY_MS }));
+    }
     this.#nightlyDoneOn = today;
   }
 

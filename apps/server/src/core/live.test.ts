@@ -98,7 +98,7 @@ test('a ticket opens one socket, within 30 seconds, from the portal’s own orig
 
 test('a socket that stops answering pings is dropped', async ({ onTestFinished }) => {
   const { deps } = await openPortal();
-  const hub = new LiveHub(deps.db, deps.clock);
+  const hub = new LiveHub(deps);
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => server.close());
   server.on('connection', (socket) => hub.add({ sessionId: 'one' }, socket));

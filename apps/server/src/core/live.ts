@@ -1,13 +1,12 @@
 import { LIVE_SIGNED_OUT, type LiveEvent, TOPICS } from '@portal/contract';
 import { isStaff } from '@portal/domain';
-import { LRUCache } from 'lru-cache';
 import type { WebSocket } from 'ws';
 import type { Database } from '../db/schema';
 import { type Caller, findCaller } from './access';
-import { randomToken } from './cipher';
-import { type Clock, SECOND_MS } from './clock';
+import type { Clock } from './clock';
+import type { Cluster } from './cluster';
+import { Tickets } from './tickets';
 
-const TICKET_LIFE_MS = 30 * SECOND_MS;
 const MAX_SOCKETS_PER_SESSION = 20;
 const TRY_AGAIN_LATER = 1013;
 
@@ -34,25 +33,23 @@ interface Listener {
 /** The open sockets of this process. */
 export class LiveHub {
   readonly #listeners = new Set<Listener>();
-  readonly #tickets = new LRUCache<string, { sessionId: string; expiresAtMs: number }>({ max: 20_000 });
+  readonly #db: Database;
+  readonly #tickets: Tickets<string>;
   #outsideWrites: number | undefined;
+  #hasMissedChanges = false;
 
-  constructor(
-    private readonly db: Database,
-    private readonly clock: Clock,
-  ) {}
+  constructor(deps: { db: Database; clock: Clock; cluster: Cluster }) {
+    this.#db = deps.db;
+    this.#tickets = new Tickets(deps, 'live tickets');
+  }
 
-  issueTicket({ sessionId }: Caller): string {
-    const ticket = randomToken();
-    this.#tickets.set(ticket, { sessionId, expiresAtMs: this.clock.now().getTime() + TICKET_LIFE_MS });
-    return ticket;
+  issueTicket({ sessionId }: Caller): Promise<string> {
+    return this.#tickets.issue(sessionId);
   }
 
   async redeemTicket(ticket: string): Promise<Caller | undefined> {
-    const found = this.#tickets.get(ticket);
-    this.#tickets.delete(ticket);
-    if (!found || found.expiresAtMs <= this.clock.now().getTime()) return undefined;
-    return findCaller(this.db, found.sessionId);
+    const sessionId = await this.#tickets.redeem(ticket);
+    return sessionId ? findCaller(this.#db, sessionId) : undefined;
   }
 
   add(caller: Caller, socket: WebSocket): void {
@@ -70,12 +67,25 @@ export class LiveHub {
   }
 
   async deliver(notices: readonly Notice[]): Promise<void> {
+    try {
+      await this.#deliver(notices);
+    } catch (error) {
+      this.noteMissedChanges();
+      throw error;
+    }
+  }
+
+  noteMissedChanges(): void {
+    this.#hasMissedChanges = true;
+  }
+
+  async #deliver(notices: readonly Notice[]): Promise<void> {
     if (this.#listeners.size === 0) return;
     const distinct = new Map(notices.map((notice) => [JSON.stringify(notice), notice]));
     for (const notice of distinct.values()) {
       const mayHear = await this.#audienceOf(notice);
       for (const listener of [...this.#listeners].filter(({ caller }) => mayHear(caller))) {
-        const caller = await findCaller(this.db, listener.caller.sessionId);
+        const caller = await findCaller(this.#db, listener.caller.sessionId);
         if (!caller) {
           listener.socket.close(LIVE_SIGNED_OUT);
           continue;
@@ -86,14 +96,15 @@ export class LiveHub {
     }
   }
 
-  /** A command such as `portal import` cannot reach the sockets, so everyone is told to look again. */
-  async relayOutsideWrites(): Promise<void> {
-    const { outsideWrites } = await this.db
+  /** After a command such as `portal import` has written, or the database was away, everyone is told to look again. */
+  async relayMissedChanges(): Promise<void> {
+    const { outsideWrites } = await this.#db
       .selectFrom('installation')
       .select('outsideWrites')
       .executeTakeFirstOrThrow();
-    const hasChanged = outsideWrites !== (this.#outsideWrites ?? outsideWrites);
+    const hasChanged = this.#hasMissedChanges || outsideWrites !== (this.#outsideWrites ?? outsideWrites);
     this.#outsideWrites = outsideWrites;
+    this.#hasMissedChanges = false;
     if (hasChanged) await this.deliver(TOPICS.map((topic) => ({ event: { topic }, isForEveryone: true })));
   }
 
@@ -109,7 +120,7 @@ export class LiveHub {
   async #audienceOf(notice: Notice): Promise<(caller: Caller) => boolean> {
     const entityId = !notice.isStaffOnly && notice.event?.entityId;
     const links = entityId
-      ? await this.db.selectFrom('entityClients').select('userId').where('entityId', '=', entityId).execute()
+      ? await this.#db.selectFrom('entityClients').select('userId').where('entityId', '=', entityId).execute()
       : [];
     const userIds = new Set([...(notice.userIds ?? []), ...links.map((link) => link.userId)]);
     return ({ userId, firmId, role }) =>

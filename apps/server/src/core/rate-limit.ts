@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { type Clock, MINUTE_MS, SECOND_MS } from './clock';
+import { type Cluster, type SharedMap, unlessExpired } from './cluster';
 import { ApiError } from './errors';
 
 export class RateLimitError extends ApiError {
@@ -14,33 +15,66 @@ export class RateLimitError extends ApiError {
   }
 }
 
-/** Counts uses of each key in a window that opens with its first use. Held in memory. */
+interface Rule {
+  limit: number;
+  windowMs: number;
+  advice?: string;
+}
+
+/** It opens with a key's first use. */
+interface Window {
+  count: number;
+  expiresAtMs: number;
+}
+
+function afterUse(clock: Clock, rule: Rule, window: Window | undefined): Window {
+  const nowMs = clock.now().getTime();
+  if (!window) return { count: 1, expiresAtMs: nowMs + rule.windowMs };
+  if (window.count >= rule.limit) throw new RateLimitError(window.expiresAtMs - nowMs, rule.advice ?? '');
+  return { count: window.count + 1, expiresAtMs: window.expiresAtMs };
+}
+
+/** Guards one server from too much work, so each counts for itself, in memory. */
 export class RateLimit {
-  readonly #windows = new LRUCache<string, { count: number; endsAtMs: number }>({ max: 50_000 });
+  readonly #windows = new LRUCache<string, Window>({ max: 50_000 });
 
   constructor(
     private readonly clock: Clock,
-    private readonly rule: { limit: number; windowMs: number; advice?: string },
+    private readonly rule: Rule,
   ) {}
 
   /** Throws if the key has no use left. */
-  check(key: string): void {
-    const window = this.#windows.get(key);
-    if (!window || window.count < this.rule.limit) return;
-    const waitMs = window.endsAtMs - this.clock.now().getTime();
-    if (waitMs > 0) throw new RateLimitError(waitMs, this.rule.advice ?? '');
-  }
-
   take(key: string): void {
-    this.check(key);
-    const nowMs = this.clock.now().getTime();
-    const window = this.#windows.get(key);
-    if (window && window.endsAtMs > nowMs) window.count += 1;
-    else this.#windows.set(key, { count: 1, endsAtMs: nowMs + this.rule.windowMs });
+    this.#windows.set(
+      key,
+      afterUse(this.clock, this.rule, unlessExpired(this.clock, this.#windows.get(key))),
+    );
+  }
+}
+
+/** Guards a secret or someone's inbox, so all servers keep one count. */
+export class SharedLimit {
+  readonly #clock: Clock;
+  readonly #windows: SharedMap<Window>;
+
+  constructor(
+    { cluster, clock }: { cluster: Cluster; clock: Clock },
+    name: string,
+    private readonly rule: Rule,
+  ) {
+    this.#clock = clock;
+    this.#windows = cluster.map(name);
   }
 
-  giveBack(key: string): void {
-    const window = this.#windows.get(key);
-    if (window && window.count > 0) window.count -= 1;
+  /** Rejects if the key has no use left. */
+  take(key: string): Promise<void> {
+    return this.#windows.change(key, (window) => afterUse(this.#clock, this.rule, window));
+  }
+
+  giveBack(key: string): Promise<void> {
+    return this.#windows.change(
+      key,
+      (window) => window && { ...window, count: Math.max(window.count - 1, 0) },
+    );
   }
 }

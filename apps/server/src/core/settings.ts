@@ -2,6 +2,7 @@ import { isIPv4, isIPv6 } from 'node:net';
 import { resolve, sep } from 'node:path';
 import { z } from 'zod';
 import { CommandError } from './errors';
+import { type S3Settings, s3From, s3Variables } from './s3-settings';
 
 export type Env = Record<string, string | undefined>;
 
@@ -12,6 +13,8 @@ export interface Settings {
   /** The origin that people open. Null means the address that the server listens on. */
   publicUrl: string | null;
   databaseUrl: string | null;
+  /** Null keeps files in the data folder. */
+  s3: S3Settings | null;
   masterKey: string | null;
   /** Where the master key is kept, unless `masterKey` gives it. */
   keyFile: string;
@@ -62,6 +65,7 @@ const variables = z
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/name'),
+    ...s3Variables,
     PORTAL_KEY: z.string(),
     PORTAL_KEY_FILE: z.string(),
     PORTAL_BACKUP_DIR: z.string(),
@@ -149,6 +153,7 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     port: options.port ?? DEFAULT_PORT,
     publicUrl: set.PORTAL_URL ?? null,
     databaseUrl: set.DATABASE_URL ?? null,
+    s3: s3From(set),
     masterKey: set.PORTAL_KEY ?? null,
     keyFile: outsideData(
       options.data,

@@ -5,9 +5,13 @@ import {
   Kysely,
   PostgresDialect,
   PostgresDriver,
+  type PostgresPool,
+  type PostgresPoolClient,
 } from 'kysely';
 import pg from 'pg';
+import { ask, connectionConfig, unavailable } from './postgres-connection';
 import type { Database } from './schema';
+import { DatabaseUnavailableError } from './unavailable';
 
 /** Any number will do, as long as every process that shares the database uses the same one. */
 const WRITE_LOCK = 7_402_118;
@@ -29,14 +33,31 @@ class OneWriterDriver extends PostgresDriver {
   }
 }
 
-export async function openPostgres(url: string, onIdleError: (error: Error) => void): Promise<Database> {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+/** Connects on demand, so it mends itself. While it cannot, every query throws a DatabaseUnavailableError. */
+export function openPool(url: string, onIdleError: (error: Error) => void): PostgresPool {
+  const pool = new pg.Pool(connectionConfig(url));
   pool.on('error', onIdleError);
   // A connection that drops mid-transaction fails its next query. Unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
-  await pool.query('select 1');
+  return {
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect().catch((error: unknown) => Promise.reject(unavailable(error)));
+      let isLost = false;
+      const query = (text: string, values: readonly unknown[]): Promise<unknown> =>
+        ask(url, client, text, values).catch((error: unknown) => {
+          isLost ||= error instanceof DatabaseUnavailableError;
+          throw error;
+        });
+      // Kysely's type also takes a cursor, which nothing here uses.
+      return { query: query as PostgresPoolClient['query'], release: () => client.release(isLost) };
+    },
+  };
+}
+
+export async function openPostgres(url: string, onIdleError: (error: Error) => void): Promise<Database> {
+  const pool = openPool(url, onIdleError);
+  (await pool.connect()).release();
 
   const dialect = new (class extends PostgresDialect {
     override createDriver(): Driver {

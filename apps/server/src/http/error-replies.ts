@@ -3,10 +3,18 @@ import type { FastifyReply } from 'fastify';
 import { ApiError, notFound } from '../core/errors';
 import type { Log } from '../core/log';
 import { RateLimitError } from '../core/rate-limit';
+import { DatabaseUnavailableError } from '../db/unavailable';
+import { StorageUnavailableError } from '../ports/storage';
+
+function outageOf(part: string): ApiError {
+  return new ApiError('unavailable', `The portal can’t reach its ${part} just now. Try again in a moment.`);
+}
 
 /** Fastify and its plugins mark what was the caller's fault with a 4xx `statusCode`. */
 function refusalFor(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
+  if (error instanceof DatabaseUnavailableError) return outageOf('database');
+  if (error instanceof StorageUnavailableError) return outageOf('file store');
   const { statusCode = 500, code = '' } = error as { statusCode?: number; code?: string };
   if (statusCode >= 500) return undefined;
   if (statusCode === 413) return new ApiError('too_large', 'That is too much to send at once.');
@@ -17,6 +25,7 @@ function refusalFor(error: unknown): ApiError | undefined {
 export function replyWithError(log: Log, error: unknown, reply: FastifyReply): FastifyReply {
   const refusal = refusalFor(error);
   if (!refusal) log.error(`${reply.request.method} ${reply.request.routeOptions.url}`, error);
+  if (error instanceof StorageUnavailableError) log.warn(error.message);
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
 
   const body: ErrorReply = refusal

@@ -2,10 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import type { JobKind, NightlyTask } from '../core/jobs';
 import type { Handlers } from './handler';
 
-/** Work that the server repeats on a timer. */
+/** Work that the server repeats on a timer. Of several servers, one at a time does it. */
 export interface Sweep {
   name: string;
   everyMs: number;
+  /** For work on a server's own sockets or memory, which each must do for itself. */
+  isPerServer?: boolean;
   run(): Promise<void>;
 }
 

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, fieldError, notFound } from '../../core/errors';
 import { findFirm } from '../../core/firm';
-import { RateLimit } from '../../core/rate-limit';
+import { SharedLimit } from '../../core/rate-limit';
 import { transact } from '../../core/transaction';
 import type { Feature } from '../../http/feature';
 import type { Handlers } from '../../http/handler';
@@ -40,11 +40,11 @@ import {
 } from './two-factor';
 
 export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<typeof accountRoutes> {
-  const mailRequests = new RateLimit(deps.clock, { limit: 10, windowMs: 60 * MINUTE_MS });
+  const mailRequests = new SharedLimit(deps, 'mail by user', { limit: 10, windowMs: 60 * MINUTE_MS });
 
-  function admitMailRequest({ userId }: Caller): void {
+  async function admitMailRequest({ userId }: Caller): Promise<void> {
     requireMailer(deps);
-    mailRequests.take(userId);
+    await mailRequests.take(userId);
   }
 
   const handlers: Handlers<typeof accountRoutes> = {
@@ -55,7 +55,7 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
 
     requestProofCode: ({ caller }) =>
       transact(deps, caller.userId, async (tx) => {
-        admitMailRequest(caller);
+        await admitMailRequest(caller);
         await sendProofCode(tx, await requireSignedInUser(tx.db, caller));
       }),
 
@@ -71,8 +71,8 @@ export function accountFeature(deps: Dependencies, proofs: Proofs): Feature<type
     },
 
     requestEmailChange: (exchange) =>
-      proofs.transact(exchange, (tx, user) => {
-        admitMailRequest(exchange.caller);
+      proofs.transact(exchange, async (tx, user) => {
+        await admitMailRequest(exchange.caller);
         return requestEmailChange(tx, user, exchange.caller.sessionId, exchange.body.email);
       }),
 

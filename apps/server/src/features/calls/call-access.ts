@@ -5,7 +5,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { ApiError, notFound } from '../../core/errors';
 import type { Database } from '../../db/schema';
 import { type BookingRow, requireBooking } from '../bookings';
-import type { Admission } from './call-tokens';
+import type { Admission } from './room';
 
 export interface Participant {
   caller: Caller;

@@ -4,11 +4,12 @@ import { MINUTE_MS, SECOND_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/errors';
 import { RateLimit } from '../../core/rate-limit';
+import { Tickets } from '../../core/tickets';
 import type { Feature } from '../../http/feature';
 import type { BookingRow } from '../bookings';
 import { requireOwnBooking } from './call-access';
-import { CallTokens } from './call-tokens';
 import { livePassExpiryMs } from './live-pass';
+import type { Admission } from './room';
 import { Rooms } from './rooms';
 import { registerSignalling } from './signalling-socket';
 import { relayFor } from './turn-credentials';
@@ -23,7 +24,7 @@ function requireJoinable(booking: BookingRow, now: Date, isLive: boolean): void 
 }
 
 export function callFeature(deps: Dependencies): Feature<typeof callRoutes> {
-  const tokens = new CallTokens(deps.clock);
+  const tokens = new Tickets<Admission>(deps, 'call tokens');
   const rooms = new Rooms(deps);
   const requests = new RateLimit(deps.clock, {
     limit: Math.ceil(deps.settings.requestsPerMinute / 20),
@@ -38,18 +39,19 @@ export function callFeature(deps: Dependencies): Feature<typeof callRoutes> {
         const booking = await requireOwnBooking(deps.db, caller, bookingId);
         const now = deps.clock.now();
         const liveUntilMs = livePassExpiryMs(deps, { bookingId, userId }, livePass);
-        requireJoinable(booking, now, rooms.isLive(bookingId) || liveUntilMs > now.getTime());
+        requireJoinable(booking, now, liveUntilMs > now.getTime() || (await rooms.isLive(bookingId)));
         return {
           callId: booking.id,
-          token: tokens.issue({ sessionId, bookingId, joinId, isResuming, liveUntilMs }),
+          token: await tokens.issue({ sessionId, bookingId, joinId, isResuming, liveUntilMs }),
           relay: relayFor(deps, userId, booking.end),
         };
       },
     },
     endpoints: (app) => registerSignalling(app, deps, tokens, rooms),
     sweeps: [
-      { name: 'Checking who is in calls', everyMs: SECOND_MS, run: () => rooms.removeThoseWithoutAccess() },
-      { name: 'Pinging calls', everyMs: 20 * SECOND_MS, run: async () => rooms.keepAlive() },
+      { name: 'Checking who is in calls', everyMs: SECOND_MS, isPerServer: true, run: () => rooms.review() },
+      { name: 'Pinging calls', everyMs: 20 * SECOND_MS, isPerServer: true, run: () => rooms.keepAlive() },
     ],
+    close: () => rooms.close(),
   };
 }

@@ -1,135 +1,179 @@
-import type { CallEnding, CallServerMessage, CallSignal } from '@portal/contract';
-import { type BookedTime, joinWindow } from '@portal/domain';
-import type { WebSocket } from 'ws';
+import type { CallSignal } from '@portal/contract';
+import { joinWindow } from '@portal/domain';
+import pLimit from 'p-limit';
+import { DAY_MS, MINUTE_MS } from '../../core/clock';
+import type { Expiring, SharedMap } from '../../core/cluster';
 import type { Dependencies } from '../../core/dependencies';
 import { standingOf } from './call-access';
-import type { Admission } from './call-tokens';
 import { issueLivePass, LIVE_FOR_MS } from './live-pass';
+import {
+  giveUpSeat,
+  introductions,
+  isSeated,
+  type Order,
+  otherThan,
+  type Room,
+  type Seat,
+  takeSeat,
+  turnAway,
+} from './room';
+import { isOpen, type Line, Switchboard } from './switchboard';
 import { relayFor } from './turn-credentials';
 
-const MAX_UNREAD_BYTES = 1024 * 1024;
+/** Three rounds of `keepAlive`. */
+const CONNECTED_FOR_MS = MINUTE_MS;
 
-/** One person's place in a call. It outlasts its socket, since the media may still be flowing. */
-export interface Seat extends Admission {
-  userId: string;
-  makesOffers: boolean;
-  endsAt: string;
-  socket: WebSocket;
-  hasAnsweredPing: boolean;
-}
-
-interface Room {
-  seats: Map<string, Seat>;
-  liveUntilMs: number;
-}
-
-function isConnected({ socket }: Seat): boolean {
-  return socket.readyState === socket.OPEN;
-}
-
-function send({ socket }: Pick<Seat, 'socket'>, message: CallServerMessage): void {
-  if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(message));
-}
-
-function turnAway(socket: WebSocket, reason: CallEnding): void {
-  send({ socket }, { type: 'ended', reason });
-  socket.close();
-}
-
-/** Who is in each call. Held in memory: after a restart the apps come back by themselves. */
+/** Who is in each call. A room is forgotten once nobody is connected: the apps come back by themselves. */
 export class Rooms {
-  readonly #rooms = new Map<string, Room>();
+  readonly #rooms: SharedMap<Room & Expiring>;
+  readonly #switchboard: Switchboard;
+  readonly #inTurn = pLimit(1);
+  #hasMissedMessages = false;
 
-  constructor(private readonly deps: Dependencies) {}
-
-  isLive(bookingId: string): boolean {
-    return (this.#rooms.get(bookingId)?.liveUntilMs ?? 0) > this.deps.clock.now().getTime();
+  constructor(private readonly deps: Dependencies) {
+    this.#rooms = deps.cluster.map('call rooms');
+    this.#switchboard = new Switchboard(deps.cluster);
+    deps.cluster.onReturn(() => {
+      this.#hasMissedMessages = true;
+    });
   }
 
-  /** A person is in a call from one device, the last on which they pressed Join. */
-  enter(seat: Seat): void {
-    const room = this.#rooms.get(seat.bookingId) ?? { seats: new Map<string, Seat>(), liveUntilMs: 0 };
-    this.#rooms.set(seat.bookingId, room);
-    const earlier = room.seats.get(seat.userId);
-    const isOtherDevice = earlier !== undefined && earlier.joinId !== seat.joinId;
-    if (isOtherDevice && seat.isResuming) {
-      turnAway(seat.socket, 'replaced');
-      return;
+  async isLive(bookingId: string): Promise<boolean> {
+    return this.#inUse(await this.#rooms.get(bookingId)).liveUntilMs > this.#nowMs();
+  }
+
+  enter(line: Line): Promise<void> {
+    const { seat } = line;
+    return this.#inTurn(() => {
+      this.#switchboard.lines.set(seat.id, line);
+      return this.#change(seat.bookingId, (room) => {
+        const orders = takeSeat(room, seat);
+        return isSeated(room, seat) ? [...orders, ...this.#meet(room)] : orders;
+      });
+    });
+  }
+
+  pass(from: Seat, toJoinId: string, signal: CallSignal): Promise<void> {
+    return this.#switchboard.pass(from, toJoinId, signal);
+  }
+
+  /** For a line that has left or lost its socket. If this fails, `review` does it again. */
+  release(line: Line): Promise<void> {
+    const { seat } = line;
+    return this.#inTurn(async () => {
+      if (!this.#switchboard.lines.has(seat.id)) return;
+      let hasGivenUpSeat = false;
+      await this.#change(seat.bookingId, (room) => {
+        hasGivenUpSeat = line.hasLeft && isSeated(room, seat);
+        if (hasGivenUpSeat) return giveUpSeat(room, seat);
+        for (const each of room.seats) if (each.id === seat.id) each.connectedUntilMs = 0;
+        return [];
+      });
+      this.#switchboard.lines.delete(seat.id);
+      if (hasGivenUpSeat) line.onLeft();
+    });
+  }
+
+  /** Removes those who may no longer be in a call that this server has a part in, wherever their socket is. */
+  async review(): Promise<void> {
+    for (const line of [...this.#switchboard.lines.values()]) if (!isOpen(line)) await this.release(line);
+    if (this.#hasMissedMessages) {
+      // Meeting again makes the apps repeat whatever matters.
+      await this.#changeEach((room) => this.#meet(room));
+      this.#hasMissedMessages = false;
     }
-    if (isOtherDevice) turnAway(earlier.socket, 'replaced');
-    else earlier?.socket.terminate();
-    room.seats.set(seat.userId, seat);
-    room.liveUntilMs = Math.max(room.liveUntilMs, seat.liveUntilMs);
-
-    const other = this.#otherThan(seat);
-    if (!other || !isConnected(other)) return;
-    this.#renew(room);
-    send(seat, { type: 'peer', joinId: other.joinId, makesOffers: seat.makesOffers });
-    send(other, { type: 'peer', joinId: seat.joinId, makesOffers: other.makesOffers });
-  }
-
-  pass(from: Seat, toJoinId: string, signal: CallSignal): void {
-    const other = this.#otherThan(from);
-    if (other?.joinId === toJoinId && this.#isSeated(from)) send(other, signal);
-  }
-
-  /** Returns false if the seat had been given up or taken already. */
-  leave(seat: Seat): boolean {
-    if (!this.#isSeated(seat)) return false;
-    const other = this.#otherThan(seat);
-    if (other) send(other, { type: 'left' });
-    this.#rooms.get(seat.bookingId)?.seats.delete(seat.userId);
-    return true;
-  }
-
-  /** Media does not pass through the server, so it is the other side, told `left`, that cuts it off. */
-  async removeThoseWithoutAccess(): Promise<void> {
-    for (const [bookingId, { seats }] of this.#rooms) {
-      for (const seat of [...seats.values()]) {
-        const standing = await standingOf(this.deps, seat);
-        if (typeof standing === 'string') {
-          if (this.leave(seat)) turnAway(seat.socket, standing);
-        } else if (this.#waitsInVain(seat, standing.booking)) {
-          // The app is then refused a new token, and hangs up unless its media is still flowing.
-          seat.socket.close();
-        }
-      }
-      if (![...seats.values()].some(isConnected)) this.#rooms.delete(bookingId);
-    }
+    for (const bookingId of this.#bookingIds()) await this.#inTurn(() => this.#review(bookingId));
   }
 
   /** The server sends the pings and the renewals, because a device in the background may not run its timers. */
-  keepAlive(): void {
-    for (const room of this.#rooms.values()) {
-      const connected = [...room.seats.values()].filter(isConnected);
-      if (connected.length === 2) this.#renew(room);
-      for (const seat of connected) {
-        if (seat.hasAnsweredPing) seat.socket.ping();
-        else seat.socket.terminate();
-        seat.hasAnsweredPing = false;
+  async keepAlive(): Promise<void> {
+    const { lines } = this.#switchboard;
+    try {
+      await this.#changeEach((room) => this.#renew(room).filter(({ seatId }) => lines.has(seatId)));
+    } finally {
+      this.#switchboard.ping();
+    }
+  }
+
+  /** Tells the other servers that this one's callers are no longer connected. */
+  async close(): Promise<void> {
+    await Promise.allSettled([...this.#switchboard.lines.values()].map((line) => this.release(line)));
+  }
+
+  async #review(bookingId: string): Promise<void> {
+    const room = this.#inUse(await this.#rooms.get(bookingId));
+    for (const line of this.#switchboard.linesOf(bookingId)) {
+      // Another server gave its seat away, and the order to close it was lost. The app asks again.
+      if (!isSeated(room, line.seat) && line.wasUnseated) line.socket.close();
+      line.wasUnseated = !isSeated(room, line.seat);
+    }
+    for (const seat of room.seats) {
+      const standing = await standingOf(this.deps, seat);
+      if (typeof standing === 'string') {
+        await this.#change(bookingId, (latest) =>
+          isSeated(latest, seat) ? [...giveUpSeat(latest, seat), turnAway(seat, standing)] : [],
+        );
+        continue;
+      }
+      const waitsAlone = !otherThan(room, seat) && room.liveUntilMs <= this.#nowMs();
+      if (waitsAlone && joinWindow(standing.booking, this.deps.clock.now()) === 'closed') {
+        // The app is then refused a new token, and hangs up unless its media is still flowing.
+        await this.#switchboard.carryOut([{ seatId: seat.id, end: 'close' }]);
       }
     }
   }
 
-  #renew(room: Room): void {
-    room.liveUntilMs = this.deps.clock.now().getTime() + LIVE_FOR_MS;
-    for (const seat of room.seats.values()) {
+  async #change(bookingId: string, apply: (room: Room) => Order[]): Promise<void> {
+    let orders: Order[] = [];
+    await this.#rooms.change(bookingId, (stored) => {
+      const room = this.#inUse(stored);
+      orders = apply(room);
+      for (const seat of room.seats) {
+        const line = this.#switchboard.lines.get(seat.id);
+        if (line && isOpen(line)) seat.connectedUntilMs = this.#nowMs() + CONNECTED_FOR_MS;
+      }
+      return room.seats.length > 0 ? { ...room, expiresAtMs: this.#nowMs() + DAY_MS } : undefined;
+    });
+    await this.#switchboard.carryOut(orders);
+  }
+
+  async #changeEach(apply: (room: Room) => Order[]): Promise<void> {
+    for (const bookingId of this.#bookingIds()) await this.#inTurn(() => this.#change(bookingId, apply));
+  }
+
+  #inUse(room: Room | undefined): Room {
+    const isHeld = (seat: Seat): boolean => this.#switchboard.lines.has(seat.id) || this.#isConnected(seat);
+    return room?.seats.some(isHeld) ? room : { seats: [], liveUntilMs: 0 };
+  }
+
+  #meet(room: Room): Order[] {
+    const renewals = this.#renew(room);
+    return renewals.length > 0 ? [...renewals, ...introductions(room)] : [];
+  }
+
+  /** Does nothing unless both sides are connected. */
+  #renew(room: Room): Order[] {
+    if (room.seats.filter((seat) => this.#isConnected(seat)).length < 2) return [];
+    room.liveUntilMs = this.#nowMs() + LIVE_FOR_MS;
+    return room.seats.map((seat) => {
       const relay = relayFor(this.deps, seat.userId, seat.endsAt);
-      send(seat, { type: 'renewal', livePass: issueLivePass(this.deps, seat), relay });
-    }
+      return {
+        seatId: seat.id,
+        message: { type: 'renewal', livePass: issueLivePass(this.deps, seat), relay },
+      };
+    });
   }
 
-  #waitsInVain(seat: Seat, booking: BookedTime): boolean {
-    if (this.#otherThan(seat) || this.isLive(seat.bookingId)) return false;
-    return joinWindow(booking, this.deps.clock.now()) === 'closed';
+  #isConnected(seat: Seat): boolean {
+    const line = this.#switchboard.lines.get(seat.id);
+    return line ? isOpen(line) : seat.connectedUntilMs > this.#nowMs();
   }
 
-  #isSeated(seat: Seat): boolean {
-    return this.#rooms.get(seat.bookingId)?.seats.get(seat.userId) === seat;
+  #bookingIds(): Set<string> {
+    return new Set([...this.#switchboard.lines.values()].map(({ seat }) => seat.bookingId));
   }
 
-  #otherThan({ bookingId, userId }: Seat): Seat | undefined {
-    return [...(this.#rooms.get(bookingId)?.seats.values() ?? [])].find((seat) => seat.userId !== userId);
+  #nowMs(): number {
+    return this.deps.clock.now().getTime();
   }
 }

@@ -4,6 +4,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { messageOf } from '../../core/errors';
 import type { SealedFile } from '../../core/files';
 import { type Tx, transact } from '../../core/transaction';
+import { StorageUnavailableError } from '../../ports/storage';
 import type { Drawing, ThumbnailDrawer } from './draw-thumbnail';
 import {
   announce,
@@ -96,7 +97,12 @@ export class Thumbnails {
     if (row?.thumbnail !== 'pending') return;
     await updateRow(deps, row, { thumbnailAttempts: row.thumbnailAttempts + 1 });
 
-    const outcome = await this.#stage(row).catch((error: unknown) => {
+    const outcome = await this.#stage(row).catch(async (error: unknown) => {
+      if (error instanceof StorageUnavailableError) {
+        // That is no fault of the file's, so it does not count as an attempt.
+        await updateRow(deps, row, { thumbnailAttempts: row.thumbnailAttempts });
+        throw error;
+      }
       deps.log.warn(`Document ${id} gets no thumbnail: ${messageOf(error)}`);
       return 'none' as const;
     });

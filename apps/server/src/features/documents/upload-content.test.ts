@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { MAX_FILE_BYTES } from '@portal/domain';
 import sharp from 'sharp';
@@ -167,7 +167,14 @@ test('what a crash left is swept at start, and a document with no content after 
   const kept = await upload();
   const abandoned = await start();
   await portal.stop();
-  writeFileSync(join(portal.dataDir, 'incoming', 'half'), 'half a file');
+  const half = join(portal.dataDir, 'incoming', 'half');
+  writeFileSync(half, 'half a file');
+  if (portal.deps.settings.databaseUrl) {
+    // On PostgreSQL it could be another server's upload, until it is too old for that.
+    await portal.restart();
+    expect(partialFiles()).toHaveLength(1);
+    utimesSync(half, 0, new Date(Date.now() - DAY_MS));
+  }
   mkdirSync(dirname(pathOf(abandoned)), { recursive: true });
   writeFileSync(pathOf(abandoned), 'renamed, but never committed');
 

@@ -6,7 +6,7 @@ import { ApiError } from '../../core/errors';
 import type { FilePlace } from '../../core/files';
 import { enqueue, type JobKind } from '../../core/jobs';
 import { type Tx, transact } from '../../core/transaction';
-import type { Row } from '../../db/schema';
+import type { Database, Row } from '../../db/schema';
 import type { Download } from '../../http/download';
 import type { ZipEntry } from '../documents';
 import { readOriginal } from './original';
@@ -21,6 +21,10 @@ const KEEP_TRYING_MS = 365 * DAY_MS;
 
 function placeOf({ id, storageKey }: CopyRow): FilePlace {
   return { storageKey, recordId: id };
+}
+
+function requireCopy(db: Database, id: string): Promise<CopyRow> {
+  return db.selectFrom('signedCopies').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 /** Commits with the last signature, so a crash before the sealing loses nothing. */
@@ -106,11 +110,7 @@ export class SignedCopies {
 
   async #sealIfNeeded(id: string): Promise<CopyRow> {
     const { deps } = this;
-    const copy = await deps.db
-      .selectFrom('signedCopies')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
+    const copy = await requireCopy(deps.db, id);
     if (copy.checksum) return copy;
 
     const facts = await certificateFacts(deps, copy);
@@ -118,11 +118,14 @@ export class SignedCopies {
     const bytes = await this.sealer.seal(facts, await readOriginal(deps, letter));
     const file = await deps.files.stage(placeOf(copy), [bytes]);
     const columns = { checksum: file.checksum, sizeBytes: bytes.length };
-    await transact(deps, null, async (tx) => {
+    return transact(deps, null, async (tx) => {
+      // Another server may have sealed it meanwhile, and someone may be reading that file.
+      const latest = await requireCopy(tx.db, id);
+      if (latest.checksum) return latest;
       await file.publish();
       await tx.db.updateTable('signedCopies').set(columns).where('id', '=', id).execute();
       await recordChange(tx, firmId, letter, 'letter.sealed', id);
+      return { ...copy, ...columns };
     }).finally(file.discard);
-    return { ...copy, ...columns };
   }
 }

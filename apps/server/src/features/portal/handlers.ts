@@ -56,7 +56,7 @@ export function portalHandlers(
     },
 
     async createLiveTicket({ caller }) {
-      return { ticket: live.issueTicket(caller) };
+      return { ticket: await live.issueTicket(caller) };
     },
   };
 }

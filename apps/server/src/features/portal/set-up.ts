@@ -21,11 +21,11 @@ import { setUpFirm } from './create-firm';
 /** The set-up link is printed, not mailed. */
 const NO_ADDRESS = '';
 
-/** Replaces any earlier link, so only one can ever make a firm. Null once the firm is set up. */
+/** Replaces any earlier link, unless a server that printed one may still be running. Null once the firm is set up. */
 export function issueSetUpLink(deps: Dependencies): Promise<string | null> {
   return transact(deps, null, async (tx) => {
     if ((await findFirm(tx.db))?.name) return null;
-    await cancelLinks(tx, NO_ADDRESS, 'setUp');
+    if (!deps.cluster.hadOthers) await cancelLinks(tx, NO_ADDRESS, 'setUp');
     return oneTimeLink(deps.url, 'setUp', await issueLink(tx, 'setUp', NO_ADDRESS));
   });
 }
@@ -46,6 +46,7 @@ export async function finishSetUp(
   const passwordHash = await hashChosenPassword(password, [firmName, name, email]);
   return transact(deps, null, async (tx) => {
     await useUpLink(tx, 'setUp', link);
+    await cancelLinks(tx, NO_ADDRESS, 'setUp');
     const firm = await setUpFirm(tx, firmName);
     await firmCertificate(tx, firm.id);
     const { user } = await createUser(tx, firm.id, { role: 'admin', name, email, passwordHash });

@@ -2,7 +2,7 @@ import type { signInRoutes } from '@portal/contract';
 import { MINUTE_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, notSignedIn } from '../../core/errors';
-import { RateLimit } from '../../core/rate-limit';
+import { SharedLimit } from '../../core/rate-limit';
 import { transact } from '../../core/transaction';
 import type { Exchange, Handlers } from '../../http/handler';
 import { choosePassword, requireLinkHolder } from './choose-password';
@@ -32,13 +32,13 @@ export function signInHandlers(
   replies: SessionReplies,
   proofs: Proofs,
 ): Handlers<typeof signInRoutes> {
-  const passwordGuesses = new GuessLimits(deps.clock, deps.mailer ? ', or ask for a sign-in link' : '');
-  const codeGuesses = new GuessLimits(deps.clock);
-  const mailRequests = new RateLimit(deps.clock, { limit: 60, windowMs: 10 * MINUTE_MS });
+  const passwordGuesses = new GuessLimits(deps, 'password', deps.mailer ? ', or ask for a sign-in link' : '');
+  const codeGuesses = new GuessLimits(deps, 'code');
+  const mailRequests = new SharedLimit(deps, 'mail by network', { limit: 60, windowMs: 10 * MINUTE_MS });
 
-  function admitMailRequest(exchange: Exchange): void {
+  async function admitMailRequest(exchange: Exchange): Promise<void> {
     requireMailer(deps);
-    mailRequests.take(networkOf(exchange));
+    await mailRequests.take(networkOf(exchange));
   }
 
   return {
@@ -73,7 +73,7 @@ export function signInHandlers(
     },
 
     async requestSignInLink(exchange) {
-      admitMailRequest(exchange);
+      await admitMailRequest(exchange);
       await transact(deps, null, (tx) => sendSignInLink(tx, deps.url, exchange.body));
     },
 
@@ -89,7 +89,7 @@ export function signInHandlers(
     },
 
     async requestPasswordReset(exchange) {
-      admitMailRequest(exchange);
+      await admitMailRequest(exchange);
       await transact(deps, null, (tx) => sendPasswordReset(tx, deps.url, exchange.body.email));
     },
 

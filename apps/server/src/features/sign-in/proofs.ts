@@ -3,13 +3,13 @@ import type { Caller } from '../../core/access';
 import { MINUTE_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, fieldError, notSignedIn } from '../../core/errors';
-import { RateLimit } from '../../core/rate-limit';
+import { SharedLimit } from '../../core/rate-limit';
 import { type Tx, transact } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import type { Exchange } from '../../http/handler';
 import { findPasswordHash, USER_COLUMNS } from './credentials';
 import { deviceNameOf } from './device-name';
-import { GuessLimits } from './guess-limits';
+import { countedGuess, GuessLimits } from './guess-limits';
 import { cancelLinks, liveLinks, secretHash } from './one-time-links';
 import { isRightPassword } from './passwords';
 import { findSecondFactor, useAuthenticatorCode, useRecoveryCode } from './second-factors';
@@ -28,19 +28,22 @@ export function requireSignedInUser(db: Database, { sessionId }: Caller): Promis
 
 /** Checks what people offer to show who they are, and counts their wrong guesses. One serves the whole portal. */
 export class Proofs {
-  readonly #bySession: RateLimit;
+  readonly #bySession: SharedLimit;
   readonly #recoveryGuesses: GuessLimits;
   /** Six digits are too few to count by network. Whoever uses these up cannot stop a recovery code. */
-  readonly #authenticatorLimits: RateLimit[];
+  readonly #authenticatorLimits: SharedLimit[];
 
   constructor(private readonly deps: Dependencies) {
-    const { clock } = deps;
     const advice = ', or use a recovery code';
-    this.#bySession = new RateLimit(clock, { limit: 10, windowMs: 15 * MINUTE_MS });
-    this.#recoveryGuesses = new GuessLimits(clock);
+    this.#bySession = new SharedLimit(deps, 'guesses by session', { limit: 10, windowMs: 15 * MINUTE_MS });
+    this.#recoveryGuesses = new GuessLimits(deps, 'recovery code');
     this.#authenticatorLimits = [
-      new RateLimit(clock, { limit: 20, windowMs: 24 * 60 * MINUTE_MS, advice }),
-      new RateLimit(clock, { limit: 5, windowMs: 15 * MINUTE_MS, advice }),
+      new SharedLimit(deps, 'daily authenticator guesses', {
+        limit: 20,
+        windowMs: 24 * 60 * MINUTE_MS,
+        advice,
+      }),
+      new SharedLimit(deps, 'authenticator guesses', { limit: 5, windowMs: 15 * MINUTE_MS, advice }),
     ];
   }
 
@@ -74,9 +77,8 @@ export class Proofs {
     });
   }
 
-  /** A guess counts before it is checked, so that many sent at once gain nothing. A right one is given back. */
   async guessInSession({ sessionId }: Caller, isRight: () => Promise<boolean>): Promise<boolean> {
-    return guess([this.#bySession], sessionId, isRight);
+    return countedGuess([[this.#bySession, sessionId]], isRight);
   }
 
   async #requirePassword(caller: Caller, passwordHash: string, { currentPassword }: Proof): Promise<void> {
@@ -108,23 +110,12 @@ export class Proofs {
       if (await this.#recoveryGuesses.guess(offer, user.email, tryCode)) return;
       throw fieldError('secondFactor', 'This recovery code is wrong or was already used.', 'wrong_code');
     }
-    if (await guess(this.#authenticatorLimits, user.id, () => useAuthenticatorCode(tx, factor, code))) return;
+    const counts = this.#authenticatorLimits.map((limit) => [limit, user.id] as const);
+    if (await countedGuess(counts, () => useAuthenticatorCode(tx, factor, code))) return;
     throw fieldError(
       'secondFactor',
       'This code is wrong or was already used. Try the next one.',
       'wrong_code',
     );
   }
-}
-
-async function guess(
-  limits: readonly RateLimit[],
-  key: string,
-  check: () => Promise<boolean>,
-): Promise<boolean> {
-  for (const limit of limits) limit.check(key);
-  for (const limit of limits) limit.take(key);
-  const isRight = await check();
-  if (isRight) for (const limit of limits) limit.giveBack(key);
-  return isRight;
 }

@@ -18,15 +18,20 @@ export async function openSignalling(portal, token: string, options = {}) {
   socket.on('message', (data) => received.push(JSON.parse(String(data))));
   const closed = new Promise((resolve) => socket.once('close', resolve));
   await once(socket, 'open');
+  /** The server's pong follows whatever it sent before. The first comes once it has seated the caller. */
+  async function roundTrip() {
+    if (socket.readyState === socket.OPEN) socket.ping();
+    await Promise.race([once(socket, 'pong'), closed]);
+  }
+  await roundTrip();
   return {
     socket,
     closed,
     send: (message) => socket.send(JSON.stringify(message)),
     signal: (to, signal) => socket.send(JSON.stringify({ type: 'signal', to, signal })),
-    /** All that the server has sent since the last call. Its pong follows whatever it sent before. */
+    /** All that the server has sent since the last call. */
     async heard() {
-      if (socket.readyState === socket.OPEN) socket.ping();
-      await Promise.race([once(socket, 'pong'), closed]);
+      await roundTrip();
       return received.splice(0);
     },
   };
