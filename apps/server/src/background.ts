@@ -9,6 +9,7 @@ import { type Committed, commitsOf } from './core/transaction';
 import { removeFilesJob, sweepUploads } from './features/documents/remove-document';
 import type { Thumbnails } from './features/documents/thumbnails';
 import { markOverdue } from './features/obligations/mark-overdue';
+import { rollForward } from './features/obligations/roll-forward';
 import { deleteExpiredLinks } from './features/sign-in/one-time-links';
 import type { Feature, Sweep } from './http/feature';
 
@@ -30,6 +31,7 @@ export function startBackground(
     deps,
     [mailJob, removeFilesJob, ...features.flatMap(({ jobs = [] }) => jobs)],
     [
+      rollForward,
       markOverdue,
       deleteExpiredLinks,
       deleteOldReplies,

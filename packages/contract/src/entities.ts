@@ -1,4 +1,15 @@
-import { BUSINESS_KINDS, ENTITY_KINDS, tidyCompanyNumber, tidyUtr, tidyVatNumber } from '@portal/domain';
+import {
+  BUSINESS_KINDS,
+  DEADLINE_CHANGES,
+  ENTITY_KINDS,
+  PAYE_FREQUENCIES,
+  SERVICES,
+  tidyAccountsOfficeReference,
+  tidyCompanyNumber,
+  tidyUtr,
+  tidyVatNumber,
+  VAT_PERIODS,
+} from '@portal/domain';
 import { z } from 'zod';
 import {
   calendarDate,
@@ -38,7 +49,7 @@ const basics = z.object({
 const entitySummary = basics.extend({
   overdueCount: z.number().int(),
   nextTask: obligation
-    .pick({ type: true, action: true, periodLabel: true, dueDate: true, status: true })
+    .pick({ rule: true, type: true, action: true, periodLabel: true, dueDate: true, status: true })
     .nullable()
     .describe('The open obligation with the earliest due date'),
 });
@@ -49,9 +60,23 @@ const entity = basics.extend({
   incorporatedOn: storedDate.nullable(),
   lastAccountsTo: storedDate.nullable().describe('The latest known: entered, imported or marked done'),
   lastConfirmationOn: storedDate.nullable().describe('The latest known: entered, imported or marked done'),
+  accountsOfficeReference: z.string().nullable(),
+  services: z.array(z.enum(SERVICES)),
+  tradingSince: storedDate.nullable().describe('Where trade began after incorporation'),
+  vatPeriod: z
+    .enum(VAT_PERIODS)
+    .nullable()
+    .describe('Stagger 1 has a quarter to March, 2 to April and 3 to May'),
+  vatYearEnd: storedDate.nullable().describe('Under annual accounting. Only its month counts'),
+  payday: z.number().int().nullable().describe('The day of the month. 31 is the last day of any month'),
+  payeFrequency: z.enum(PAYE_FREQUENCIES).describe('How often HMRC is paid'),
+  pensionDutiesOn: storedDate.nullable(),
+  lastReenrolmentOn: storedDate.nullable(),
   version,
 });
 export type Entity = z.infer<typeof entity>;
+
+const PAYDAY_HINT = 'Choose a day of the month, from 1 to 31.';
 
 const optionalFacts = z
   .object({
@@ -63,6 +88,15 @@ const optionalFacts = z
     incorporatedOn: calendarDate.nullable(),
     lastAccountsTo: calendarDate.nullable(),
     lastConfirmationOn: calendarDate.nullable(),
+    accountsOfficeReference: reference(tidyAccountsOfficeReference),
+    services: z.array(z.enum(SERVICES, 'Choose from the listed services.')).max(50),
+    tradingSince: calendarDate.nullable(),
+    vatPeriod: z.enum(VAT_PERIODS, 'Choose when the VAT periods end.').nullable(),
+    vatYearEnd: calendarDate.nullable(),
+    payday: z.number(PAYDAY_HINT).int(PAYDAY_HINT).min(1, PAYDAY_HINT).max(31, PAYDAY_HINT).nullable(),
+    payeFrequency: z.enum(PAYE_FREQUENCIES, 'Choose monthly or quarterly.'),
+    pensionDutiesOn: calendarDate.nullable(),
+    lastReenrolmentOn: calendarDate.nullable(),
   })
   .partial();
 
@@ -70,6 +104,20 @@ export const newEntity = optionalFacts.extend({
   name: line('Enter the name of the business.'),
   kind: z.enum(BUSINESS_KINDS, 'Choose a type of business.'),
 });
+
+export const entityChanges = newEntity.partial();
+
+const deadlineChange = obligation
+  .pick({ rule: true, type: true, action: true, periodLabel: true, dueDate: true })
+  .extend({
+    change: z
+      .enum(DEADLINE_CHANGES)
+      .describe(
+        '`settle` marks it done, `adopt` takes a hand-added one into its series, and `keep` leaves open one that is no longer called for',
+      ),
+    before: obligation.pick({ periodLabel: true, dueDate: true }).nullable().describe('Given for a move'),
+  });
+export type DeadlineChange = z.infer<typeof deadlineChange>;
 
 export const ENTITY_VIEWS = ['all', 'mine', 'overdue', 'due_soon', 'flagged', 'ended'] as const;
 export type EntityView = (typeof ENTITY_VIEWS)[number];
@@ -124,14 +172,27 @@ export const entityRoutes = {
   updateEntity: {
     method: 'PATCH',
     path: '/api/entities/{entityId}',
-    summary: 'Change an entity’s facts, and move its deadlines to match. A Personal entity takes only `utr`',
+    summary:
+      'Change an entity’s facts, and move its deadlines to match. A Personal entity takes only `utr` and `services`',
     roles: STAFF,
     params,
-    body: newEntity.partial().extend({ version }),
+    body: entityChanges.extend({ version }),
     output: entity,
     errors: ['conflict', 'stale'],
     changes: ['entities', 'obligations'],
     offline: 'queued',
+  },
+  previewEntityChange: {
+    method: 'POST',
+    path: '/api/entities/{entityId}/preview',
+    summary: 'What the same changes to an entity would do to its deadlines. Nothing is saved',
+    roles: STAFF,
+    params,
+    body: entityChanges,
+    output: z.object({ changes: z.array(deadlineChange) }),
+    errors: ['conflict'],
+    changes: [],
+    offline: 'blocked',
   },
   assignAccountant: {
     method: 'PUT',

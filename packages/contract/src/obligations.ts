@@ -1,7 +1,7 @@
 import {
   DATE_SOURCES,
-  DEADLINE_RULES,
   OBLIGATION_ACTIONS,
+  OBLIGATION_RULES,
   OBLIGATION_STATUSES,
   OBLIGATION_TYPES,
 } from '@portal/domain';
@@ -14,7 +14,7 @@ export const obligation = z.object({
   entityId: id,
   type: z.enum(OBLIGATION_TYPES),
   action: z.enum(OBLIGATION_ACTIONS),
-  rule: z.enum(DEADLINE_RULES).nullable().describe('Null for a deadline that staff added'),
+  rule: z.enum(OBLIGATION_RULES).nullable().describe('Null for a deadline that staff added'),
   periodLabel: z.string(),
   periodEnd: storedDate.nullable(),
   dueDate: storedDate,

@@ -15,6 +15,7 @@ const SENTENCES: Record<string, string> = {
   'session.started': 'Signed in',
   'session.ended': 'Signed out',
   'session.reused': 'Signed out, as an old sign-in token was used again',
+  'obligation.adopted': 'Hand-added deadline joined its series',
   'entity.linked': 'Person linked to a client',
   'entity.unlinked': 'Person unlinked from a client',
   'entity.assigned': 'Accountant assigned',

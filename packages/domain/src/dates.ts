@@ -34,17 +34,20 @@ export const WEEKDAY_NAMES: readonly string[] = [
   'Sunday',
 ];
 
-function fromPlain(date: Temporal.PlainDate): CalendarDate {
-  return date.toString() as CalendarDate;
-}
-
 export function dateParts(date: CalendarDate): DateParts {
   return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
 }
 
-/** A day past the month's end becomes its last day, so 31 February is the end of February. */
-export function dateFromParts(parts: DateParts): CalendarDate {
-  return fromPlain(Temporal.PlainDate.from(parts));
+/**
+ * A day past the month's end becomes its last day, so 31 February is the end of February. Month 13 is next January.
+ * An import works out thousands of deadlines, and Temporal's polyfill takes many times as long over each.
+ */
+export function dateFromParts({ year, month, day }: DateParts): CalendarDate {
+  const date = new Date(0);
+  date.setUTCFullYear(year, month, 0);
+  const digits = (value: number, length: number): string => String(value).padStart(length, '0');
+  const yearAndMonth = `${digits(date.getUTCFullYear(), 4)}-${digits(date.getUTCMonth() + 1, 2)}`;
+  return `${yearAndMonth}-${digits(Math.min(day, date.getUTCDate()), 2)}` as CalendarDate;
 }
 
 export function isCalendarDate(text: string): text is CalendarDate {
@@ -110,12 +113,13 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
 
 /** Keeps the day number, capped at the length of the month it lands in. */
 export function addMonths(date: CalendarDate, months: number): CalendarDate {
-  return fromPlain(Temporal.PlainDate.from(date).add({ months }));
+  const { year, month, day } = dateParts(date);
+  return dateFromParts({ year, month: month + months, day });
 }
 
 /** Negative when `to` is the earlier date. */
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
-  return Temporal.PlainDate.from(from).until(to).days;
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export function endOfMonth(date: CalendarDate): CalendarDate {

@@ -49,3 +49,19 @@ export function tidyVatNumber(text: string): Tidied {
   }
   return { value };
 }
+
+/** The fifth character checks the other twelve (hmrc/reference-checker). */
+export function tidyAccountsOfficeReference(text: string): Tidied {
+  const value = compact(text).replaceAll('/', '');
+  // Office 961 never issued a reference that ends in X.
+  if (!/^(?!961.*X$)\d{3}P[A-Z]\d{7}[\dX]$/.test(value)) {
+    return { problem: 'An Accounts Office reference has 13 characters, such as 123PW12345678.' };
+  }
+  const worth = (character = ''): number => ({ P: 48, X: 41 })[character] ?? Number(character);
+  const weights = [9, 10, 11, 12, 0, 8, 7, 6, 5, 4, 3, 2, 1];
+  const sum = weights.reduce((total, weight, index) => total + (weight && weight * worth(value[index])), 0);
+  if ('ABCDEFGHXJKLMNYPQRSTZVW'[sum % 23] !== value[4]) {
+    return { problem: 'This is not a valid Accounts Office reference. Check it for a mistyped character.' };
+  }
+  return { value };
+}

@@ -21,9 +21,39 @@ export type ObligationStatus = (typeof OBLIGATION_STATUSES)[number];
 export const OBLIGATION_ACTIONS = ['file', 'pay'] as const;
 export type ObligationAction = (typeof OBLIGATION_ACTIONS)[number];
 
-/** The series that make their own deadlines. */
+/** The series at Companies House, each of which follows its last filing. */
 export const DEADLINE_RULES = ['annual_accounts', 'confirmation_statement'] as const;
 export type DeadlineRule = (typeof DEADLINE_RULES)[number];
+
+/** The series that follow an entity's services and the calendar. */
+export const SERVICE_RULES = [
+  'corporation_tax_payment',
+  'corporation_tax_return',
+  'vat_return',
+  'vat_payment',
+  'vat_instalment',
+  'fps',
+  'eps',
+  'paye_payment',
+  'p60',
+  'p11d',
+  'class_1a',
+  'pension_contributions',
+  'pension_declaration',
+  'pension_redeclaration',
+  'sa_return',
+  'partnership_return',
+  'sa_balance',
+  'sa_first_on_account',
+  'sa_second_on_account',
+  'mtd_update',
+  'cis_return',
+  'cis_payment',
+] as const;
+export type ServiceRule = (typeof SERVICE_RULES)[number];
+
+export const OBLIGATION_RULES = [...DEADLINE_RULES, ...SERVICE_RULES] as const;
+export type ObligationRule = (typeof OBLIGATION_RULES)[number];
 
 /** Where a due date came from. Staff outrank the register, which outranks the rule. */
 export const DATE_SOURCES = ['rule', 'register', 'staff'] as const;

@@ -1,5 +1,5 @@
 import { type CalendarDate, daysBetween, formatDate } from './dates';
-import type { ObligationAction, ObligationStatus, ObligationType } from './obligations';
+import type { ObligationAction, ObligationRule, ObligationStatus, ObligationType } from './obligations';
 
 interface Wording {
   name: string;
@@ -69,7 +69,51 @@ export const OBLIGATION_WORDING: Record<ObligationType, Wording> = {
   },
 };
 
+/** The series that are not the usual work of their type. */
+const RULE_WORDING: Partial<Record<ObligationRule, { task: string; meaning: string }>> = {
+  vat_instalment: {
+    task: 'Pay VAT instalment',
+    meaning: 'Under annual accounting, VAT is paid in instalments towards the year’s bill.',
+  },
+  p60: {
+    task: 'Give employees their P60s',
+    meaning: 'Everyone employed on 5 April gets a P60, a summary of their pay and tax for the year.',
+  },
+  p11d: {
+    task: 'Report employee benefits',
+    meaning: 'HMRC is told of benefits such as company cars and health cover, on forms P11D and P11D(b).',
+  },
+  class_1a: {
+    task: 'Pay National Insurance on benefits',
+    meaning: 'Employers pay Class 1A National Insurance once a year on the benefits they gave.',
+  },
+  pension_redeclaration: {
+    task: 'Send pension re-declaration',
+    meaning:
+      'Every three years, staff who left the pension scheme are put back in, and The Pensions Regulator is told. It is due even when nobody had left.',
+  },
+  partnership_return: {
+    task: 'File partnership tax return',
+    meaning:
+      'The partnership reports its profit and each partner’s share. The partners pay the tax themselves.',
+  },
+  sa_first_on_account: {
+    task: 'Make first payment on account',
+    meaning: 'An advance on this tax year’s bill, usually half of last year’s.',
+  },
+  sa_second_on_account: {
+    task: 'Make second payment on account',
+    meaning: 'The second advance on the tax year’s bill, usually half of the year before’s.',
+  },
+  mtd_update: {
+    task: 'Send quarterly income update',
+    meaning: 'Under Making Tax Digital, HMRC gets your income and expenses so far this year, each quarter.',
+  },
+};
+
 export interface Task {
+  /** Null for a deadline that staff added. */
+  rule: ObligationRule | null;
   type: ObligationType;
   action: ObligationAction;
   periodLabel: string;
@@ -81,10 +125,14 @@ export function actionsFor(type: ObligationType): ObligationAction[] {
 }
 
 /** "Submit VAT return". A deadline of type `other` is named by its label: "Complete share transfer". */
-export function taskName({ type, action, periodLabel }: Omit<Task, 'dueDate'>): string {
+export function taskName({ rule, type, action, periodLabel }: Omit<Task, 'dueDate'>): string {
   const { tasks, name } = OBLIGATION_WORDING[type];
-  const task = tasks[action] ?? name;
+  const task = (rule && RULE_WORDING[rule]?.task) ?? tasks[action] ?? name;
   return type === 'other' ? `${task} ${periodLabel}` : task;
+}
+
+export function taskMeaning({ rule, type }: Pick<Task, 'rule' | 'type'>): string {
+  return (rule && RULE_WORDING[rule]?.meaning) ?? OBLIGATION_WORDING[type].meaning;
 }
 
 /** "Submit VAT return by 7 Aug". */

@@ -1,3 +1,4 @@
+import { insertAll } from '../db/insert-all';
 import type { Database, Row } from '../db/schema';
 import type { Keys } from './keys';
 
@@ -51,13 +52,18 @@ async function placeToContinue(db: Database, keys: Keys): Promise<ChainEnd> {
 export async function appendToChain(
   tx: Database,
   keys: Keys,
-  entry: Omit<Fields, 'sequence'>,
+  entries: readonly Omit<Fields, 'sequence'>[],
 ): Promise<void> {
-  const previous = chainEnds.get(tx) ?? (await placeToContinue(tx, keys));
-  const fields = { ...entry, sequence: previous.sequence + 1 };
-  const row = { ...fields, hash: chainHash(keys, previous.hash, fields, SEALED) };
-  await tx.insertInto('auditLog').values(row).execute();
-  chainEnds.set(tx, row);
+  if (entries.length === 0) return;
+  let end = chainEnds.get(tx) ?? (await placeToContinue(tx, keys));
+  const rows = entries.map((entry) => {
+    const fields = { ...entry, sequence: end.sequence + 1 };
+    const row = { ...fields, hash: chainHash(keys, end.hash, fields, SEALED) };
+    end = row;
+    return row;
+  });
+  await insertAll(tx, 'auditLog', rows);
+  chainEnds.set(tx, end);
 }
 
 /** The last step of a transaction. */

@@ -11,13 +11,19 @@ export interface AuditEntry {
   actorId?: string;
 }
 
-export function audit(tx: Tx, entry: AuditEntry): Promise<void> {
-  return appendToChain(tx.db, tx.keys, {
-    at: tx.now.toISOString(),
+export function auditAll(tx: Tx, entries: readonly AuditEntry[]): Promise<void> {
+  const at = tx.now.toISOString();
+  const rows = entries.map((entry) => ({
+    at,
     firmId: entry.firmId,
     actorId: entry.actorId ?? tx.actorId,
     action: entry.action,
     subjectId: entry.subjectId ?? null,
     relatedId: entry.relatedId ?? null,
-  });
+  }));
+  return appendToChain(tx.db, tx.keys, rows);
+}
+
+export function audit(tx: Tx, entry: AuditEntry): Promise<void> {
+  return auditAll(tx, [entry]);
 }

@@ -2,14 +2,16 @@ import type {
   AcceptedMime,
   CalendarDate,
   DateSource,
-  DeadlineRule,
   DocumentCategory,
   EntityKind,
   ObligationAction,
+  ObligationRule,
   ObligationStatus,
   ObligationType,
   OpenStage,
+  PayeFrequency,
   Role,
+  VatPeriod,
 } from '@portal/domain';
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/account';
@@ -136,6 +138,18 @@ export interface Schema
     /** JSON: what the register said when it was last imported. */
     registerReading: string | null;
     isFlagged: Flag;
+    sealedAccountsOfficeReference: string | null;
+    /** Joined by commas, in the order of SERVICES. */
+    services: string;
+    tradingSince: CalendarDate | null;
+    vatPeriod: VatPeriod | null;
+    vatYearEnd: CalendarDate | null;
+    payday: number | null;
+    payeFrequency: PayeFrequency;
+    pensionDutiesOn: CalendarDate | null;
+    lastReenrolmentOn: CalendarDate | null;
+    /** The next day on which time alone changes its deadlines. */
+    rollsOn: CalendarDate | null;
     accountantId: string | null;
     version: number;
     /** Raised by a trigger whenever one of the entity's obligations or their documents changes, in any process. */
@@ -152,7 +166,7 @@ export interface Schema
     entityId: string;
     type: ObligationType;
     action: ObligationAction;
-    rule: DeadlineRule | null;
+    rule: ObligationRule | null;
     periodLabel: string;
     hasOwnLabel: Flag;
     periodEnd: CalendarDate | null;

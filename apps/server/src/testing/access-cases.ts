@@ -97,6 +97,10 @@ export const GUARDED_CASES: CasesFor<Routes> = {
       return { ...ofEntity(world), body: { version, name: `Renamed by ${actor}` } };
     },
   },
+  previewEntityChange: {
+    rightful: OWN_STAFF,
+    input: (world) => ({ ...ofEntity(world), body: { services: ['cis'] } }),
+  },
   assignAccountant: {
     rightful: ['admin'],
     input: (world) => ({ ...ofEntity(world), body: { accountantId: null } }),

@@ -39,7 +39,7 @@ export const RULES: Record<DeadlineRule, RuleDefinition> = {
   },
 };
 
-function hasCeased(facts: FilingFacts): boolean {
+export function hasCeased(facts: FilingFacts): boolean {
   return /^(dissolved|converted|closed|removed)/i.test(facts.registerStatus ?? '');
 }
 

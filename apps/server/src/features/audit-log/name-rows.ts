@@ -12,7 +12,7 @@ interface Named {
 async function recordsAmong(db: Database, ids: string[]): Promise<Named[]> {
   const tasks = await db
     .selectFrom('obligations')
-    .select(['id', 'entityId', 'type', 'action', 'periodLabel'])
+    .select(['id', 'entityId', 'rule', 'type', 'action', 'periodLabel'])
     .where('id', 'in', ids)
     .execute();
   const bookings = await db

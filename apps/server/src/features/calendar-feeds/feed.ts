@@ -30,6 +30,7 @@ async function deadlines({ db, clock, url }: Dependencies, reader: Reader): Prom
     .select([
       'obligations.id',
       'obligations.version',
+      'rule',
       'type',
       'action',
       'periodLabel',

@@ -1,15 +1,18 @@
 import type { entityRoutes } from '@portal/contract';
 import { requireEntity, requireNotErased, requirePerson } from '../../core/access';
+import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, requireVersion } from '../../core/errors';
 import { transact } from '../../core/transaction';
 import type { Handlers } from '../../http/handler';
 import { cancelBookingsAbout } from '../bookings';
-import { checkDates, checkedEdits } from './check-facts';
+import { checkDates, checkedEdits, checkServices } from './check-facts';
+import { createEntity } from './create-entities';
 import { assignAccountant, linkClient, unlinkClient } from './links';
 import { countEntities, listEntities } from './list-entities';
+import { previewChange } from './preview-change';
 import { toEntity } from './replies';
-import { createEntity, updateEntity } from './save-entity';
+import { updateEntity } from './save-entity';
 
 export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes> {
   return {
@@ -22,6 +25,7 @@ export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes
 
     async createEntity({ tx, caller, body }) {
       checkDates(body, tx.today);
+      checkServices(body.kind, body.services);
       return toEntity(tx, await createEntity(tx, caller.firmId, body));
     },
 
@@ -30,6 +34,11 @@ export function entityHandlers(deps: Dependencies): Handlers<typeof entityRoutes
       requireVersion(before, version);
       const { entity } = await updateEntity(tx, before, await checkedEdits(tx, before, changes));
       return toEntity(tx, entity);
+    },
+
+    async previewEntityChange({ caller, params, body }) {
+      const entity = requireNotErased(await requireEntity(deps.db, caller, params.entityId));
+      return { changes: await previewChange({ ...deps, today: todayAt(deps.clock.now()) }, entity, body) };
     },
 
     assignAccountant: async ({ tx, caller, params, body }) =>

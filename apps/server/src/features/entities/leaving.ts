@@ -1,8 +1,9 @@
 import { type CalendarDate, ERASED_NAME } from '@portal/domain';
 import { audit } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
+import { NOTHING_KNOWN } from './create-entities';
 import { columnsFor, type EntityRow } from './rows';
-import { NOTHING_KNOWN, recordChange } from './save-entity';
+import { recordChange } from './save-entity';
 
 async function update(tx: Tx, entity: EntityRow, columns: Partial<EntityRow>): Promise<EntityRow> {
   await tx.db.updateTable('entities').set(columns).where('id', '=', entity.id).execute();
@@ -67,6 +68,7 @@ export async function eraseEntity(tx: Tx, entity: EntityRow): Promise<EntityRow>
   return update(tx, entity, {
     ...columnsFor(tx.keys, entity.id, { ...NOTHING_KNOWN, name: entity.name, kind: entity.kind }),
     registerReading: null,
+    rollsOn: null,
     accountantId: null,
     erasedOn: tx.today,
     version: entity.version + 1,

@@ -2,8 +2,9 @@ import { isStaff } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
+import { createOne } from './create-entities';
 import type { EntityRow } from './rows';
-import { insertEntity, recordChange, updateEntity } from './save-entity';
+import { recordChange, updateEntity } from './save-entity';
 
 type Entity = Pick<EntityRow, 'id' | 'firmId' | 'kind'>;
 type Person = Pick<Row<'users'>, 'id' | 'firmId' | 'role' | 'name'>;
@@ -60,10 +61,8 @@ export async function assignAccountant(tx: Tx, entity: Entity, accountantId: str
   await recordChange(tx, entity, 'entity.assigned', accountantId ?? undefined);
 }
 
-export async function createPersonalEntity(tx: Tx, owner: Person): Promise<EntityRow> {
-  const entity = await insertEntity(tx, owner.firmId, { kind: 'personal', name: owner.name }, owner.id);
-  await tx.db.insertInto('entityClients').values({ entityId: entity.id, userId: owner.id }).execute();
-  return entity;
+export function createPersonalEntity(tx: Tx, owner: Person): Promise<EntityRow> {
+  return createOne(tx, owner.firmId, { details: { kind: 'personal', name: owner.name }, ownerId: owner.id });
 }
 
 /** After a person's details change: renames their Personal entity, and tells those who see them listed. */

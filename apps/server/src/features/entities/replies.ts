@@ -2,7 +2,7 @@ import type { Contact, Entity, EntitySummary } from '@portal/contract';
 import type { CalendarDate } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
-import { filingFactsOf, loadSeries, loadWorkloads, withLastFilings } from '../obligations';
+import { loadSeries, loadWorkloads, withLastFilings } from '../obligations';
 import { type EntityRow, factsOf } from './rows';
 
 type Reader = Pick<Tx, 'db' | 'keys'>;
@@ -73,13 +73,6 @@ export async function toSummaries(
 
 export async function toEntity(reader: Reader, row: EntityRow): Promise<Entity> {
   const describe = await describer(reader, [row]);
-  const facts = withLastFilings(filingFactsOf(row), await loadSeries(reader.db, row.id));
-  return {
-    ...describe(row),
-    isPublic: facts.isPublic,
-    incorporatedOn: facts.incorporatedOn,
-    lastAccountsTo: facts.lastAccountsTo,
-    lastConfirmationOn: facts.lastConfirmationOn,
-    version: row.version,
-  };
+  const facts = withLastFilings(factsOf(reader.keys, row), await loadSeries(reader.db, row.id));
+  return { ...describe(row), ...facts, version: row.version };
 }

@@ -1,23 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { type AuditEntry, audit } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { filingFactsOf, type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
+import { deadlineFactsOf, type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
 import { columnsFor, differences, type EntityFacts, type EntityRow, factsOf } from './rows';
-
-export type NewEntity = Pick<EntityFacts, 'name' | 'kind'> & Partial<EntityFacts>;
-
-export const NOTHING_KNOWN = {
-  companyNumber: null,
-  utr: null,
-  vatNumber: null,
-  yearEnd: null,
-  isPublic: false,
-  incorporatedOn: null,
-  lastAccountsTo: null,
-  lastConfirmationOn: null,
-  registerStatus: null,
-};
 
 export async function recordChange(
   tx: Tx,
@@ -42,49 +27,21 @@ export function findByCompanyNumber(
     .executeTakeFirst();
 }
 
-async function requireFreeNumber(tx: Tx, firmId: string, companyNumber?: string | null): Promise<void> {
-  const holder = companyNumber && (await findByCompanyNumber(tx, firmId, companyNumber));
-  if (holder)
-    throw fieldError('companyNumber', `${holder.name} already has this company number.`, 'conflict');
+export function numberTakenBy({ name }: { name: string }): Error {
+  return fieldError('companyNumber', `${name} already has this company number.`, 'conflict');
 }
 
-export async function insertEntity(
-  tx: Tx,
+export async function requireFreeNumber(
+  reader: Pick<Tx, 'db'>,
   firmId: string,
-  details: NewEntity,
-  ownerId: string | null,
-): Promise<EntityRow> {
-  const id = randomUUID();
-  const blank = { ...NOTHING_KNOWN, name: details.name, kind: details.kind };
-  const row: EntityRow = {
-    ...columnsFor(tx.keys, id, { ...blank, ...differences(blank, details) }),
-    id,
-    firmId,
-    ownerId,
-    accountantId: null,
-    registerReading: null,
-    version: 1,
-    obligationsRevision: 0,
-    endedOn: null,
-    erasedOn: null,
-    createdAt: tx.now.toISOString(),
-  };
-  await tx.db.insertInto('entities').values(row).execute();
-  await recordChange(tx, row, 'entity.added');
-  return row;
+  companyNumber?: string | null,
+): Promise<void> {
+  const holder = companyNumber && (await findByCompanyNumber(reader, firmId, companyNumber));
+  if (holder) throw numberTakenBy(holder);
 }
 
-/** Adds a business with its deadlines. A company number in use is refused before anything is written. */
-export async function createEntity(
-  tx: Tx,
-  firmId: string,
-  details: NewEntity,
-  registerDueDates?: RegisterDueDates,
-): Promise<EntityRow> {
-  await requireFreeNumber(tx, firmId, details.companyNumber);
-  const entity = await insertEntity(tx, firmId, details, null);
-  await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates });
-  return entity;
+export function bearsOnDeadlines(entity: EntityRow, edits: Partial<EntityFacts>): boolean {
+  return Object.keys(deadlineFactsOf(entity)).some((name) => name in edits);
 }
 
 /** Changes the facts that are given, and moves the deadlines to match. Writes nothing if nothing differs. */
@@ -109,7 +66,7 @@ export async function updateEntity(
     entity = { ...before, ...columns };
   }
 
-  const movesDeadlines = registerDueDates || Object.keys(filingFactsOf(before)).some((name) => name in edits);
+  const movesDeadlines = registerDueDates || bearsOnDeadlines(before, edits);
   const movedCount = movesDeadlines
     ? await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates })
     : 0;

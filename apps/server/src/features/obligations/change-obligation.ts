@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   canMakeUpAccounts,
+  DEADLINE_RULES,
   formatDate,
   lastFiling,
   RULES,
@@ -11,8 +12,10 @@ import type { AuditEntry } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
+import { filingFactsOf } from './deadline-facts';
 import { findRow, type ObligationRow, updateRow } from './rows';
-import { filingFactsOf, loadSeries, seriesRows, syncSeries } from './series';
+import { syncSeries } from './series';
+import { loadSeries, seriesRows } from './stored-series';
 
 export interface ObligationChanges {
   periodLabel?: string;
@@ -75,6 +78,12 @@ function editsOf(
   };
 }
 
+/** After a row of a series was done, reopened or deleted. */
+async function followRow(tx: Tx, entity: Entity, row: ObligationRow): Promise<void> {
+  const filingRules = DEADLINE_RULES.filter((rule) => rule === row.rule);
+  await syncSeries(tx, entity, { haveFactsChanged: false, filingRules });
+}
+
 export async function changeObligation(
   tx: Tx,
   entity: Entity,
@@ -105,7 +114,7 @@ export async function changeObligation(
   if (Object.keys(edits).length === 0) return row;
   const updated = await updateRow(tx, entity, row, edits, action);
   if (!row.rule || !('doneOn' in edits || 'madeUpTo' in edits)) return updated;
-  await syncSeries(tx, entity, { haveFactsChanged: false, rules: [row.rule] });
+  await followRow(tx, entity, row);
   // The series may have moved a reopened row, or withdrawn it because an earlier one is open.
   return (await findRow(tx.db, row.id)) ?? updated;
 }
@@ -113,5 +122,5 @@ export async function changeObligation(
 /** The row stays as a tombstone, so that its series never brings the period back. */
 export async function deleteObligation(tx: Tx, entity: Entity, row: ObligationRow): Promise<void> {
   await updateRow(tx, entity, row, { deletedAt: tx.now.toISOString() }, 'obligation.deleted');
-  if (row.rule) await syncSeries(tx, entity, { haveFactsChanged: false, rules: [row.rule] });
+  if (row.rule) await followRow(tx, entity, row);
 }

@@ -1,13 +1,7 @@
+export type { RegisterDueDates } from '@portal/domain';
 export { addObligation, type NewObligation } from './add-obligation';
+export { deadlineFactsOf, filingFactsOf, type RegisterReading, registerReadingOf } from './deadline-facts';
 export { eraseObligations, resumeObligations, stopObligations } from './ending';
 export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads, openObligations } from './open-obligations';
-export {
-  filingFactsOf,
-  loadSeries,
-  type RegisterDueDates,
-  type RegisterReading,
-  registerReadingOf,
-  seriesRows,
-  syncSeries,
-  withLastFilings,
-} from './series';
+export { planFor, planFrom, saveFirstDeadlines, syncSeries } from './series';
+export { loadSeries, seriesRows, withLastFilings } from './stored-series';

@@ -30,7 +30,7 @@ export async function loadWorkloads(
   today: CalendarDate,
 ): Promise<Map<string, Workload>> {
   const rows = await openObligations(db)
-    .select(['entityId', 'type', 'action', 'periodLabel', 'dueDate', 'status'])
+    .select(['entityId', 'rule', 'type', 'action', 'periodLabel', 'dueDate', 'status'])
     .where('entityId', 'in', entityIds)
     .orderBy('entityId')
     .orderBy('dueDate')

@@ -50,11 +50,11 @@ type NewRow = Omit<
   'id' | 'entityId' | 'status' | 'stage' | 'madeUpTo' | 'version' | 'createdOn' | 'updatedAt' | 'deletedAt'
 >;
 
-export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<ObligationRow> {
-  const row: ObligationRow = {
+export function newRow(tx: Tx, entityId: string, fields: NewRow): ObligationRow {
+  return {
     ...fields,
     id: randomUUID(),
-    entityId: entity.id,
+    entityId,
     status: storedStatus(tx, fields),
     stage: 'not_started',
     madeUpTo: null,
@@ -63,6 +63,10 @@ export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<
     updatedAt: tx.now.toISOString(),
     deletedAt: null,
   };
+}
+
+export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<ObligationRow> {
+  const row = newRow(tx, entity.id, fields);
   await tx.db.insertInto('obligations').values(row).execute();
   await recordChange(tx, entity, row.id, 'obligation.added');
   return row;

@@ -1,119 +1,88 @@
 import {
   type CalendarDate,
-  DEADLINE_RULES,
-  type DeadlineRule,
-  type FilingFacts,
-  lastFiling,
-  nextDeadline,
-  planSeries,
-  RULES,
-  registerDeadline,
-  type SeriesChange,
-  type SeriesRow,
+  type DeadlinePlan,
+  type DeadlineStep,
+  type Planning,
+  planDeadlines,
+  type RuledDeadline,
 } from '@portal/domain';
-import type { SqlBool } from 'kysely';
+import { auditAll } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
-import type { Database, Row } from '../../db/schema';
-import { insertRow, type ObligationRow, type Owner, recordChange, updateRow } from './rows';
+import { insertAll } from '../../db/insert-all';
+import type { Row } from '../../db/schema';
+import { deadlineFactsOf, rememberedDueDates } from './deadline-facts';
+import { newRow, type ObligationRow, type Owner, recordChange, updateRow } from './rows';
+import { loadForPlanning, type StoredRow, toStoredDeadline } from './stored-series';
 
-/** The due dates that Companies House gives, which win over the rules' own. */
-export type RegisterDueDates = Partial<Record<DeadlineRule, CalendarDate | null>>;
+type Entity = Row<'entities'>;
+type Occasion = Pick<Planning, 'haveFactsChanged' | 'registerDueDates' | 'filingRules'>;
 
-/** What the register said of a company when it was last imported. */
-export interface RegisterReading extends FilingFacts {
-  name: string;
-  dueDates: RegisterDueDates;
+export interface EntityPlan extends DeadlinePlan {
+  entity: Entity;
+  stored: readonly StoredRow[];
 }
 
-export function registerReadingOf(entity: Row<'entities'>): RegisterReading | null {
-  return entity.registerReading === null ? null : JSON.parse(entity.registerReading);
-}
-
-/** The register's due date holds whenever the facts lead to the same deadline as the register's own did. */
-function rememberedDueDate(
-  entity: Row<'entities'>,
-  rule: DeadlineRule,
+export function planFrom(
+  entity: Entity,
+  stored: readonly StoredRow[],
   today: CalendarDate,
-): CalendarDate | null | undefined {
-  const reading = registerReadingOf(entity);
-  const [theirs, ours] = [reading, filingFactsOf(entity)].map(
-    (facts) => facts && nextDeadline(rule, facts, today),
-  );
-  return theirs && theirs.periodEnd === ours?.periodEnd ? reading?.dueDates[rule] : null;
-}
-
-export function filingFactsOf(entity: Row<'entities'>): FilingFacts {
-  const { kind, yearEnd, incorporatedOn, lastAccountsTo, lastConfirmationOn, registerStatus } = entity;
-  const isPublic = entity.isPublic === 1;
-  return { kind, isPublic, yearEnd, incorporatedOn, lastAccountsTo, lastConfirmationOn, registerStatus };
-}
-
-type StoredRow = ObligationRow & { hasDocuments: SqlBool };
-
-/** Every obligation that a rule made for an entity, the done and the deleted included. */
-export function loadSeries(db: Database, entityId: string): Promise<StoredRow[]> {
-  return db
-    .selectFrom('obligations')
-    .selectAll()
-    .select((eb) =>
-      eb
-        .exists(
-          eb.selectFrom('attachments').select('documentId').whereRef('obligationId', '=', 'obligations.id'),
-        )
-        .as('hasDocuments'),
-    )
-    .where('entityId', '=', entityId)
-    .where('rule', 'in', DEADLINE_RULES)
-    .orderBy('periodEnd')
-    .execute();
-}
-
-function stateOf(row: ObligationRow): SeriesRow['state'] {
-  if (row.deletedAt) return 'deleted';
-  return row.doneOn ? 'done' : 'open';
-}
-
-export function seriesRows(stored: readonly StoredRow[], rule: DeadlineRule): SeriesRow[] {
-  return stored.flatMap((row) => {
-    if (row.rule !== rule || !row.periodEnd) return [];
-    const { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn } = row;
-    const isTouched =
-      dateSource === 'staff' || row.hasOwnLabel === 1 || row.note !== '' || Boolean(row.hasDocuments);
-    return { id, periodEnd, dueDate, dateSource, madeUpTo, createdOn, isTouched, state: stateOf(row) };
+  occasion: Occasion,
+): EntityPlan {
+  if (entity.endedOn) return { entity, stored, steps: [], rollsOn: null };
+  const plan = planDeadlines({
+    ...occasion,
+    facts: deadlineFactsOf(entity),
+    rows: stored.map(toStoredDeadline),
+    today,
+    rollsOn: entity.rollsOn,
+    registerDueDates:
+      occasion.registerDueDates ?? (occasion.haveFactsChanged ? rememberedDueDates(entity, today) : {}),
   });
+  return { ...plan, entity, stored };
 }
 
-/** The facts, with each last filing brought up to what has been marked done. */
-export function withLastFilings<Facts extends FilingFacts>(
-  facts: Facts,
-  stored: readonly StoredRow[],
-): Facts {
-  const filings = DEADLINE_RULES.map((rule) => [
-    RULES[rule].lastFiling,
-    lastFiling({ rule, facts, rows: seriesRows(stored, rule) }),
-  ]);
-  return { ...facts, ...Object.fromEntries(filings) };
+/** What would bring an entity's deadlines into line. Nothing is written. */
+export async function planFor(
+  { db, today }: Pick<Tx, 'db' | 'today'>,
+  entity: Entity,
+  occasion: Occasion,
+): Promise<EntityPlan> {
+  const since = entity.rollsOn && entity.rollsOn < today ? entity.rollsOn : today;
+  return planFrom(entity, await loadForPlanning(db, [entity.id], since), today, occasion);
 }
 
-async function apply(
+function rowFor(tx: Tx, entityId: string, deadline: RuledDeadline): ObligationRow {
+  return newRow(tx, entityId, { ...deadline, hasOwnLabel: 0, note: '', doneOn: null });
+}
+
+function addedRows(
   tx: Tx,
-  entity: Owner,
-  rule: DeadlineRule,
-  stored: readonly StoredRow[],
-  step: SeriesChange,
-): Promise<void> {
-  if (step.change === 'add') {
-    const periodLabel = RULES[rule].label(step.deadline.periodEnd);
-    const fixed = { type: rule, action: 'file', hasOwnLabel: 0, note: '', doneOn: null } as const;
-    await insertRow(tx, entity, { ...fixed, ...step.deadline, rule, periodLabel });
-    return;
-  }
+  { entity, steps }: { entity: Owner; steps: readonly DeadlineStep[] },
+): ObligationRow[] {
+  return steps.flatMap((step) => (step.change === 'add' ? rowFor(tx, entity.id, step.deadline) : []));
+}
 
-  const row = stored.find(({ id }) => id === step.id);
-  if (!row) throw new Error(`The series has no obligation ${step.id}.`);
-  if (step.change === 'move') {
-    const periodLabel = row.hasOwnLabel ? row.periodLabel : RULES[rule].label(step.deadline.periodEnd);
-    await updateRow(tx, entity, row, { ...step.deadline, periodLabel }, 'obligation.moved');
+/** For entities that are being created, whose own audit row stands for their first deadlines. */
+export function saveFirstDeadlines(tx: Tx, plans: readonly EntityPlan[]): Promise<void> {
+  return insertAll(
+    tx.db,
+    'obligations',
+    plans.flatMap((plan) => addedRows(tx, plan)),
+  );
+}
+
+async function changeStoredRow(tx: Tx, { entity, stored }: EntityPlan, step: DeadlineStep): Promise<void> {
+  if (step.change === 'add' || step.change === 'keep') return;
+  const row = stored.find(({ id }) => id === step.row.id);
+  if (!row) throw new Error(`The series has no obligation ${step.row.id}.`);
+  if ('deadline' in step) {
+    await updateRow(
+      tx,
+      entity,
+      row,
+      step.deadline,
+      step.change === 'move' ? 'obligation.moved' : 'obligation.adopted',
+    );
   } else if (step.change === 'settle') {
     await updateRow(tx, entity, row, { doneOn: tx.today, madeUpTo: step.madeUpTo }, 'obligation.done');
   } else {
@@ -123,32 +92,42 @@ async function apply(
   }
 }
 
-/** Leaves each series with the one open deadline that should follow. Returns how many rows changed. */
-export async function syncSeries(
-  tx: Tx,
-  entity: Row<'entities'>,
-  options: {
-    haveFactsChanged: boolean;
-    registerDueDates?: RegisterDueDates;
-    rules?: readonly DeadlineRule[];
-  },
-): Promise<number> {
-  if (entity.endedOn) return 0;
-  const { haveFactsChanged, registerDueDates, rules = DEADLINE_RULES } = options;
-  const { today } = tx;
-  const facts = filingFactsOf(entity);
-  const stored = await loadSeries(tx.db, entity.id);
-  let changeCount = 0;
-
-  for (const rule of rules) {
-    const isEdit = haveFactsChanged && !registerDueDates;
-    const dueDate = isEdit ? rememberedDueDate(entity, rule, today) : registerDueDates?.[rule];
-    const register = dueDate && registerDeadline(rule, facts, dueDate, today);
-    const rows = seriesRows(stored, rule);
-    for (const step of planSeries({ rule, facts, rows, today, haveFactsChanged, register })) {
-      await apply(tx, entity, rule, stored, step);
-      changeCount += 1;
-    }
+/** Additions, which are nearly all that a night brings, go in together. */
+export async function carryOut(tx: Tx, plans: readonly EntityPlan[]): Promise<void> {
+  const added: { row: ObligationRow; firmId: string }[] = [];
+  const idsByRollDate = new Map<CalendarDate | null, string[]>();
+  for (const plan of plans) {
+    const { id, firmId } = plan.entity;
+    for (const step of plan.steps) await changeStoredRow(tx, plan, step);
+    const rows = addedRows(tx, plan);
+    added.push(...rows.map((row) => ({ row, firmId })));
+    if (rows.length > 0) tx.notices.push({ event: { topic: 'obligations', entityId: id }, staffOf: firmId });
+    if (plan.rollsOn || plan.entity.rollsOn)
+      idsByRollDate.set(plan.rollsOn, [...(idsByRollDate.get(plan.rollsOn) ?? []), id]);
   }
-  return changeCount;
+
+  await insertAll(
+    tx.db,
+    'obligations',
+    added.map(({ row }) => row),
+  );
+  await auditAll(
+    tx,
+    added.map(({ row, firmId }) => ({
+      action: 'obligation.added',
+      firmId,
+      subjectId: row.id,
+      relatedId: row.entityId,
+    })),
+  );
+  for (const [rollsOn, ids] of idsByRollDate) {
+    await tx.db.updateTable('entities').set({ rollsOn }).where('id', 'in', ids).execute();
+  }
+}
+
+/** Brings an entity's deadlines into line with its facts, its services and the date. Returns how many rows changed. */
+export async function syncSeries(tx: Tx, entity: Entity, occasion: Occasion): Promise<number> {
+  const plan = await planFor(tx, entity, occasion);
+  await carryOut(tx, [plan]);
+  return plan.steps.filter(({ change }) => change !== 'keep').length;
 }

@@ -12,7 +12,7 @@ async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Pro
   if (!wants('deadlines')) return [];
   const rows = await db
     .selectFrom('obligations')
-    .select(['id', 'entityId', 'type', 'action', 'periodLabel', 'dueDate'])
+    .select(['id', 'entityId', 'rule', 'type', 'action', 'periodLabel', 'dueDate'])
     .where('id', 'in', ids)
     .where('status', '!=', 'done')
     .where('deletedAt', 'is', null)

@@ -1,0 +1,29 @@
+import type { DeadlineChange } from '@portal/contract';
+import type { DeadlineStep } from '@portal/domain';
+import type { Tx } from '../../core/transaction';
+import { planFor } from '../obligations';
+import { checkedEdits } from './check-facts';
+import { columnsFor, type EntityFacts, type EntityRow, factsOf } from './rows';
+import { bearsOnDeadlines, requireFreeNumber } from './save-entity';
+
+function toChange(step: DeadlineStep): DeadlineChange {
+  const { rule, type, action, periodLabel, dueDate } = 'deadline' in step ? step.deadline : step.row;
+  const before =
+    step.change === 'move' ? { periodLabel: step.row.periodLabel, dueDate: step.row.dueDate } : null;
+  return { change: step.change, rule, type, action, periodLabel, dueDate, before };
+}
+
+/** Makes the checks and the plan that saving would, and writes nothing. */
+export async function previewChange(
+  reader: Pick<Tx, 'db' | 'keys' | 'today'>,
+  entity: EntityRow,
+  changes: Partial<EntityFacts>,
+): Promise<DeadlineChange[]> {
+  const edits = await checkedEdits(reader, entity, changes);
+  await requireFreeNumber(reader, entity.firmId, edits.companyNumber);
+  if (!bearsOnDeadlines(entity, edits)) return [];
+
+  const columns = columnsFor(reader.keys, entity.id, { ...factsOf(reader.keys, entity), ...edits });
+  const { steps } = await planFor(reader, { ...entity, ...columns }, { haveFactsChanged: true });
+  return steps.map(toChange).sort((one, other) => one.dueDate.localeCompare(other.dueDate));
+}

@@ -1,0 +1,99 @@
+import {
+  addMonths,
+  type CalendarDate,
+  DEADLINE_RULES,
+  type DeadlineRule,
+  type FilingFacts,
+  lastFiling,
+  RULES,
+  rowsOfRule,
+  type SeriesRow,
+  type StoredDeadline,
+} from '@portal/domain';
+import type { SelectQueryBuilder, SqlBool } from 'kysely';
+import type { Database, Schema } from '../../db/schema';
+import type { ObligationRow } from './rows';
+
+/** The tables whose rows hang on an obligation, which is then never withdrawn. */
+const HOLDERS = ['attachments', 'letters', 'threads'] as const;
+
+/** A return can be due 18 months after its period ends. Older closed periods cannot come back. */
+const REMEMBERED_MONTHS = 24;
+
+export type StoredRow = ObligationRow & { isHeld: SqlBool };
+
+function rowsOf(
+  db: Database,
+  entityIds: readonly string[],
+): SelectQueryBuilder<Schema, 'obligations', StoredRow> {
+  return db
+    .selectFrom('obligations')
+    .selectAll()
+    .select((eb) => {
+      const holders = HOLDERS.map((table) =>
+        eb.exists(
+          eb.selectFrom(table).select('obligationId').whereRef('obligationId', '=', 'obligations.id'),
+        ),
+      );
+      return eb.and([eb('doneOn', 'is', null), eb.or(holders)]).as('isHeld');
+    })
+    .where('entityId', 'in', entityIds)
+    .orderBy('periodEnd')
+    .orderBy('id');
+}
+
+/** An entity's Companies House obligations, the done and the deleted included. */
+export function loadSeries(db: Database, entityId: string): Promise<StoredRow[]> {
+  return rowsOf(db, [entityId]).where('rule', 'in', DEADLINE_RULES).execute();
+}
+
+/** Every obligation that can bear on what is due from a day onwards. */
+export function loadForPlanning(
+  db: Database,
+  entityIds: readonly string[],
+  since: CalendarDate,
+): Promise<StoredRow[]> {
+  const remembered = addMonths(since, -REMEMBERED_MONTHS);
+  return rowsOf(db, entityIds)
+    .where((eb) =>
+      eb.or([
+        eb('rule', 'in', DEADLINE_RULES),
+        eb(eb.fn.coalesce('periodEnd', 'dueDate'), '>=', remembered),
+        eb('doneOn', 'is', null).and('deletedAt', 'is', null),
+      ]),
+    )
+    .execute();
+}
+
+function stateOf(row: ObligationRow): SeriesRow['state'] {
+  if (row.deletedAt) return 'deleted';
+  return row.doneOn ? 'done' : 'open';
+}
+
+export function toStoredDeadline(row: StoredRow): StoredDeadline {
+  const { id, rule, type, action, periodLabel, periodEnd, dueDate, dateSource, madeUpTo, createdOn } = row;
+  const hasOwnLabel = row.hasOwnLabel === 1;
+  const isWorkedOn = row.note !== '' || row.stage !== 'not_started' || Boolean(row.isHeld);
+  return {
+    ...{ id, rule, type, action, periodLabel, periodEnd, dueDate, dateSource, madeUpTo, createdOn },
+    hasOwnLabel,
+    isTouched: dateSource === 'staff' || hasOwnLabel || isWorkedOn,
+    state: stateOf(row),
+  };
+}
+
+export function seriesRows(stored: readonly StoredRow[], rule: DeadlineRule): SeriesRow[] {
+  return rowsOfRule(stored.map(toStoredDeadline), rule);
+}
+
+/** The facts, with each last filing brought up to what has been marked done. */
+export function withLastFilings<Facts extends FilingFacts>(
+  facts: Facts,
+  stored: readonly StoredRow[],
+): Facts {
+  const filings = DEADLINE_RULES.map((rule) => [
+    RULES[rule].lastFiling,
+    lastFiling({ rule, facts, rows: seriesRows(stored, rule) }),
+  ]);
+  return { ...facts, ...Object.fromEntries(filings) };
+}

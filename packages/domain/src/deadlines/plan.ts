@@ -1,0 +1,138 @@
+import { addDays, type CalendarDate, daysBetween } from '../dates';
+import { DEADLINE_RULES, type DeadlineRule, SERVICE_RULES } from '../obligations';
+import { YEAR_END_LEEWAY_DAYS } from './accounts';
+import { earlierOf, monthsAfter } from './periods';
+import { hasCeased, RULES, registerDeadline } from './rules';
+import { planSeries } from './series';
+import { SERVICE_SERIES } from './service-rules';
+import { planServiceSeries } from './service-series';
+import type { DeadlineFacts } from './services';
+import { type DeadlineStep, type RuledDeadline, rowsOfRule, type StoredDeadline } from './stored';
+
+export {
+  DEADLINE_CHANGES,
+  type DeadlineStep,
+  type RuledDeadline,
+  rowsOfRule,
+  type StoredDeadline,
+} from './stored';
+
+/** The due dates that Companies House gives, which win over the rules' own. */
+export type RegisterDueDates = Partial<Record<DeadlineRule, CalendarDate | null>>;
+
+export interface Planning {
+  facts: DeadlineFacts;
+  rows: readonly StoredDeadline[];
+  today: CalendarDate;
+  /** True when the facts were just edited or imported; false when time passed or a row was done, reopened or deleted. */
+  haveFactsChanged: boolean;
+  /** From the last plan. Whatever has fallen due since then is caught up. */
+  rollsOn?: CalendarDate | null;
+  registerDueDates?: RegisterDueDates;
+  /** Which of the Companies House series to look at. */
+  filingRules?: readonly DeadlineRule[];
+}
+
+export interface DeadlinePlan {
+  steps: DeadlineStep[];
+  /** The next day on which time alone changes anything. */
+  rollsOn: CalendarDate | null;
+}
+
+function filingSteps(planning: Planning, rule: DeadlineRule): DeadlineStep[] {
+  const { facts, today, haveFactsChanged } = planning;
+  const dueDate = planning.registerDueDates?.[rule];
+  const register = dueDate && registerDeadline(rule, facts, dueDate, today);
+  const rows = rowsOfRule(planning.rows, rule);
+
+  return planSeries({ rule, facts, rows, today, haveFactsChanged, register }).map((step): DeadlineStep => {
+    const ruled = (
+      periodEnd: CalendarDate,
+    ): Pick<RuledDeadline, 'rule' | 'type' | 'action' | 'periodLabel'> => ({
+      rule,
+      type: rule,
+      action: 'file',
+      periodLabel: RULES[rule].label(periodEnd),
+    });
+    if (step.change === 'add')
+      return { ...step, deadline: { ...ruled(step.deadline.periodEnd), ...step.deadline } };
+    const row = rows.find(({ id }) => id === step.id);
+    if (!row) throw new Error(`The series has no obligation ${step.id}.`);
+    if (step.change !== 'move') return { ...step, row };
+    const label = row.hasOwnLabel && { periodLabel: row.periodLabel };
+    return {
+      change: 'move',
+      row,
+      deadline: { ...ruled(step.deadline.periodEnd), ...step.deadline, ...label },
+    };
+  });
+}
+
+/** Two returns that share a date show where long accounts began, after the facts have moved on. */
+function endBeforeLongPeriod(rows: readonly StoredDeadline[], end: CalendarDate): CalendarDate[] {
+  const returns = rowsOfRule(rows, 'corporation_tax_return');
+  const second = returns.find((row) => row.periodEnd === end);
+  const first = returns.find((row) => row.periodEnd < end && row.dueDate === second?.dueDate);
+  return first ? [monthsAfter(first.periodEnd, -12)] : [];
+}
+
+/** The ends of the accounts periods on record, once `steps` have been taken. */
+function accountsEnds({ facts, rows }: Planning, steps: readonly DeadlineStep[]): CalendarDate[] {
+  const isLeft = (row: StoredDeadline): boolean =>
+    !steps.some((step) => step.change !== 'add' && step.row === row);
+  const recorded = [
+    ...rowsOfRule(rows, 'annual_accounts')
+      .filter(isLeft)
+      .map((row) => row.madeUpTo ?? row.periodEnd),
+    ...steps.flatMap((step) =>
+      'deadline' in step && step.deadline.rule === 'annual_accounts' ? step.deadline.periodEnd : [],
+    ),
+  ];
+  const { lastAccountsTo, incorporatedOn } = facts;
+  const isOther = (end: CalendarDate): boolean =>
+    !lastAccountsTo || Math.abs(daysBetween(end, lastAccountsTo)) > YEAR_END_LEEWAY_DAYS;
+  const ends = [
+    ...new Set([...recorded.filter(isOther), ...(lastAccountsTo ? [lastAccountsTo] : [])]),
+  ].sort();
+  const before = ends[0] ? endBeforeLongPeriod(rows, ends[0]) : [];
+  const afterIncorporation = before.filter((end) => !incorporatedOn || end > addDays(incorporatedOn, 183));
+  return [...afterIncorporation, ...ends];
+}
+
+/** Those that a hand-added deadline must name get first pick of them. */
+const PLANNING_ORDER = [
+  ...SERVICE_RULES.filter((rule) => SERVICE_SERIES[rule].knownBy),
+  ...SERVICE_RULES.filter((rule) => !SERVICE_SERIES[rule].knownBy),
+];
+
+/** All the changes that bring an entity's deadlines into line with its facts, its services and the date. */
+export function planDeadlines(planning: Planning): DeadlinePlan {
+  const { today, haveFactsChanged, filingRules = DEADLINE_RULES } = planning;
+  const steps = filingRules.flatMap((rule) => filingSteps(planning, rule));
+  const facts = {
+    ...planning.facts,
+    services: hasCeased(planning.facts) ? [] : planning.facts.services,
+    accountsEnds: accountsEnds(planning, steps),
+  };
+  const since = haveFactsChanged ? today : earlierOf(planning.rollsOn ?? today, today);
+
+  let { rows } = planning;
+  let rollsOn: CalendarDate | null = null;
+  for (const rule of PLANNING_ORDER) {
+    const plan = planServiceSeries({ rule, facts, rows, today, since });
+    steps.push(...plan.steps);
+    for (const step of plan.steps) if (step.change === 'adopt') rows = rows.filter((row) => row !== step.row);
+    if (plan.rollsOn) rollsOn = earlierOf(rollsOn ?? plan.rollsOn, plan.rollsOn);
+  }
+  return { steps, rollsOn };
+}
+
+/** The deadlines that a new entity with these facts would get. */
+export function firstDeadlines(
+  facts: DeadlineFacts,
+  today: CalendarDate,
+  registerDueDates?: RegisterDueDates,
+): RuledDeadline[] {
+  const { steps } = planDeadlines({ facts, rows: [], today, haveFactsChanged: true, registerDueDates });
+  return steps.flatMap((step) => (step.change === 'add' ? step.deadline : []));
+}

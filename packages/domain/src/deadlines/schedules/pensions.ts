@@ -1,0 +1,44 @@
+import { addMonths, type CalendarDate, formatDate } from '../../dates';
+import { lastDayOfMonthsFrom } from '../periods';
+import type { ServiceFacts } from '../services';
+import { CALENDAR_MONTHS, dayOfMonthAfter, eachPeriod, type Schedule } from './cycles';
+import { monthLabel } from './payroll';
+
+export const pensionContributions: Schedule = (_, from) =>
+  eachPeriod(CALENDAR_MONTHS, from, (end) => ({
+    dueDate: dayOfMonthAfter(end, 1, 22),
+    periodLabel: `Taken from pay in ${monthLabel(end)}`,
+  }));
+
+export const pensionDeclaration: Schedule = ({ pensionDutiesOn: start }) =>
+  start
+    ? [
+        {
+          periodEnd: start,
+          dueDate: lastDayOfMonthsFrom(start, 5),
+          periodLabel: `Duties from ${formatDate(start)}`,
+        },
+      ]
+    : [];
+
+/** When staff may be put back in, around a third anniversary. */
+export function reenrolmentWindow(anniversary: CalendarDate): { start: CalendarDate; end: CalendarDate } {
+  return { start: addMonths(anniversary, -3), end: lastDayOfMonthsFrom(anniversary, 3) };
+}
+
+/** SI 2016/311, reg 3. A re-enrolment that is not on record is taken to have been on its anniversary. */
+export const pensionRedeclarations: Schedule = function* (facts) {
+  const start = facts.lastReenrolmentOn ?? facts.pensionDutiesOn;
+  if (!start) return;
+  for (let years = 3; ; years += 3) {
+    const periodEnd = addMonths(start, years * 12);
+    const periodLabel = `Three years to ${formatDate(periodEnd)}`;
+    yield { periodEnd, dueDate: lastDayOfMonthsFrom(periodEnd, 5), periodLabel };
+  }
+};
+
+/** Recording a re-enrolment starts the next cycle, but its own re-declaration has still to be sent. */
+export function isReenrolled({ lastReenrolmentOn }: ServiceFacts, anniversary: CalendarDate): boolean {
+  const { start, end } = reenrolmentWindow(anniversary);
+  return lastReenrolmentOn !== null && lastReenrolmentOn >= start && lastReenrolmentOn <= end;
+}
