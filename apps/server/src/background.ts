@@ -89,6 +89,7 @@ export function startBackground(
     async close() {
       deps.onCommit = null;
       runner.stop();
+      for (const sweep of features.flatMap((feature) => feature.sweeps ?? [])) sweep.stop?.();
       const tasks = [nightly, jobs, mail, relay, events, drawing, pings, ...sweeps];
       await Promise.all([thumbnails.close(), ...tasks.map((task) => task.stop())]);
       for (const feature of features) await feature.close?.();

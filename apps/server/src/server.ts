@@ -37,6 +37,7 @@ import { sessionReplies } from './features/sign-in/session-replies';
 import { taxPaymentFeature } from './features/tax-payments/feature';
 import { workListFeature } from './features/work-list/feature';
 import { buildApp, listen, type PageOptions } from './http/app';
+import type { CompanyRegister } from './ports/company-register';
 import type { Pusher } from './ports/push';
 
 export interface ServerOptions extends PageOptions {
@@ -45,6 +46,8 @@ export interface ServerOptions extends PageOptions {
   payments?: PaymentOptions;
   /** Without one, no push is sent. */
   pusher?: Pusher;
+  /** Stands in for Companies House. */
+  companyRegister?: CompanyRegister;
 }
 
 /** Closing it leaves the database open, for whoever opened that to close. */
@@ -89,7 +92,7 @@ async function serve(deps: Dependencies, options: ServerOptions): Promise<Server
     auditLog: auditLogFeature(deps),
     calendarFeed: calendarFeedFeature(deps),
     import: importFeature(deps),
-    register: registerFeature(deps),
+    register: registerFeature(deps, options.companyRegister),
     workList: workListFeature(deps),
     taxPayment: taxPaymentFeature(deps),
     request: requestFeature(deps),

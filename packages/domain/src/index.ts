@@ -29,6 +29,7 @@ export * from './notifications';
 export * from './obligations';
 export * from './payments';
 export * from './people';
+export * from './register-news';
 export * from './requests';
 export * from './tasks';
 export * from './work-stages';

@@ -22,6 +22,7 @@ export interface Settings {
   backups: { folder: string; everyHours: number; keep: number } | null;
   mail: { smtpUrl: string; from: string } | null;
   expoAccessToken: string | null;
+  companiesHouseUrl: string;
   /** The firm's TURN server. With `isAlwaysUsed`, calls never connect directly. */
   turn: { urls: string[]; secret: string; isAlwaysUsed: boolean } | null;
   requestsPerMinute: number;
@@ -39,6 +40,10 @@ export function listeningUrl(host: string, port: number): string {
 }
 
 const ORIGIN_HINT = 'must be an address with no path, such as https://portal.example.com';
+const origin = z
+  .url({ protocol: /^https?$/, error: ORIGIN_HINT, abort: true })
+  .refine((url) => new URL(url).href === `${new URL(url).origin}/`, ORIGIN_HINT)
+  .transform((url) => new URL(url).origin);
 const RATE_HINT = 'must be a whole number of requests a minute, 1 or more';
 const COUNT_HINT = 'must be a whole number, 1 or more';
 const proxy = z.union(
@@ -58,10 +63,7 @@ const turnUrl = z.string().refine((url) => {
 
 const variables = z
   .object({
-    PORTAL_URL: z
-      .url({ protocol: /^https?$/, error: ORIGIN_HINT, abort: true })
-      .refine((url) => new URL(url).href === `${new URL(url).origin}/`, ORIGIN_HINT)
-      .transform((url) => new URL(url).origin),
+    PORTAL_URL: origin,
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/name'),
@@ -78,6 +80,10 @@ const variables = z
     }),
     PORTAL_MAIL_FROM: z.email('must be one e-mail address, such as portal@example.com'),
     PORTAL_EXPO_ACCESS_TOKEN: z.string(),
+    PORTAL_COMPANIES_HOUSE_URL: origin.refine(
+      (url) => url.startsWith('https:') || isLoopback(new URL(url).hostname),
+      'must be an https address',
+    ),
     PORTAL_TURN_URLS: z
       .string()
       .transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -163,6 +169,7 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     backups: backupsFrom(set, options.data),
     mail: smtpUrl && from ? { smtpUrl, from } : null,
     expoAccessToken: set.PORTAL_EXPO_ACCESS_TOKEN ?? null,
+    companiesHouseUrl: set.PORTAL_COMPANIES_HOUSE_URL ?? 'https://api.company-information.service.gov.uk',
     turn: turnFrom(set),
     requestsPerMinute: set.PORTAL_RATE_LIMIT ?? 1200,
     trustedProxies: set.PORTAL_TRUST_PROXY ?? (set.PORTAL_URL?.startsWith('https:') ? ['loopback'] : []),

@@ -9,6 +9,8 @@ export interface Sweep {
   /** For work on a server's own sockets or memory, which each must do for itself. */
   isPerServer?: boolean;
   run(): Promise<void>;
+  /** For a long one: asks it to end early, since the server is stopping. */
+  stop?(): void;
 }
 
 /** All that one feature adds to the server. */

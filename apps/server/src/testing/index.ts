@@ -7,12 +7,14 @@ import { type Dependencies, openDependencies } from '../core/dependencies';
 import { type Env, readSettings } from '../core/settings';
 import { type GatewayKind, startTestGateway, type TestGateway } from '../features/payments/testing/gateway';
 import { registerLocalCheckout } from '../ports/local-gateway/checkout-page';
+import { type RegisterStandIn, startRegisterStandIn } from '../ports/testing/companies-house-stand-in';
 import { type Server, type ServerOptions, startServer } from '../server';
 import { type ApiClient, apiClient } from './api-client';
 import { type TestClock, testClock } from './clock';
 import { type Factories, factories, TEST_PASSWORD } from './factories';
 import { type Mailbox, type ReceivedMail, startMailbox } from './mailbox';
 
+export { companyProfile, REGISTER_KEY } from '../ports/testing/companies-house-stand-in';
 export { STRIPE_KEYS } from '../ports/testing/stripe-stand-in';
 export { samplePdf } from './sample-pdf';
 export type { ApiClient, ReceivedMail };
@@ -43,6 +45,7 @@ export interface TestPortal extends Factories {
   readonly deps: Dependencies;
   mailbox: Mailbox;
   gateway: TestGateway;
+  register: RegisterStandIn;
   /** What the server has logged. */
   logged: string[];
   /** The oldest unread mail to an address, waiting for one if need be. */
@@ -68,6 +71,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
   const clock = testClock(now);
   const mailbox = await startMailbox();
   const gateway = await startTestGateway(options.gateway ?? 'stripe', clock, () => url);
+  const register = await startRegisterStandIn(clock);
   const serverOptions: ServerOptions = {
     webDir,
     pusher: options.pusher,
@@ -80,6 +84,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
   const env = {
     // The clock stands still, so a minute's allowance has to last the whole test.
     PORTAL_RATE_LIMIT: '1000000',
+    PORTAL_COMPANIES_HOUSE_URL: register.url,
     ...(mail && { PORTAL_SMTP_URL: mailbox.smtpUrl, PORTAL_MAIL_FROM: 'portal@example.test' }),
     ...options.env,
   };
@@ -129,6 +134,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     clock,
     mailbox,
     gateway,
+    register,
     logged,
     anonymous,
     get setUpLink() {
@@ -159,6 +165,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     async close() {
       await stop();
       await gateway.close();
+      register.close();
       await mailbox.close();
       await rm(folder, { recursive: true, force: true });
     },

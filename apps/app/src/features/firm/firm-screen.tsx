@@ -12,6 +12,7 @@ import { TwoColumns } from '@/ui/two-columns';
 import { TwoFactorPolicy } from '../account/two-factor/firm-policy';
 import { ReminderTimingSection } from '../notifications/reminder-timing';
 import { GatewaySettings } from '../payments/gateway-settings';
+import { RegisterSettings } from '../register/register-settings';
 import { FirmAccent } from './firm-accent';
 import { FirmForm } from './firm-form';
 import { FirmLogo } from './firm-logo';
@@ -77,6 +78,7 @@ function Settings(): ReactNode {
                 <Details firm={firm} onEdit={() => setIsEditing(true)} />
                 <FirmNumbering />
                 <GatewaySettings />
+                <RegisterSettings />
                 <ReminderTimingSection />
                 <TwoFactorPolicy />
               </>

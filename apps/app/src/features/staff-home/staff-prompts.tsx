@@ -7,6 +7,7 @@ import { FailedMessages } from '../notifications/failed-messages';
 import { PushOffer } from '../notifications/push-offer';
 import { MoneyToReview } from '../payments/money-to-review';
 import { MailNotice } from '../people/mail-notice';
+import { RegisterNewsToConfirm } from '../register/register-news';
 
 /** Whatever waits for a member of staff. Each shows only while it has something to say. */
 export function StaffPrompts(): ReactNode {
@@ -16,6 +17,7 @@ export function StaffPrompts(): ReactNode {
       <Prompts>
         <MoneyToReview />
         <IdQueueNotice />
+        <RegisterNewsToConfirm />
         <FailedMessages />
         <PushOffer label="Get updates on this phone" />
         <LettersToReview />

@@ -12,6 +12,7 @@ import { anonymiseInvoices, eraseRepeatingInvoices, mustKeepInvoices } from '../
 import { eraseLetters } from '../letters';
 import { eraseObligations } from '../obligations';
 import { anonymisePerson } from '../people';
+import { eraseRegisterChecks } from '../register';
 import { closeAccount } from './delete-account';
 
 /** True while the records of any entity of theirs are kept, and for five years after they were unlinked from one. */
@@ -97,6 +98,7 @@ export async function eraseRecords(tx: Tx, entity: EntityRow): Promise<void> {
   await eraseDocuments(tx, id, 'others');
   await eraseObligations(tx, id);
   await eraseRepeatingInvoices(tx, id);
+  await eraseRegisterChecks(tx, id);
   await eraseEntity(tx, entity);
   await tx.db
     .insertInto('unfinishedErasures')

@@ -1,0 +1,3 @@
+export { eraseRegisterChecks } from './checks';
+export { recordAnswer } from './daily-check';
+export { saveKey as saveRegisterKey } from './key';
