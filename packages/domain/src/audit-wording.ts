@@ -36,6 +36,11 @@ const SENTENCES: Record<string, string> = {
   'document.started': 'Upload started',
   'document.abandoned': 'Unfinished upload cleared away',
   'document.held': 'Document held as evidence',
+  'thread.message_sent': 'Message sent',
+  'thread.message_removed': 'Message removed',
+  'thread.note_added': 'Internal note added',
+  'thread.member_added': 'Person added to a thread',
+  'thread.member_removed': 'Person taken out of a thread',
   'twoFactor.recovered': 'Recovery code used',
   'twoFactor.renewed': 'Recovery codes renewed',
 };

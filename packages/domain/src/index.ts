@@ -32,4 +32,5 @@ export * from './people';
 export * from './register-news';
 export * from './requests';
 export * from './tasks';
+export * from './threads';
 export * from './work-stages';

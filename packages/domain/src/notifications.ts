@@ -4,14 +4,22 @@ import { isStaff, type Role } from './people';
 export const NOTIFICATION_CHANNELS = ['email', 'push'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
-const CLIENT_KINDS = ['deadlines', 'invoices', 'bookings', 'letters', 'reports', 'idResults'] as const;
+const CLIENT_KINDS = [
+  'deadlines',
+  'invoices',
+  'bookings',
+  'letters',
+  'reports',
+  'idResults',
+  'messages',
+] as const;
 const STAFF_KINDS = ['uploads', 'signatures', 'idSubmissions', 'payments'] as const;
 
 export const NOTIFICATION_KINDS = [...CLIENT_KINDS, ...STAFF_KINDS] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 export function notificationKindsFor(role: Role): readonly NotificationKind[] {
-  return isStaff(role) ? [...STAFF_KINDS, 'bookings'] : CLIENT_KINDS;
+  return isStaff(role) ? [...STAFF_KINDS, 'bookings', 'messages'] : CLIENT_KINDS;
 }
 
 export const MESSAGE_STATES = ['waiting', 'sent', 'failed'] as const;

@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { clientsOf, reachablePeople, staffFor, staffForClient } from './audience';
-import { MINUTE_MS, timestampAfter } from './clock';
+import { MINUTE_MS, SECOND_MS, timestampAfter } from './clock';
 import { nextMessageSequence } from './sent-log';
 import type { Tx } from './transaction';
 
 export const REMINDER_KEY = 'reminder';
 const GATHER_MS = 10 * MINUTE_MS;
+/** Long enough for someone who has the thread open to read it, and so not be told. */
+const THREAD_PUSH_MS = 20 * SECOND_MS;
 
 /** What happened, by id alone. It is checked and put into words when it is sent. This shape is stored. */
 export type News =
   | { type: 'reminder'; ids: string[] }
-  | { type: 'reports' | 'uploads'; entityId: string; ids: string[] }
+  | { type: 'reports' | 'uploads' | 'threads'; entityId: string; ids: string[] }
   | {
       type: 'booking';
       change: 'booked' | 'moved' | 'reassigned' | 'cancelled' | 'soon';
@@ -36,6 +38,11 @@ async function idsOf({ db, now }: Tx, audience: Audience): Promise<readonly stri
 function gatherKeyOf(news: News): string | null {
   if (news.type === 'reminder') return REMINDER_KEY;
   return 'entityId' in news ? `${news.type} ${news.entityId}` : null;
+}
+
+function waitMsFor(news: News, isPush: boolean): number {
+  if (news.type === 'threads' && isPush) return THREAD_PUSH_MS;
+  return 'entityId' in news ? GATHER_MS : 0;
 }
 
 /** Queues an e-mail to each person and a push to each of their devices, for up to 500 people. */
@@ -65,7 +72,7 @@ export async function notifyEach(tx: Tx, newsFor: ReadonlyMap<string, News>): Pr
       state: 'waiting',
       isFlagged: 0,
       attempts: 0,
-      runAt: timestampAfter(tx.now, 'entityId' in news ? GATHER_MS : 0),
+      runAt: timestampAfter(tx.now, waitMsFor(news, to.tokenHash !== null)),
       createdAt: tx.now.toISOString(),
     } as const;
   });

@@ -19,6 +19,7 @@ const KINDS: Record<NotificationKind, { title: string; subtitle: string }> = {
   letters: { title: 'Letters', subtitle: 'When there is one to sign' },
   reports: { title: 'Reports', subtitle: 'To read or to approve' },
   idResults: { title: 'ID check', subtitle: 'When it has been looked at' },
+  messages: { title: 'Messages', subtitle: 'That one is unread, never what it says' },
   uploads: { title: 'Uploads', subtitle: 'Gathered over 10 minutes' },
   signatures: { title: 'Signatures', subtitle: 'Signed, approved, declined or queried' },
   idSubmissions: { title: 'ID checks', subtitle: 'When one is ready to review' },

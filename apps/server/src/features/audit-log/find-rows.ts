@@ -10,14 +10,14 @@ type Sequences = SelectQueryBuilder<Schema, 'auditLog', { sequence: number }>;
 /** The entity itself, and those of its records whose rows may name something other than it. */
 function rowsAbout(db: Database, entityId: string): Sequences {
   const rows = db.selectFrom('auditLog').select('sequence');
-  const idsIn = (table: 'documents' | 'letters' | 'invoices' | 'bookings') =>
+  const idsIn = (table: 'documents' | 'letters' | 'invoices' | 'bookings' | 'threads') =>
     db.selectFrom(table).select('id').where('entityId', '=', entityId);
   return rows
     .where('subjectId', '=', entityId)
     .unionAll(rows.where('relatedId', '=', entityId))
     .unionAll(rows.where('relatedId', 'in', idsIn('invoices')))
     .unionAll(
-      (['documents', 'letters', 'invoices', 'bookings'] as const).map((table) =>
+      (['documents', 'letters', 'invoices', 'bookings', 'threads'] as const).map((table) =>
         rows.where('subjectId', 'in', idsIn(table)),
       ),
     );

@@ -13,4 +13,5 @@ export {
   toDocuments,
 } from './rows';
 export type { Thumbnails } from './thumbnails';
+export { requireSize, stageContent } from './upload-content';
 export type { ZipEntry } from './zip';

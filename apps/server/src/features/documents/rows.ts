@@ -10,7 +10,7 @@ import type { Database, Row } from '../../db/schema';
 export type DocumentRow = Row<'documents'>;
 export type Person = Pick<Caller, 'userId' | 'firmId' | 'role'>;
 
-export function contentPlace({ id, storageKey }: DocumentRow): FilePlace {
+export function contentPlace({ id, storageKey }: Pick<DocumentRow, 'id' | 'storageKey'>): FilePlace {
   return { storageKey, recordId: id };
 }
 

@@ -28,7 +28,7 @@ export interface StagedContent {
   facts: { mime: AcceptedMime; sizeBytes: number; sha256: string };
 }
 
-function requireSize(sizeBytes: number): void {
+export function requireSize(sizeBytes: number): void {
   const problem = sizeProblem(sizeBytes);
   if (problem) throw new ApiError(sizeBytes === 0 ? 'invalid_input' : 'too_large', problem);
 }
@@ -40,7 +40,11 @@ function requireType(head: Uint8Array): AcceptedMime {
 }
 
 /** Encrypts the bytes into storage as they come, and stops at the first sign that they will not do. */
-export async function stageContent(files: Files, row: DocumentRow, bytes: Bytes): Promise<StagedContent> {
+export async function stageContent(
+  files: Files,
+  row: Pick<DocumentRow, 'id' | 'storageKey'>,
+  bytes: Bytes,
+): Promise<StagedContent> {
   const hash = createHash('sha256');
   let head = Buffer.alloc(0);
   let sizeBytes = 0;

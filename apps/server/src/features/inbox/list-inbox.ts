@@ -41,7 +41,11 @@ function isFor({ userId, role }: Caller): Filter {
 
 async function titlesOf({ db, keys }: Reader, ids: string[]): Promise<Map<string, string>> {
   if (ids.length === 0) return new Map();
-  const threads = await db.selectFrom('threads').select(['id', 'sealedSubject']).where('id', 'in', ids).execute();
+  const threads = await db
+    .selectFrom('threads')
+    .select(['id', 'sealedSubject'])
+    .where('id', 'in', ids)
+    .execute();
   const titled = await db
     .selectFrom('documents')
     .select(['id', 'title'])
@@ -69,7 +73,10 @@ export async function listInbox(
       .select(['entities.name as entityName', 'users.name as fromName', 'inboxItems.createdAt as at']),
     paging,
   );
-  const titles = await titlesOf(reader, items.map(({ subjectId }) => subjectId));
+  const titles = await titlesOf(
+    reader,
+    items.map(({ subjectId }) => subjectId),
+  );
   return {
     items: items.map(({ sequence: _, ...item }) => ({
       ...item,

@@ -4,6 +4,7 @@ import { deleteRepliesOf } from '../../core/stored-replies';
 import type { Tx } from '../../core/transaction';
 import { closeDiary } from '../bookings';
 import { dropLinksOf, reassignEntities } from '../entities';
+import { leaveThreads } from '../messages';
 import { forgetNotifications } from '../notifications';
 import { markDeleted } from '../people';
 import { envelopeFor, removeCredentials, removeSecondFactor } from '../sign-in';
@@ -18,6 +19,7 @@ export async function closeAccount(tx: Tx, user: User): Promise<void> {
   await removeSecondFactor(tx, user.id);
   await deleteRepliesOf(tx, user.id);
   await forgetNotifications(tx, user.id);
+  await leaveThreads(tx, user.id);
   await closeDiary(tx, user);
   await reassignEntities(tx, user, null);
   for (const entityId of await dropLinksOf(tx, user)) {

@@ -10,6 +10,7 @@ import { anonymiseEntity, type EntityRow, eraseEntity } from '../entities';
 import { eraseIdChecks } from '../id-checks';
 import { anonymiseInvoices, eraseRepeatingInvoices, mustKeepInvoices } from '../invoices';
 import { eraseLetters } from '../letters';
+import { eraseThreads } from '../messages';
 import { eraseObligations } from '../obligations';
 import { anonymisePerson } from '../people';
 import { eraseRegisterChecks } from '../register';
@@ -93,6 +94,7 @@ export async function eraseRecords(tx: Tx, entity: EntityRow): Promise<void> {
     .union(tx.db.selectFrom('formerClients').select('userId').where('entityId', '=', id))
     .execute();
 
+  await eraseThreads(tx, id);
   await eraseBookings(tx, id);
   await eraseLetters(tx, id);
   await eraseDocuments(tx, id, 'others');
@@ -104,7 +106,7 @@ export async function eraseRecords(tx: Tx, entity: EntityRow): Promise<void> {
     .insertInto('unfinishedErasures')
     .values({ entityId: id, isIdKept: ownerId ? 1 : 0 })
     .execute();
-  for (const topic of ['documents', 'letters', 'obligations', 'bookings'] as const) {
+  for (const topic of ['documents', 'letters', 'obligations', 'bookings', 'inbox'] as const) {
     tx.notices.push({ event: { topic, entityId: id }, staffOf: entity.firmId });
   }
 

@@ -31,7 +31,11 @@ export function messageFeature(deps: Dependencies): Feature<typeof messageRoutes
 
       async sendPostFile({ caller, params, query, request }) {
         const length = request.headers['content-length'];
-        const file = { name: query.name, bytes: rawBody(request), declaredBytes: length ? Number(length) : null };
+        const file = {
+          name: query.name,
+          bytes: rawBody(request),
+          declaredBytes: length ? Number(length) : null,
+        };
         const post = await sendFile(deps, caller, { ...params, isNote: query.as === 'note' }, file);
         return toOwnPost(deps, caller, post);
       },

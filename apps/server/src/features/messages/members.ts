@@ -39,7 +39,11 @@ export async function insertMembers(
     readSequence,
     unreadCount: 0,
   }));
-  await db.insertInto('threadMembers').values(rows).onConflict((conflict) => conflict.doNothing()).execute();
+  await db
+    .insertInto('threadMembers')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Anyone may choose the entity's clients, and staff may choose colleagues too. */
@@ -57,10 +61,16 @@ export async function requireChoosable(
     .where('id', 'in', userIds)
     .where('firmId', '=', chooser.firmId)
     .where('leftAt', 'is', null)
-    .where((eb) => eb.or([eb('id', 'in', linked), ...(isStaff(chooser.role) ? [eb('role', '!=', 'client')] : [])]))
+    .where((eb) =>
+      eb.or([eb('id', 'in', linked), ...(isStaff(chooser.role) ? [eb('role', '!=', 'client')] : [])]),
+    )
     .execute();
   if (chosen.length < new Set(userIds).size) {
-    throw fieldError('memberIds', 'Someone you chose is not linked to this business, or has left.', 'conflict');
+    throw fieldError(
+      'memberIds',
+      'Someone you chose is not linked to this business, or has left.',
+      'conflict',
+    );
   }
   if (isInternal && clientIdsAmong(chosen).length > 0) {
     throw fieldError('memberIds', 'This thread is for staff only, so a client cannot be in it.', 'conflict');

@@ -4,7 +4,16 @@ import { notFound } from '../../core/errors';
 import { compileOnce } from '../../db/compile-once';
 import type { Database } from '../../db/schema';
 import type { Person } from '../documents';
-import { contentOf, postsFor, type Reader, requireThread, sequenceAt, threadIdsOf, threadsFor, toPost } from './rows';
+import {
+  contentOf,
+  postsFor,
+  type Reader,
+  requireThread,
+  sequenceAt,
+  threadIdsOf,
+  threadsFor,
+  toPost,
+} from './rows';
 
 type Filters = ParsedInput<Routes['listThreads']>['query'];
 
@@ -74,9 +83,13 @@ export async function listThreads(reader: Reader, person: Person, filters: Filte
   let query = summaries(db, person);
   if (entityId) query = query.where('threads.entityId', '=', entityId);
   if (obligationId) query = query.where('obligationId', '=', obligationId);
-  if (only) query = query.where('threads.id', 'in', only === 'mine' ? mine : mine.where('unreadCount', '>', 0));
+  if (only)
+    query = query.where('threads.id', 'in', only === 'mine' ? mine : mine.where('unreadCount', '>', 0));
   if (cursor) query = query.where(order, '<', await sequenceAt(db, person, cursor));
-  const rows = await query.orderBy(order, 'desc').limit(limit + 1).execute();
+  const rows = await query
+    .orderBy(order, 'desc')
+    .limit(limit + 1)
+    .execute();
   return {
     items: await toThreads(reader, person, rows.slice(0, limit)),
     nextCursor: rows.length > limit ? (rows[limit - 1]?.postId ?? null) : null,
@@ -96,7 +109,10 @@ export async function listPosts(
     .select('users.name')
     .where('threadId', '=', threadId);
   if (cursor) query = query.where('sequence', '<', await sequenceAt(db, person, cursor));
-  const rows = await query.orderBy('sequence', 'desc').limit(limit + 1).execute();
+  const rows = await query
+    .orderBy('sequence', 'desc')
+    .limit(limit + 1)
+    .execute();
   const items = rows.slice(0, limit).map((row) => toPost(keys, row, row.name));
   return { entityId, items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
 }

@@ -50,12 +50,21 @@ export async function requirePost(
 /** A cursor is a post's id, since a sequence would show how much else has been written. */
 export async function sequenceAt(db: Database, person: Person, cursor: string): Promise<number> {
   if (!/^[\w-]+$/.test(cursor)) throw invalidCursor();
-  const post = await postsFor(db, person).select(['threadId', 'sequence']).where('id', '=', cursor).executeTakeFirstOrThrow(invalidCursor);
-  await threadsFor(db, person).select('id').where('id', '=', post.threadId).executeTakeFirstOrThrow(invalidCursor);
+  const post = await postsFor(db, person)
+    .select(['threadId', 'sequence'])
+    .where('id', '=', cursor)
+    .executeTakeFirstOrThrow(invalidCursor);
+  await threadsFor(db, person)
+    .select('id')
+    .where('id', '=', post.threadId)
+    .executeTakeFirstOrThrow(invalidCursor);
   return post.sequence;
 }
 
-export function contentOf(keys: Keys, { id, sealedContent }: Pick<PostRow, 'id' | 'sealedContent'>): PostContent | null {
+export function contentOf(
+  keys: Keys,
+  { id, sealedContent }: Pick<PostRow, 'id' | 'sealedContent'>,
+): PostContent | null {
   return sealedContent ? JSON.parse(keys.unseal(id, sealedContent)) : null;
 }
 

@@ -9,7 +9,17 @@ import type { Tx } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { type Person, removeFiles } from '../documents';
 import { clientIdsAmong, insertMembers, type Member, membersOf } from './members';
-import { announceThread, auditThread, type PostContent, type PostRow, type Reader, requirePost, requireThread, type ThreadRow, toPost } from './rows';
+import {
+  announceThread,
+  auditThread,
+  type PostContent,
+  type PostRow,
+  type Reader,
+  requirePost,
+  requireThread,
+  type ThreadRow,
+  toPost,
+} from './rows';
 import { recountUnread } from './unread';
 
 export interface PostPlace {
@@ -29,23 +39,39 @@ export async function requireOpening(db: Database, author: Person, place: PostPl
   const thread = await requireThread(db, author, place.threadId);
   if (place.isNote && !isStaff(author.role)) throw new ApiError('forbidden', 'Only staff can leave a note.');
   const entity = await requireEntity(db, author, thread.entityId);
-  const earlier = await db.selectFrom('threadPosts').selectAll().where('id', '=', place.postId).executeTakeFirst();
+  const earlier = await db
+    .selectFrom('threadPosts')
+    .selectAll()
+    .where('id', '=', place.postId)
+    .executeTakeFirst();
   if (!earlier) return { thread, entity: requireEngaged(entity) };
   if (earlier.threadId !== thread.id || earlier.authorId !== author.userId) throw notFound();
   return { thread, entity, earlier };
 }
 
 /** Staff join by writing. A client's message brings in their accountant, or the admins if nobody else would hear it. */
-async function joiners(tx: Tx, author: Person, entity: Row<'entities'>, members: Member[]): Promise<Member[]> {
+async function joiners(
+  tx: Tx,
+  author: Person,
+  entity: Row<'entities'>,
+  members: Member[],
+): Promise<Member[]> {
   const isMember = (userId: string): boolean => members.some((member) => member.userId === userId);
   if (isStaff(author.role)) return isMember(author.userId) ? [] : [author];
-  const isLookedAfter = entity.accountantId ? isMember(entity.accountantId) : members.some(({ role }) => isStaff(role));
+  const isLookedAfter = entity.accountantId
+    ? isMember(entity.accountantId)
+    : members.some(({ role }) => isStaff(role));
   if (isLookedAfter) return [];
   const staffIds = await staffFor(tx.db, tx.now, entity.id);
   return staffIds.filter((userId) => !isMember(userId)).map((userId) => ({ userId, role: 'accountant' }));
 }
 
-async function tellMembers(tx: Tx, author: Person, { thread, entity }: Opening, post: PostRow): Promise<void> {
+async function tellMembers(
+  tx: Tx,
+  author: Person,
+  { thread, entity }: Opening,
+  post: PostRow,
+): Promise<void> {
   const members = await membersOf(tx.db, thread.id);
   const joining = await joiners(tx, author, entity, members);
   await insertMembers(tx, thread, joining, post.sequence - 1);
@@ -73,7 +99,10 @@ export async function insertPost(
 ): Promise<PostRow> {
   const { id: threadId, entityId, isInternal } = opening.thread;
   const isNote = isMeantAsNote || isInternal === 1;
-  const last = await tx.db.selectFrom('threadPosts').select((eb) => eb.fn.max('sequence').as('sequence')).executeTakeFirst();
+  const last = await tx.db
+    .selectFrom('threadPosts')
+    .select((eb) => eb.fn.max('sequence').as('sequence'))
+    .executeTakeFirst();
   const sequence = (last?.sequence ?? 0) + 1;
   const post: PostRow = {
     ...stored,
@@ -113,7 +142,8 @@ export async function sendText(tx: Tx, author: Person, place: PostPlace, text: s
 /** The row stays with nothing in it, so that a late repeat cannot bring the post back. */
 export async function removePost(tx: Tx, person: Person, place: Omit<PostPlace, 'isNote'>): Promise<void> {
   const { thread, post } = await requirePost(tx.db, person, place);
-  if (post.authorId !== person.userId) throw new ApiError('forbidden', 'You can remove only your own messages.');
+  if (post.authorId !== person.userId)
+    throw new ApiError('forbidden', 'You can remove only your own messages.');
   if (!post.sealedContent) return;
   await tx.db
     .updateTable('threadPosts')

@@ -9,7 +9,10 @@ import { auditThread, type ThreadRow } from './rows';
 import { insertPost } from './send-post';
 
 /** A deadline that went while the phone was offline must not cost the message, so it is then left out. */
-async function standingObligationId({ db }: Tx, { entityId, obligationId }: NewThread): Promise<string | null> {
+async function standingObligationId(
+  { db }: Tx,
+  { entityId, obligationId }: NewThread,
+): Promise<string | null> {
   if (!obligationId) return null;
   const found = await db
     .selectFrom('obligations')
@@ -22,7 +25,11 @@ async function standingObligationId({ db }: Tx, { entityId, obligationId }: NewT
 export async function startThread(tx: Tx, author: Person, id: string, details: NewThread): Promise<void> {
   const { entityId, subject, text, memberIds, isInternal } = details;
   const entity = await requireEntity(tx.db, author, entityId);
-  const first = await tx.db.selectFrom('threadPosts').select('authorId').where('id', '=', id).executeTakeFirst();
+  const first = await tx.db
+    .selectFrom('threadPosts')
+    .select('authorId')
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (first?.authorId === author.userId) return;
   if (first) throw notFound();
   requireEngaged(entity);
@@ -47,5 +54,11 @@ export async function startThread(tx: Tx, author: Person, id: string, details: N
   await tx.db.insertInto('threads').values(thread).execute();
   await insertMembers(tx, thread, members, 0);
   await auditThread(tx, thread, 'thread.started');
-  await insertPost(tx, author, { thread, entity }, { threadId: id, postId: id, isNote: false }, { text, file: null });
+  await insertPost(
+    tx,
+    author,
+    { thread, entity },
+    { threadId: id, postId: id, isNote: false },
+    { text, file: null },
+  );
 }

@@ -1,4 +1,4 @@
-import { type Tx } from '../../core/transaction';
+import type { Tx } from '../../core/transaction';
 import type { Person } from '../documents';
 import { requirePost } from './rows';
 

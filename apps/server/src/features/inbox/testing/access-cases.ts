@@ -1,5 +1,5 @@
 import type { inboxRoutes } from '@portal/contract';
-import { ANY_STAFF, type Actor, type CasesFor, nothing, type World } from '../../../testing/access-world';
+import { type Actor, ANY_STAFF, type CasesFor, nothing, type World } from '../../../testing/access-world';
 import { startThreadAs } from '../../messages/testing/threads';
 
 /** Has a new client of the actor's own firm write in. */

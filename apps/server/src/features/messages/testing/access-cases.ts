@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { messageRoutes } from '@portal/contract';
 import { type ApiClient, samplePdf } from '../../../testing';
-import { type Actor, type CasesFor, ENTITY_VIEWERS, nothing, OWN_STAFF, SIGNED_IN, type World } from '../../../testing/access-world';
+import {
+  type Actor,
+  type CasesFor,
+  ENTITY_VIEWERS,
+  nothing,
+  OWN_STAFF,
+  SIGNED_IN,
+  type World,
+} from '../../../testing/access-world';
 import { postAs, postFileAs, startThreadAs } from './threads';
 
 function apiOf({ portal, actors }: World, actor: Actor): ApiClient {
@@ -21,7 +29,9 @@ async function startOwnThread(world: World, actor: Actor): Promise<void> {
 
 const ofThread = async (world: World) => ({ params: await newThread(world) });
 const ofNewPost = async (world: World) => ({ params: { ...(await newThread(world)), postId: randomUUID() } });
-const ofMember = async (world: World) => ({ params: { ...(await newThread(world)), userId: world.linked.id } });
+const ofMember = async (world: World) => ({
+  params: { ...(await newThread(world)), userId: world.linked.id },
+});
 
 export const messageCases: CasesFor<typeof messageRoutes> = {
   listThreads: {
@@ -41,14 +51,21 @@ export const messageCases: CasesFor<typeof messageRoutes> = {
       body: { entityId: entity.id, subject: 'A question', text: 'Hello', memberIds: [linked.id] },
     }),
   },
-  listPosts: { rightful: ENTITY_VIEWERS, input: async (world) => ({ ...(await ofThread(world)), query: {} }) },
+  listPosts: {
+    rightful: ENTITY_VIEWERS,
+    input: async (world) => ({ ...(await ofThread(world)), query: {} }),
+  },
   sendPost: {
     rightful: ENTITY_VIEWERS,
     input: async (world) => ({ ...(await ofNewPost(world)), body: { text: 'Hello' } }),
   },
   sendPostFile: {
     rightful: ENTITY_VIEWERS,
-    input: async (world) => ({ ...(await ofNewPost(world)), query: { name: 'Receipt' }, body: samplePdf('Made up') }),
+    input: async (world) => ({
+      ...(await ofNewPost(world)),
+      query: { name: 'Receipt' },
+      body: samplePdf('Made up'),
+    }),
   },
   getPostFile: {
     rightful: ENTITY_VIEWERS,

@@ -11,14 +11,22 @@ export async function startThreadAs(
   return params;
 }
 
-export function postAs(api: ApiClient, thread: { threadId: string }, text: string, isNote = false): Promise<ThreadPost> {
+export function postAs(
+  api: ApiClient,
+  thread: { threadId: string },
+  text: string,
+  isNote = false,
+): Promise<ThreadPost> {
   return api.call('sendPost', { params: { ...thread, postId: randomUUID() }, body: { text, isNote } });
 }
 
 export function postFileAs(
   api: ApiClient,
   thread: { threadId: string },
-  { body = samplePdf('Made-up attachment'), ...query }: Partial<InputOf<'sendPostFile'>['query']> & { body?: Uint8Array } = {},
+  {
+    body = samplePdf('Made-up attachment'),
+    ...query
+  }: Partial<InputOf<'sendPostFile'>['query']> & { body?: Uint8Array } = {},
 ): Promise<ThreadPost> {
   const params = { ...thread, postId: randomUUID() };
   return api.call('sendPostFile', { params, query: { name: 'Attachment.pdf', ...query }, body });

@@ -5,6 +5,7 @@ import { wordIdDecided, wordIdSubmitted } from './id-checks';
 import { wordAnswer, wordLetter } from './letters';
 import { wordInvoice, wordPayment } from './money';
 import { wordReminder } from './reminder';
+import { wordThreads } from './threads';
 import type { Reading, Worded } from './wording';
 
 export type { Wording } from './wording';
@@ -17,6 +18,8 @@ export function putIntoWords(reading: Reading, news: News): Worded {
       return wordReports(reading, news);
     case 'uploads':
       return wordUploads(reading, news);
+    case 'threads':
+      return wordThreads(reading, news);
     case 'booking':
       return wordBooking(reading, news);
     case 'invoice':

@@ -19,12 +19,16 @@ export async function wordThreads(reading: Reading, news: { entityId: string; id
   const [first] = unread;
   if (!first) return null;
   const count = unread.reduce((sum, { unreadCount }) => sum + unreadCount, 0);
-  const tally = counted(count, 'new message') + (isStaff(reader.role) ? ` about ${entity.name}` : forWhom(entity));
+  const tally =
+    counted(count, 'new message') + (isStaff(reader.role) ? ` about ${entity.name}` : forWhom(entity));
   const list = isStaff(reader.role) ? '/staff/messages' : '/messages';
   return {
     subject: tally,
     push: `You have ${tally}.`,
-    paragraphs: [`You have ${tally}.`, 'Messages are kept private in the portal, so please read and reply there.'],
+    paragraphs: [
+      `You have ${tally}.`,
+      'Messages are kept private in the portal, so please read and reply there.',
+    ],
     action: count === 1 ? 'Read it' : 'Read them',
     path: unread.length === 1 ? `${list}/${first.threadId}` : list,
   };
