@@ -1,0 +1,1 @@
+export { ThreadDetail as default } from '@/features/messages/routes';
