@@ -4,7 +4,7 @@ import { scanNote } from '@/platform/scan-note';
 import { vault } from '@/platform/vault';
 import { api, tagsChanged } from './api';
 import { deviceCache } from './device-cache';
-import { isUpload } from './outbox/entry';
+import { isUpload, laneOf } from './outbox/entry';
 import { entryStore } from './outbox/entry-store';
 import { type Outbox, openOutbox } from './outbox/outbox';
 import { entriesChanged, progressChanged } from './outbox/slice';
@@ -45,8 +45,8 @@ export function openDeviceData(userId: string, store: Store<AppState>, session: 
       if (error?.code === 'unreachable') askOnceToKeep();
       if (error && error.code !== 'stale') return;
       dispatch(api.util.invalidateTags(tagsChanged(isUpload(entry) ? 'uploadContent' : entry.name)));
-      // An upload keeps its row until the list has the document to put in its place.
-      if (isUpload(entry)) await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+      // An upload or a message keeps its row until the list has the record to put in its place.
+      if (laneOf(entry) !== 'changes') await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     },
   });
 

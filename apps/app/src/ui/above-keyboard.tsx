@@ -7,7 +7,11 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
   // KeyboardAvoidingView knows only its place in its parent, and banners above it come and go.
   const [top, setTop] = useState(0);
   return (
-    <View ref={frame} style={styles.fill} onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}>
+    <View
+      ref={frame}
+      style={styles.fill}
+      onLayout={() => frame.current?.measureInWindow((_x, y) => setTop(y))}
+    >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         {children}
       </KeyboardAvoidingView>

@@ -21,7 +21,14 @@ export function Count({ count, label, id, isOnBrand, style }: CountProps): React
   const backgroundColor = isOnBrand ? colours.onBrand : colours.accent;
   return (
     <View id={id} accessible role="img" aria-label={label} style={[styles.pill, { backgroundColor }, style]}>
-      <Text size="caption" strong figure centred colour={isOnBrand ? 'brand' : 'onAccent'} maxFontSizeMultiplier={1.4}>
+      <Text
+        size="caption"
+        strong
+        figure
+        centred
+        colour={isOnBrand ? 'brand' : 'onAccent'}
+        maxFontSizeMultiplier={1.4}
+      >
         {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
       </Text>
     </View>

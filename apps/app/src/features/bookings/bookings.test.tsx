@@ -4,6 +4,7 @@ import {
   bringToFront,
   cacheHolds,
   goOffline,
+  openFromMore,
   portal,
   realFetch,
   restartApp,
@@ -47,7 +48,7 @@ async function bookElsewhere(client, slot) {
 test('check 6: the second to confirm sees "Slot no longer available", keeps the topic, and books another', async () => {
   const { client, slots } = await clientWithAccountant();
   await signIn(client.email);
-  await tap('Consultations', 'link');
+  await openFromMore('Consultations');
   await tap('Book a consultation', 'link');
   await tap((await screen.findAllByRole('button', { name: /, 30 min$/ }))[0].props.accessibilityLabel);
   await type('Topic', 'Dividends');
@@ -79,7 +80,7 @@ test('check 7: Join is off 30 minutes before the start and on at 9, and the list
   const { client, slots } = await clientWithAccountant();
   await bookElsewhere(client, slots[0]);
   await signIn(client.email);
-  await tap('Consultations', 'link');
+  await openFromMore('Consultations');
   await screen.findByText(/^Join opens today at/);
   expect(screen.getByRole('button', { name: 'Join' })).toBeDisabled();
 
@@ -90,7 +91,7 @@ test('check 7: Join is off 30 minutes before the start and on at 9, and the list
   await cacheHolds(client.id, 'From another device');
   goOffline();
   restartApp();
-  await tap('Consultations', 'link');
+  await openFromMore('Consultations');
   await tap(/From another device/, 'link');
   expect(await screen.findByText('Personal tax')).toBeOnTheScreen();
 });
@@ -98,7 +99,7 @@ test('check 7: Join is off 30 minutes before the start and on at 9, and the list
 test('staff publish a day’s hours for the whole working week', async () => {
   const accountant = await portal.run('addStaff');
   await signIn(accountant.email);
-  await tap('Consultations', 'link');
+  await openFromMore('Consultations');
   await tap('Availability', 'link');
   await tap(/^Monday/);
   await tap('60-minute slots', 'radio');

@@ -11,6 +11,7 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { useWidth } from '@/ui/theme';
 import { TwoColumns } from '@/ui/two-columns';
 import { EndEngagement, EndedEngagement } from '../leavers/engagement';
+import { ThreadsSection } from '../messages/threads-section';
 import { MarkDone } from '../obligations/mark-done';
 import { AddObligation } from '../obligations/obligation-forms';
 import { TaskLists } from '../obligations/task-lists';
@@ -115,6 +116,7 @@ export function StaffEntityScreen(): ReactNode {
                   >
                     <EntityFacts entity={data} />
                   </Section>
+                  <ThreadsSection entityId={entityId} />
                   <EntityClients entity={data} />
                   <EntityAccountant entity={data} />
                   <EndEngagement entity={data} />

@@ -34,7 +34,10 @@ function useDismissal(): { goneIds: ReadonlySet<string>; dismiss(items: InboxIte
     const what = items.length === 1 ? `“${items[0]?.title}”` : `${items.length} items`;
     setGoneIds((before) => new Set([...before, ...ids]));
     run(() =>
-      send({ body: { ids } }, { entityId: null, label: `Mark ${what} as done`, done: 'Marked as done' }).catch((error: unknown) => {
+      send(
+        { body: { ids } },
+        { entityId: null, label: `Mark ${what} as done`, done: 'Marked as done' },
+      ).catch((error: unknown) => {
         setGoneIds((before) => new Set([...before].filter((id) => !ids.includes(id))));
         throw error;
       }),
@@ -51,7 +54,8 @@ export function InboxScreen(): ReactNode {
   const list = useList('listInbox', { query: { view, kind: kind === 'all' ? undefined : kind } });
   const { goneIds, dismiss } = useDismissal();
   const items = list.data?.filter(({ id }) => !goneIds.has(id));
-  const clearable = items?.filter((item) => mayDismissFromInbox(item.kind)).slice(0, MAX_DISMISSED_AT_ONCE) ?? [];
+  const clearable =
+    items?.filter((item) => mayDismissFromInbox(item.kind)).slice(0, MAX_DISMISSED_AT_ONCE) ?? [];
   const views = [
     { value: 'mine', label: 'Mine', count: counts?.mine },
     { value: 'everyone', label: 'Everyone’s', count: counts?.everyone },
@@ -67,7 +71,15 @@ export function InboxScreen(): ReactNode {
   return (
     <Screen
       title="Inbox"
-      actions={clearable.length > 1 && <Button icon="check" label={`Mark ${clearable.length} as done`} onPress={() => setClearing(clearable)} />}
+      actions={
+        clearable.length > 1 && (
+          <Button
+            icon="check"
+            label={`Mark ${clearable.length} as done`}
+            onPress={() => setClearing(clearable)}
+          />
+        )
+      }
       maxWidth={960}
       hasOwnScroll
     >

@@ -26,10 +26,13 @@ const KINDS = [
 const clientForm = newThread
   .pick({ subject: true, text: true })
   .extend({ kind: z.enum(['message', 'note']), isChosen: z.record(z.string(), z.boolean().optional()) });
-const staffForm = clientForm.refine(({ kind, isChosen }) => kind === 'note' || Object.values(isChosen).some(Boolean), {
-  path: ['kind'],
-  error: 'Choose at least one client to write to.',
-});
+const staffForm = clientForm.refine(
+  ({ kind, isChosen }) => kind === 'note' || Object.values(isChosen).some(Boolean),
+  {
+    path: ['kind'],
+    error: 'Choose at least one client to write to.',
+  },
+);
 
 interface NewThreadProps {
   entity: Addressee;
@@ -56,8 +59,19 @@ export function NewThreadSheet({ entity, obligation, onClose }: NewThreadProps):
       const isInternal = kind === 'note';
       const chosen = others.filter(({ id }) => !isInternal && isChosen[id]);
       const threadId = await start(
-        { entityId: entity.id, obligationId: obligation?.id, subject, text, isInternal, memberIds: chosen.map(({ id }) => id) },
-        { entityName: entity.name, entityKind: entity.kind, members: chosen.map(({ id, name }) => ({ id, name, isStaff: false })) },
+        {
+          entityId: entity.id,
+          obligationId: obligation?.id,
+          subject,
+          text,
+          isInternal,
+          memberIds: chosen.map(({ id }) => id),
+        },
+        {
+          entityName: entity.name,
+          entityKind: entity.kind,
+          members: chosen.map(({ id, name }) => ({ id, name, isStaff: false })),
+        },
       );
       onClose();
       (isBesideAnother ? router.replace : router.navigate)(`${threadsPath(role)}/${threadId}`);
@@ -66,12 +80,25 @@ export function NewThreadSheet({ entity, obligation, onClose }: NewThreadProps):
   const isNote = useWatch({ control: form.control, name: 'kind' }) === 'note';
 
   return (
-    <FormSheet title={isNote ? 'New internal note' : 'New message'} form={form} submitLabel={isNote ? 'Add note' : 'Send'} onClose={onClose}>
+    <FormSheet
+      title={isNote ? 'New internal note' : 'New message'}
+      form={form}
+      submitLabel={isNote ? 'Add note' : 'Send'}
+      onClose={onClose}
+    >
       <Text size="small" colour="muted">
-        {isForStaff ? `About ${entity.name}` : `To ${entity.accountant?.name ?? 'your accountant'}, about ${ownName(entity)}`}
+        {isForStaff
+          ? `About ${entity.name}`
+          : `To ${entity.accountant?.name ?? 'your accountant'}, about ${ownName(entity)}`}
       </Text>
       {isForStaff && (
-        <ChoiceField form={form} name="kind" label="Kind" options={KINDS} hint={isNote ? 'No client can ever see this thread.' : undefined} />
+        <ChoiceField
+          form={form}
+          name="kind"
+          label="Kind"
+          options={KINDS}
+          hint={isNote ? 'No client can ever see this thread.' : undefined}
+        />
       )}
       {!isNote && others.length > 0 && (
         <Field label={isForStaff ? 'To' : 'Also include'} hint="Anyone you leave out cannot see this thread.">
@@ -83,7 +110,13 @@ export function NewThreadSheet({ entity, obligation, onClose }: NewThreadProps):
         </Field>
       )}
       <TextField form={form} name="subject" label="Subject" />
-      <TextField form={form} name="text" label={isNote ? 'Note' : 'Message'} kind="paragraph" hint="You can attach files once it is sent." />
+      <TextField
+        form={form}
+        name="text"
+        label={isNote ? 'Note' : 'Message'}
+        kind="paragraph"
+        hint="You can attach files once it is sent."
+      />
     </FormSheet>
   );
 }

@@ -5,7 +5,13 @@ import { ThreadScreen } from './thread/thread-screen';
 import { ThreadsScreen } from './threads-screen';
 
 export function MessagesLayout(): ReactNode {
-  return <ListBesideDetail list={<ThreadsScreen />} isDetailOpen={usePathname().includes('/messages/')} isDetailLarge />;
+  return (
+    <ListBesideDetail
+      list={<ThreadsScreen />}
+      isDetailOpen={usePathname().includes('/messages/')}
+      isDetailLarge
+    />
+  );
 }
 
 export function ThreadList(): ReactNode {

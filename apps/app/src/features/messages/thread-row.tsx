@@ -39,7 +39,13 @@ export function ThreadRow({ thread, namesEntity, isCurrent, replace }: ThreadRow
           <Text strong numberOfLines={1}>
             {subject}
           </Text>
-          <Text size="caption" figure strong={isUnread} colour={isUnread ? 'accent' : 'muted'} style={styles.whole}>
+          <Text
+            size="caption"
+            figure
+            strong={isUnread}
+            colour={isUnread ? 'accent' : 'muted'}
+            style={styles.whole}
+          >
             {isWaiting ? 'Not sent yet' : briefMoment(last.at, londonDate(new Date()))}
           </Text>
         </Row>

@@ -24,7 +24,12 @@ function Threads({ only, empty }: { only?: 'mine' | 'unread'; empty: ReactNode }
   return (
     <LongList list={useThreads({ only })} empty={empty} searchKey={only ?? 'all'}>
       {(thread) => (
-        <ThreadRow thread={thread} namesEntity isCurrent={path.endsWith(thread.id)} replace={path.includes('/messages/')} />
+        <ThreadRow
+          thread={thread}
+          namesEntity
+          isCurrent={path.endsWith(thread.id)}
+          replace={path.includes('/messages/')}
+        />
       )}
     </LongList>
   );
@@ -40,7 +45,11 @@ function ClientThreads(): ReactNode {
   const mayWrite = entity && !entity.endedOn;
   const write = (): void => setIsWriting(true);
   const empty = (
-    <EmptyState icon="message" title="No messages yet" message="A quick question needs no meeting. Ask here, and we will tell you when there is an answer.">
+    <EmptyState
+      icon="message"
+      title="No messages yet"
+      message="A quick question needs no meeting. Ask here, and we will tell you when there is an answer."
+    >
       {mayWrite && <Button label="Ask a question" onPress={write} />}
     </EmptyState>
   );
@@ -58,16 +67,36 @@ function StaffThreads(): ReactNode {
   const [entity, setEntity] = useState<Addressee>();
   const empty =
     view === 'unread' ? (
-      <EmptyState icon="done" tone="good" title="Nothing unread" message="You have read every thread that you are in." />
+      <EmptyState
+        icon="done"
+        tone="good"
+        title="Nothing unread"
+        message="You have read every thread that you are in."
+      />
     ) : (
-      <EmptyState icon="message" title="No messages yet" message="Choose New to write to a client, or to leave a note for colleagues." />
+      <EmptyState
+        icon="message"
+        title="No messages yet"
+        message="Choose New to write to a client, or to leave a note for colleagues."
+      />
     );
   return (
-    <Screen title="Messages" actions={<NewButton onPress={() => setIsPicking(true)} />} maxWidth={880} hasOwnScroll>
+    <Screen
+      title="Messages"
+      actions={<NewButton onPress={() => setIsPicking(true)} />}
+      maxWidth={880}
+      hasOwnScroll
+    >
       <Tabs label="Whose threads" options={VIEWS} value={view} onChange={setView} />
       <Threads only={view === 'all' ? undefined : view} empty={empty} />
       {isPicking && (
-        <BusinessPicker title="Which client?" withPersonal exceptIds={[]} onPick={setEntity} onClose={() => setIsPicking(false)} />
+        <BusinessPicker
+          title="Which client?"
+          withPersonal
+          exceptIds={[]}
+          onPick={setEntity}
+          onClose={() => setIsPicking(false)}
+        />
       )}
       {entity && <NewThreadSheet entity={entity} onClose={() => setEntity(undefined)} />}
     </Screen>

@@ -25,8 +25,19 @@ function standInOf(entry: Entry): StandIn | undefined {
   return entry.standIn as StandIn | undefined;
 }
 
-function ownPost(id: string, authorId: string, content: Pick<ThreadPost, 'text' | 'file' | 'isNote'>): ThreadPost {
-  return { ...content, id, authorId, authorName: 'You', isRemoved: false, createdAt: new Date().toISOString() };
+function ownPost(
+  id: string,
+  authorId: string,
+  content: Pick<ThreadPost, 'text' | 'file' | 'isNote'>,
+): ThreadPost {
+  return {
+    ...content,
+    id,
+    authorId,
+    authorName: 'You',
+    isRemoved: false,
+    createdAt: new Date().toISOString(),
+  };
 }
 
 /** What waits in the outbox for one thread, newest first. */
@@ -89,12 +100,36 @@ export function useStartThread(
     const id = randomUuid();
     const { entityId, obligationId = null, subject, text, isInternal } = body;
     const post = ownPost(id, authorId, { text, file: null, isNote: isInternal });
-    const last = { authorId, authorName: 'You', isNote: isInternal, preview: postPreview(post), at: post.createdAt };
-    const thread = { ...known, id, entityId, obligationId, subject, isInternal, isClosed: false, unreadCount: 0, last };
+    const last = {
+      authorId,
+      authorName: 'You',
+      isNote: isInternal,
+      preview: postPreview(post),
+      at: post.createdAt,
+    };
+    const thread = {
+      ...known,
+      id,
+      entityId,
+      obligationId,
+      subject,
+      isInternal,
+      isClosed: false,
+      unreadCount: 0,
+      last,
+    };
     const standIn: StandIn = { post, thread };
     const input = { params: { threadId: id }, body };
     const result = await outbox
-      .change({ id, name: 'startThread', input, label: `New message “${subject}”`, entityId, recordId: id, standIn })
+      .change({
+        id,
+        name: 'startThread',
+        input,
+        label: `New message “${subject}”`,
+        entityId,
+        recordId: id,
+        standIn,
+      })
       .catch(noRoom);
     if (result?.error) throw result.error;
     return id;

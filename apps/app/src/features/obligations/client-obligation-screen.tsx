@@ -7,6 +7,7 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { Attachments } from '../documents/attachments';
 import { ObligationApprovals } from '../letters/approvals';
+import { ThreadsSection } from '../messages/threads-section';
 import { ObligationRequest } from '../requests/obligation-request';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useFollowEntity } from '../switcher/follow-entity';
@@ -40,10 +41,11 @@ export function ClientObligationScreen(): ReactNode {
             <ObligationFacts obligation={data} today={data.today}>
               <Attachments obligation={data} />
             </ObligationFacts>
+            <ThreadsSection entityId={data.entityId} obligation={data} />
             {data.status !== 'done' && (
               <Text size="small" colour="muted" selectable>
                 {entity?.accountant
-                  ? `${entity.accountant.name} will mark this as done. If you have a question, write to ${entity.accountant.email}.`
+                  ? `${entity.accountant.name} will mark this as done.`
                   : 'Your accountant will mark this as done.'}
               </Text>
             )}

@@ -12,6 +12,7 @@ import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Attachments } from '../documents/attachments';
 import { ObligationApprovals } from '../letters/approvals';
+import { ThreadsSection } from '../messages/threads-section';
 import { ObligationRequest } from '../requests/obligation-request';
 import { ProofOfChasing } from '../requests/review/proof-of-chasing';
 import { about } from './about';
@@ -83,6 +84,7 @@ export function StaffObligationScreen(): ReactNode {
             <ObligationFacts obligation={data} today={data.today} isForStaff>
               <Attachments obligation={data} />
             </ObligationFacts>
+            <ThreadsSection entityId={data.entityId} obligation={data} />
             <ProofOfChasing obligationId={data.id} subject={`${entity?.name ?? ''} - ${taskName(data)}`} />
           </>
         )}

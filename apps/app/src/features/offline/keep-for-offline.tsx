@@ -4,6 +4,7 @@ import { entitiesConfirmed } from '@/state/saved-slice';
 import { useAppDispatch } from '@/state/store';
 import { KeepBookings } from '../bookings/keep-bookings';
 import { KeepInvoices } from '../invoices/keep-invoices';
+import { KeepThreads } from '../messages/keep-threads';
 import { useCurrentEntity } from '../switcher/current-entity';
 
 /** Enough for nearly everyone, without a burst of requests for a client with fifty companies. */
@@ -36,6 +37,7 @@ export function KeepForOffline(): ReactNode {
   return (
     <>
       <KeepBookings />
+      <KeepThreads />
       {kept.map(({ id }) => (
         <KeepEntity key={id} entityId={id} />
       ))}

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { refetchEverything } from '@/state/api';
-import { type Entry, isUpload } from '@/state/outbox/entry';
+import { type Entry, laneOf } from '@/state/outbox/entry';
 import { useAppDispatch, useAppSelector, useOutbox } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -13,11 +13,11 @@ import { UnsentRow } from './unsent-row';
 
 const RETRY_EVERY_MS = 15_000;
 
-/** Uploads under way have rows of their own, so online only a refusal or a delayed change needs a word. */
+/** Uploads and messages under way have rows of their own, so online only a refusal or a delayed change needs a word. */
 function unsentWords(entries: readonly Entry[], isReachable: boolean): string | null {
   const failed = entries.filter((entry) => entry.refusal).length;
   if (failed > 0) return `${failed} could not be sent.`;
-  const waiting = entries.filter((entry) => !isReachable || !isUpload(entry)).length;
+  const waiting = entries.filter((entry) => !isReachable || laneOf(entry) === 'changes').length;
   return waiting > 0 ? `${waiting} waiting to be sent.` : null;
 }
 

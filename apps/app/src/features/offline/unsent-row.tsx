@@ -1,7 +1,7 @@
 import { fileNameFor, formatSize } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { saveFile } from '@/platform/save-file';
-import { type Entry, isUpload } from '@/state/outbox/entry';
+import type { Entry } from '@/state/outbox/entry';
 import { useAppSelector, useOutbox } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Badge } from '@/ui/badge';
@@ -36,7 +36,7 @@ function Refusal({ entry, message }: { entry: Entry; message: string }): ReactNo
           isBusy={isBusy}
           onPress={() => run(() => outbox.retry(entry))}
         />
-        {isUpload(entry) && <Button kind="plain" label="Save a copy" onPress={() => run(saveCopy)} />}
+        {entry.file && <Button kind="plain" label="Save a copy" onPress={() => run(saveCopy)} />}
       </Row>
     </>
   );

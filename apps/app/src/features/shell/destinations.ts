@@ -5,10 +5,10 @@ export interface Destination {
   route: string;
   href: string;
   label: string;
-  /** For the tab bar of a phone too narrow for `label`. */
-  shortLabel?: string;
   icon: IconName;
   isAdminOnly?: boolean;
+  /** What it shows a count of. */
+  counts?: 'messages' | 'inbox';
 }
 
 /** A sidebar lists them all. A phone has `tabs` and "More", whose screen lists the `others`. */
@@ -21,18 +21,20 @@ export interface Destinations {
 const CONSULTATIONS = {
   route: 'consultations',
   label: 'Consultations',
-  shortLabel: 'Calls',
   icon: 'video',
 } as const;
+
+const MESSAGES = { route: 'messages', label: 'Messages', icon: 'message', counts: 'messages' } as const;
 
 export const CLIENT_DESTINATIONS: Destinations = {
   tabs: [
     { route: '(due)', href: '/dashboard', label: 'Dashboard', icon: 'dashboard' },
     { route: 'documents', href: '/documents', label: 'Documents', icon: 'file' },
+    { ...MESSAGES, href: '/messages' },
     { route: 'invoices', href: '/invoices', label: 'Invoices', icon: 'invoice' },
-    { ...CONSULTATIONS, href: '/consultations' },
   ],
   others: [
+    { ...CONSULTATIONS, href: '/consultations' },
     { route: 'reports', href: '/reports', label: 'Reports', icon: 'report' },
     { route: 'letters', href: '/letters', label: 'Letters', icon: 'sign' },
     { route: 'id-check', href: '/id-check', label: 'ID check', icon: 'idCard' },
@@ -46,10 +48,12 @@ export const STAFF_DESTINATIONS: Destinations = {
   tabs: [
     { route: '(home)', href: '/staff', label: 'Home', icon: 'home' },
     { route: '(clients)', href: '/staff/clients', label: 'Clients', icon: 'business' },
+    { route: 'inbox', href: '/staff/inbox', label: 'Inbox', icon: 'inbox', counts: 'inbox' },
     { route: 'invoices', href: '/staff/invoices', label: 'Invoices', icon: 'invoice' },
-    { ...CONSULTATIONS, href: '/staff/consultations' },
   ],
   others: [
+    { ...MESSAGES, href: '/staff/messages' },
+    { ...CONSULTATIONS, href: '/staff/consultations' },
     { route: 'id-checks', href: '/staff/id-checks', label: 'ID checks', icon: 'idCard' },
     { route: 'people', href: '/staff/people', label: 'People', icon: 'people' },
     { route: 'checklists', href: '/staff/checklists', label: 'Checklists', icon: 'checklist' },

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRead } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
+import { Count } from '@/ui/count';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Mark } from '@/ui/mark';
@@ -10,8 +11,7 @@ import { Text } from '@/ui/text';
 import { RADIUS, useColours } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { type Destination, type Destinations, openTo } from './destinations';
-
-const NARROW_PHONE = 360;
+import { useWaiting } from './use-waiting';
 
 interface NavigationProps {
   destinations: Destinations;
@@ -22,6 +22,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
   const firmName = useRead('getPortal', {}).data?.firmName;
   const me = useRead('getMe', {}).data;
   const backgroundColor = useColours().brand;
+  const waitingAt = useWaiting();
   const links = openTo([...destinations.tabs, ...destinations.others], useIsAdmin());
   return (
     <Column role="navigation" aria-label="Main" gap={4} style={[styles.sidebar, { backgroundColor }]}>
@@ -31,12 +32,15 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
           {firmName}
         </Text>
       </Row>
-      {links.map(({ route, href, label, icon }) => {
+      {links.map((destination) => {
+        const { route, href, label, icon } = destination;
+        const { link, count } = waitingAt(destination);
         const isCurrent = route === currentRoute;
         const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
         return (
           <Touchable
             key={route}
+            {...link}
             href={href}
             aria-current={isCurrent ? 'page' : undefined}
             ground={isCurrent ? 'brandRaised' : undefined}
@@ -47,6 +51,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
             <Text size="small" strong colour={colour}>
               {label}
             </Text>
+            <Count {...count} isOnBrand style={styles.sidebarCount} />
           </Touchable>
         );
       })}
@@ -64,8 +69,15 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
 
 export function BottomTabs({ destinations, currentRoute }: NavigationProps): ReactNode {
   const colours = useColours();
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
-  const more: Destination = { route: 'more', href: destinations.moreHref, label: 'More', icon: 'more' };
+  const waitingAt = useWaiting();
+  const counts = destinations.others.find((other) => other.counts)?.counts;
+  const more: Destination = {
+    route: 'more',
+    href: destinations.moreHref,
+    label: 'More',
+    icon: 'more',
+    counts,
+  };
   const currentTab = destinations.others.some(({ route }) => route === currentRoute)
     ? more.route
     : currentRoute;
@@ -76,12 +88,15 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
   };
   return (
     <Row role="navigation" aria-label="Main" gap={0} style={[styles.tabs, bar]}>
-      {[...destinations.tabs, more].map(({ route, href, label, shortLabel = label, icon }) => {
+      {[...destinations.tabs, more].map((destination) => {
+        const { route, href, label, icon } = destination;
+        const { link, count } = waitingAt(destination);
         const isCurrent = route === currentTab;
         const colour = isCurrent ? 'accent' : 'muted';
         return (
           <Touchable
             key={route}
+            {...link}
             href={href}
             aria-current={isCurrent ? 'page' : undefined}
             hoverGround="surface"
@@ -89,9 +104,10 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
           >
             <Column style={[styles.pill, isCurrent && { backgroundColor: colours.accentWash }]}>
               <Icon name={icon} colour={colour} />
+              <Count {...count} style={styles.tabCount} />
             </Column>
             <Text size="caption" strong={isCurrent} colour={colour} maxFontSizeMultiplier={1.4}>
-              {isNarrow ? shortLabel : label}
+              {label}
             </Text>
           </Touchable>
         );
@@ -110,6 +126,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADIUS.control,
   },
+  sidebarCount: { marginLeft: 'auto' },
+  tabCount: { position: 'absolute', top: -4, left: 28 },
   tabs: { borderTopWidth: 1 },
   // Sized by its label, so that five fit across a 320 px screen.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 4, gap: 2 },

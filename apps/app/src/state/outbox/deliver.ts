@@ -38,6 +38,16 @@ export async function deliverUpload(
   );
 }
 
+/** For a route that takes a file in one step. */
+export async function deliverFile(
+  session: Session,
+  { name, input }: Entry,
+  { bytes, ...upload }: Omit<Upload, 'bytes'> & { bytes: Uint8Array | null },
+): Promise<Result<unknown>> {
+  if (!bytes) return { error: FILE_LOST };
+  return session.call(name, input as InputOf<RouteName>, { upload: { ...upload, bytes } });
+}
+
 /** The record that an edit is for, as it now stands. It is read from the path that the edit goes to. */
 export function fetchEdited(session: Session, { name, input }: Entry): Promise<Result<unknown>> {
   const isItsRead = (other: Route): boolean => other.method === 'GET' && other.path === routes[name].path;

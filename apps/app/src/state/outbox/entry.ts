@@ -19,6 +19,8 @@ export interface Entry extends Call {
   /** How often an upload's bytes have set off. After the first time, they may have arrived. */
   startCount?: number;
   refusal?: ApiError;
+  /** What its own screen shows in place of the record until the server has it. */
+  standIn?: object;
 }
 
 export type UploadEntry = Entry & {
@@ -28,7 +30,13 @@ export type UploadEntry = Entry & {
 };
 
 export function isUpload(entry: Entry): entry is UploadEntry {
-  return entry.file !== undefined;
+  return entry.name === 'createDocument';
+}
+
+/** A message's file keeps its place among the words around it, so messages have a lane of their own. */
+export function laneOf({ name }: Pick<Entry, 'name'>): 'changes' | 'files' | 'messages' {
+  if (name === 'createDocument') return 'files';
+  return ['startThread', 'sendPost', 'sendPostFile'].includes(name) ? 'messages' : 'changes';
 }
 
 export function versionIn(value: unknown): number | undefined {
@@ -49,15 +57,16 @@ export function nextToSend(entries: readonly Entry[]): Entry | undefined {
   return ready.sort((one, other) => (one.startCount ?? 0) - (other.startCount ?? 0))[0];
 }
 
-/** Takes back a discarded upload that may have arrived. */
-export function removalOf({ id, label, entityId }: Entry): Omit<Entry, 'order'> {
-  const input = { params: { documentId: id } };
-  return {
-    id: randomUuid(),
-    name: 'removeDocument',
-    input,
-    label: `Take back ${label}`,
-    entityId,
-    recordId: id,
-  };
+/** Takes back a discarded file. Null if it cannot have arrived. */
+export function removalOf({
+  id,
+  name,
+  input,
+  label,
+  entityId,
+  startCount,
+}: Entry): Omit<Entry, 'order'> | null {
+  const removal = { id: randomUuid(), label: `Take back ${label}`, entityId, recordId: id };
+  if (name === 'sendPostFile') return { ...removal, name: 'removePost', input: { params: input.params } };
+  return startCount ? { ...removal, name: 'removeDocument', input: { params: { documentId: id } } } : null;
 }

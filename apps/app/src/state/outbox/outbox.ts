@@ -1,10 +1,10 @@
 import { otherTabs } from '@/platform/other-tabs';
 import type { Session } from '../session';
 import type { ApiError, Result } from '../transport';
-import { deliverChange, deliverUpload, fetchEdited, isPassing } from './deliver';
-import { type Entry, isUpload, nextToSend, removalOf, versionIn, withVersion } from './entry';
+import { deliverChange, deliverFile, deliverUpload, fetchEdited, isPassing } from './deliver';
+import { type Entry, isUpload, laneOf, nextToSend, removalOf, versionIn, withVersion } from './entry';
 import type { EntryStore } from './entry-store';
-import { createLane } from './lane';
+import { createLane, type Lane } from './lane';
 import type { Progress } from './slice';
 
 /** How long a form waits for the server's answer before it is told that its change is queued. */
@@ -17,8 +17,8 @@ type NewEntry = Omit<Entry, 'order'>;
 export interface Outbox {
   /** Stores a change and tries it at once. Null means that it is queued. A prompt refusal is not kept. */
   change(entry: NewEntry): Promise<Result<unknown> | null>;
-  /** Resolves once the file is safe on the device. */
-  upload(entry: NewEntry, bytes: Uint8Array): Promise<void>;
+  /** Resolves once the entry, and any file, is safe on the device. */
+  queue(entry: NewEntry, bytes?: Uint8Array): Promise<void>;
   /** Tries a refused entry again. An edit that was stale goes on top of the record as it now stands. */
   retry(entry: Entry): Promise<void>;
   /** An upload that may have arrived is taken back as well. */
@@ -40,7 +40,7 @@ interface Listener {
 export function openOutbox(session: Session, store: EntryStore, listener: Listener): Outbox {
   const waiters = new Map<string, (result: Result<unknown> | null) => void>();
   const faultCounts = new Map<string, number>();
-  let uploading: { id: string; stop: AbortController } | undefined;
+  const uploading = new Map<string, AbortController>();
   let isClosed = false;
 
   /** A change whose form is still waiting for the answer is not shown as queued. */
@@ -55,20 +55,19 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
   }
 
   async function deliver(entry: Entry): Promise<Result<unknown>> {
-    if (!isUpload(entry)) return deliverChange(session, entry);
+    if (!entry.file) return deliverChange(session, entry);
     const { id } = entry;
     const stop = new AbortController();
-    uploading = { id, stop };
+    uploading.set(id, stop);
     const onProgress = (share: number): void => listener.onProgress({ id, percent: Math.floor(share * 100) });
     function mayStart(): Promise<boolean> {
       entry.startCount = (entry.startCount ?? 0) + 1;
       return store.replace(entry);
     }
-    return deliverUpload(session, entry, await store.fileOf(id), {
-      onProgress,
-      mayStart,
-      signal: stop.signal,
-    });
+    const bytes = await store.fileOf(id);
+    const watch = { onProgress, signal: stop.signal };
+    if (isUpload(entry)) return deliverUpload(session, entry, bytes, { ...watch, mayStart });
+    return deliverFile(session, entry, { ...watch, bytes, mime: entry.file.mime });
   }
 
   /** Later edits of a record were made on top of this one, so they move to the record's new version with it. */
@@ -89,14 +88,15 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     return error.code === 'internal' && faultCount <= FAULTS_BORNE;
   }
 
-  async function sendNext(isInLane: (entry: Entry) => boolean): Promise<'more' | 'idle' | 'wait'> {
-    const entry = nextToSend((await store.list()).filter(isInLane));
+  async function sendNext(lane: keyof typeof lanes): Promise<'more' | 'idle' | 'wait'> {
+    const entry = nextToSend((await store.list()).filter((other) => laneOf(other) === lane));
     if (!entry || isClosed) return 'idle';
     const result = await deliver(entry);
-    const wasDiscarded = uploading?.id === entry.id && uploading.stop.signal.aborted;
+    const wasDiscarded = uploading.get(entry.id)?.signal.aborted;
+    uploading.delete(entry.id);
     if (isClosed) return 'idle';
     if (!wasDiscarded) await listener.onOutcome(entry, result);
-    if (isUpload(entry)) listener.onProgress(null);
+    if (entry.file) listener.onProgress(null);
     if (wasDiscarded) return 'more';
     const waiter = waiters.get(entry.id);
     if (result.error && (isPassing(result.error) || (!waiter && isWorthAnotherTry(entry, result.error))))
@@ -112,14 +112,16 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     return 'more';
   }
 
-  const changes = createLane('changes', () => sendNext((entry) => !isUpload(entry)));
-  const files = createLane('files', () => sendNext(isUpload));
+  const lanes: Record<ReturnType<typeof laneOf>, Lane> = {
+    changes: createLane('changes', () => sendNext('changes')),
+    files: createLane('files', () => sendNext('files')),
+    messages: createLane('messages', () => sendNext('messages')),
+  };
 
   function send(): void {
     // A locked keychain is tried again by the lanes.
     show().catch(() => undefined);
-    changes.run();
-    files.run();
+    for (const lane of Object.values(lanes)) lane.run();
   }
 
   const stopListening = otherTabs.listen(show);
@@ -129,7 +131,7 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
       const answer = new Promise<Result<unknown> | null>((resolve) => waiters.set(entry.id, resolve));
       await store.add(entry);
       const patience = new Promise<void>((resolve) => setTimeout(resolve, PATIENCE_MS));
-      const result = (await Promise.race([answer, changes.run(), patience])) ?? null;
+      const result = (await Promise.race([answer, lanes[laneOf(entry)].run(), patience])) ?? null;
       if (!result) {
         waiters.delete(entry.id);
         await announce();
@@ -137,10 +139,10 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
       return result;
     },
 
-    async upload(entry, bytes) {
+    async queue(entry, bytes) {
       await store.add(entry, bytes);
       await announce();
-      files.run();
+      lanes[laneOf(entry)].run();
     },
 
     async retry(entry) {
@@ -157,8 +159,9 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
 
     async discard(id) {
       const entry = await store.remove(id);
-      if (entry?.startCount) await store.add(removalOf(entry));
-      if (uploading?.id === id) uploading.stop.abort();
+      const removal = entry && removalOf(entry);
+      if (removal) await store.add(removal);
+      uploading.get(id)?.abort();
       await announce();
       send();
     },
@@ -168,9 +171,8 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
 
     close() {
       isClosed = true;
-      uploading?.stop.abort();
-      changes.stop();
-      files.stop();
+      for (const stop of uploading.values()) stop.abort();
+      for (const lane of Object.values(lanes)) lane.stop();
       stopListening();
     },
   };

@@ -18,9 +18,17 @@ export interface Wording {
 }
 
 /** The first of these in a write's path names the record that it is for. */
-const RECORD_PARAMS = ['documentId', 'itemId', 'obligationId', 'invoiceId', 'repeatingInvoiceId', 'userId'];
+const RECORD_PARAMS = [
+  'documentId',
+  'postId',
+  'itemId',
+  'obligationId',
+  'invoiceId',
+  'repeatingInvoiceId',
+  'userId',
+];
 
-function noRoom(): never {
+export function noRoom(): never {
   throw { code: 'internal', message: 'This device could not store it. Free some space and try again.' };
 }
 
@@ -62,7 +70,7 @@ export function useUpload(): (
       file: { mime, sizeBytes: bytes.length },
     };
     return outbox
-      .upload({ ...entry, name: 'createDocument', input: { params: { documentId: id }, body } }, bytes)
+      .queue({ ...entry, name: 'createDocument', input: { params: { documentId: id }, body } }, bytes)
       .catch(noRoom);
   };
 }

@@ -76,7 +76,7 @@ test('dismissing what was seen leaves what has come since, and another firm cann
 
 test('a signature does not hide a refusal, and withdrawing a letter clears it', async () => {
   const { staff, ann, bob, sent } = await signingDesk();
-  const [letter, other] = [await sent([ann, bob]), await sent([bob], { kind: 'report' })];
+  const [letter, other] = [await sent([ann, bob]), await sent([bob], { kind: 'approval' })];
   await bob.decline(letter, 'The fee is wrong');
   await ann.sign(letter);
   await bob.decline(other, 'Not mine');

@@ -13,8 +13,23 @@ import { SectionNote } from '@/ui/section';
 import { Confirm, Sheet } from '@/ui/sheet';
 import { PersonPicker } from '../../people/pickers';
 
-function MemberRow({ member, subtitle, action }: { member: Omit<ThreadMember, 'isStaff'>; subtitle?: string; action?: ReactNode }): ReactNode {
-  return <ListRow title={member.name} subtitle={subtitle} leading={<Avatar name={member.name} isPerson />} action={action} />;
+function MemberRow({
+  member,
+  subtitle,
+  action,
+}: {
+  member: Omit<ThreadMember, 'isStaff'>;
+  subtitle?: string;
+  action?: ReactNode;
+}): ReactNode {
+  return (
+    <ListRow
+      title={member.name}
+      subtitle={subtitle}
+      leading={<Avatar name={member.name} isPerson />}
+      action={action}
+    />
+  );
 }
 
 function StaffMembers({ thread }: { thread: Thread }): ReactNode {
@@ -24,7 +39,8 @@ function StaffMembers({ thread }: { thread: Thread }): ReactNode {
   const { run } = useAction();
   const [isPicking, setIsPicking] = useState(false);
   const [joining, setJoining] = useState<{ id: string; name: string }>();
-  const clients = useRead('getEntity', isInternal || isClosed ? null : { params: { entityId } }).data?.clients ?? [];
+  const clients =
+    useRead('getEntity', isInternal || isClosed ? null : { params: { entityId } }).data?.clients ?? [];
   const memberIds = members.map(({ id }) => id);
   const of = ({ id }: { id: string }) => ({ params: { threadId, userId: id } });
   return (
@@ -34,7 +50,14 @@ function StaffMembers({ thread }: { thread: Thread }): ReactNode {
           key={member.id}
           member={member}
           subtitle={member.isStaff ? 'Staff' : 'Client'}
-          action={<Button kind="plain" label="Take out" fullLabel={`Take out ${member.name}`} onPress={() => run(() => remove(of(member)))} />}
+          action={
+            <Button
+              kind="plain"
+              label="Take out"
+              fullLabel={`Take out ${member.name}`}
+              onPress={() => run(() => remove(of(member)))}
+            />
+          }
         />
       ))}
       {clients
@@ -44,13 +67,32 @@ function StaffMembers({ thread }: { thread: Thread }): ReactNode {
             key={client.id}
             member={client}
             subtitle="Cannot see this thread"
-            action={<Button kind="plain" label="Add" fullLabel={`Add ${client.name}`} onPress={() => setJoining(client)} />}
+            action={
+              <Button
+                kind="plain"
+                label="Add"
+                fullLabel={`Add ${client.name}`}
+                onPress={() => setJoining(client)}
+              />
+            }
           />
         ))}
-      {!isClosed && <ListRow title="Add a colleague" leading={<Icon name="add" colour="accent" />} onPress={() => setIsPicking(true)} />}
+      {!isClosed && (
+        <ListRow
+          title="Add a colleague"
+          leading={<Icon name="add" colour="accent" />}
+          onPress={() => setIsPicking(true)}
+        />
+      )}
       <SectionNote>All staff can read every thread. Those listed here are told of new messages.</SectionNote>
       {isPicking && (
-        <PersonPicker title="Add a colleague" group="staff" exceptIds={memberIds} onPick={(person) => run(() => add(of(person)))} onClose={() => setIsPicking(false)} />
+        <PersonPicker
+          title="Add a colleague"
+          group="staff"
+          exceptIds={memberIds}
+          onPick={(person) => run(() => add(of(person)))}
+          onClose={() => setIsPicking(false)}
+        />
       )}
       {joining && (
         <Confirm
@@ -84,7 +126,9 @@ export function AboutThread({ thread, onClose }: { thread: Thread; onClose(): vo
           {members.map((member) => (
             <MemberRow key={member.id} member={member} />
           ))}
-          <SectionNote>The staff of your accountant’s firm can read it too, and nobody else. Ask them to add someone.</SectionNote>
+          <SectionNote>
+            The staff of your accountant’s firm can read it too, and nobody else. Ask them to add someone.
+          </SectionNote>
         </>
       )}
       {obligationId && link('Open its deadline', `${isForStaff ? '/staff' : ''}/obligations/${obligationId}`)}

@@ -14,11 +14,23 @@ export function AttachButton({ onFiles }: { onFiles(files: LocalFile[]): void })
     run(async () => onFiles(await pick().finally(() => setIsAsking(false))));
   return (
     <>
-      <IconButton label="Attach a file" icon="attach" onPress={pickPhotos ? () => setIsAsking(true) : pickWith(pickFiles)} />
+      <IconButton
+        label="Attach a file"
+        icon="attach"
+        onPress={pickPhotos ? () => setIsAsking(true) : pickWith(pickFiles)}
+      />
       {isAsking && pickPhotos && (
         <Sheet title="Attach" onClose={() => setIsAsking(false)} isFlush>
-          <ListRow title="Photo library" leading={<Icon name="image" colour="accent" />} onPress={pickWith(pickPhotos)} />
-          <ListRow title="Pick PDF or photo" leading={<Icon name="file" colour="accent" />} onPress={pickWith(pickFiles)} />
+          <ListRow
+            title="Photo library"
+            leading={<Icon name="image" colour="accent" />}
+            onPress={pickWith(pickPhotos)}
+          />
+          <ListRow
+            title="Pick PDF or photo"
+            leading={<Icon name="file" colour="accent" />}
+            onPress={pickWith(pickFiles)}
+          />
         </Sheet>
       )}
     </>

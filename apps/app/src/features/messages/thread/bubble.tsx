@@ -52,7 +52,13 @@ function Content({ post, look, onOpen }: Pick<BubbleProps, 'post' | 'onOpen'> & 
     );
   }
   return (
-    <Touchable aria-label={`Open ${file.name}`} disabled={Boolean(post.unsent)} onPress={() => onOpen(post)} hoverGround={look.ground} box={styles.file}>
+    <Touchable
+      aria-label={`Open ${file.name}`}
+      disabled={Boolean(post.unsent)}
+      onPress={() => onOpen(post)}
+      hoverGround={look.ground}
+      box={styles.file}
+    >
       <Icon name={file.mime === 'application/pdf' ? 'file' : 'image'} colour={look.ink} size={28} />
       <Column style={styles.shrinks}>
         <Text size="small" strong colour={look.ink} numberOfLines={2}>
@@ -82,7 +88,11 @@ export const Bubble = memo(function Bubble({ post, startsRun, onOpen, onOptions 
       )}
       <Row gap={0} style={isOwn ? styles.ownWidth : styles.theirWidth}>
         {isOwn && !post.isRemoved && (
-          <Touchable aria-label={`Options for your message of ${time}`} onPress={() => onOptions(post)} box={styles.options}>
+          <Touchable
+            aria-label={`Options for your message of ${time}`}
+            onPress={() => onOptions(post)}
+            box={styles.options}
+          >
             <Icon name={refusal ? 'alert' : 'more'} colour={refusal ? 'bad' : 'border'} size={16} />
           </Touchable>
         )}
@@ -116,7 +126,15 @@ const styles = StyleSheet.create({
   ownWidth: { maxWidth: '94%' },
   theirWidth: { maxWidth: '84%' },
   options: { width: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: TARGET / 2 },
-  bubble: { flexShrink: 1, maxWidth: 560, borderWidth: 1, borderRadius: RADIUS.card, paddingHorizontal: 12, paddingTop: 8, paddingBottom: 4 },
+  bubble: {
+    flexShrink: 1,
+    maxWidth: 560,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    paddingHorizontal: 12,
+    paddingTop: 8,
+    paddingBottom: 4,
+  },
   ownCorner: { borderBottomRightRadius: 4 },
   theirCorner: { borderTopLeftRadius: 4 },
   file: { flexDirection: 'row', alignItems: 'center', gap: 12 },

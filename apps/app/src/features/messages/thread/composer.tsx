@@ -74,7 +74,12 @@ export function Composer({ thread, children }: { thread: Thread; children: React
       <Column align="center" style={{ backgroundColor: isNote ? colours.warningWash : colours.surface }}>
         <Column gap={8} style={styles.bar}>
           {isStaff(role) && !thread.isInternal && (
-            <Tabs label="Who can read it" options={KINDS} value={kind} onChange={(kind) => changeDrafts(() => ({ kind }))} />
+            <Tabs
+              label="Who can read it"
+              options={KINDS}
+              value={kind}
+              onChange={(kind) => changeDrafts(() => ({ kind }))}
+            />
           )}
           {draft.files.length > 0 && (
             <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.files}>

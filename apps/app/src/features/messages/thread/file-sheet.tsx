@@ -1,6 +1,7 @@
 import type { Thread, ThreadPost } from '@portal/contract';
 import { isStaff } from '@portal/domain';
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { saveFile } from '@/platform/save-file';
 import { useIdentity } from '@/state/store';
 import { useAction } from '@/state/use-action';
@@ -9,11 +10,10 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Loaded } from '@/ui/states';
 import { FullSheet } from '../../capture/full-sheet';
-import { UploadForm } from '../../documents/upload-form';
 import { targetForEntity } from '../../documents/target';
+import { UploadForm } from '../../documents/upload-form';
 import { useBytes } from '../../documents/use-content';
 import { FileViewer } from '../../viewer/file-viewer';
-import { useState } from 'react';
 
 interface FileSheetProps {
   thread: Thread;
@@ -31,7 +31,10 @@ export function FileSheet({ thread, postId, file: { name, mime }, onClose }: Fil
   const bytes = content.data;
 
   if (isFiling && bytes) {
-    const target = { ...targetForEntity(thread.entityId, 'other'), obligationId: thread.obligationId ?? undefined };
+    const target = {
+      ...targetForEntity(thread.entityId, 'other'),
+      obligationId: thread.obligationId ?? undefined,
+    };
     return (
       <UploadForm target={target} files={[{ name, mime, bytes }]} onClose={onClose}>
         <Notice tone="warning" title="The copy will not be private to this thread">
@@ -43,7 +46,12 @@ export function FileSheet({ thread, postId, file: { name, mime }, onClose }: Fil
   const footer = bytes && (
     <Row wrap justify="flex-end">
       {mayFile && <Button icon="file" label="Copy to documents" onPress={() => setIsFiling(true)} />}
-      <Button icon="download" label="Download" isBusy={isBusy} onPress={() => run(() => saveFile(name, mime, bytes))} />
+      <Button
+        icon="download"
+        label="Download"
+        isBusy={isBusy}
+        onPress={() => run(() => saveFile(name, mime, bytes))}
+      />
     </Row>
   );
   return (

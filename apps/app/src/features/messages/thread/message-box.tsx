@@ -20,7 +20,8 @@ export function MessageBox({ ref, label, value, isInvalid, onChange, onSend }: M
   const isAtDesk = useWidth().isWide && isWeb;
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent & TextInputKeyPressEvent['nativeEvent'];
+    const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent &
+      TextInputKeyPressEvent['nativeEvent'];
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
     onSend();

@@ -51,7 +51,12 @@ function Posts({ thread, posts, hasMore, loadMore }: PostsProps): ReactNode {
             {day}
           </Text>
         )}
-        <Bubble post={post} startsRun={Boolean(day) || !continuesRun(earlier, post)} onOpen={setOpened} onOptions={setChosen} />
+        <Bubble
+          post={post}
+          startsRun={Boolean(day) || !continuesRun(earlier, post)}
+          onOpen={setOpened}
+          onOptions={setChosen}
+        />
       </Column>
     );
   }
@@ -72,7 +77,9 @@ function Posts({ thread, posts, hasMore, loadMore }: PostsProps): ReactNode {
         maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_END_PX }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
-        ListFooterComponent={hasMore ? <ActivityIndicator aria-label="Fetching earlier messages" style={styles.day} /> : null}
+        ListFooterComponent={
+          hasMore ? <ActivityIndicator aria-label="Fetching earlier messages" style={styles.day} /> : null
+        }
         contentContainerStyle={styles.content}
         tabIndex={0}
         style={styles.list}
@@ -87,7 +94,14 @@ function Posts({ thread, posts, hasMore, loadMore }: PostsProps): ReactNode {
           />
         </Column>
       )}
-      {opened?.file && <FileSheet thread={thread} postId={opened.id} file={opened.file} onClose={() => setOpened(undefined)} />}
+      {opened?.file && (
+        <FileSheet
+          thread={thread}
+          postId={opened.id}
+          file={opened.file}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
       {chosen && <PostOptions thread={thread} post={chosen} onClose={() => setChosen(undefined)} />}
     </Column>
   );

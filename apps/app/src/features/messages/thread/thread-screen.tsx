@@ -25,7 +25,11 @@ function useThread(threadId: string): Read<Thread> & { isUnsent: boolean } {
   const unsent = useUnsentThreads().find(({ id }) => id === threadId);
   const [standIn] = useState(unsent);
   const read = useRead('getThread', unsent ? null : { params: { threadId } });
-  return { ...read, data: unsent ?? read.data ?? (read.error ? undefined : standIn), isUnsent: Boolean(unsent) };
+  return {
+    ...read,
+    data: unsent ?? read.data ?? (read.error ? undefined : standIn),
+    isUnsent: Boolean(unsent),
+  };
 }
 
 function FollowEntity({ entityId }: { entityId: string | undefined }): ReactNode {
@@ -58,7 +62,9 @@ function Header({ thread, isUnsent }: { thread: Thread | undefined; isUnsent: bo
           </Text>
         )}
       </Column>
-      {thread && !isUnsent && <IconButton label="People and links" icon="people" onPress={() => setIsOpen(true)} />}
+      {thread && !isUnsent && (
+        <IconButton label="People and links" icon="people" onPress={() => setIsOpen(true)} />
+      )}
       {thread && isOpen && <AboutThread thread={thread} onClose={() => setIsOpen(false)} />}
     </Row>
   );
@@ -80,7 +86,9 @@ export function ThreadScreen({ threadId }: { threadId: string }): ReactNode {
             <>
               {posts}
               <Divider />
-              <SectionNote>This engagement has ended, so the thread can be read but not added to.</SectionNote>
+              <SectionNote>
+                This engagement has ended, so the thread can be read but not added to.
+              </SectionNote>
             </>
           );
         }}

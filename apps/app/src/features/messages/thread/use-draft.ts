@@ -14,9 +14,14 @@ interface Drafts {
 const kept = new Map<string, Drafts>();
 
 /** What is being written in a thread. It is still there on coming back, for as long as the app stays open. */
-export function useDrafts(threadId: string, firstKind: Drafts['kind']): [Drafts, (change: (drafts: Drafts) => Partial<Drafts>) => void] {
+export function useDrafts(
+  threadId: string,
+  firstKind: Drafts['kind'],
+): [Drafts, (change: (drafts: Drafts) => Partial<Drafts>) => void] {
   const key = `${useIdentity().userId} ${threadId}`;
-  const [drafts, setDrafts] = useState(kept.get(key) ?? { kind: firstKind, message: EMPTY_DRAFT, note: EMPTY_DRAFT });
+  const [drafts, setDrafts] = useState(
+    kept.get(key) ?? { kind: firstKind, message: EMPTY_DRAFT, note: EMPTY_DRAFT },
+  );
   useEffect(() => {
     const isBlank = [drafts.message, drafts.note].every(({ text, files }) => !text && files.length === 0);
     if (isBlank) kept.delete(key);

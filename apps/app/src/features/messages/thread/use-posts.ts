@@ -25,14 +25,21 @@ function onAppStateChange(listener: () => void): () => void {
 }
 
 /** Tells the server how far the person has read, but only while they can see the end of the thread. */
-export function useMarkRead({ id: threadId, unreadCount }: Thread, posts: ShownPost[], isAtEnd: boolean): void {
+export function useMarkRead(
+  { id: threadId, unreadCount }: Thread,
+  posts: ShownPost[],
+  isAtEnd: boolean,
+): void {
   const write = useWrite('markThreadRead');
   const isInFront = useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
   const isReachable = useAppSelector((state) => state.session.isReachable);
   const isReading = useIsFocused() && isInFront && isAtEnd;
-  const postId = isReading && isReachable && unreadCount > 0 ? posts.find((post) => !post.unsent)?.id : undefined;
+  const postId =
+    isReading && isReachable && unreadCount > 0 ? posts.find((post) => !post.unsent)?.id : undefined;
   // After a failure the thread simply stays unread.
-  const mark = useEffectEvent((postId: string) => write({ params: { threadId }, body: { postId } }).catch(() => {}));
+  const mark = useEffectEvent((postId: string) =>
+    write({ params: { threadId }, body: { postId } }).catch(() => {}),
+  );
   useEffect(() => {
     if (postId) mark(postId);
   }, [postId]);
