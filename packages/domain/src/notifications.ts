@@ -6,6 +6,7 @@ export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
 const CLIENT_KINDS = [
   'deadlines',
+  'requests',
   'invoices',
   'bookings',
   'letters',
@@ -42,14 +43,19 @@ export interface ReminderTiming {
 
 export const USUAL_REMINDER_TIMING: ReminderTiming = { hour: 9, leadDays: [30, 7, 1] };
 
-/** The due dates that earn a reminder today. Days missed since the last run are made up, to a week of them. */
+/** Today, and the days missed since the last run, to a week of them. */
+export function daysToRemindFor(today: CalendarDate, lastRunOn: CalendarDate | null): CalendarDate[] {
+  const week = [0, 1, 2, 3, 4, 5, 6].map((daysAgo) => addDays(today, -daysAgo));
+  return lastRunOn ? week.filter((day) => day > lastRunOn) : [today];
+}
+
+/** The due dates that earn a reminder today. */
 export function dueDatesToRemind(
   today: CalendarDate,
   lastRunOn: CalendarDate | null,
   leadDays: readonly number[],
 ): CalendarDate[] {
-  const week = [0, 1, 2, 3, 4, 5, 6].map((daysAgo) => addDays(today, -daysAgo));
-  const days = lastRunOn ? week.filter((day) => day > lastRunOn) : [today];
+  const days = daysToRemindFor(today, lastRunOn);
   const offsets = [...leadDays, ...REMINDER_DAYS_LATE.map((late) => -late)];
   return [...new Set(days.flatMap((day) => offsets.map((offset) => addDays(day, offset))))];
 }

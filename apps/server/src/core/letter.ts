@@ -4,6 +4,8 @@ import { type Letterhead, LOGO_CID } from './letterhead';
 export interface LetterItem {
   title: string;
   detail: string;
+  /** Shown as a list under it. */
+  points?: readonly string[];
   link: string;
 }
 
@@ -26,7 +28,9 @@ export function escapeHtml(text: string): string {
 function asText({ opening, items = [], button, code, closing, firmName }: Letter): string {
   const paragraphs = [
     ...opening,
-    ...items.map(({ title, detail, link }) => `${title}\n${detail}\n${link}`),
+    ...items.map(({ title, detail, points = [], link }) =>
+      [title, detail, ...points.map((point) => `- ${point}`), link].join('\n'),
+    ),
     button && `${button.label}:\n${button.link}`,
     code && `${code.introduction}\n${code.value}`,
     closing,
@@ -39,6 +43,7 @@ const STYLES = {
   page: 'max-width:520px;margin:0 auto;padding:24px;background:#FFFFFF;color:#17212B;font:16px/1.5 system-ui,sans-serif;overflow-wrap:anywhere',
   heading: 'margin-top:8px;font-size:20px;font-weight:600',
   item: 'margin:0;padding:12px 0;border-top:1px solid #DDE1E4',
+  points: 'margin:0 0 12px;padding-left:20px',
   button:
     'display:inline-block;padding:12px 20px;border-radius:8px;color:#FFFFFF;font-weight:600;text-decoration:none',
   code: 'font:600 24px ui-monospace,monospace;letter-spacing:2px',
@@ -50,8 +55,10 @@ function asHtml(letter: Letter, { logoId, accent }: Letterhead): string {
   const paragraph = (text: string, style = ''): string => `<p style="${style}">${escapeHtml(text)}</p>`;
   const anchor = (label: string, link: string, style: string): string =>
     `<a href="${escapeHtml(link)}" style="${style}">${escapeHtml(label)}</a>`;
-  const item = ({ title, detail, link }: LetterItem): string =>
-    `<p style="${STYLES.item}">${anchor(title, link, `font-weight:600;color:${accent}`)}<br><span style="${STYLES.small}">${escapeHtml(detail)}</span></p>`;
+  const list = (points: readonly string[]): string =>
+    `<ul style="${STYLES.points}">${points.map((point) => `<li>${escapeHtml(point)}</li>`).join('')}</ul>`;
+  const item = ({ title, detail, points, link }: LetterItem): string =>
+    `<p style="${STYLES.item}">${anchor(title, link, `font-weight:600;color:${accent}`)}<br><span style="${STYLES.small}">${escapeHtml(detail)}</span></p>${points ? list(points) : ''}`;
   const parts = [
     logoId && `<img src="cid:${LOGO_CID}" alt="" height="56" style="display:block">`,
     paragraph(firmName, STYLES.heading),

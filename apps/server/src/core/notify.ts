@@ -5,6 +5,7 @@ import { nextMessageSequence } from './sent-log';
 import type { Tx } from './transaction';
 
 export const REMINDER_KEY = 'reminder';
+const PEOPLE_AT_ONCE = 500;
 const GATHER_MS = 10 * MINUTE_MS;
 /** Long enough for someone who has the thread open to read it, and so not be told. */
 const THREAD_PUSH_MS = 20 * SECOND_MS;
@@ -12,7 +13,8 @@ const THREAD_PUSH_MS = 20 * SECOND_MS;
 /** What happened, by id alone. It is checked and put into words when it is sent. This shape is stored. */
 export type News =
   | { type: 'reminder'; ids: string[] }
-  | { type: 'reports' | 'uploads' | 'threads'; entityId: string; ids: string[] }
+  | { type: 'requests'; ids: string[] }
+  | { type: 'reports' | 'uploads' | 'threads' | 'returns'; entityId: string; ids: string[] }
   | {
       type: 'booking';
       change: 'booked' | 'moved' | 'reassigned' | 'cancelled' | 'soon';
@@ -37,6 +39,7 @@ async function idsOf({ db, now }: Tx, audience: Audience): Promise<readonly stri
 
 function gatherKeyOf(news: News): string | null {
   if (news.type === 'reminder') return REMINDER_KEY;
+  if (news.type === 'requests') return news.type;
   return 'entityId' in news ? `${news.type} ${news.entityId}` : null;
 }
 
@@ -45,10 +48,12 @@ function waitMsFor(news: News, isPush: boolean): number {
   return 'entityId' in news ? GATHER_MS : 0;
 }
 
-/** Queues an e-mail to each person and a push to each of their devices, for up to 500 people. */
-export async function notifyEach(tx: Tx, newsFor: ReadonlyMap<string, News>): Promise<void> {
-  const userIds = [...newsFor.keys()].filter((id) => id !== tx.actorId);
-  if (userIds.length === 0) return;
+async function queueFor(
+  tx: Tx,
+  userIds: string[],
+  newsFor: ReadonlyMap<string, News>,
+  from: Date,
+): Promise<void> {
   const devices = await reachablePeople(tx.db, tx.now)
     .leftJoin('pushDevices', 'pushDevices.userId', 'users.id')
     .select(['users.id as userId', 'users.firmId', 'pushDevices.tokenHash'])
@@ -72,11 +77,17 @@ export async function notifyEach(tx: Tx, newsFor: ReadonlyMap<string, News>): Pr
       state: 'waiting',
       isFlagged: 0,
       attempts: 0,
-      runAt: timestampAfter(tx.now, waitMsFor(news, to.tokenHash !== null)),
+      runAt: timestampAfter(from, waitMsFor(news, to.tokenHash !== null)),
       createdAt: tx.now.toISOString(),
     } as const;
   });
   if (rows.length > 0) await tx.db.insertInto('messages').values(rows).execute();
+}
+
+/** Queues an e-mail to each person and a push to each of their devices, to go no sooner than `from`. */
+export async function notifyEach(tx: Tx, newsFor: ReadonlyMap<string, News>, from = tx.now): Promise<void> {
+  const userIds = [...newsFor.keys()].filter((id) => id !== tx.actorId);
+  while (userIds.length > 0) await queueFor(tx, userIds.splice(0, PEOPLE_AT_ONCE), newsFor, from);
 }
 
 /** Tells people by e-mail and push once the transaction has committed. Whoever is acting is left out. */

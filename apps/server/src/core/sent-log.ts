@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { compileOnce } from '../db/compile-once';
 import type { Database, Row } from '../db/schema';
 import { clientsOf } from './audience';
+import { type ChasingEntry, logChasing } from './chasing-log';
 import type { Dependencies } from './dependencies';
 import { type Tx, transact } from './transaction';
 
 export type MessageRow = Row<'messages'>;
 export type Outcome = Pick<MessageRow, 'state' | 'problem'> &
-  Partial<Pick<MessageRow, 'sealedTitle' | 'runAt' | 'ticketId'>>;
+  Partial<Pick<MessageRow, 'sealedTitle' | 'runAt' | 'ticketId'>> & {
+    /** What the message adds to proofs of chasing, once it has gone or failed. */
+    chasing?: ChasingEntry[];
+  };
 
 const selectLastSequence = compileOnce((db) =>
   db.selectFrom('messages').select((eb) => eb.fn.max('sequence').as('last')),
@@ -69,13 +73,34 @@ export async function dropMessage(db: Database, id: string): Promise<void> {
   await db.deleteFrom('messages').where('id', '=', id).execute();
 }
 
+/** A push receipt can undo "sent": the message then fails, or is sent and entered again. */
+async function followInProofs(
+  tx: Tx,
+  messageId: string,
+  { state, problem, chasing }: Outcome,
+): Promise<void> {
+  if (chasing) {
+    if (state !== 'waiting')
+      await logChasing(
+        tx,
+        chasing.map((entry) => ({ ...entry, messageId, problem })),
+      );
+  } else if (state === 'failed') {
+    await tx.db.updateTable('chasingEvents').set({ problem }).where('messageId', '=', messageId).execute();
+  } else if (state === 'waiting') {
+    await tx.db.deleteFrom('chasingEvents').where('messageId', '=', messageId).execute();
+  }
+}
+
 /** A failure is flagged to staff, unless it is only that someone has removed the app. */
 export function recordOutcome(deps: Dependencies, id: string, outcome: Outcome): Promise<void> {
   const isFlagged = outcome.state === 'failed' && outcome.problem !== 'app_removed' ? 1 : 0;
+  const { chasing: _, ...columns } = outcome;
   return transact(deps, null, async (tx) => {
+    await followInProofs(tx, id, outcome);
     const row = await tx.db
       .updateTable('messages')
-      .set({ runAt: null, ticketId: null, ...outcome, isFlagged, triedAt: tx.now.toISOString() })
+      .set({ runAt: null, ticketId: null, ...columns, isFlagged, triedAt: tx.now.toISOString() })
       .where('id', '=', id)
       .returning('firmId')
       .executeTakeFirst();

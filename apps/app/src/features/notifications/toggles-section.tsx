@@ -14,6 +14,7 @@ import { askForPush, usePushPermission } from './use-push-permission';
 
 const KINDS: Record<NotificationKind, { title: string; subtitle: string }> = {
   deadlines: { title: 'Deadlines', subtitle: 'One reminder a day at most' },
+  requests: { title: 'Records we need', subtitle: 'Requests, and reminders of what is missing' },
   invoices: { title: 'Invoices', subtitle: 'New ones, and reminders to pay' },
   bookings: { title: 'Consultations', subtitle: 'Booked, moved, cancelled or starting soon' },
   letters: { title: 'Letters', subtitle: 'When there is one to sign' },

@@ -3,12 +3,13 @@ import type { Dependencies } from '../../core/dependencies';
 import { notFound } from '../../core/errors';
 import type { Handlers } from '../../http/handler';
 import { rawBody } from '../../http/raw-body';
+import { describeUpload, followDocument, receiveUpload } from '../requests';
 import { attach, detach, findObligation } from './attachments';
 import { downloadContent, downloadThumbnail, downloadZip } from './downloads';
 import { listDocuments } from './list-documents';
 import { removeDocument } from './remove-document';
 import { requireDocument, toDocument } from './rows';
-import { changeDocument, describeDocument } from './save-document';
+import { changeDocument } from './save-document';
 import type { Thumbnails } from './thumbnails';
 import { uploadContent } from './upload-content';
 
@@ -36,12 +37,14 @@ export function documentHandlers(
       toDocument(deps.db, await requireDocument(deps.db, caller, params.documentId)),
 
     createDocument: async ({ tx, caller, params, body }) =>
-      toDocument(tx.db, await describeDocument(tx, caller, params.documentId, body)),
+      toDocument(tx.db, await describeUpload(tx, caller, params.documentId, body)),
 
     async uploadContent({ caller, params, request }) {
       const length = request.headers['content-length'];
       const body = { bytes: rawBody(request), declaredBytes: length ? Number(length) : null };
-      const row = await uploadContent(deps, caller, params.documentId, body);
+      const row = await uploadContent(deps, caller, params.documentId, body, (tx, arrived) =>
+        receiveUpload(tx, caller, arrived),
+      );
       onUpload();
       return toDocument(deps.db, row);
     },
@@ -52,11 +55,16 @@ export function documentHandlers(
 
     async updateDocument({ tx, caller, params, body }) {
       const row = await requireDocument(tx.db, caller, params.documentId);
-      return toDocument(tx.db, await changeDocument(tx, caller, row, body));
+      const changed = await changeDocument(tx, caller, row, body);
+      await followDocument(tx, caller, row, changed);
+      return toDocument(tx.db, changed);
     },
 
-    removeDocument: async ({ tx, caller, params }) =>
-      removeDocument(tx, caller, await requireDocument(tx.db, caller, params.documentId)),
+    async removeDocument({ tx, caller, params }) {
+      const row = await requireDocument(tx.db, caller, params.documentId);
+      await removeDocument(tx, caller, row);
+      await followDocument(tx, caller, row, null);
+    },
 
     attachDocument: attachmentHandler(attach),
 

@@ -1,4 +1,5 @@
 export { addDocument } from './add-document';
+export { findObligation } from './attachments';
 export { zipForClient } from './downloads';
 export { eraseDocuments } from './erase-documents';
 export { holdDocument, releaseDocument } from './holds';
@@ -12,6 +13,7 @@ export {
   toDocument,
   toDocuments,
 } from './rows';
+export { describeDocument } from './save-document';
 export type { Thumbnails } from './thumbnails';
 export { requireSize, stageContent } from './upload-content';
 export type { ZipEntry } from './zip';

@@ -20,7 +20,7 @@ import {
 } from './rows';
 import { tellOfReport } from './tell';
 
-type Details = Omit<NewDocument, 'obligationId'>;
+type Details = Omit<NewDocument, 'obligationId' | 'requestItemId'>;
 type Columns = Pick<DocumentRow, 'entityId' | 'title' | 'searchText' | 'category' | 'taxYear' | 'isFirmOnly'>;
 
 async function checkedColumns(tx: Tx, person: Person, details: Details, ownerId: string): Promise<Columns> {
@@ -99,7 +99,7 @@ export async function describeDocument(
   tx: Tx,
   person: Person,
   id: string,
-  { obligationId, ...details }: NewDocument,
+  { obligationId, ...details }: Omit<NewDocument, 'requestItemId'>,
 ): Promise<DocumentRow> {
   const known = await findRow(tx.db, id);
   if (known && (known.ownerId !== person.userId || known.state === 'removed')) throw notFound();

@@ -106,6 +106,7 @@ export async function uploadContent(
   person: Person,
   id: string,
   { bytes, declaredBytes }: { bytes: Bytes; declaredBytes: number | null },
+  onArrival: (tx: Tx, row: DocumentRow) => Promise<void>,
 ): Promise<DocumentRow> {
   const row = await requireOwn(deps.db, person, id);
   if (declaredBytes !== null) requireSize(declaredBytes);
@@ -116,6 +117,7 @@ export async function uploadContent(
       const before = await requireOwn(tx.db, person, id);
       const after = await keepContent(tx, person.firmId, before, content);
       await tellOfUpload(tx, person, before, after);
+      if (before.state !== 'done') await onArrival(tx, after);
       return after;
     });
   } finally {

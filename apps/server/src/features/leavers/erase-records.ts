@@ -14,6 +14,7 @@ import { eraseThreads } from '../messages';
 import { eraseObligations } from '../obligations';
 import { anonymisePerson } from '../people';
 import { eraseRegisterChecks } from '../register';
+import { eraseRequests } from '../requests';
 import { closeAccount } from './delete-account';
 
 /** True while the records of any entity of theirs are kept, and for five years after they were unlinked from one. */
@@ -39,13 +40,14 @@ async function mustKeepId({ db, today }: Tx, userId: string): Promise<boolean> {
   return unlinking !== undefined;
 }
 
-/** A business that they left long ago may still hold what they signed or uploaded. */
+/** A business that they left long ago may still hold what they signed, uploaded or were chased for. */
 async function isNamedInRecords(db: Database, userId: string): Promise<boolean> {
   const found = await db
     .selectFrom('letterSigners')
     .select('userId')
     .where('userId', '=', userId)
     .unionAll(db.selectFrom('documents').select('ownerId as userId').where('ownerId', '=', userId))
+    .unionAll(db.selectFrom('chasingEvents').select('personId as userId').where('personId', '=', userId))
     .limit(1)
     .executeTakeFirst();
   return found !== undefined;
@@ -97,6 +99,7 @@ export async function eraseRecords(tx: Tx, entity: EntityRow): Promise<void> {
   await eraseThreads(tx, id);
   await eraseBookings(tx, id);
   await eraseLetters(tx, id);
+  await eraseRequests(tx, id);
   await eraseDocuments(tx, id, 'others');
   await eraseObligations(tx, id);
   await eraseRepeatingInvoices(tx, id);

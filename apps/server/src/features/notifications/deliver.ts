@@ -1,6 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { type NotificationChannel, notificationKindsFor } from '@portal/domain';
 import { mutedKinds, reachablePeople } from '../../core/audience';
+import type { ChasingEntry } from '../../core/chasing-log';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { messageOf } from '../../core/errors';
@@ -26,6 +27,21 @@ async function address({ db, clock }: Dependencies, { message, news }: Claimed):
   return wording && { message, reader, wording };
 }
 
+function chasingEntries({ message, reader, wording }: Addressed): ChasingEntry[] {
+  const { chasing: type, items = [], subject, push } = wording;
+  const { channel, userId: personId } = message;
+  return items.flatMap(({ obligationId, points = [] }) => {
+    if (!type || !obligationId) return [];
+    // A message about several things may name another business, which has no place in this one's proof.
+    const words = items.length > 1 ? [] : [channel === 'email' ? `Subject: ${subject}` : `Text: ${push}`];
+    const details =
+      channel === 'email'
+        ? [`To: ${reader.email}`, ...words, ...points.map((point) => `Named: ${point}`)]
+        : words;
+    return { obligationId, type, personId, channel, details };
+  });
+}
+
 async function deliver(deps: Dependencies, send: Send, claimed: Claimed): Promise<void> {
   const { message } = claimed;
   const addressed = await address(deps, claimed);
@@ -39,6 +55,7 @@ async function deliver(deps: Dependencies, send: Send, claimed: Claimed): Promis
   const title = message.channel === 'push' ? addressed.wording.push : addressed.wording.subject;
   await settle(deps, message, {
     ...outcome,
+    chasing: chasingEntries(addressed),
     sealedTitle: deps.keys.seal('notifications', message.id, title),
   });
 }

@@ -1,4 +1,4 @@
-import { londonInstant, type NotificationChannel, REMINDERS_STOP_HOUR } from '@portal/domain';
+import { londonInstant, type NotificationChannel, REMINDER_HOURS, REMINDERS_STOP_HOUR } from '@portal/domain';
 import { DAY_MS, MINUTE_MS, timestampAfter, todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { backOffMs } from '../../core/jobs';
@@ -17,14 +17,15 @@ export interface Claimed {
   news: News;
 }
 
-function newsOf({ keys }: Tx, { id, sealedNews }: Pick<MessageRow, 'id' | 'sealedNews'>): News {
+export function newsOf({ keys }: Tx, { id, sealedNews }: Pick<MessageRow, 'id' | 'sealedNews'>): News {
   return JSON.parse(keys.unseal(id, sealedNews ?? ''));
 }
 
-/** A reminder waits for today's to be queued, so that the two go as one, and never goes at night. */
+/** An earlier reminder waits for today's to be queued, so that the two go as one. None goes at night. */
 function dueMessages(db: Tx['db'], now: Date, channel: NotificationChannel): Promise<MessageRow[]> {
   const today = todayAt(now);
   const isDaytime = now < londonInstant(today, REMINDERS_STOP_HOUR * 60);
+  const morning = londonInstant(today, REMINDER_HOURS.first * 60).toISOString();
   const queuedToday = db.selectFrom('reminderSchedules').select('firmId').where('lastRunOn', '=', today);
   return db
     .selectFrom('messages')
@@ -35,7 +36,7 @@ function dueMessages(db: Tx['db'], now: Date, channel: NotificationChannel): Pro
       eb.or([
         eb('gatherKey', 'is', null),
         eb('gatherKey', '!=', REMINDER_KEY),
-        ...(isDaytime ? [eb('firmId', 'in', queuedToday)] : []),
+        ...(isDaytime ? [eb('firmId', 'in', queuedToday), eb('createdAt', '>=', morning)] : []),
       ]),
     )
     .orderBy('runAt')

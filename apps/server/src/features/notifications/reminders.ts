@@ -1,15 +1,30 @@
-import { addDays, dueDatesToRemind, londonInstant, pence, REMINDERS_STOP_HOUR } from '@portal/domain';
+import {
+  addDays,
+  type CalendarDate,
+  daysToRemindFor,
+  dueDatesToRemind,
+  isChasingDay,
+  londonInstant,
+  pence,
+  REMINDERS_STOP_HOUR,
+} from '@portal/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { HOUR_MS, timestampAfter, todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { type News, notify, notifyEach } from '../../core/notify';
+import { notify } from '../../core/notify';
 import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row, Schema } from '../../db/schema';
 import { openObligations } from '../obligations';
+import { chasingDatesOf, requestRows, stillWanting } from '../requests/rows';
+import { type IdsFor, queueOncePerDay, remindedToday } from './daily-reminder';
 import { changeSchedule, readSchedules, type Schedule } from './schedule';
 
-const PEOPLE_AT_ONCE = 500;
 const BOOKING_LEAD_MS = HOUR_MS;
+
+interface Due {
+  id: string;
+  userId: string;
+}
 
 function isDailyRunDue({ hour, lastRunOn }: Schedule, now: Date): boolean {
   const today = todayAt(now);
@@ -33,7 +48,7 @@ function addedAtShortNotice(
 }
 
 /** An invoice has its own message on the day that it is issued. */
-async function queueDaily(tx: Tx, schedule: Schedule): Promise<void> {
+function deadlinesAndInvoicesDue(tx: Tx, schedule: Schedule, userIds?: readonly string[]): Promise<Due[]> {
   const { firmId, lastRunOn, leadDays } = schedule;
   const dueDates = dueDatesToRemind(tx.today, lastRunOn, leadDays);
   const deadlines = openObligations(tx.db)
@@ -46,21 +61,73 @@ async function queueDaily(tx: Tx, schedule: Schedule): Promise<void> {
     .where('balancePence', '>', pence(0))
     .where('dueDate', 'in', dueDates)
     .where('issueDate', '<', tx.today);
-  const rows = await tx.db
+  return tx.db
     .selectFrom(deadlines.unionAll(invoices).as('due'))
     .innerJoin('entities', 'entities.id', 'due.entityId')
     .innerJoin('entityClients', 'entityClients.entityId', 'due.entityId')
     .select(['due.id', 'userId'])
     .where('entities.firmId', '=', firmId)
+    .$if(userIds !== undefined, (query) => query.where('userId', 'in', userIds ?? []))
     .execute();
+}
 
-  const newsFor = new Map<string, Extract<News, { type: 'reminder' }>>();
-  for (const { id, userId } of rows) {
-    newsFor.set(userId, { type: 'reminder', ids: [...(newsFor.get(userId)?.ids ?? []), id] });
-  }
-  const people = [...newsFor];
-  while (people.length > 0) await notifyEach(tx, new Map(people.splice(0, PEOPLE_AT_ONCE)));
-  await changeSchedule(tx, firmId, { lastRunOn: tx.today });
+async function requestsDue(
+  tx: Tx,
+  { firmId, lastRunOn }: Schedule,
+  userIds?: readonly string[],
+): Promise<Due[]> {
+  const days = daysToRemindFor(tx.today, lastRunOn);
+  const rows = await stillWanting(requestRows(tx.db))
+    .innerJoin('entityClients', 'entityClients.entityId', 'requests.entityId')
+    .select('userId')
+    .where('entities.firmId', '=', firmId)
+    .$if(userIds !== undefined, (query) => query.where('userId', 'in', userIds ?? []))
+    .execute();
+  return rows.filter((row) => days.some((day) => isChasingDay(day, chasingDatesOf(row))));
+}
+
+/** What today's reminder holds, for everyone or for just these people. */
+async function dueToday(tx: Tx, schedule: Schedule, userIds?: readonly string[]): Promise<IdsFor> {
+  const due = [
+    ...(await deadlinesAndInvoicesDue(tx, schedule, userIds)),
+    ...(await requestsDue(tx, schedule, userIds)),
+  ];
+  const idsFor: IdsFor = new Map();
+  for (const { id, userId } of due) idsFor.set(userId, [...(idsFor.get(userId) ?? []), id]);
+  return idsFor;
+}
+
+async function queueDaily(tx: Tx, schedule: Schedule): Promise<void> {
+  const idsFor = await dueToday(tx, schedule);
+  const said = await remindedToday(tx);
+  for (const [userId, ids] of said)
+    idsFor.set(
+      userId,
+      (idsFor.get(userId) ?? []).filter((id) => !ids.includes(id)),
+    );
+  await queueOncePerDay(tx, idsFor, said);
+  await changeSchedule(tx, schedule.firmId, { lastRunOn: tx.today });
+}
+
+/**
+ * Reminds people of one thing without waiting for its next day. Before the firm's hour, the rest of their day's
+ * reminder goes with it. Gives the day on which each person's goes.
+ */
+export async function remindNow(
+  tx: Tx,
+  firmId: string,
+  userIds: readonly string[],
+  id: string,
+): Promise<(userId: string) => CalendarDate> {
+  const schedule = (await readSchedules(tx.db)).find((one) => one.firmId === firmId) as Schedule;
+  const isNight = tx.now >= londonInstant(tx.today, REMINDERS_STOP_HOUR * 60);
+  const said = await remindedToday(tx, userIds);
+  const rest = schedule.lastRunOn === tx.today || isNight ? null : await dueToday(tx, schedule, userIds);
+  const idsFor = new Map(
+    userIds.map((userId) => [userId, [id, ...((!said.has(userId) && rest?.get(userId)) || [])]]),
+  );
+  await queueOncePerDay(tx, idsFor, said);
+  return (userId) => (isNight || said.has(userId) ? addDays(tx.today, 1) : tx.today);
 }
 
 function startingSoon(db: Database, schedule: Schedule, now: Date): Promise<Row<'bookings'>[]> {

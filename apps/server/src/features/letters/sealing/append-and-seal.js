@@ -85,7 +85,7 @@ function freezeForm(pdf, resolve) {
 /**
  * The original's pages, then the certificate's, with the original attached and a PAdES seal over it all.
  * @param {PDF} pdf The original, opened.
- * @param {import('./seal-worker.js').SealTask} task
+ * @param {import('./seal-worker.js').SealTask & { original: Uint8Array }} task
  * @returns {Promise<Uint8Array>}
  */
 export async function appendAndSeal(pdf, { original, pages, firm, now }) {
@@ -104,10 +104,20 @@ export async function appendAndSeal(pdf, { original, pages, firm, now }) {
   pdf.addAttachment(name, original, { mimeType: '', createdAt: now, modifiedAt: now });
 
   // Opened afresh, so that the seal is a plain update to a well-formed file, whatever state the original was in.
-  const joined = await PDF.load(await pdf.save({ compressStreams: false }));
+  return sealFile(await pdf.save({ compressStreams: false }), { firm, now });
+}
+
+/**
+ * A PAdES seal over a well-formed file.
+ * @param {Uint8Array} file
+ * @param {Pick<import('./seal-worker.js').SealTask, 'firm' | 'now'>} task
+ * @returns {Promise<Uint8Array>}
+ */
+export async function sealFile(file, { firm, now }) {
+  const pdf = await PDF.load(file);
   const key = await crypto.subtle.importKey('pkcs8', Buffer.from(firm.privateKey), KEY_ALGORITHM, false, [
     'sign',
   ]);
   const signer = new CryptoKeySigner(key, firm.certificate, 'EC', 'ECDSA');
-  return (await joined.sign({ signer, level: 'B-B', signingTime: now })).bytes;
+  return (await pdf.sign({ signer, level: 'B-B', signingTime: now })).bytes;
 }

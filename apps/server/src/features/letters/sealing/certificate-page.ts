@@ -21,7 +21,7 @@ import {
 import type { CertificateFacts, Signing } from './certificate-facts';
 import type { FirmCertificate } from './firm-certificate';
 
-const PAGE = { left: 56, width: 483, top: 56, bottom: 776, footer: 796 };
+export const PAGE = { left: 56, width: 483, top: 56, bottom: 776, footer: 796 };
 const PAD = { width: 168, height: 64 };
 const LABEL_WIDTH = 72;
 const GAP = 16;
@@ -31,19 +31,22 @@ const LABEL = { size: 8.5, colour: PDF_COLOURS.muted };
 const VALUE = { size: 8.5 };
 const NAME = { size: 12, weight: 'strong' } as const;
 
+const HOW_TO_CHECK =
+  'compare this file with the copy in the firm’s portal. The document is attached exactly as it was sent, and has the SHA-256 given at the top.';
+
 const METHODS = {
   drawn: 'Drawn signature, while signed in to the portal',
   typed: 'Typed signature, while signed in to the portal',
   paper: 'On paper',
 };
 
-type Fact = [label: string, value: string];
+export type Fact = [label: string, value: string];
 type Column = { x: number; width: number };
 
 const londonSeconds = new Intl.DateTimeFormat('en-GB', { timeZone: LONDON, timeStyle: 'long' });
 
 /** "15 Jan 2027, 10:00:00 GMT". The zone's name tells apart the hour that autumn repeats. */
-function formatInstant(instant: Date | string): string {
+export function formatInstant(instant: Date | string): string {
   const time = new Date(instant);
   return `${formatDate(wallClock(time, LONDON).date)}, ${londonSeconds.format(time)}`;
 }
@@ -59,28 +62,26 @@ function heightOfFacts(pdf: Pdf, facts: Fact[], column: Column): number {
   );
 }
 
-function drawFacts(pdf: Pdf, facts: Fact[], column: Column, top: number): number {
+export function drawFacts(pdf: Pdf, facts: Fact[], column: Column, top: number): number {
   return facts.reduce((y, [label, value]) => {
     drawText(pdf, label, { ...LABEL, x: column.x, y, width: LABEL_WIDTH });
     return drawText(pdf, value, valueBox(column, y)) + ROW_GAP;
   }, top);
 }
 
-function drawRule(pdf: Pdf, y: number): void {
+export function drawRule(pdf: Pdf, y: number): void {
   pdf.rect(PAGE.left, y, PAGE.width, 0.5).fill(PDF_COLOURS.hairline);
 }
 
 /** Where a block of this height starts: here, or at the top of a new page. */
-function roomFor(pdf: Pdf, height: number, y: number): number {
+export function roomFor(pdf: Pdf, height: number, y: number): number {
   if (y + height <= PAGE.bottom) return y;
   pdf.addPage();
   return PAGE.top;
 }
 
-function drawHeading(pdf: Pdf, facts: CertificateFacts, firmName: string): number {
-  const { letter, entityName, sentByName } = facts;
+export function drawTitle(pdf: Pdf, firmName: string, heading: string, subject: string): number {
   const full = { x: PAGE.left, width: PAGE.width };
-  const heading = letter.kind === 'approval' ? 'Certificate of approval' : 'Certificate of signing';
   pdf.rect(0, 0, pdf.page.width, 8).fill(PDF_COLOURS.accent);
   let y = drawText(pdf, firmName, {
     ...full,
@@ -90,7 +91,14 @@ function drawHeading(pdf: Pdf, facts: CertificateFacts, firmName: string): numbe
     colour: PDF_COLOURS.accent,
   });
   y = drawText(pdf, heading, { ...full, y, size: 24, weight: 'strong' });
-  y = drawText(pdf, letter.title, { ...full, y: y + GAP, ...NAME });
+  return drawText(pdf, subject, { ...full, y: y + GAP, ...NAME });
+}
+
+function drawHeading(pdf: Pdf, facts: CertificateFacts, firmName: string): number {
+  const { letter, entityName, sentByName } = facts;
+  const full = { x: PAGE.left, width: PAGE.width };
+  const heading = letter.kind === 'approval' ? 'Certificate of approval' : 'Certificate of signing';
+  const y = drawTitle(pdf, firmName, heading, letter.title);
   const pages =
     letter.pageCount === 1 ? 'The page before this one' : `The ${letter.pageCount} pages before this one`;
   const about: Fact[] = [
@@ -178,27 +186,32 @@ function drawSigning(pdf: Pdf, signing: Signing, signedLabel: string, after: num
   return drawFacts(pdf, facts, column, y + 4) + GAP - ROW_GAP;
 }
 
-function drawSeal(pdf: Pdf, { firmName, certificate }: FirmCertificate, now: Date, after: number): void {
+export function drawSeal(
+  pdf: Pdf,
+  { firmName, certificate }: FirmCertificate,
+  now: Date,
+  after: number,
+  howToCheck: string,
+): void {
   const full = { x: PAGE.left, width: PAGE.width };
   const facts: Fact[] = [
     ['Sealed', `${formatInstant(now)}, by ${firmName}`],
     ['Fingerprint', createHash('sha256').update(certificate).digest('hex')],
   ];
-  const note =
-    'This file carries the firm’s digital seal, which shows any change made since. The firm made the seal itself, so a PDF reader will not know who it belongs to: if in doubt, compare this file with the copy in the firm’s portal. The document is attached exactly as it was sent, and has the SHA-256 given at the top. Times are London’s, by the firm’s server.';
+  const note = `This file carries the firm’s digital seal, which shows any change made since. The firm made the seal itself, so a PDF reader will not know who it belongs to: if in doubt, ${howToCheck} Times are London’s, by the firm’s server.`;
   const height = heightOfFacts(pdf, facts, full) + heightOfText(pdf, note, { ...full, ...LABEL });
   const top = roomFor(pdf, height + 2 * GAP, after);
   drawRule(pdf, top);
   drawText(pdf, note, { ...full, ...LABEL, y: drawFacts(pdf, facts, full, top + GAP) + 6 });
 }
 
-function drawFooters(pdf: Pdf, letterId: string): void {
+export function drawFooters(pdf: Pdf, reference: string, pageWord: string): void {
   const { count } = pdf.bufferedPageRange();
   const box = { ...LABEL, size: 7.5, x: PAGE.left, y: PAGE.footer, width: PAGE.width };
   for (let page = 0; page < count; page += 1) {
     pdf.switchToPage(page);
-    drawText(pdf, `Reference ${letterId}`, box);
-    drawText(pdf, `Certificate page ${page + 1} of ${count}`, { ...box, align: 'right' });
+    drawText(pdf, `Reference ${reference}`, box);
+    drawText(pdf, `${pageWord} ${page + 1} of ${count}`, { ...box, align: 'right' });
   }
 }
 
@@ -207,8 +220,8 @@ export function drawCertificate(facts: CertificateFacts, firm: FirmCertificate, 
   const pdf = startPdf({ title: letter.title, author: firm.firmName, createdAt: now });
   let y = drawHeading(pdf, facts, firm.firmName);
   for (const signing of signings) y = drawSigning(pdf, signing, SIGNER_STATE_NAMES[letter.kind].signed, y);
-  drawSeal(pdf, firm, now, y);
-  drawFooters(pdf, letter.id);
+  drawSeal(pdf, firm, now, y, HOW_TO_CHECK);
+  drawFooters(pdf, letter.id, 'Certificate page');
   return finishPdf(pdf);
 }
 

@@ -1,11 +1,11 @@
 // Plain JavaScript, so that a worker thread loads it with no loader, from the source as from the bundle.
 import { PDF } from '@libpdf/core';
-import { appendAndSeal } from './append-and-seal.js';
+import { appendAndSeal, sealFile } from './append-and-seal.js';
 import { looksTheSame } from './compare-pages.js';
 
 /**
  * @typedef {object} SealTask
- * @property {Uint8Array} original
+ * @property {Uint8Array | null} original Null to seal `pages` by themselves.
  * @property {Uint8Array} pages The certificate, as a PDF.
  * @property {{ certificate: Uint8Array, privateKey: Uint8Array }} firm
  * @property {Date} now
@@ -44,17 +44,19 @@ function refusalOf(pdf, maxPages) {
  * @returns {Promise<SealResult>}
  */
 async function seal(task) {
-  const file = Buffer.from(task.original.buffer, task.original.byteOffset, task.original.length);
+  const { original } = task;
+  if (!original) return { bytes: await sealFile(task.pages, task), pageCount: 0 };
+  const file = Buffer.from(original.buffer, original.byteOffset, original.length);
   if (task.isTrial && isCutShort(file)) return { refusal: 'cut_short' };
   // A PDF's offsets count from its header, which other bytes may come before.
-  const pdf = await PDF.load(task.original.subarray(file.indexOf('%PDF-')));
+  const pdf = await PDF.load(original.subarray(file.indexOf('%PDF-')));
   const refusal = task.isTrial && refusalOf(pdf, task.maxPages);
   if (refusal) return { refusal };
 
   const pageCount = pdf.getPageCount();
-  const bytes = await appendAndSeal(pdf, task);
+  const bytes = await appendAndSeal(pdf, { ...task, original });
   if (!task.isTrial) return { bytes, pageCount };
-  if (await looksTheSame(task.original, bytes, pageCount)) return { bytes: new Uint8Array(), pageCount };
+  if (await looksTheSame(original, bytes, pageCount)) return { bytes: new Uint8Array(), pageCount };
   return { refusal: 'damaged', cause: 'its pages looked different once sealed' };
 }
 

@@ -68,6 +68,18 @@ export class Sealer {
     throw new Error(`Letter ${facts.letter.id} could not be sealed: ${result.cause ?? result.refusal}`);
   }
 
+  /** Seals a PDF that the portal draws itself. */
+  async sealOwn(
+    firmId: string,
+    draw: (firm: FirmCertificate, now: Date) => Promise<Uint8Array>,
+  ): Promise<Uint8Array> {
+    const firm = await this.#certificateOf(firmId);
+    const pages = await draw(firm, this.deps.clock.now());
+    const result = await this.#run({ original: null, pages, firm, isTrial: false });
+    if ('bytes' in result) return result.bytes;
+    throw new Error(`A PDF could not be sealed: ${result.cause ?? result.refusal}`);
+  }
+
   async close(): Promise<void> {
     await (await this.#pool)?.destroy();
   }

@@ -5,6 +5,7 @@ import { wordIdDecided, wordIdSubmitted } from './id-checks';
 import { wordAnswer, wordLetter } from './letters';
 import { wordInvoice, wordPayment } from './money';
 import { wordReminder } from './reminder';
+import { wordRequests, wordReturns } from './requests';
 import { wordThreads } from './threads';
 import type { Reading, Worded } from './wording';
 
@@ -14,6 +15,10 @@ export function putIntoWords(reading: Reading, news: News): Worded {
   switch (news.type) {
     case 'reminder':
       return wordReminder(reading, news.ids);
+    case 'requests':
+      return wordRequests(reading, news.ids);
+    case 'returns':
+      return wordReturns(reading, news.ids);
     case 'reports':
       return wordReports(reading, news);
     case 'uploads':

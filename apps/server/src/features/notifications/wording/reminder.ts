@@ -1,11 +1,13 @@
 import { type CalendarDate, formatDate, formatPence, pence, taskName, timeLeft } from '@portal/domain';
 import { visibleTo } from '../../../core/access';
-import { counted, forWhom, type NamedEntity, type Reading, type Worded } from './wording';
+import { listWanted, toChase, wordChasing } from './requests';
+import { counted, forWhom, type NamedEntity, type Reading, type Worded, type Wording } from './wording';
 
 interface Due extends Omit<NamedEntity, 'id'> {
   title: string;
   dueDate: CalendarDate;
   path: string;
+  obligationId?: string;
 }
 
 async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Promise<Due[]> {
@@ -17,7 +19,11 @@ async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Pro
     .where('status', '!=', 'done')
     .where('deletedAt', 'is', null)
     .execute();
-  return ofVisible({ db, reader }, rows, (row) => ({ title: taskName(row), path: `/obligations/${row.id}` }));
+  return ofVisible({ db, reader }, rows, (row) => ({
+    title: taskName(row),
+    path: `/obligations/${row.id}`,
+    obligationId: row.id,
+  }));
 }
 
 async function unpaidInvoices({ db, reader, wants }: Reading, ids: string[]): Promise<Due[]> {
@@ -37,7 +43,7 @@ async function unpaidInvoices({ db, reader, wants }: Reading, ids: string[]): Pr
 async function ofVisible<Item extends { entityId: string; dueDate: CalendarDate }>(
   { db, reader }: Pick<Reading, 'db' | 'reader'>,
   items: Item[],
-  describe: (item: Item) => Pick<Due, 'title' | 'path'>,
+  describe: (item: Item) => Pick<Due, 'title' | 'path' | 'obligationId'>,
 ): Promise<Due[]> {
   if (items.length === 0) return [];
   const entities = await db
@@ -52,7 +58,7 @@ async function ofVisible<Item extends { entityId: string; dueDate: CalendarDate 
   });
 }
 
-export async function wordReminder(reading: Reading, ids: string[]): Worded {
+async function wordDue(reading: Reading, ids: string[]): Promise<Wording | null> {
   const { today } = reading;
   const deadlines = await openDeadlines(reading, ids);
   const invoices = await unpaidInvoices(reading, ids);
@@ -78,8 +84,41 @@ export async function wordReminder(reading: Reading, ids: string[]): Worded {
       title: due.title + forWhom(due),
       detail: `${formatDate(due.dueDate)} · ${timeLeft(due.dueDate, today)}`,
       path: due.path,
+      obligationId: due.obligationId,
     })),
     action: isAlone ? 'Open it' : 'Start with the first',
     path: first.path,
+    chasing: 'reminder',
+  };
+}
+
+/** Missing records lead, and stand in for their own deadline's line. */
+export async function wordReminder(reading: Reading, ids: string[]): Worded {
+  const wanted = await toChase(reading, ids);
+  const due = await wordDue(
+    reading,
+    ids.filter((id) => !wanted.some(({ request }) => request.obligationId === id)),
+  );
+  const [first] = wanted;
+  if (!first) return due;
+
+  const { subject, push, paragraphs } = await wordChasing(reading, first);
+  const items = [...wanted.map(listWanted), ...(due?.items ?? [])];
+  const others = items.length - 1;
+  const more = counted(others, 'more thing');
+  return {
+    subject: others > 0 ? `${subject}, and ${more}` : subject,
+    push: others > 0 ? `${push} You have ${more} to see to.` : push,
+    paragraphs:
+      others > 0
+        ? [
+            ...paragraphs,
+            `After it, with ${others === 1 ? 'its own date, is' : 'their own dates, are'} ${more} to see to.`,
+          ]
+        : paragraphs,
+    items,
+    action: 'Send what is missing',
+    path: first.path,
+    chasing: 'reminder',
   };
 }

@@ -11,12 +11,23 @@ export interface Reading {
   wants(kind: NotificationKind): boolean;
 }
 
+export interface WordedItem {
+  title: string;
+  detail: string;
+  points?: string[];
+  path: string;
+  /** The obligation whose proof of chasing is to list the message. */
+  obligationId?: string;
+}
+
 export interface Wording {
   subject: string;
   /** Shows on a locked screen, so it holds no amount, and no title or label that might. */
   push: string;
   paragraphs: string[];
-  items?: { title: string; detail: string; path: string }[];
+  items?: WordedItem[];
+  /** What a proof of chasing calls it. */
+  chasing?: 'reminder' | 'request_notice' | 'return_notice';
   /** The button's label. It and a tap open `path`. */
   action: string;
   path: string;

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { compileOnce } from '../db/compile-once';
+import type { Row } from '../db/schema';
+import type { Tx } from './transaction';
+
+type EventRow = Row<'chasingEvents'>;
+
+export type ChasingEntry = Pick<EventRow, 'obligationId' | 'type' | 'personId'> &
+  Partial<Pick<EventRow, 'documentId' | 'messageId' | 'channel' | 'problem'>> & { details: string[] };
+
+const selectLastSequence = compileOnce((db) =>
+  db.selectFrom('chasingEvents').select((eb) => eb.fn.max('sequence').as('last')),
+);
+
+/** Adds to the record from which an obligation's proof of chasing is drawn. */
+export async function logChasing(tx: Tx, entries: readonly ChasingEntry[]): Promise<void> {
+  if (entries.length === 0) return;
+  // An obligation can be erased while a message about it is on its way.
+  const obligations = await tx.db
+    .selectFrom('obligations')
+    .select('id')
+    .where(
+      'id',
+      'in',
+      entries.map(({ obligationId }) => obligationId),
+    )
+    .execute();
+  const kept = entries.filter(({ obligationId }) => obligations.some(({ id }) => id === obligationId));
+  if (kept.length === 0) return;
+  const last = (await selectLastSequence(tx.db))[0]?.last ?? 0;
+  const rows = kept.map(({ details, ...entry }, index) => {
+    const id = randomUUID();
+    const sealedDetails = tx.keys.seal('checklists', id, JSON.stringify(details));
+    return { ...entry, id, sequence: last + 1 + index, at: tx.now.toISOString(), sealedDetails };
+  });
+  await tx.db.insertInto('chasingEvents').values(rows).execute();
+}

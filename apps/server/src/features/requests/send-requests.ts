@@ -1,0 +1,254 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import type { NewRequests, RequestsSent } from '@portal/contract';
+import {
+  type AskedItem,
+  type CalendarDate,
+  formatDate,
+  MAX_REQUEST_ITEMS,
+  recordsWantedBy,
+  requestItemKey,
+  taxYearOfDeadline,
+} from '@portal/domain';
+import { audit } from '../../core/audit';
+import { logChasing } from '../../core/chasing-log';
+import { todayAt } from '../../core/clock';
+import type { Dependencies } from '../../core/dependencies';
+import { ApiError, fieldError } from '../../core/errors';
+import { type News, notifyEach } from '../../core/notify';
+import { type Tx, transact } from '../../core/transaction';
+import type { Database, Row } from '../../db/schema';
+import { setStage } from '../work-list';
+import { chaseableClients } from './audience';
+import { itemsOf, type Person, updateRequest } from './rows';
+
+/** With the longest checklist, a batch's items stay within what one SQL statement may hold. */
+const BATCH = 100;
+
+type Checklist = Omit<NewRequests, 'obligationIds'>;
+type Target = Awaited<ReturnType<typeof loadTargets>>[number];
+type Skip = RequestsSent['skipped'][number]['reason'];
+
+/** What one obligation's request gains. */
+interface Asking {
+  target: Target;
+  requestId: string;
+  wantedBy: CalendarDate;
+  items: AskedItem[];
+  earlier: Row<'requests'> | undefined;
+  firstPosition: number;
+}
+
+function loadTargets(db: Database, firmId: string, ids: readonly string[]) {
+  return db
+    .selectFrom('obligations')
+    .innerJoin('entities', 'entities.id', 'obligations.entityId')
+    .select([
+      'obligations.id',
+      'entityId',
+      'type',
+      'periodLabel',
+      'periodEnd',
+      'dueDate',
+      'doneOn',
+      'deletedAt',
+    ])
+    .select(['entities.name as entityName', 'endedOn'])
+    .where('obligations.id', 'in', ids)
+    .where('entities.firmId', '=', firmId)
+    .orderBy('entities.name')
+    .orderBy('obligations.id')
+    .execute();
+}
+
+function reasonToSkip({ endedOn, deletedAt, doneOn }: Target, had: number, gains: number): Skip | undefined {
+  if (endedOn) return 'ended';
+  if (deletedAt) return 'removed';
+  if (doneOn) return 'done';
+  if (gains === 0) return 'already_asked';
+  return had + gains > MAX_REQUEST_ITEMS ? 'full' : undefined;
+}
+
+async function plan(
+  tx: Tx,
+  targets: readonly Target[],
+  checklist: Checklist,
+): Promise<{ askings: Asking[]; skipped: RequestsSent['skipped'] }> {
+  const live = await tx.db
+    .selectFrom('requests')
+    .selectAll()
+    .where(
+      'obligationId',
+      'in',
+      targets.map(({ id }) => id),
+    )
+    .where('withdrawnAt', 'is', null)
+    .execute();
+  const askedBefore =
+    live.length > 0
+      ? await itemsOf(
+          tx.db,
+          live.map(({ id }) => id),
+        )
+      : [];
+
+  const askings: Asking[] = [];
+  const skipped: RequestsSent['skipped'] = [];
+  for (const target of targets) {
+    const earlier = live.find(({ obligationId }) => obligationId === target.id);
+    const keys = askedBefore.filter(({ requestId }) => requestId === earlier?.id).map(requestItemKey);
+    const items = earlier
+      ? checklist.items.filter((item) => !keys.includes(requestItemKey(item)))
+      : checklist.items;
+    const reason = reasonToSkip(target, keys.length, items.length);
+    if (reason) {
+      skipped.push({ obligationId: target.id, entityName: target.entityName, reason });
+      continue;
+    }
+    const standing = earlier?.missingCount && earlier.wantedBy >= tx.today ? earlier.wantedBy : null;
+    const wantedBy = recordsWantedBy(tx.today, target.dueDate, checklist.wantedBy ?? standing);
+    askings.push({
+      target,
+      requestId: earlier?.id ?? randomUUID(),
+      wantedBy,
+      items,
+      earlier,
+      firstPosition: keys.length,
+    });
+  }
+  return { askings, skipped };
+}
+
+async function store(
+  tx: Tx,
+  sender: Person,
+  askings: Asking[],
+  { title, message }: Checklist,
+): Promise<void> {
+  const fresh: Row<'requests'>[] = [];
+  for (const { target, requestId, wantedBy, items, earlier } of askings) {
+    const asked = { askedOn: tx.today, wantedBy, missingCount: (earlier?.missingCount ?? 0) + items.length };
+    if (earlier) {
+      await updateRequest(tx, earlier, { ...asked, message: message || earlier.message });
+      continue;
+    }
+    fresh.push({
+      ...asked,
+      id: requestId,
+      entityId: target.entityId,
+      obligationId: target.id,
+      title,
+      message,
+      taxYear: taxYearOfDeadline(target),
+      toReviewCount: 0,
+      isPaused: 0,
+      resumesOn: null,
+      sentById: sender.userId,
+      sentAt: tx.now.toISOString(),
+      withdrawnAt: null,
+    });
+  }
+  if (fresh.length > 0) await tx.db.insertInto('requests').values(fresh).execute();
+  const items = askings.flatMap(({ requestId, items, firstPosition }) =>
+    items.map((item, index) => ({ ...item, id: randomUUID(), requestId, position: firstPosition + index })),
+  );
+  await tx.db.insertInto('requestItems').values(items).execute();
+}
+
+async function record(tx: Tx, { userId, firmId }: Person, askings: Asking[], title: string): Promise<void> {
+  await logChasing(
+    tx,
+    askings.map(({ target, wantedBy, items }) => ({
+      obligationId: target.id,
+      type: 'requested',
+      personId: userId,
+      details: [
+        `${title}, wanted by ${formatDate(wantedBy)}`,
+        ...items.map(({ label }) => `Asked for: ${label}`),
+      ],
+    })),
+  );
+  for (const { requestId, target, earlier } of askings) {
+    const action = earlier ? 'request.extended' : 'request.sent';
+    await audit(tx, { action, firmId, subjectId: requestId, relatedId: target.entityId });
+  }
+  const obligationIds = askings.map(({ target }) => target.id);
+  await setStage(tx, firmId, obligationIds, 'waiting_for_client', ['not_started', 'in_progress']);
+}
+
+/** Gives those of which nobody can be told. */
+async function tellClients(tx: Tx, firmId: string, askings: Asking[]): Promise<Asking[]> {
+  const entityIds = askings.map(({ target }) => target.entityId);
+  const clients = await chaseableClients(tx.db, tx.now, entityIds);
+  const newsFor = new Map<string, Extract<News, { type: 'requests' }>>();
+  for (const { userId, entityId } of clients) {
+    const ids = askings
+      .filter(({ target }) => target.entityId === entityId)
+      .map(({ requestId }) => requestId);
+    newsFor.set(userId, { type: 'requests', ids: [...(newsFor.get(userId)?.ids ?? []), ...ids] });
+  }
+  if (!tx.isQuiet) await notifyEach(tx, newsFor);
+
+  const links = await tx.db
+    .selectFrom('entityClients')
+    .select('userId')
+    .where('entityId', 'in', entityIds)
+    .execute();
+  tx.notices.push({
+    event: { topic: 'requests' },
+    staffOf: firmId,
+    userIds: links.map(({ userId }) => userId),
+  });
+  return askings.filter(({ target }) => !clients.some(({ entityId }) => entityId === target.entityId));
+}
+
+/** For up to 100 obligations. */
+export async function sendBatch(
+  tx: Tx,
+  sender: Person,
+  { obligationIds, ...checklist }: NewRequests,
+): Promise<RequestsSent> {
+  const targets = await loadTargets(tx.db, sender.firmId, obligationIds);
+  const { askings, skipped } = await plan(tx, targets, checklist);
+  if (askings.length === 0) return { sent: [], skipped, unreachable: [] };
+  await store(tx, sender, askings, checklist);
+  await record(tx, sender, askings, checklist.title);
+  const untold = await tellClients(tx, sender.firmId, askings);
+  return {
+    sent: askings.map(({ target, requestId }) => ({ obligationId: target.id, requestId })),
+    skipped,
+    unreachable: untold.map(({ target }) => ({ obligationId: target.id, entityName: target.entityName })),
+  };
+}
+
+/** Each batch commits with its mail. If this is cut short, sending again finishes the rest. */
+export async function sendRequests(
+  deps: Dependencies,
+  sender: Person,
+  body: NewRequests,
+): Promise<RequestsSent> {
+  if (body.wantedBy && body.wantedBy < todayAt(deps.clock.now())) {
+    throw fieldError('wantedBy', 'Choose today or a later day.');
+  }
+  const chosen = [...new Set(body.obligationIds)];
+  const ids = (await loadTargets(deps.db, sender.firmId, chosen)).map(({ id }) => id);
+  if (ids.length < chosen.length) {
+    throw new ApiError(
+      'not_found',
+      'One of these deadlines no longer exists, so nothing was sent. Pick them again.',
+    );
+  }
+  const results: RequestsSent[] = [];
+  while (ids.length > 0) {
+    const obligationIds = ids.splice(0, BATCH);
+    results.push(
+      await transact(deps, sender.userId, (tx) => sendBatch(tx, sender, { ...body, obligationIds })),
+    );
+    await yieldToRequests();
+  }
+  return {
+    sent: results.flatMap(({ sent }) => sent),
+    skipped: results.flatMap(({ skipped }) => skipped),
+    unreachable: results.flatMap(({ unreachable }) => unreachable),
+  };
+}
