@@ -7,7 +7,6 @@ import {
   ENTITY_VIEWERS,
   nothing,
   OWN_STAFF,
-  ofEntity,
   type World,
 } from '../../../testing/access-world';
 import { addRequest, CHECKLIST } from './asking';
@@ -55,11 +54,16 @@ export const requestCases: CasesFor<typeof requestRoutes> = {
   listMyRequests: {
     rightful: ['linkedClient', 'unlinkedClient'],
     async input(world) {
+      const { portal, unlinked } = world;
+      await addRequest(portal, (await portal.addObligation({ entityId: unlinked.personalEntityId })).id);
       await newRequest(world);
       return {};
     },
   },
-  listEntityRequests: { rightful: ENTITY_VIEWERS, input: ofEntity },
+  listEntityRequests: {
+    rightful: ENTITY_VIEWERS,
+    input: async (world) => ({ params: { entityId: (await newRequest(world)).entityId } }),
+  },
   getRequest: { rightful: ENTITY_VIEWERS, input: ofRequest },
   getObligationRequest: { rightful: ENTITY_VIEWERS, input: ofObligation },
   withdrawRequest: { rightful: OWN_STAFF, input: ofRequest },
