@@ -230,7 +230,7 @@ test('the client has documents and reports with thumbnails, and ID that the co-d
   expect(categories(own)).toEqual(
     new Set(['receipts', 'bank', 'payroll', 'report', 'letter', 'id', 'address', 'tax_return']),
   );
-  expect(own.filter(({ obligationIds }) => obligationIds.length > 0)).toHaveLength(5);
+  expect(own.filter(({ obligationIds }) => obligationIds.length > 0)).toHaveLength(6);
   expect(categories(await documentsOf('director@demo.test'))).toEqual(
     new Set(['receipts', 'bank', 'payroll', 'report', 'letter']),
   );
