@@ -101,7 +101,15 @@ async function useAsClient(url) {
   assert.ok(await read(`/documents/${await first(`/entities/${entityId}/documents`)}/thumbnail`));
 }
 
-const flags = ['--global', '--prefix', folder, '--no-audit', '--no-fund', '--loglevel=error'];
+const flags = [
+  '--global',
+  '--install-links',
+  '--prefix',
+  folder,
+  '--no-audit',
+  '--no-fund',
+  '--loglevel=error',
+];
 await step('Installing', ['npm', 'install', ...flags, await source()], { cwd: folder });
 await whileRunning('serve', openWebApp);
 await whileRunning('demo', async (url) => {

@@ -6,7 +6,14 @@ import { whenStale } from './stamps.mjs';
 const SQLITE = 'better-sqlite3-multiple-ciphers';
 
 /** npm passes its own flags down: `-s` would hide why an install failed, and `-g` would install elsewhere. */
-const NPM_FLAGS = ['--include=dev', '--no-audit', '--no-fund', '--loglevel=error', '--global=false'];
+const NPM_FLAGS = [
+  '--include=dev',
+  '--no-audit',
+  '--no-fund',
+  '--loglevel=error',
+  '--global=false',
+  '--install-links=false',
+];
 
 /** @returns {string[]} */
 function npm() {
