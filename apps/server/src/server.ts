@@ -127,7 +127,6 @@ async function serve(deps: Dependencies, options: ServerOptions): Promise<Server
     ...features.request.handlers,
     ...features.message.handlers,
     ...features.inbox.handlers,
-    ...features.backup.handlers,
     ...features.operation.handlers,
   };
 

@@ -1,6 +1,5 @@
 import { accountRoutes } from './account';
 import { auditLogRoutes } from './audit-log';
-import { backupRoutes } from './backups';
 import { bookingRoutes } from './bookings';
 import { calendarFeedRoutes } from './calendar-feeds';
 import { callRoutes } from './calls';
@@ -29,7 +28,6 @@ import { workListRoutes } from './work-list';
 
 export * from './account';
 export * from './audit-log';
-export * from './backups';
 export * from './bookings';
 export * from './calendar-feeds';
 export * from './calls';
@@ -87,7 +85,6 @@ export const routes = {
   ...requestRoutes,
   ...messageRoutes,
   ...inboxRoutes,
-  ...backupRoutes,
   ...operationRoutes,
 };
 

@@ -1,9 +1,13 @@
 import { Command, CommanderError } from 'commander';
 import { CommandError } from '../core/errors';
+import { backupCommand } from './backup';
 import type { CliContext } from './context';
 import { demoCommand } from './demo';
 import { importCommand } from './import';
+import { recoverAdminCommand } from './recover-admin';
 import { resetTwoFactorCommand } from './reset-two-factor';
+import { restoreCommand } from './restore';
+import { rotateKeyCommand } from './rotate-key';
 import { serveCommand } from './serve';
 import { verifyCommand } from './verify';
 
@@ -13,7 +17,11 @@ export async function runPortal(argv: readonly string[], context: CliContext): P
   program.addCommand(serveCommand(context));
   program.addCommand(demoCommand(context));
   program.addCommand(importCommand(context));
+  program.addCommand(backupCommand(context));
+  program.addCommand(restoreCommand(context));
   program.addCommand(verifyCommand(context));
+  program.addCommand(rotateKeyCommand(context));
+  program.addCommand(recoverAdminCommand(context));
   program.addCommand(resetTwoFactorCommand(context));
 
   for (const command of [program, ...program.commands]) {

@@ -5,21 +5,17 @@ import { MINUTE_MS } from '../core/clock';
 import type { Cluster } from '../core/cluster';
 import type { Dependencies } from '../core/dependencies';
 import { CommandError } from '../core/errors';
+import { LONE_COMMAND, OTHER_SERVERS, PRESENCE_LOCKS } from '../db/database-claim';
 import { openPool } from '../db/postgres';
 import type { Database } from '../db/schema';
 import { Envelopes } from './envelopes';
 import { Lifeline } from './lifeline';
 import { postgresMap } from './postgres-map';
 
-/** The first halves of advisory locks' keys. Every server holds a shared one whose second half names its files. */
-const PRESENCE_LOCKS = 7_402_119;
+/** The first half of an advisory lock's key. The second names the work. */
 const WORK_LOCKS = 7_402_120;
 
 const NOTIFY = "select pg_notify('portal', part) from unnest($1::text[]) as part";
-
-const OTHER_SERVERS = `select objid::bigint as "fileStore" from pg_locks
-  where locktype = 'advisory' and classid = ${PRESENCE_LOCKS} and objsubid = 2 and pid <> pg_backend_pid()
-  and database = (select oid from pg_database where datname = current_database())`;
 
 /** `fileStore` is a 31-bit number that is the same for servers that see the same files. */
 export async function joinPostgresCluster(
@@ -50,6 +46,9 @@ export async function joinPostgresCluster(
   const others = await lifeline.query<{ fileStore: number }>(OTHER_SERVERS);
   if (others.some((other) => other.fileStore !== fileStore)) {
     await lifeline.close();
+    if (others.some((other) => other.fileStore === LONE_COMMAND)) {
+      throw new CommandError('A restore or a key rotation is running on this database. Wait for it to end.');
+    }
     throw new CommandError(
       'Another server on this database keeps its files somewhere else. Give every server the same PORTAL_S3_BUCKET, or the same shared folder with --data.',
     );

@@ -36,3 +36,9 @@ export function messageOf(error: unknown): string {
   if (error instanceof AggregateError) return messageOf(error.errors[0]);
   return error instanceof Error ? error.message : String(error);
 }
+
+/** Says what could not be done, before a cause that comes from the system. */
+export function asCommandError(error: unknown, failure: string): CommandError {
+  if (error instanceof CommandError) return error;
+  return new CommandError(`${failure}: ${messageOf(error).replace(/\.$/, '')}.`, { cause: error });
+}

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDate } from '@portal/domain';
 import type { Row } from '../db/schema';
-import { DAY_MS, HOUR_MS, SECOND_MS, timestampAfter, todayAt } from './clock';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, timestampAfter, todayAt } from './clock';
 import type { Expiring, SharedMap } from './cluster';
 import type { Dependencies } from './dependencies';
 import { messageOf } from './errors';
@@ -14,6 +14,8 @@ export interface JobKind<Payload> {
   kind: string;
   /** May run more than once. Throwing has it tried again later. */
   run(deps: Dependencies, payload: Payload): Promise<void>;
+  /** While this is true, the job is put off, which counts as no failure. */
+  mustWait?(deps: Dependencies): Promise<boolean>;
   onGiveUp?(deps: Dependencies, payload: Payload): Promise<void>;
 }
 
@@ -120,6 +122,11 @@ export class JobRunner {
     try {
       const kind = this.kinds.find((known) => known.kind === job.kind);
       if (!kind) throw new Error('nothing runs this kind of job');
+      if (await kind.mustWait?.(this.deps)) {
+        const later = { attempts: job.attempts, runAt: timestampAfter(clock.now(), MINUTE_MS) };
+        await db.updateTable('jobs').set(later).where('id', '=', job.id).execute();
+        return;
+      }
       const payload = JSON.parse(keys.unseal(job.id, job.sealedPayload)) as never;
       if (job.giveUpAt <= clock.now().toISOString()) {
         log.warn(`Gave up on ${job.kind} job ${job.id} after ${job.attempts} attempts.`);

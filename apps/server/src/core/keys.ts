@@ -85,3 +85,19 @@ export async function loadKeys(db: Database, master: MasterKey): Promise<Keys> {
     masterKeyText: master.text,
   };
 }
+
+/** Replaces the wrapping of every data key, in one transaction. */
+export async function rewrapKeys(
+  db: Database,
+  rewrap: (purpose: string, wrapped: string) => string,
+): Promise<void> {
+  await db.transaction().execute(async (tx) => {
+    for (const { id, purpose, wrapped } of await tx.selectFrom('dataKeys').selectAll().execute()) {
+      await tx
+        .updateTable('dataKeys')
+        .set({ wrapped: rewrap(purpose, wrapped) })
+        .where('id', '=', id)
+        .execute();
+    }
+  });
+}

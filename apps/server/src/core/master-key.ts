@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { decrypt, encrypt, KEY_BYTES } from './cipher';
-import { CommandError } from './errors';
+import { asCommandError, CommandError } from './errors';
 import type { Settings } from './settings';
 
 /** It only ever wraps data keys, so replacing it means wrapping those again and nothing more. */
@@ -9,6 +9,7 @@ export interface MasterKey {
   /** As the admin saves it, and as PORTAL_KEY and the key file hold it. */
   text: string;
   wrap(purpose: string, dataKey: Buffer): string;
+  /** During a rotation, `wrapped` holds a wrapping under each of the two keys, with a space between. */
   unwrap(purpose: string, wrapped: string): Buffer;
 }
 
@@ -16,7 +17,7 @@ export function writeSecretFile(file: string, text: string): void {
   writeFileSync(file, `${text}\n`, { mode: 0o600, flag: 'wx', flush: true });
 }
 
-function masterKeyFrom(text: string, source: string): MasterKey {
+export function masterKeyFrom(text: string, source: string): MasterKey {
   if (!/^[0-9a-f]{64}$/i.test(text)) {
     throw new CommandError(`${source} does not hold a master key, which is 64 hexadecimal digits.`);
   }
@@ -25,13 +26,28 @@ function masterKeyFrom(text: string, source: string): MasterKey {
     text,
     wrap: (purpose, dataKey) => encrypt(key, purpose, dataKey),
     unwrap(purpose, wrapped) {
-      try {
-        return decrypt(key, purpose, wrapped);
-      } catch {
-        throw new CommandError(`The master key in ${source} is the wrong one for this data.`);
+      for (const wrapping of wrapped.split(' ')) {
+        try {
+          return decrypt(key, purpose, wrapping);
+        } catch {
+          // It is another key's.
+        }
       }
+      throw new CommandError(`The master key in ${source} is the wrong one for this data.`);
     },
   };
+}
+
+export function newMasterKey(): MasterKey {
+  return masterKeyFrom(randomBytes(KEY_BYTES).toString('hex'), 'the new key');
+}
+
+export function readMasterKey(file: string): MasterKey {
+  try {
+    return masterKeyFrom(readFileSync(file, 'utf8').trim(), file);
+  } catch (error) {
+    throw asCommandError(error, `Could not read the master key in ${file}`);
+  }
 }
 
 /** Makes a key only when there is no data that another key may have locked. */
@@ -43,7 +59,7 @@ export function loadMasterKey(settings: Settings, hasData: boolean): MasterKey {
     if (hasData) {
       throw new CommandError(`The master key is missing. Put the saved copy in ${file}, or set PORTAL_KEY.`);
     }
-    writeSecretFile(file, randomBytes(KEY_BYTES).toString('hex'));
+    writeSecretFile(file, newMasterKey().text);
   }
-  return masterKeyFrom(readFileSync(file, 'utf8').trim(), file);
+  return readMasterKey(file);
 }

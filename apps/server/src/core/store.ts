@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { migrate, NewerDataError } from '../db/migrate';
-import type { Database } from '../db/schema';
+import type { Database, Engine } from '../db/schema';
 import { KEY_BYTES } from './cipher';
-import { CommandError, messageOf } from './errors';
+import { asCommandError, CommandError } from './errors';
 import { type Keys, loadKeys } from './keys';
 import type { Log } from './log';
 import { loadMasterKey, writeSecretFile } from './master-key';
@@ -23,10 +23,23 @@ function noDataError(place: string): CommandError {
   return new CommandError(`There is no portal in ${place}. Run “portal serve” and set up the firm first.`);
 }
 
+export function engineOf({ databaseUrl }: Settings): Engine {
+  return databaseUrl ? 'postgres' : 'sqlite';
+}
+
+/** The other data keys live in the database. SQLite's own cannot, so it sits beside it, wrapped. */
+export function databaseKeyFile({ dataDir }: Settings): string {
+  return join(dataDir, 'portal.db.wrapped-key');
+}
+
+/** It exists while a restore swaps the old data for the new, when the folder holds some of each. */
+export function restoreMarkFile({ dataDir }: Settings): string {
+  return join(dataDir, 'restore-unfinished');
+}
+
 async function connectSqlite(settings: Settings, kind: StoreKind): Promise<Database> {
   const file = join(settings.dataDir, 'portal.db');
-  // The other data keys live in the database. Its own cannot, so it sits beside it, wrapped.
-  const keyFile = `${file}.wrapped-key`;
+  const keyFile = databaseKeyFile(settings);
   if (!existsSync(keyFile)) {
     if (existsSync(file)) throw new CommandError(`${keyFile} is missing. Restore it from a backup.`);
     if (kind === 'existing') throw noDataError(settings.dataDir);
@@ -43,6 +56,12 @@ async function connectPostgres(settings: Settings, url: string, log: Log): Promi
   const db = await openPostgres(url, (error) => log.warn(`A database connection dropped: ${error.message}`));
   mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
   return db;
+}
+
+/** Connects, and neither migrates nor writes to a database that exists. */
+export function connectStore(settings: Settings, kind: StoreKind, log: Log): Promise<Database> {
+  const { databaseUrl } = settings;
+  return databaseUrl ? connectPostgres(settings, databaseUrl, log) : connectSqlite(settings, kind);
 }
 
 async function readDemoMark(db: Database, kind: StoreKind, place: string): Promise<boolean> {
@@ -68,19 +87,23 @@ async function readDemoMark(db: Database, kind: StoreKind, place: string): Promi
 export async function openStore(settings: Settings, kind: StoreKind, log: Log): Promise<Store> {
   const { databaseUrl } = settings;
   const place = databaseUrl ? 'the database at DATABASE_URL' : settings.dataDir;
+  if (existsSync(restoreMarkFile(settings))) {
+    throw new CommandError(
+      `A restore into ${settings.dataDir} has not finished. Run “portal restore” again.`,
+    );
+  }
   let db: Database | undefined;
   try {
-    db = await (databaseUrl ? connectPostgres(settings, databaseUrl, log) : connectSqlite(settings, kind));
-    await migrate(db, databaseUrl ? 'postgres' : 'sqlite');
+    db = await connectStore(settings, kind, log);
+    await migrate(db, engineOf(settings));
     const isDemo = await readDemoMark(db, kind, place);
     const hasKeys = (await db.selectFrom('dataKeys').select('id').executeTakeFirst()) !== undefined;
     return { db, isDemo, keys: await loadKeys(db, loadMasterKey(settings, hasKeys)) };
   } catch (error) {
     await db?.destroy();
-    if (error instanceof CommandError) throw error;
     if (error instanceof NewerDataError) {
       throw new CommandError(`A newer release of the portal has used ${place}. Upgrade to open it.`);
     }
-    throw new CommandError(`Could not open ${place}: ${messageOf(error)}.`, { cause: error });
+    throw asCommandError(error, `Could not open ${place}`);
   }
 }

@@ -4,17 +4,11 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
+import { syncFolder } from '../core/durable-files';
 import { ABANDONED_AFTER_MS, MissingFileError, type Storage, type StoredFile } from './storage';
 
 const BUFFER_BYTES = 256 * 1024;
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
-
-/** A new name survives a power cut only once its folder is synced. Windows has no such call. */
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
 
 async function writeSynced(path: string, bytes: AsyncIterable<Uint8Array>): Promise<void> {
   const handle = await open(path, 'wx', 0o600);

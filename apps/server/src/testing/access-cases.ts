@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Routes } from '@portal/contract';
 import { accountCases } from '../features/account/testing/access-cases';
 import { auditLogCases } from '../features/audit-log/testing/access-cases';
-import { backupCases } from '../features/backups/testing/access-cases';
 import { bookingCases } from '../features/bookings/testing/access-cases';
 import { calendarFeedCases } from '../features/calendar-feeds/testing/access-cases';
 import { callCases } from '../features/calls/testing/access-cases';
@@ -66,7 +65,6 @@ export const GUARDED_CASES: CasesFor<Routes> = {
   ...requestCases,
   ...messageCases,
   ...inboxCases,
-  ...backupCases,
   ...operationCases,
   setAccent: { rightful: ['admin', 'otherAdmin'], input: () => ({ body: { accent: '#7A1F4E' } }) },
   createLiveTicket: { rightful: SIGNED_IN, input: nothing },

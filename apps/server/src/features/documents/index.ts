@@ -10,6 +10,7 @@ export {
   findRow as findDocument,
   type Person,
   requireDocument,
+  thumbnailPlace,
   toDocument,
   toDocuments,
 } from './rows';

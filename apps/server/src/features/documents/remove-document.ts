@@ -1,6 +1,7 @@
 import { mayChangeDocument, mayRemoveDocument } from '@portal/domain';
 import { DAY_MS, timestampAfter } from '../../core/clock';
 import { ApiError } from '../../core/errors';
+import { areFilesHeld } from '../../core/file-holds';
 import { clearFromInbox } from '../../core/inbox';
 import { enqueue, type JobKind, type NightlyTask } from '../../core/jobs';
 import { type Tx, transact } from '../../core/transaction';
@@ -23,6 +24,7 @@ const SWEEP_BATCH = 200;
 
 export const removeFilesJob: JobKind<string[]> = {
   kind: 'removeFiles',
+  mustWait: areFilesHeld,
   async run({ files }, storageKeys) {
     for (const key of storageKeys) await files.storage.remove(key);
   },

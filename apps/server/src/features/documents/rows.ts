@@ -14,7 +14,7 @@ export function contentPlace({ id, storageKey }: Pick<DocumentRow, 'id' | 'stora
   return { storageKey, recordId: id };
 }
 
-export function thumbnailPlace({ id, storageKey }: DocumentRow): FilePlace {
+export function thumbnailPlace({ id, storageKey }: Pick<DocumentRow, 'id' | 'storageKey'>): FilePlace {
   return { storageKey: `${storageKey}.thumbnail`, recordId: `${id} thumbnail` };
 }
 

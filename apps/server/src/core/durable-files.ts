@@ -1,0 +1,23 @@
+import { open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+/** A new name survives a power cut only once its folder is synced. Windows has no such call. */
+export async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await open(folder, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Whenever it is cut short, the file holds either all of the old text or all of the new. */
+export async function replaceSecretFile(file: string, text: string): Promise<void> {
+  const next = `${file}.new`;
+  await rm(next, { force: true });
+  await writeFile(next, `${text}\n`, { mode: 0o600, flag: 'wx', flush: true });
+  await rename(next, file);
+  await syncFolder(dirname(file));
+}
+
+/** Such as 2027-01-15T100000Z, which sorts by time and is safe in any name. */
+export function nameStamp(instant: Date): string {
+  return instant.toISOString().replace(/:|\.\d+/g, '');
+}

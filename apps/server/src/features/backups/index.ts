@@ -1,0 +1,1 @@
+export { auditInstallation, type BackupStatus, backupStatus } from './runs';
