@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { OBLIGATION_TYPES } from './obligations';
+import { SERVICE_SERIES } from './deadlines/service-rules';
+import { OBLIGATION_TYPES, SERVICE_RULES } from './obligations';
 import { actionsFor, taskName, taskSentence, timeLeft } from './tasks';
 
 test('a task reads as a plain sentence', () => {
@@ -20,6 +21,12 @@ test('every task has its own name, free of enum names and payroll jargon', () =>
   );
   expect(new Set(names).size).toBe(names.length);
   expect(names.filter((name) => /_|FPS|EPS|CIS/.test(name))).toEqual([]);
+});
+
+test('no two series share a name, and none is in payroll jargon', () => {
+  const names = SERVICE_RULES.map((rule) => taskName({ ...SERVICE_SERIES[rule], rule, periodLabel: 'this' }));
+  expect(new Set(names).size).toBe(names.length);
+  expect(names.filter((name) => /_|FPS|EPS|CIS|MTD|Run payroll/.test(name))).toEqual([]);
 });
 
 test('the usual action comes first', () => {

@@ -42,6 +42,6 @@ export function Text({
   return <NativeText {...rest} style={[styles.base, sizes[size], variants, { color }, style]} />;
 }
 
-export function Heading({ level, ...rest }: TextProps & { level: 1 | 2 }): ReactNode {
+export function Heading({ level, ...rest }: TextProps & { level: 1 | 2 | 3 }): ReactNode {
   return <Text role="heading" aria-level={level} strong size={level === 1 ? 'title' : 'body'} {...rest} />;
 }

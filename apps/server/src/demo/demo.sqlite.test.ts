@@ -6,7 +6,7 @@ import { runPortal } from '../cli/program';
 import { apiClient } from '../testing/api-client';
 import { testClock } from '../testing/clock';
 import { openPortal, temporaryFolder } from '../testing/vitest';
-import { timetables } from './calendar';
+import { pastBefore } from './calendar';
 import { otherClients } from './other-clients';
 import { seededRandom } from './random';
 
@@ -102,19 +102,27 @@ test('its deadlines fall on the real dates', async () => {
     );
   }
   expect(open.sort()).toEqual([
-    '2027-06-22 pay pension: May 2027 wages',
+    '2027-06-22 pay pension: Taken from pay in May 2027',
     '2027-07-19 file eps: Month to 5 Jul 2027',
     '2027-07-22 pay payroll: Month to 5 Jul 2027',
-    '2027-07-22 pay pension: June 2027 wages',
-    '2027-07-28 file fps: Payday on 28 Jul 2027',
-    '2027-07-31 pay self_assessment: Second payment on account, 2026-27',
+    '2027-07-22 pay pension: Taken from pay in June 2027',
+    '2027-07-28 file fps: Pay for July 2027',
+    '2027-07-31 pay self_assessment: Tax year 2026-27',
     '2027-08-03 file confirmation_statement: Review period to 20 Jul 2027',
     '2027-08-07 file vat: Quarter to 30 Jun 2027',
+    '2027-08-07 pay vat: Quarter to 30 Jun 2027',
+    '2027-08-19 file eps: Month to 5 Aug 2027',
+    '2027-08-22 pay payroll: Month to 5 Aug 2027',
+    '2027-08-22 pay pension: Taken from pay in July 2027',
+    '2027-08-28 file fps: Pay for August 2027',
     '2027-09-30 file annual_accounts: Year to 31 Dec 2026',
     '2027-10-01 pay corporation_tax: Year to 31 Dec 2026',
     '2027-12-31 file corporation_tax: Year to 31 Dec 2026',
     '2028-01-31 file self_assessment: Tax year 2026-27',
     '2028-01-31 pay self_assessment: Tax year 2026-27',
+    '2028-01-31 pay self_assessment: Tax year 2027-28',
+    '2028-05-31 file payroll: Tax year 2027-28',
+    '2028-12-14 file pension: Three years to 15 Jul 2028',
   ]);
 });
 
@@ -143,7 +151,7 @@ test('staff see 40 other clients, a few who have not joined, one flagged company
 test('a seed always gives the same practice, in which no address or business repeats', () => {
   const generate = (seed, count) => {
     const today = '2027-07-15';
-    return [...otherClients({ today, random: seededRandom(seed), timetable: timetables(today, 2) }, count)];
+    return [...otherClients({ today, random: seededRandom(seed), past: pastBefore(today, 2) }, count)];
   };
   expect(generate('a', 20)).toEqual(generate('a', 20));
   expect(generate('a', 20)).not.toEqual(generate('b', 20));

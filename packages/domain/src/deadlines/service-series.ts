@@ -13,10 +13,13 @@ import {
 } from './stored';
 
 /** A series shows its next deadline, and any other that is due within this many days. */
-export const SHOWN_AHEAD_DAYS = 45;
+const SHOWN_AHEAD_DAYS = 45;
 
 /** How far a hand-added date may be from the rule's and still mean it: just under half a month. */
 const SAME_DEADLINE_DAYS = 14;
+
+/** Firms often enter a yearly deadline early, as a target. Any more would reach annual VAT's last instalment. */
+const YEARLY_LEAD_DAYS = 55;
 
 export interface ServiceSeries {
   rule: ServiceRule;
@@ -52,6 +55,20 @@ function addedByHand({ rule, rows }: ServiceSeries): StoredDeadline[] {
   });
 }
 
+function enteredFor(
+  byHand: readonly StoredDeadline[],
+  dueDate: CalendarDate,
+  previous?: Slot,
+): StoredDeadline | undefined {
+  const isYearly = previous !== undefined && daysBetween(previous.scheduled.dueDate, dueDate) >= 365;
+  const notFarLater = byHand.filter((row) => daysBetween(dueDate, row.dueDate) <= SAME_DEADLINE_DAYS);
+  return nearest(
+    notFarLater,
+    (row) => daysApart(row.dueDate, dueDate),
+    isYearly ? YEARLY_LEAD_DAYS : SAME_DEADLINE_DAYS,
+  );
+}
+
 /** A period of the schedule, with the obligation that stands for it. */
 interface Slot {
   scheduled: ScheduledDeadline;
@@ -68,7 +85,6 @@ function walk(
   const openEnds = own.filter((row) => row.state === 'open').map((row) => row.periodEnd);
   const lastOpenEnd = openEnds.reduce(laterOf, today);
   const horizon = addDays(today, SHOWN_AHEAD_DAYS);
-  const isSame = (row: RuledRow, end: CalendarDate): boolean => row.periodEnd === end;
   let byHand = addedByHand(series);
   const slots: Slot[] = [];
   let nextDue: CalendarDate | undefined;
@@ -78,9 +94,9 @@ function walk(
     const { periodEnd, dueDate } = scheduled;
     if (facts.incorporatedOn && periodEnd < facts.incorporatedOn) continue;
     const row =
-      own.find((candidate) => isSame(candidate, periodEnd)) ??
+      own.find((candidate) => candidate.periodEnd === periodEnd) ??
       closedAsNearPeriod(own, slots, periodEnd) ??
-      nearest(byHand, (candidate) => daysApart(candidate.dueDate, dueDate), SAME_DEADLINE_DAYS);
+      enteredFor(byHand, dueDate, slots.at(-1));
     byHand = byHand.filter((candidate) => candidate !== row);
 
     const isOpen = !row || row.state === 'open';

@@ -101,6 +101,24 @@ export const NO_SERVICES: ServiceFacts = {
   lastReenrolmentOn: null,
 };
 
+/** The facts that a deadline can follow from. */
+const DEADLINE_FACTS: readonly string[] = [
+  ...([
+    'kind',
+    'isPublic',
+    'yearEnd',
+    'incorporatedOn',
+    'lastAccountsTo',
+    'lastConfirmationOn',
+    'registerStatus',
+  ] satisfies (keyof FilingFacts)[]),
+  ...Object.keys(NO_SERVICES),
+];
+
+export function bearsOnDeadlines(edits: object): boolean {
+  return DEADLINE_FACTS.some((fact) => fact in edits);
+}
+
 export function hasService(facts: Pick<DeadlineFacts, 'kind' | 'services'>, service: Service): boolean {
   return facts.services.includes(service) && servicesFor(facts.kind).includes(service);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { addDays, type CalendarDate, daysBetween } from '../dates';
 import type { FilingFacts } from '../deadlines/facts';
+import { type DeadlineFacts, NO_SERVICES } from '../deadlines/services';
 
 export const SEEDED = { seed: 20_200_501, numRuns: 300 };
 
@@ -23,4 +24,8 @@ export function company(facts: Partial<FilingFacts> = {}): FilingFacts {
     registerStatus: null,
     ...facts,
   };
+}
+
+export function served(facts: Partial<DeadlineFacts> = {}): DeadlineFacts {
+  return { ...company(), ...NO_SERVICES, ...facts };
 }

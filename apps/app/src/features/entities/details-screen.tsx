@@ -10,15 +10,19 @@ import { TwoColumns } from '@/ui/two-columns';
 import { useCurrentEntity } from '../switcher/current-entity';
 import { ContactRow } from './contact-row';
 import { EntityFacts } from './entity-facts';
+import { EntityServices } from './entity-services';
 
 function details(entity: Entity): ReactNode {
   const { accountant } = entity;
   return (
     <TwoColumns
       main={
-        <Section title={entity.name}>
-          <EntityFacts entity={entity} />
-        </Section>
+        <>
+          <Section title={entity.name}>
+            <EntityFacts entity={entity} />
+          </Section>
+          <EntityServices entity={entity} />
+        </>
       }
       aside={
         <>

@@ -18,6 +18,7 @@ export function EntityFacts({ entity }: { entity: Entity }): ReactNode {
         'Companies House status': entity.registerStatus,
         'Tax reference (UTR)': entity.utr?.replace(/^\d{5}/, '$& '),
         'VAT number': entity.vatNumber && formatVatNumber(entity.vatNumber),
+        'Accounts Office reference': entity.accountsOfficeReference,
         'Year end': entity.yearEnd && formatYearEnd(entity.yearEnd),
         Incorporated: entity.incorporatedOn && formatDate(entity.incorporatedOn),
         'Last accounts to': entity.lastAccountsTo && formatDate(entity.lastAccountsTo),

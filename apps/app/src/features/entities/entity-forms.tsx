@@ -8,9 +8,9 @@ import { CheckField, ChoiceField } from '@/ui/form/choice-fields';
 import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
-import { useEditVersion } from '@/ui/form/use-edit-version';
 import { type Form, useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
+import { EntityEditor } from './entity-editor';
 
 type Values = z.input<typeof newEntity>;
 
@@ -104,24 +104,15 @@ export function AddEntity({ onClose }: { onClose(): void }): ReactNode {
 }
 
 export function EditEntity({ entity, onClose }: { entity: Entity; onClose(): void }): ReactNode {
-  const update = useChange('updateEntity');
-  const withVersion = useEditVersion(entity.version);
-  const form = useForm({
-    schema: newEntity,
-    defaults: valuesOf(entity),
-    async onSubmit(_values, changed) {
-      await withVersion((version) =>
-        update(
-          { params: { entityId: entity.id }, body: { ...changed, version } },
-          { entityId: entity.id, label: `Edit ${entity.name}`, done: 'Details saved' },
-        ),
-      );
-      onClose();
-    },
-  });
   return (
-    <FormSheet title="Edit details" form={form} submitLabel="Save" onClose={onClose}>
-      {entity.kind === 'personal' ? <UtrField form={form} /> : <BusinessFields form={form} />}
-    </FormSheet>
+    <EntityEditor
+      entity={entity}
+      title="Edit details"
+      done="Details saved"
+      defaults={valuesOf(entity)}
+      onClose={onClose}
+    >
+      {(form) => (entity.kind === 'personal' ? <UtrField form={form} /> : <BusinessFields form={form} />)}
+    </EntityEditor>
   );
 }

@@ -20,13 +20,14 @@ import { EntityRequests } from '../requests/entity-requests';
 import { EntityFacts, kindName } from './entity-facts';
 import { EditEntity } from './entity-forms';
 import { EntityAccountant, EntityClients } from './entity-people';
+import { EntityServices } from './entity-services';
 
 function Deadlines({ entity }: { entity: Entity }): ReactNode {
   const { isWide } = useWidth();
   const dashboard = useDashboard(entity.id);
   const advice = filesAtCompaniesHouse(entity.kind)
-    ? 'Give its year end and last filings under Details, and its Companies House deadlines appear by themselves.'
-    : 'Add one, and the client sees it at once.';
+    ? 'Give its year end and last filings under Details and turn on its services, and its deadlines appear by themselves.'
+    : 'Turn on its services, and its deadlines appear by themselves.';
   return (
     <Loaded from={dashboard}>
       {({ obligations, today }) =>
@@ -117,6 +118,7 @@ export function StaffEntityScreen(): ReactNode {
                     <EntityFacts entity={data} />
                   </Section>
                   <ThreadsSection entityId={entityId} />
+                  <EntityServices entity={data} isForStaff />
                   <EntityClients entity={data} />
                   <EntityAccountant entity={data} />
                   <EndEngagement entity={data} />

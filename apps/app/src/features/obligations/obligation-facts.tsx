@@ -1,23 +1,11 @@
 import type { Obligation } from '@portal/contract';
-import {
-  type CalendarDate,
-  type DateSource,
-  formatDate,
-  OBLIGATION_WORDING,
-  STATUS_NAMES,
-  timeLeft,
-} from '@portal/domain';
+import { type CalendarDate, formatDate, OBLIGATION_WORDING, STATUS_NAMES, timeLeft } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Card, Column, Divider, Row } from '@/ui/layout';
 import { Facts, Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { Explanation } from './explanation';
 import { DueLeaf, StandingBadge } from './standing';
-
-const DATE_SOURCE_NAMES: Record<DateSource, string> = {
-  rule: 'Companies House’s rules',
-  register: 'The Companies House register',
-  staff: 'Your accountant',
-};
 
 /** What both a client and staff see of one obligation. */
 export function ObligationFacts({
@@ -32,8 +20,7 @@ export function ObligationFacts({
   /** Its documents. */
   children: ReactNode;
 }): ReactNode {
-  const { type, status, dueDate, dateSource, note } = obligation;
-  const { name, meaning } = OBLIGATION_WORDING[type];
+  const { type, status, dueDate, note } = obligation;
   return (
     <>
       <Card>
@@ -47,10 +34,9 @@ export function ObligationFacts({
         <Divider />
         <Facts
           facts={{
-            Type: name,
+            Type: OBLIGATION_WORDING[type].name,
             Period: type !== 'other' && obligation.periodLabel,
             Status: status === 'overdue' ? `Overdue, ${timeLeft(dueDate, today)}` : STATUS_NAMES[status],
-            'Date set by': isForStaff && dateSource === 'staff' ? 'Staff' : DATE_SOURCE_NAMES[dateSource],
           }}
         />
       </Card>
@@ -62,9 +48,7 @@ export function ObligationFacts({
         </Section>
       )}
       {children}
-      <Section title="What this is">
-        <Text style={{ padding: 16 }}>{meaning}</Text>
-      </Section>
+      <Explanation obligation={obligation} isForStaff={isForStaff} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type { DeadlineChange } from '@portal/contract';
-import type { DeadlineStep } from '@portal/domain';
+import { bearsOnDeadlines, type DeadlineStep } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
 import { planFor } from '../obligations';
 import { checkedEdits } from './check-facts';
 import { columnsFor, type EntityFacts, type EntityRow, factsOf } from './rows';
-import { bearsOnDeadlines, requireFreeNumber } from './save-entity';
+import { requireFreeNumber } from './save-entity';
 
 function toChange(step: DeadlineStep): DeadlineChange {
   const { rule, type, action, periodLabel, dueDate } = 'deadline' in step ? step.deadline : step.row;
@@ -21,7 +21,7 @@ export async function previewChange(
 ): Promise<DeadlineChange[]> {
   const edits = await checkedEdits(reader, entity, changes);
   await requireFreeNumber(reader, entity.firmId, edits.companyNumber);
-  if (!bearsOnDeadlines(entity, edits)) return [];
+  if (!bearsOnDeadlines(edits)) return [];
 
   const columns = columnsFor(reader.keys, entity.id, { ...factsOf(reader.keys, entity), ...edits });
   const { steps } = await planFor(reader, { ...entity, ...columns }, { haveFactsChanged: true });

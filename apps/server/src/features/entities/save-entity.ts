@@ -1,7 +1,8 @@
+import { bearsOnDeadlines } from '@portal/domain';
 import { type AuditEntry, audit } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { deadlineFactsOf, type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
+import { type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
 import { columnsFor, differences, type EntityFacts, type EntityRow, factsOf } from './rows';
 
 export async function recordChange(
@@ -40,10 +41,6 @@ export async function requireFreeNumber(
   if (holder) throw numberTakenBy(holder);
 }
 
-export function bearsOnDeadlines(entity: EntityRow, edits: Partial<EntityFacts>): boolean {
-  return Object.keys(deadlineFactsOf(entity)).some((name) => name in edits);
-}
-
 /** Changes the facts that are given, and moves the deadlines to match. Writes nothing if nothing differs. */
 export async function updateEntity(
   tx: Tx,
@@ -66,7 +63,7 @@ export async function updateEntity(
     entity = { ...before, ...columns };
   }
 
-  const movesDeadlines = registerDueDates || bearsOnDeadlines(before, edits);
+  const movesDeadlines = registerDueDates || bearsOnDeadlines(edits);
   const movedCount = movesDeadlines
     ? await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates })
     : 0;

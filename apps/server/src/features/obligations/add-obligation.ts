@@ -7,7 +7,7 @@ import {
 } from '@portal/domain';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { insertRow, type ObligationRow, type Owner } from './rows';
+import { insertRows, newRow, type ObligationRow, type Owner } from './rows';
 
 export interface NewObligation {
   type: ObligationType;
@@ -29,5 +29,7 @@ export async function addObligation(tx: Tx, entity: Owner, details: NewObligatio
     throw fieldError('action', `${name} is something to ${allowed.join(' or ')}, not to ${action}.`);
   }
   const byHand = { rule: null, periodEnd: null, dateSource: 'staff', hasOwnLabel: 1 } as const;
-  return insertRow(tx, entity, { ...byHand, type, action, periodLabel, dueDate, note, doneOn });
+  const row = newRow(tx, entity.id, { ...byHand, type, action, periodLabel, dueDate, note, doneOn });
+  await insertRows(tx, [{ row, firmId: entity.firmId }]);
+  return row;
 }

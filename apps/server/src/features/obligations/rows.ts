@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Obligation } from '@portal/contract';
 import { type CalendarDate, type ObligationStatus, statusOn } from '@portal/domain';
-import { type AuditEntry, audit } from '../../core/audit';
+import { type AuditEntry, audit, auditAll } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
+import { insertAll } from '../../db/insert-all';
 import type { Database, Row } from '../../db/schema';
 
 export type ObligationRow = Row<'obligations'>;
@@ -45,12 +46,12 @@ function storedStatus(
   return statusOn(tx.today, { status: doneOn ? 'done' : 'pending', dueDate });
 }
 
-type NewRow = Omit<
+export type NewObligationRow = Omit<
   ObligationRow,
   'id' | 'entityId' | 'status' | 'stage' | 'madeUpTo' | 'version' | 'createdOn' | 'updatedAt' | 'deletedAt'
 >;
 
-export function newRow(tx: Tx, entityId: string, fields: NewRow): ObligationRow {
+export function newRow(tx: Tx, entityId: string, fields: NewObligationRow): ObligationRow {
   return {
     ...fields,
     id: randomUUID(),
@@ -65,11 +66,39 @@ export function newRow(tx: Tx, entityId: string, fields: NewRow): ObligationRow 
   };
 }
 
-export async function insertRow(tx: Tx, entity: Owner, fields: NewRow): Promise<ObligationRow> {
-  const row = newRow(tx, entity.id, fields);
-  await tx.db.insertInto('obligations').values(row).execute();
-  await recordChange(tx, entity, row.id, 'obligation.added');
-  return row;
+/** For any number of entities, in a few queries. */
+export async function insertRows(
+  tx: Tx,
+  added: readonly { row: ObligationRow; firmId: string }[],
+): Promise<void> {
+  await insertAll(
+    tx.db,
+    'obligations',
+    added.map(({ row }) => row),
+  );
+  await auditAll(
+    tx,
+    added.map(({ row, firmId }) => ({
+      action: 'obligation.added',
+      firmId,
+      subjectId: row.id,
+      relatedId: row.entityId,
+    })),
+  );
+  for (const [entityId, staffOf] of new Map(added.map(({ row, firmId }) => [row.entityId, firmId]))) {
+    tx.notices.push({ event: { topic: 'obligations', entityId }, staffOf });
+  }
+}
+
+export function insertObligations(
+  tx: Tx,
+  { id, firmId }: Owner,
+  rows: readonly NewObligationRow[],
+): Promise<void> {
+  return insertRows(
+    tx,
+    rows.map((fields) => ({ row: newRow(tx, id, fields), firmId })),
+  );
 }
 
 /** Every edit goes through here, so the stored status and the version always follow it. */

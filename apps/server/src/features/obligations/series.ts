@@ -6,12 +6,11 @@ import {
   planDeadlines,
   type RuledDeadline,
 } from '@portal/domain';
-import { auditAll } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
 import type { Row } from '../../db/schema';
 import { deadlineFactsOf, rememberedDueDates } from './deadline-facts';
-import { newRow, type ObligationRow, type Owner, recordChange, updateRow } from './rows';
+import { insertRows, newRow, type ObligationRow, type Owner, recordChange, updateRow } from './rows';
 import { loadForPlanning, type StoredRow, toStoredDeadline } from './stored-series';
 
 type Entity = Row<'entities'>;
@@ -99,27 +98,12 @@ export async function carryOut(tx: Tx, plans: readonly EntityPlan[]): Promise<vo
   for (const plan of plans) {
     const { id, firmId } = plan.entity;
     for (const step of plan.steps) await changeStoredRow(tx, plan, step);
-    const rows = addedRows(tx, plan);
-    added.push(...rows.map((row) => ({ row, firmId })));
-    if (rows.length > 0) tx.notices.push({ event: { topic: 'obligations', entityId: id }, staffOf: firmId });
+    added.push(...addedRows(tx, plan).map((row) => ({ row, firmId })));
     if (plan.rollsOn || plan.entity.rollsOn)
       idsByRollDate.set(plan.rollsOn, [...(idsByRollDate.get(plan.rollsOn) ?? []), id]);
   }
 
-  await insertAll(
-    tx.db,
-    'obligations',
-    added.map(({ row }) => row),
-  );
-  await auditAll(
-    tx,
-    added.map(({ row, firmId }) => ({
-      action: 'obligation.added',
-      firmId,
-      subjectId: row.id,
-      relatedId: row.entityId,
-    })),
-  );
+  await insertRows(tx, added);
   for (const [rollsOn, ids] of idsByRollDate) {
     await tx.db.updateTable('entities').set({ rollsOn }).where('id', 'in', ids).execute();
   }
