@@ -45,7 +45,9 @@ test('staff turn on services, see what a new year end will move, and the client 
   await expect(link(page, /Pay corporation tax by 1 Oct/)).toBeVisible();
   await lookEveryWay(page, 'entity-with-services');
 
-  await page.context().clearCookies();
+  await page.goto('/staff/account');
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
   await signIn(page, client.email, { path: '/dashboard' });
   await link(page, /File company tax return by 31 Mar/).click();
   await expect(text(page, 'due 12 months after the tax period ends, which is on 31 Mar 2026')).toBeVisible();

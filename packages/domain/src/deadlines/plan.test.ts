@@ -327,6 +327,6 @@ test('whatever happens, no period repeats, nothing worked on or overdue is lost,
         expect(changesOn(entity, addDays(rollsOn, -1))).toEqual([]);
       }
     }),
-    SEEDED,
+    { ...SEEDED, numRuns: 150 },
   );
-});
+}, 30_000);
