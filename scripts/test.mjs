@@ -21,12 +21,20 @@ function countJestReport(report) {
   return { passed, failed, skipped: total - passed - failed };
 }
 
+/**
+ * @param {string} reportFile
+ * @param {string[]} args
+ */
+function runVitest(reportFile, ...args) {
+  const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${reportFile}`];
+  return run([...tool('vitest'), 'run', ...reporters, ...args]);
+}
+
 /** @type {Runner[]} */
 const RUNNERS = [
   {
     title: 'Domain and server tests',
-    start: (file) =>
-      run([...tool('vitest'), 'run', '--reporter=default', '--reporter=json', `--outputFile.json=${file}`]),
+    start: (file) => runVitest(file),
     count: countJestReport,
   },
   {
@@ -42,6 +50,11 @@ const RUNNERS = [
       const { expected, unexpected, flaky, skipped } = JSON.parse(report).stats;
       return { passed: expected, failed: unexpected + flaky, skipped };
     },
+  },
+  {
+    title: 'Fault tests',
+    start: (file) => runVitest(file, '--config=faults/vitest.config.ts'),
+    count: countJestReport,
   },
 ];
 
