@@ -34,6 +34,12 @@ export const requestChecklist = z.object({
     }),
 });
 
+const sender = z.object({
+  name: z.string(),
+  isStaff: z.boolean().describe('Acting for the client'),
+  at: timestamp,
+});
+
 const requestItem = z.object({
   id,
   kind: z.enum(REQUEST_ITEM_KINDS),
@@ -41,17 +47,14 @@ const requestItem = z.object({
   help: z.string(),
   category: z.enum(REQUEST_CATEGORIES),
   state: z.enum(REQUEST_ITEM_STATES),
-  answer: z.object({ type: z.enum(REQUEST_ANSWER_TYPES), text: z.string() }).nullable(),
+  answer: z.object({ type: z.enum(REQUEST_ANSWER_TYPES), text: z.string(), by: sender }).nullable(),
   documents: z.array(
     documentReply.extend({
       isReturned: z.boolean().describe('It was there when the item was returned, so it no longer counts'),
       isByStaff: z.boolean(),
     }),
   ),
-  sentBy: z
-    .object({ name: z.string(), isStaff: z.boolean().describe('Acting for the client'), at: timestamp })
-    .nullable()
-    .describe('Who last answered or uploaded'),
+  sentBy: sender.nullable().describe('Who last answered or uploaded'),
   returnReason: z.string().nullable().describe('Why it was last returned. Cleared when it is accepted'),
   version,
 });

@@ -130,6 +130,7 @@ export const CHASING_EVENT_TYPES = [
   'returned',
   'withdrawn',
   'approval_asked',
+  'approval_notice',
   'approved',
   'approval_declined',
   'done',

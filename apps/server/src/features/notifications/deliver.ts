@@ -28,7 +28,8 @@ async function address({ db, clock }: Dependencies, { message, news }: Claimed):
 }
 
 function chasingEntries({ message, reader, wording }: Addressed): ChasingEntry[] {
-  const { chasing: type, items = [], subject, push } = wording;
+  const { chasing: type, subject, push } = wording;
+  const items: { obligationId?: string | null; points?: string[] }[] = wording.items ?? [wording];
   const { channel, userId: personId } = message;
   return items.flatMap(({ obligationId, points = [] }) => {
     if (!type || !obligationId) return [];

@@ -5,7 +5,9 @@ import type { Tx } from '../../core/transaction';
 import { markSent, markTakenBack } from './change-item';
 import { type ItemRow, type Person, type PlacedItem, recordDeed, requireLive } from './rows';
 
-export function answerOf({ keys }: Tx, { id, sealedAnswer }: ItemRow): RequestAnswer | null {
+type StoredAnswer = RequestAnswer & { byId: string; at: string };
+
+export function answerOf({ keys }: Pick<Tx, 'keys'>, { id, sealedAnswer }: ItemRow): StoredAnswer | null {
   return sealedAnswer ? JSON.parse(keys.unseal(id, sealedAnswer)) : null;
 }
 
@@ -37,7 +39,8 @@ export async function answerItem(
   if (isRepeat && !isItemMissing(item.state)) return;
   requireOpenToChange(placed);
 
-  const sealedAnswer = tx.keys.seal('checklists', item.id, JSON.stringify({ type, text }));
+  const stored: StoredAnswer = { type, text, byId: person.userId, at: tx.now.toISOString() };
+  const sealedAnswer = tx.keys.seal('checklists', item.id, JSON.stringify(stored));
   await markSent(tx, person, placed, { sealedAnswer, isAnswerReturned: 0 });
   const said = [type !== 'text' && REQUEST_ANSWER_NAMES[type], text].filter(Boolean).join('. ');
   await recordDeed(tx, person, request, { type: 'answered', details: [item.label, `Answer: ${said}`] });

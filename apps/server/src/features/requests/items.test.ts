@@ -188,6 +188,36 @@ test('what staff send for a client is labelled as theirs, and stays out of the i
   expect(await inbox(portal)).toEqual([]);
 });
 
+test('an answer that staff gave keeps its label when the client adds a file', async () => {
+  const { admin, upload, answer, read } = await openDesk();
+  await answer(0, { type: 'text', text: 'On its way, they say' }, admin);
+  await upload();
+
+  expect((await read()).items[0]).toMatchObject({
+    answer: { by: { name: 'Test Admin', isStaff: true } },
+    sentBy: { name: 'Dee Rector', isStaff: false },
+  });
+});
+
+test('a tax return that the engine made files under its own year, and stays when its service is turned off', async () => {
+  const { portal, admin, person, client } = await openDesk();
+  const params = { entityId: person.personalEntityId };
+  async function setServices(services) {
+    const { version } = await admin.call('getEntity', { params });
+    await admin.call('updateEntity', { params, body: { version, services } });
+  }
+  await setServices(['self_assessment']);
+  const { obligations } = await admin.call('getDashboard', { params });
+  const taxReturn = obligations.find(({ rule, dueDate }) => rule === 'sa_return' && dueDate === '2027-01-31');
+  const { id, taxYear } = await addRequest(portal, taxReturn.id);
+  await setServices([]);
+
+  expect(taxYear).toBe('2025-26');
+  expect(await client.call('getRequest', { params: { requestId: id } })).toMatchObject({
+    obligationId: taxReturn.id,
+  });
+});
+
 test('deleting a client’s records takes their requests and the record of chasing too', async () => {
   const { portal, admin, entity, upload, answer } = await openDesk();
   await upload();

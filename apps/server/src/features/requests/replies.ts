@@ -4,6 +4,7 @@ import { todayAt } from '../../core/clock';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import { toDocuments } from '../documents';
+import { answerOf } from './answer-item';
 import { chaseableClients } from './audience';
 import { chasingDatesOf, itemsOf, type Person, type RequestRow, requireRequest, statusOf } from './rows';
 
@@ -86,7 +87,11 @@ export async function toRequests(
   const ids = requests.map(({ id }) => id);
   const items = await itemsOf(db, ids);
   const documents = await documentsByItem(db, ids);
-  const senderIds = new Set([...requests, ...items].flatMap(({ sentById }) => sentById ?? []));
+  const answers = new Map(items.map((item) => [item.id, answerOf(reader, item)]));
+  const senderIds = new Set([
+    ...[...requests, ...items].flatMap(({ sentById }) => sentById ?? []),
+    ...[...answers.values()].flatMap((answer) => answer?.byId ?? []),
+  ]);
   const senders = await db
     .selectFrom('users')
     .select(['id', 'name', 'role'])
@@ -94,9 +99,14 @@ export async function toRequests(
     .execute();
   const chasingOf = isStaff(person.role) ? await chasingReader(reader, person, requests) : () => null;
 
+  function deedBy(userId: string, at: string): NonNullable<RequestItem['sentBy']> {
+    const { name, role } = senders.find(({ id }) => id === userId) as (typeof senders)[number];
+    return { name, isStaff: isStaff(role), at };
+  }
+
   function toItem(item: (typeof items)[number]): RequestItem {
-    const { id, kind, label, help, category, state, version, sealedAnswer, sealedReason, sentAt } = item;
-    const sender = senders.find((one) => one.id === item.sentById);
+    const { id, kind, label, help, category, state, version, sealedReason, sentById, sentAt } = item;
+    const answer = answers.get(id);
     return {
       id,
       kind,
@@ -105,9 +115,9 @@ export async function toRequests(
       category,
       state,
       version,
-      answer: sealedAnswer ? JSON.parse(keys.unseal(id, sealedAnswer)) : null,
+      answer: answer ? { type: answer.type, text: answer.text, by: deedBy(answer.byId, answer.at) } : null,
       documents: documents.get(id) ?? [],
-      sentBy: sender && sentAt ? { name: sender.name, isStaff: isStaff(sender.role), at: sentAt } : null,
+      sentBy: sentById && sentAt ? deedBy(sentById, sentAt) : null,
       returnReason: sealedReason && keys.unseal(id, sealedReason),
     };
   }
@@ -128,7 +138,7 @@ export async function toRequests(
     missingCount: request.missingCount,
     toReviewCount: request.toReviewCount,
     items: items.filter(({ requestId }) => requestId === request.id).map(toItem),
-    sentByName: senders.find(({ id }) => id === request.sentById)?.name ?? '',
+    sentByName: deedBy(request.sentById, request.sentAt).name,
     sentAt: request.sentAt,
     chasing: chasingOf(request),
   }));

@@ -10,7 +10,7 @@ import {
   requestItemKey,
   taxYearOfDeadline,
 } from '@portal/domain';
-import { audit } from '../../core/audit';
+import { auditAll } from '../../core/audit';
 import { logChasing } from '../../core/chasing-log';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
@@ -168,10 +168,15 @@ async function record(tx: Tx, { userId, firmId }: Person, askings: Asking[], tit
       ],
     })),
   );
-  for (const { requestId, target, earlier } of askings) {
-    const action = earlier ? 'request.extended' : 'request.sent';
-    await audit(tx, { action, firmId, subjectId: requestId, relatedId: target.entityId });
-  }
+  await auditAll(
+    tx,
+    askings.map(({ requestId, target, earlier }) => ({
+      action: earlier ? 'request.extended' : 'request.sent',
+      firmId,
+      subjectId: requestId,
+      relatedId: target.entityId,
+    })),
+  );
   const obligationIds = askings.map(({ target }) => target.id);
   await setStage(tx, firmId, obligationIds, 'waiting_for_client', ['not_started', 'in_progress']);
 }

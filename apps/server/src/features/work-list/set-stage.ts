@@ -1,5 +1,5 @@
 import { OPEN_STAGES, type OpenStage } from '@portal/domain';
-import { audit } from '../../core/audit';
+import { auditAll } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
 
 /**
@@ -24,9 +24,15 @@ export async function setStage(
     .where('stage', '<>', stage)
     .returning(['id', 'entityId'])
     .execute();
-  for (const { id, entityId } of moved) {
-    await audit(tx, { action: `obligation.${stage}`, firmId, subjectId: id, relatedId: entityId });
-  }
+  await auditAll(
+    tx,
+    moved.map(({ id, entityId }) => ({
+      action: `obligation.${stage}`,
+      firmId,
+      subjectId: id,
+      relatedId: entityId,
+    })),
+  );
   for (const entityId of new Set(moved.map((row) => row.entityId))) {
     tx.notices.push({ event: { topic: 'obligations', entityId }, staffOf: firmId });
   }

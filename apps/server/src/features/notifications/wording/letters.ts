@@ -10,7 +10,7 @@ async function findPlace(reading: Reading, letterId: string, signerId: string) {
   const place = await reading.db
     .selectFrom('letters')
     .innerJoin('letterSigners', 'letterSigners.letterId', 'letters.id')
-    .select(['entityId', 'kind', 'title', 'status', 'closedAt', 'state'])
+    .select(['entityId', 'obligationId', 'kind', 'title', 'status', 'closedAt', 'state'])
     .where('letters.id', '=', letterId)
     .where('userId', '=', signerId)
     .where('removedAt', 'is', null)
@@ -32,6 +32,8 @@ export async function wordLetter(reading: Reading, letterId: string): Worded {
     paragraphs: [`“${place.title}”${whose} is ready for you to read and ${verb}.`],
     action: `Read and ${verb}`,
     path: `/letters/${letterId}`,
+    chasing: 'approval_notice',
+    obligationId: place.obligationId,
   };
 }
 

@@ -27,7 +27,9 @@ export interface Wording {
   paragraphs: string[];
   items?: WordedItem[];
   /** What a proof of chasing calls it. */
-  chasing?: 'reminder' | 'request_notice' | 'return_notice';
+  chasing?: 'reminder' | 'request_notice' | 'return_notice' | 'approval_notice';
+  /** As in an item, for a message that lists none. */
+  obligationId?: string | null;
   /** The button's label. It and a tap open `path`. */
   action: string;
   path: string;

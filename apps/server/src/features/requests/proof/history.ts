@@ -22,6 +22,7 @@ export function requireChasedObligation(db: Database, firmId: string, id: string
 const WORDS: Record<ChasingEventType, string> = {
   request_notice: 'Request',
   return_notice: 'Notice of returned items',
+  approval_notice: 'Request for approval',
   reminder: 'Reminder',
   requested: 'asked for records',
   nudged: 'asked for a reminder to be sent',

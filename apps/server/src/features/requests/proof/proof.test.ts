@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../../core/clock';
 import { addLetter, signing } from '../../letters/testing/add-letter';
@@ -68,6 +69,19 @@ test('one sealed PDF lists each request, reminder, failed delivery, upload and a
   const altered = Buffer.from(bytes);
   altered[10] ^= 1;
   expect((await readByPoppler(altered)).signatures()).toEqual([expect.stringContaining('Digest Mismatch')]);
+});
+
+test('the e-mail that asks for approval is listed too', async () => {
+  const { portal, admin, person, entity, obligation, history } = await openDesk();
+  const report = await portal.addDocument({ entityId: entity.id, category: 'report' });
+  portal.mailbox.unknownAddresses.push(person.email);
+  await admin.call('sendLetter', {
+    params: { letterId: randomUUID() },
+    body: { kind: 'approval', documentId: report.id, obligationId: obligation.id, signerIds: [person.id] },
+  });
+  await portal.catchUp();
+
+  expect((await history()).filter(({ isFailure }) => isFailure)).toMatchObject([{ type: 'approval_notice' }]);
 });
 
 test('a push that its receipt shows to have failed is listed as failed, not as sent', async () => {
