@@ -6,6 +6,7 @@ export const TOPICS = [
   'people',
   'entities',
   'obligations',
+  'taxPayments',
   'documents',
   'letters',
   'idChecks',

@@ -32,5 +32,6 @@ export * from './people';
 export * from './register-news';
 export * from './requests';
 export * from './tasks';
+export * from './tax-payments';
 export * from './threads';
 export * from './work-stages';

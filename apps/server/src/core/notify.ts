@@ -14,7 +14,7 @@ const THREAD_PUSH_MS = 20 * SECOND_MS;
 export type News =
   | { type: 'reminder'; ids: string[] }
   | { type: 'requests'; ids: string[] }
-  | { type: 'reports' | 'uploads' | 'threads' | 'returns'; entityId: string; ids: string[] }
+  | { type: 'reports' | 'uploads' | 'threads' | 'returns' | 'taxAmounts'; entityId: string; ids: string[] }
   | {
       type: 'booking';
       change: 'booked' | 'moved' | 'reassigned' | 'cancelled' | 'soon';

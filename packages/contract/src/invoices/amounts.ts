@@ -12,7 +12,7 @@ import { line } from '../fields';
 /** An amount in a reply. */
 export const storedPence = z.number().int() as unknown as z.ZodType<Pence, number>;
 
-function penceFrom(least: number, tooSmall: string): z.ZodType<Pence, number> {
+export function penceFrom(least: number, tooSmall: string): z.ZodType<Pence, number> {
   return z
     .number('Send the amount as a whole number of pence.')
     .int('Send the amount as a whole number of pence.')

@@ -23,6 +23,7 @@ const KINDS: Record<InboxKind, Kind> = {
   upload: { act: 'uploaded', icon: 'upload', tone: 'muted', folder: (id) => `entities/${id}/documents` },
   signed: { act: 'signed', icon: 'sign', tone: 'good', folder: letters },
   declined: { act: 'declined or queried', icon: 'question', tone: 'warning', folder: letters },
+  taxPaid: { act: 'says this is paid', icon: 'money', tone: 'good', folder: () => 'obligations' },
   idCheck: { act: 'sent ID to check', icon: 'idCard', tone: 'warning', folder: () => 'id-checks' },
 };
 

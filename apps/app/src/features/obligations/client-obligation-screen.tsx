@@ -11,6 +11,7 @@ import { ThreadsSection } from '../messages/threads-section';
 import { ObligationRequest } from '../requests/obligation-request';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useFollowEntity } from '../switcher/follow-entity';
+import { PaymentCard } from '../tax-payments/payment-card';
 import { ObligationFacts } from './obligation-facts';
 import { useDashboard } from './use-dashboard';
 
@@ -36,6 +37,7 @@ export function ClientObligationScreen(): ReactNode {
       <Loaded from={obligation}>
         {(data) => (
           <>
+            <PaymentCard obligation={data} />
             <ObligationRequest obligation={data} />
             <ObligationApprovals obligation={data} />
             <ObligationFacts obligation={data} today={data.today}>

@@ -15,6 +15,7 @@ import { ObligationApprovals } from '../letters/approvals';
 import { ThreadsSection } from '../messages/threads-section';
 import { ObligationRequest } from '../requests/obligation-request';
 import { ProofOfChasing } from '../requests/review/proof-of-chasing';
+import { PaymentCard } from '../tax-payments/payment-card';
 import { about } from './about';
 import { MarkDone } from './mark-done';
 import { ObligationFacts } from './obligation-facts';
@@ -79,6 +80,7 @@ export function StaffObligationScreen(): ReactNode {
         {(data) => (
           <>
             <Actions obligation={data} />
+            <PaymentCard obligation={data} isForStaff />
             <ObligationRequest obligation={data} />
             <ObligationApprovals obligation={data} />
             <ObligationFacts obligation={data} today={data.today} isForStaff>

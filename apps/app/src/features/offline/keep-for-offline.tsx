@@ -28,6 +28,7 @@ export function KeepForOffline(): ReactNode {
   useRead('getPortal', {});
   useRead('getOnboarding', {});
   useRead('getMyIdCheck', {});
+  useRead('listMyTasks', {});
   useRead('listMyRequests', {});
   useEffect(() => {
     if (entities.length > 0) dispatch(entitiesConfirmed(entities.map(({ id }) => id)));

@@ -34,6 +34,7 @@ export const CLIENT_DESTINATIONS: Destinations = {
     { route: 'invoices', href: '/invoices', label: 'Invoices', icon: 'invoice' },
   ],
   others: [
+    { route: 'everything-due', href: '/everything-due', label: 'Everything due', icon: 'calendar' },
     { ...CONSULTATIONS, href: '/consultations' },
     { route: 'reports', href: '/reports', label: 'Reports', icon: 'report' },
     { route: 'letters', href: '/letters', label: 'Letters', icon: 'sign' },

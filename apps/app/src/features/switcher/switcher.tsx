@@ -1,11 +1,12 @@
 import type { EntitySummary } from '@portal/contract';
 import { ENTITY_KIND_NAMES } from '@portal/domain';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/layout';
+import { Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -58,6 +59,11 @@ export function Switcher(): ReactNode {
     choose(entity.id);
   }
 
+  function seeEverything(): void {
+    setIsOpen(false);
+    router.navigate('/everything-due');
+  }
+
   const elsewhere = overdueElsewhere > 0 ? `, ${overdueElsewhere} overdue elsewhere` : '';
   return (
     <Row style={[styles.bar, { borderColor: colours.hairline, paddingHorizontal: isWide ? 32 : 16 }]}>
@@ -91,6 +97,13 @@ export function Switcher(): ReactNode {
               onPress={() => switchTo(entity)}
             />
           ))}
+          <Divider />
+          <ListRow
+            title="Everything due"
+            subtitle="What to do and pay, for all of these together"
+            onPress={seeEverything}
+            trailing={<Icon name="forward" />}
+          />
         </Sheet>
       )}
     </Row>

@@ -1,4 +1,5 @@
 import type { InboxItem, OutputOf, Page, ParsedInput, Routes } from '@portal/contract';
+import { taskName } from '@portal/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Caller } from '../../core/access';
 import { pageBySequence } from '../../core/paging';
@@ -52,7 +53,13 @@ async function titlesOf({ db, keys }: Reader, ids: string[]): Promise<Map<string
     .where('id', 'in', ids)
     .unionAll(db.selectFrom('letters').select(['id', 'title']).where('id', 'in', ids))
     .execute();
+  const tasks = await db
+    .selectFrom('obligations')
+    .select(['id', 'rule', 'type', 'action', 'periodLabel'])
+    .where('id', 'in', ids)
+    .execute();
   return new Map([
+    ...tasks.map((task) => [task.id, `${taskName(task)}: ${task.periodLabel}`] as const),
     ...threads.map(({ id, sealedSubject }) => [id, keys.unseal(id, sealedSubject)] as const),
     ...titled.map(({ id, title }) => [id, title] as const),
   ]);

@@ -4,6 +4,6 @@ export { changeObligation } from './change-obligation';
 export { deadlineFactsOf, filingFactsOf, type RegisterReading, registerReadingOf } from './deadline-facts';
 export { eraseObligations, resumeObligations, stopObligations } from './ending';
 export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads, openObligations } from './open-obligations';
-export { insertObligations, type NewObligationRow } from './rows';
+export { findRow, insertObligations, type NewObligationRow } from './rows';
 export { planFor, planFrom, saveFirstDeadlines, syncSeries } from './series';
 export { loadSeries, seriesRows, withLastFilings } from './stored-series';

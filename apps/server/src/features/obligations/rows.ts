@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Obligation } from '@portal/contract';
 import { type CalendarDate, type ObligationStatus, statusOn } from '@portal/domain';
 import { type AuditEntry, audit, auditAll } from '../../core/audit';
+import { clearFromInbox } from '../../core/inbox';
 import type { Tx } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
 import type { Database, Row } from '../../db/schema';
@@ -117,6 +118,7 @@ export async function updateRow(
   };
   await tx.db.updateTable('obligations').set(columns).where('id', '=', row.id).execute();
   await recordChange(tx, entity, row.id, action);
+  if (row.action === 'pay' && (changes.doneOn || changes.deletedAt)) await clearFromInbox(tx, [row.id]);
   return { ...row, ...columns };
 }
 

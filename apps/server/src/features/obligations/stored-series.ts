@@ -15,7 +15,7 @@ import type { Database, Schema } from '../../db/schema';
 import type { ObligationRow } from './rows';
 
 /** The tables whose rows hang on an obligation, which is then never withdrawn. */
-export const HOLDERS = ['attachments', 'letters', 'requests', 'threads'] as const;
+export const HOLDERS = ['attachments', 'letters', 'requests', 'threads', 'taxPayments'] as const;
 
 /** A return can be due 18 months after its period ends. Older closed periods cannot come back. */
 const REMEMBERED_MONTHS = 24;

@@ -6,6 +6,7 @@ import { wordAnswer, wordLetter } from './letters';
 import { wordInvoice, wordPayment } from './money';
 import { wordReminder } from './reminder';
 import { wordRequests, wordReturns } from './requests';
+import { wordTaxAmounts } from './tax-amounts';
 import { wordThreads } from './threads';
 import type { Reading, Worded } from './wording';
 
@@ -19,6 +20,8 @@ export function putIntoWords(reading: Reading, news: News): Worded {
       return wordRequests(reading, news.ids);
     case 'returns':
       return wordReturns(reading, news.ids);
+    case 'taxAmounts':
+      return wordTaxAmounts(reading, news);
     case 'reports':
       return wordReports(reading, news);
     case 'uploads':

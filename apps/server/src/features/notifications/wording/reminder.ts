@@ -18,6 +18,15 @@ async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Pro
     .where('id', 'in', ids)
     .where('status', '!=', 'done')
     .where('deletedAt', 'is', null)
+    .where(
+      'id',
+      'not in',
+      db
+        .selectFrom('taxPayments')
+        .select('obligationId')
+        .where('obligationId', 'in', ids)
+        .where('isSettled', '=', 1),
+    )
     .execute();
   return ofVisible({ db, reader }, rows, (row) => ({
     title: taskName(row),

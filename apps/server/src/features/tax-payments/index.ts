@@ -1,0 +1,2 @@
+export { sayTaxPaid, setTaxAmount } from './change-payment';
+export { findTaxDetails } from './details';
