@@ -1,15 +1,17 @@
-import { type Entity, newEntity } from '@portal/contract';
+import { type Entity, newEntity, type RegisterCompany } from '@portal/contract';
 import { BUSINESS_KINDS, ENTITY_KIND_NAMES, filesAtCompaniesHouse } from '@portal/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { useChange } from '@/state/outbox/use-change';
+import { useRead } from '@/state/requests';
 import { CheckField, ChoiceField } from '@/ui/form/choice-fields';
 import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
 import { type Form, useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
+import { CompanyLookUp } from '../register/company-look-up';
 import { EntityEditor } from './entity-editor';
 
 type Values = z.input<typeof newEntity>;
@@ -36,7 +38,17 @@ function UtrField({ form }: { form: Form<Values> }): ReactNode {
   return <TextField form={form} name="utr" label="Tax reference (UTR)" kind="digits" isOptional />;
 }
 
-function BusinessFields({ form }: { form: Form<Values> }): ReactNode {
+function NumberField({ form }: { form: Form<Values> }): ReactNode {
+  return <TextField form={form} name="companyNumber" label="Company number" kind="reference" isOptional />;
+}
+
+function BusinessFields({
+  form,
+  hasNumberAbove,
+}: {
+  form: Form<Values>;
+  hasNumberAbove?: boolean;
+}): ReactNode {
   const kind = form.watch('kind');
 
   // A hidden field must not be saved, nor block saving with an error that nobody can see.
@@ -48,8 +60,8 @@ function BusinessFields({ form }: { form: Form<Values> }): ReactNode {
     <>
       <TextField form={form} name="name" label="Name" kind="name" />
       <ChoiceField form={form} name="kind" label="Type" options={KIND_OPTIONS} onChange={dropHiddenFields} />
-      {(kind !== 'sole_trader' || form.watch('companyNumber') !== '') && (
-        <TextField form={form} name="companyNumber" label="Company number" kind="reference" isOptional />
+      {!hasNumberAbove && (kind !== 'sole_trader' || form.watch('companyNumber') !== '') && (
+        <NumberField form={form} />
       )}
       <UtrField form={form} />
       <TextField form={form} name="vatNumber" label="VAT number" kind="reference" isOptional />
@@ -96,9 +108,21 @@ export function AddEntity({ onClose }: { onClose(): void }): ReactNode {
       if (entity) router.push(`/staff/entities/${entity.id}`);
     },
   });
+  const canLookUp = Boolean(useRead('getRegisterLink', {}).data?.savedAt);
+
+  function fillIn({ companyNumber: _, registerStatus: __, ...company }: RegisterCompany): void {
+    form.reset({ ...form.getValues(), ...company }, { keepDefaultValues: true });
+  }
+
   return (
     <FormSheet title="Add a business" form={form} submitLabel="Add business" onClose={onClose}>
-      <BusinessFields form={form} />
+      {canLookUp && (
+        <>
+          <NumberField form={form} />
+          <CompanyLookUp typed={form.watch('companyNumber') ?? ''} onFound={fillIn} />
+        </>
+      )}
+      <BusinessFields form={form} hasNumberAbove={canLookUp} />
     </FormSheet>
   );
 }

@@ -1,9 +1,10 @@
 import type { RegisterCompany } from '@portal/contract';
 import { isFlaggedStatus, tidyCompanyNumber } from '@portal/domain';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useRead, useWrite } from '@/state/requests';
+import { useWrite } from '@/state/requests';
 import type { ApiError } from '@/state/transport';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
 import type { Tone } from '@/ui/theme';
 
 /** A number with its leading zero left off is looked up only once the typing has paused. */
@@ -22,14 +23,13 @@ function describe({ name, registerStatus }: RegisterCompany): Omit<Outcome, 'com
   return { tone: 'warning', message: `${message} Its status is “${registerStatus}”.` };
 }
 
-/** Looks up the number being typed, where the firm has a key, and says how that went. */
+/** Looks up the number being typed and says how that went. */
 export function CompanyLookUp(props: { typed: string; onFound(company: RegisterCompany): void }): ReactNode {
   const { typed } = props;
-  const hasKey = Boolean(useRead('getRegisterLink', {}).data?.savedAt);
   const lookUp = useEffectEvent(useWrite('lookUpCompany'));
   const onFound = useEffectEvent(props.onFound);
   const [outcome, setOutcome] = useState<Outcome>();
-  const isReady = hasKey && typed.trim().length >= SHORTEST_NUMBER;
+  const isReady = typed.trim().length >= SHORTEST_NUMBER;
   const companyNumber = isReady ? tidyCompanyNumber(typed).value : undefined;
   const isWhole = companyNumber === typed.trim().toUpperCase();
 
@@ -54,7 +54,12 @@ export function CompanyLookUp(props: { typed: string; onFound(company: RegisterC
     };
   }, [companyNumber, isWhole]);
 
-  if (!companyNumber) return null;
+  if (!companyNumber)
+    return (
+      <Text size="small" colour="muted">
+        Type its number, and Companies House fills in the rest.
+      </Text>
+    );
   if (outcome?.companyNumber !== companyNumber) return <Notice tone="muted">Asking Companies House…</Notice>;
   return <Notice tone={outcome.tone}>{outcome.message}</Notice>;
 }

@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+import { openFromMore, portal, signIn, tap } from '@/testing/phone';
+
+test('a client finds what to pay across their entities, and says that they have paid', async () => {
+  const client = await portal.run('addClient');
+  const company = await portal.run('addEntity', { clientIds: [client.id], vatNumber: '999999973' });
+  const due = { entityId: company.id, type: 'vat', action: 'pay', dueDate: '2027-02-07' };
+  const params = { obligationId: (await portal.run('addObligation', due)).id };
+  await portal.run('callAsAdmin', 'setTaxAmount', {
+    params,
+    body: { amountPence: 123_450, reference: null, version: 0 },
+  });
+  await signIn(client.email);
+
+  await openFromMore('Everything due');
+  await tap(/Pay VAT.*£1,234.50/, 'link');
+  await screen.findByText('999999973');
+  await tap('I have paid');
+  await screen.findByText('Your accountant has been told');
+  const { saidPaid } = await portal.run('callAsAdmin', 'getTaxPayment', { params });
+  expect(saidPaid.amountPence).toBe(123_450);
+});
