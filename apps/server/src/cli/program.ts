@@ -3,6 +3,7 @@ import { CommandError } from '../core/errors';
 import { backupCommand } from './backup';
 import type { CliContext } from './context';
 import { demoCommand } from './demo';
+import { exportCommand } from './export';
 import { importCommand } from './import';
 import { recoverAdminCommand } from './recover-admin';
 import { resetTwoFactorCommand } from './reset-two-factor';
@@ -20,6 +21,7 @@ export async function runPortal(argv: readonly string[], context: CliContext): P
   program.addCommand(backupCommand(context));
   program.addCommand(restoreCommand(context));
   program.addCommand(verifyCommand(context));
+  program.addCommand(exportCommand(context));
   program.addCommand(rotateKeyCommand(context));
   program.addCommand(recoverAdminCommand(context));
   program.addCommand(resetTwoFactorCommand(context));

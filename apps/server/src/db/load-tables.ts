@@ -20,7 +20,7 @@ const HINDRANCES: Record<Engine, string> = {
     from sqlite_master where type in ('index', 'trigger') and sql is not null order by rowid`,
   postgres: `select 3 as step, format('alter table %s drop constraint %I', conrelid::regclass, conname) as lift,
         format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as "putBack"
-      from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace
+      from pg_constraint where contype = 'f' and connamespace = quote_ident(current_schema())::regnamespace
     union all select 2, format('alter table %I disable trigger user', tablename),
         format('alter table %I enable trigger user', tablename)
       from pg_tables where schemaname = current_schema()

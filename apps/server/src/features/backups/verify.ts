@@ -33,7 +33,7 @@ async function postgresProblems({ db, tableNames }: Snapshot): Promise<string[]>
       join pg_attribute c on (c.attrelid, c.attnum) = (conrelid, child)
       join pg_attribute p on (p.attrelid, p.attnum) = (confrelid, parent)
     ) as columns
-    where contype = 'f' and connamespace = current_schema()::regnamespace`.execute(db);
+    where contype = 'f' and connamespace = quote_ident(current_schema())::regnamespace`.execute(db);
   const problems: string[] = [];
   for (const { problem, query } of links) {
     if ((await sql.raw(query).execute(db)).rows.length > 0) problems.push(problem.replaceAll('"', ''));

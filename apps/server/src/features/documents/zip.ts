@@ -12,7 +12,7 @@ import { contentPlace, type DocumentRow } from './rows';
 const MAX_PLAIN_ENTRIES = 100;
 
 /** Numbers a name that is taken, comparing as Windows and macOS do, so that unzipping overwrites nothing. */
-function uniqueNamer(): (path: string) => string {
+export function uniqueNamer(): (path: string) => string {
   const lastNumbers = new Map<string, number>();
   const keyOf = (path: string): string => path.normalize().toUpperCase().toLowerCase();
   return (wanted) => {
