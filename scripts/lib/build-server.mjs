@@ -23,6 +23,7 @@ async function bundle() {
     entryPoints: {
       portal: 'apps/server/src/cli/main.ts',
       'pdf-worker': 'apps/server/src/features/documents/pdf-worker.js',
+      'sheet-worker': 'apps/server/src/features/import/sheet/sheet-worker.js',
       'seal-worker': 'apps/server/src/features/letters/sealing/seal-worker.js',
     },
     outdir: 'dist',

@@ -15,6 +15,7 @@ export type User = z.infer<typeof user>;
 
 const person = user.extend({
   hasJoined: z.boolean().describe('False until they accept their invitation or first sign in'),
+  awaitsInvitation: z.boolean().describe('True of someone imported, until they are invited or sign in'),
   leftAt: timestamp.nullable().describe('When they were deactivated, or deleted their account'),
   isDeleted: z.boolean().describe('If so, `email` is empty'),
 });
@@ -103,6 +104,24 @@ export const peopleRoutes = {
     output: invitation,
     errors: ['conflict'],
     changes: [],
+    offline: 'blocked',
+  },
+  countUninvited: {
+    method: 'GET',
+    path: '/api/bulk-invitations',
+    summary: 'How many imported clients have not been invited, and how many invitations wait to be sent',
+    roles: ADMIN,
+    output: z.object({ uninvited: z.number().int(), queued: z.number().int() }),
+    shows: ['people', 'entities'],
+  },
+  inviteUninvited: {
+    method: 'POST',
+    path: '/api/bulk-invitations',
+    summary: 'E-mail an invitation to every imported client who has had none',
+    roles: ADMIN,
+    body: z.object({ count: z.number().int().describe('As last shown. If it has changed, nobody is invited') }),
+    errors: ['stale', 'mail_unavailable'],
+    changes: ['people'],
     offline: 'blocked',
   },
 } as const satisfies Record<string, Route>;

@@ -21,6 +21,7 @@ export * from './files';
 export * from './id-checks';
 export * from './identifiers';
 export * from './inbox';
+export * from './import-fields';
 export * from './invoices';
 export * from './leavers';
 export * from './letters';

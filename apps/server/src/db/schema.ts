@@ -90,6 +90,8 @@ export interface Schema
     leftAt: Timestamp | null;
     /** From then `email` holds only the id, which is no address. */
     deletedAt: Timestamp | null;
+    /** Of someone who was imported, until their invitation is sent. */
+    invitation: 'held' | 'queued' | null;
   };
   /** A person has a row here once they have joined. */
   credentials: { userId: string; passwordHash: string | null; joinedAt: Timestamp };

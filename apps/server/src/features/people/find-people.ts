@@ -6,7 +6,8 @@ import { containsWord, searchWords } from '../../core/search';
 import type { Database, Schema } from '../../db/schema';
 import { USER_COLUMNS } from '../sign-in';
 
-type PersonRow = Omit<Person, 'hasJoined' | 'isDeleted'> & {
+type PersonRow = Omit<Person, 'hasJoined' | 'isDeleted' | 'awaitsInvitation'> & {
+  invitation: string | null;
   sortName: string;
   joinedAt: string | null;
   deletedAt: string | null;
@@ -15,16 +16,18 @@ type PersonRow = Omit<Person, 'hasJoined' | 'isDeleted'> & {
 function peopleOf(db: Database, firmId: string): SelectQueryBuilder<Schema, 'users', PersonRow> {
   return db
     .selectFrom('users')
-    .select([...USER_COLUMNS, 'sortName', 'leftAt', 'deletedAt'])
+    .select([...USER_COLUMNS, 'sortName', 'leftAt', 'deletedAt', 'invitation'])
     .select((eb) =>
       eb.selectFrom('credentials').select('joinedAt').whereRef('userId', '=', 'users.id').as('joinedAt'),
     )
     .where('firmId', '=', firmId);
 }
 
-function toPerson({ sortName: _, joinedAt, deletedAt, ...user }: PersonRow): Person {
+function toPerson({ sortName: _, joinedAt, deletedAt, invitation, ...user }: PersonRow): Person {
   const isDeleted = deletedAt !== null;
-  return { ...user, email: isDeleted ? '' : user.email, hasJoined: joinedAt !== null, isDeleted };
+  const hasJoined = joinedAt !== null;
+  const awaitsInvitation = invitation === 'held' && !hasJoined;
+  return { ...user, email: isDeleted ? '' : user.email, hasJoined, awaitsInvitation, isDeleted };
 }
 
 export async function getPerson(db: Database, firmId: string, userId: string): Promise<Person> {

@@ -7,6 +7,7 @@ import { type Tx, transact } from '../../core/transaction';
 import type { Handlers } from '../../http/handler';
 import { type EntityRow, linkClient } from '../entities';
 import { sendInvitation } from '../sign-in';
+import { countUninvited, invite, queueInvitations } from './bulk-invitations';
 import { getPerson, listPeople } from './find-people';
 import { createUser, updateUser } from './save-user';
 
@@ -54,7 +55,7 @@ export function peopleHandlers(deps: Dependencies): Handlers<typeof peopleRoutes
         const { user } = await createUser(tx, caller.firmId, details);
         for (const business of businesses) await linkClient(tx, business, user);
         return {
-          person: { ...user, hasJoined: false, leftAt: null, isDeleted: false },
+          person: { ...user, hasJoined: false, awaitsInvitation: false, leftAt: null, isDeleted: false },
           ...(await sendInvitation(tx, deps, user)),
         };
       }),
@@ -64,7 +65,11 @@ export function peopleHandlers(deps: Dependencies): Handlers<typeof peopleRoutes
         const person = await getPerson(tx.db, caller.firmId, params.userId);
         if (person.leftAt) throw new ApiError('conflict', `${person.name} has left.`);
         if (person.hasJoined) throw new ApiError('conflict', `${person.name} has already joined.`);
-        return { person, ...(await sendInvitation(tx, deps, person)) };
+        return { person: { ...person, awaitsInvitation: false }, ...(await invite(tx, deps, person)) };
       }),
+
+    countUninvited: ({ caller }) => countUninvited(deps.db, caller.firmId),
+
+    inviteUninvited: ({ caller, body }) => queueInvitations(deps, caller, body.count),
   };
 }

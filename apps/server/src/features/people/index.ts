@@ -1,3 +1,4 @@
 export { getPerson } from './find-people';
 export { anonymisePerson, markDeactivated, markDeleted, markReactivated } from './leaving';
-export { createUser, saveDetails, updateUser } from './save-user';
+export { sendQueuedInvitations } from './bulk-invitations';
+export { addUninvited, createUser, type ImportedPerson, removeUninvited, saveDetails, updateUser } from './save-user';

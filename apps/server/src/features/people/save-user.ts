@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Person, User } from '@portal/contract';
-import { audit } from '../../core/audit';
+import { audit, auditAll } from '../../core/audit';
 import { ApiError, fieldError } from '../../core/errors';
 import { fold } from '../../core/search';
 import type { Tx } from '../../core/transaction';
@@ -43,6 +43,26 @@ export async function createUser(
 
   if (passwordHash) await setPassword(tx, user, passwordHash);
   return { user, personalEntity: role === 'client' ? await createPersonalEntity(tx, user) : null };
+}
+
+export type ImportedPerson = Pick<User, 'id' | 'role' | 'name' | 'email'>;
+
+/** Adds people whose addresses are known to be free. The caller makes the clients' Personal entities. */
+export async function addUninvited(tx: Tx, firmId: string, people: readonly ImportedPerson[]): Promise<void> {
+  if (people.length === 0) return;
+  const shared = { firmId, invitation: 'held', createdAt: tx.now.toISOString() } as const;
+  await tx.db
+    .insertInto('users')
+    .values(people.map((person) => ({ id: person.id, role: person.role, ...columnsFor(person), ...shared })))
+    .execute();
+  await auditAll(tx, people.map(({ id }) => ({ action: 'person.added', firmId, subjectId: id })));
+}
+
+/** Only for people whom no record names. */
+export async function removeUninvited(tx: Tx, firmId: string, userIds: readonly string[]): Promise<void> {
+  if (userIds.length === 0) return;
+  await tx.db.deleteFrom('users').where('id', 'in', userIds).execute();
+  await auditAll(tx, userIds.map((subjectId) => ({ action: 'person.removed', firmId, subjectId })));
 }
 
 export async function updateUser(tx: Tx, before: Person, changes: Partial<Details>): Promise<Person> {

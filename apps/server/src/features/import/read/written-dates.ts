@@ -1,5 +1,5 @@
 import { type CalendarDate, dateParts, isCalendarDate, MONTH_NAMES } from '@portal/domain';
-import { UnreadableFile } from './table';
+import { ApiError } from '../../../core/errors';
 
 export type DateOrder = 'day first' | 'month first';
 
@@ -46,7 +46,7 @@ export function parseWrittenDate(
   return isCalendarDate(date) && date >= '1800' && date < '2100' ? date : null;
 }
 
-export interface DateCell {
+interface DateCell {
   line: number;
   text: string;
 }
@@ -58,19 +58,28 @@ function orderShownBy({ text }: DateCell): DateOrder | 'either' | null {
   return second <= 12 ? 'day first' : null;
 }
 
-/** The order that a file's dates prove, or "unproved" when it matters and none of them shows it. */
-export function findDateOrder(cells: readonly DateCell[]): DateOrder | 'unproved' {
-  const shown = cells.map(orderShownBy);
-  const dayFirst = cells.filter((_, at) => shown[at] === 'day first');
-  const monthFirst = cells.filter((_, at) => shown[at] === 'month first');
-  const [day, month] = [dayFirst[0], monthFirst[0]];
-  if (!day && !month) return shown.includes('either') ? 'unproved' : 'day first';
-  if (!day || !month) return day ? 'day first' : 'month first';
+/** Learns from a file's dates whether the day or the month comes first. */
+export class DateOrderFinder {
+  readonly #shown: Record<DateOrder | 'either', DateCell[]> = { 'day first': [], 'month first': [], either: [] };
 
-  // A stray slip fails as a bad cell in its own row. Any more, and 03/04/2020 could be either date.
-  if (monthFirst.length <= Math.max(1, dayFirst.length / 100) && dayFirst.length > 1) return 'day first';
-  throw new UnreadableFile(
-    `The file mixes day-first dates (“${day.text}”, line ${day.line}) with month-first ones ` +
-      `(“${month.text}”, line ${month.line}). Write them all as dd/mm/yyyy.`,
-  );
+  add(cell: DateCell): void {
+    const order = orderShownBy(cell);
+    if (order) this.#shown[order].push(cell);
+  }
+
+  /** "unproved" when the order matters and no date shows it. */
+  result(): DateOrder | 'unproved' {
+    const { 'day first': dayFirst, 'month first': monthFirst, either } = this.#shown;
+    const [day, month] = [dayFirst[0], monthFirst[0]];
+    if (!day && !month) return either.length > 0 ? 'unproved' : 'day first';
+    if (!day || !month) return day ? 'day first' : 'month first';
+
+    // A stray slip fails as a bad cell in its own row. Any more, and 03/04/2020 could be either date.
+    if (monthFirst.length <= Math.max(1, dayFirst.length / 100) && dayFirst.length > 1) return 'day first';
+    throw new ApiError(
+      'invalid_input',
+      `The file mixes day-first dates (“${day.text}”, line ${day.line}) with month-first ones ` +
+        `(“${month.text}”, line ${month.line}). Write them all as dd/mm/yyyy.`,
+    );
+  }
 }

@@ -1,0 +1,107 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import type { CalendarDate, ImportField } from '@portal/domain';
+import type { Sheet, SheetRow } from '../sheet/sheet-reader';
+import { Cells, Layout } from './cells';
+import { type ClientRow, readClient } from './client';
+import type { Mapping } from './columns';
+import { Repeats } from './repeats';
+import { DateOrderFinder } from './written-dates';
+
+export interface ClientList {
+  /** In the order to load them: individuals first, so that each person is named by their own row. */
+  rows: ClientRow[];
+  /** What the reader should know about the file as a whole. */
+  notices: string[];
+}
+
+const DATE_FIELDS: readonly ImportField[] = [
+  'incorporatedOn',
+  'lastAccountsTo',
+  'accountsDue',
+  'lastConfirmationOn',
+  'confirmationDue',
+  'yearEnd',
+  'vatPeriod',
+  'vatYearEnd',
+  'tradingSince',
+  'pensionDutiesOn',
+  'lastReenrolmentOn',
+];
+
+const ORDER_NOTICES = {
+  'day first': [],
+  'month first': ['The dates in this file are written month first, and were read that way.'],
+  unproved: ['No date in this file shows whether the day or the month comes first. They were read day first.'],
+};
+
+const USUAL_SERVICES =
+  'The file has no Services column, so new clients get the usual ones: corporation tax or self assessment by their type, and VAT and payroll where a row shows them.';
+
+/** What a report prints under its last row. */
+const FOOTER =
+  /^((grand |sub)?totals?( (clients|rows|records))?[:\s\d,]*$|[\d,]+ (rows|records|clients|contacts)\b|(report )?(generated|exported|printed|downloaded)( (on|by|at|from)\b|:| \d)|(source|notes?):|end of (report|list|file)|page \d+ of )/i;
+
+export async function eachInTurn<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    if (index % 200 === 199) await yieldToRequests();
+    visit(item);
+  }
+}
+
+function isFooter({ cells }: SheetRow): boolean {
+  const [first = '', ...others] = cells.filter(Boolean);
+  return FOOTER.test(first) && others.every((cell) => /^[\d,. ]+$/.test(cell));
+}
+
+/** A lost or extra cell moves every later one into the wrong column. */
+function widthProblem({ cells }: SheetRow, headings: readonly string[], isRagged: boolean): string | null {
+  const width = headings.findLastIndex(Boolean) + 1;
+  if ((isRagged || cells.length >= width) && !cells.slice(headings.length).some(Boolean)) return null;
+  return `The row has ${cells.length} ${cells.length === 1 ? 'cell' : 'cells'}, but there are ${width} headings.`;
+}
+
+/** Someone listed both as a sole trader and as an individual files one tax return. */
+function giveOneReturnEach(rows: readonly ClientRow[]): void {
+  const clients = rows.flatMap(({ client }) => client ?? []);
+  const owners = new Set(clients.flatMap(({ facts, contacts }) => (facts.kind === 'personal' ? contacts[0]?.email : [])));
+  for (const client of clients) {
+    const [main] = client.contacts;
+    if (client.facts.kind !== 'sole_trader' || !main || !owners.has(main.email)) continue;
+    client.usualServices = client.usualServices.filter((service) => service !== 'self_assessment');
+  }
+}
+
+/** The mapping must have passed `mappingProblem`. */
+export async function readClientList(sheet: Sheet, mapping: Mapping, today: CalendarDate): Promise<ClientList> {
+  const layout = new Layout(sheet.headings, mapping);
+  const body = sheet.rows.slice(0, sheet.rows.findLastIndex((row) => !isFooter(row)) + 1);
+  const dateColumns = DATE_FIELDS.flatMap((field) => layout.columns.get(field) ?? []);
+  const finder = new DateOrderFinder();
+  await eachInTurn(body, ({ line, cells }) => {
+    for (const at of dateColumns) if (cells[at]) finder.add({ line, text: cells[at].normalize('NFKC') });
+  });
+  const order = finder.result();
+
+  // Some programs, and people typing, leave off the empty cells at the end of every row.
+  const isRagged = !layout.isExtract && body.every(({ cells }) => cells.at(-1) !== '');
+  const repeats = new Repeats();
+  const rows: ClientRow[] = [];
+  await eachInTurn(body, (source) => {
+    const row = readClient(source.line, new Cells(layout, source.cells, order === 'unproved' ? 'day first' : order, today));
+    const problem = widthProblem(source, sheet.headings, isRagged);
+    rows.push(repeats.add(problem ? { ...row, client: null, problems: [problem] } : row));
+  });
+  giveOneReturnEach(rows);
+
+  const footer = sheet.rows[body.length];
+  const isPersonal = (row: ClientRow): boolean => row.label.kind === 'personal';
+  return {
+    rows: [...rows.filter(isPersonal), ...rows.filter((row) => !isPersonal(row))],
+    notices: [
+      ...sheet.notices,
+      ...ORDER_NOTICES[order],
+      ...(footer ? [`From line ${footer.line} on is a footer, which was not read.`] : []),
+      ...(rows.some(({ client }) => client?.usualServices.length) ? [USUAL_SERVICES] : []),
+    ],
+  };
+}

@@ -1,0 +1,60 @@
+import { personDetails } from '@portal/contract';
+import { tidyUtr } from '@portal/domain';
+import { type Cells, NO_VALUE } from './cells';
+
+export interface Contact {
+  name: string;
+  email: string;
+  /** For their Personal entity. */
+  utr?: string | null;
+}
+
+export interface People {
+  /** Whoever the row names first, with or without an address. */
+  main: { name: string; utr: string | null; hasBadEmail: boolean };
+  contacts: Contact[];
+  withoutEmail: string[];
+}
+
+/** Takes "Jo Bloggs <jo@example.com>" and "mailto:jo@example.com" too. */
+export function parseEmail(text: string): string | undefined {
+  const bare = /<([^<>]*)>$/.exec(text)?.[1] ?? text;
+  return personDetails.shape.email.safeParse(bare.replace(/^\s*mailto:/i, '')).data;
+}
+
+/** A contact with no name is left with an empty one. */
+export function readPeople(cells: Cells): People {
+  const people: People = { main: { name: '', utr: null, hasBadEmail: false }, contacts: [], withoutEmail: [] };
+  const text = (column: number | undefined, isName = false): string => {
+    const cell = cells.at(column, isName);
+    // Na and Nat are names.
+    return NO_VALUE.test(cell) && !(isName && /^Na[nt]?$/.test(cell)) ? '' : cell;
+  };
+
+  for (const [index, columns] of cells.layout.contacts.entries()) {
+    const name =
+      text(columns.contactName, true) || `${text(columns.firstName, true)} ${text(columns.lastName, true)}`.trim();
+    const nameProblem = name && personDetails.shape.name.safeParse(name).error?.issues[0]?.message;
+    if (nameProblem) cells.fault('contactName', nameProblem, columns.contactName ?? columns.firstName);
+
+    const typedUtr = text(columns.personalUtr);
+    const tidied = typedUtr ? tidyUtr(typedUtr) : null;
+    const utr = tidied && (tidied.value ?? cells.leaveOut('personalUtr', tidied.problem, columns.personalUtr));
+
+    const cell = text(columns.email);
+    const whole = cell.split('@').length === 2 ? parseEmail(cell) : undefined;
+    const emails = whole ? [whole] : cell.split(/[;,]| \/ /).filter((part) => part.trim()).map((part) => parseEmail(part.trim()));
+    const hasBadEmail = emails.includes(undefined);
+    if (hasBadEmail) cells.leaveOut('email', 'That is not an e-mail address.', columns.email);
+    if (index === 0) people.main = { name, utr, hasBadEmail };
+    if (name && emails.length === 0) people.withoutEmail.push(name);
+
+    for (const [place, email] of (hasBadEmail ? [] : emails).entries()) {
+      if (!email) continue;
+      if (!people.contacts.some((contact) => contact.email === email)) {
+        people.contacts.push(place === 0 ? { name, email, utr } : { name: '', email });
+      }
+    }
+  }
+  return people;
+}

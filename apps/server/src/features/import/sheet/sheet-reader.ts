@@ -1,0 +1,59 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@portal/domain';
+import { Piscina } from 'piscina';
+import { SECOND_MS } from '../../../core/clock';
+import { ApiError } from '../../../core/errors';
+import type { SheetRow } from './limits.js';
+import type { SheetResult, SheetTask } from './sheet-worker.js';
+
+export type { SheetRow };
+
+export interface Sheet {
+  headings: string[];
+  rows: SheetRow[];
+  notices: string[];
+}
+
+export function checkFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_IMPORT_BYTES) return;
+  const message = `The file is over ${MAX_IMPORT_BYTES / 1024 / 1024} MB. Keep only your own clients, or split it.`;
+  throw new ApiError('too_large', message);
+}
+
+/** Reads CSV files and workbooks in a thread of their own, so that none can hold up or exhaust the server. */
+export class SheetReader {
+  readonly #pool = new Piscina<SheetTask, SheetResult>({
+    filename: new URL('./sheet-worker.js', import.meta.url).href,
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 60 * SECOND_MS,
+    resourceLimits: { maxOldGenerationSizeMb: 768 },
+    // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
+  }).on('error', () => {});
+
+  /** `knownKeys` tell the row of headings from a title above it. */
+  constructor(private readonly knownKeys: ReadonlySet<string>) {}
+
+  async read(file: Uint8Array): Promise<Sheet> {
+    checkFileSize(file.length);
+    const result = await this.#pool
+      .run({ file, knownKeys: this.knownKeys, maxRows: MAX_IMPORT_ROWS })
+      .catch((error: NodeJS.ErrnoException) => {
+        if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+        throw new ApiError('too_large', 'The file has too many cells. Remove the columns that you do not need.');
+      });
+    if ('refusal' in result) throw new ApiError(result.code, result.refusal);
+
+    const rows: SheetRow[] = [];
+    for (const page of result.pages) {
+      rows.push(...JSON.parse(page));
+      await yieldToRequests();
+    }
+    return { headings: result.headings, rows, notices: result.notices };
+  }
+
+  close(): Promise<void> {
+    return this.#pool.destroy();
+  }
+}
