@@ -81,6 +81,8 @@ export const GUARDED_CASES: CasesFor<Routes> = {
     input: (_, actor) => ({ body: { name: 'New Person', email: `${actor}@new.test`, role: 'client' } }),
   },
   renewInvitation: { rightful: ['admin'], input: ({ invited }) => ({ params: { userId: invited.id } }) },
+  countUninvited: { rightful: ['admin', 'otherAdmin'], input: nothing },
+  inviteUninvited: { rightful: ['admin', 'otherAdmin'], input: () => ({ body: { count: 0 } }) },
   listEntities: { rightful: SIGNED_IN, input: () => ({ query: {} }) },
   countEntities: { rightful: ANY_STAFF, input: nothing },
   getEntity: { rightful: ENTITY_VIEWERS, input: ofEntity },

@@ -1,7 +1,8 @@
-export { createEntities, createEntity, type EntityToCreate, type NewEntity } from './create-entities';
+export { createEntities, createEntity, type EntityToCreate, type NewEntity, NOTHING_KNOWN } from './create-entities';
 export { anonymiseEntity, dropLinksOf, eraseEntity, reassignEntities, setEndedOn } from './leaving';
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
-export { type EntityFacts, type EntityRow, factsOf } from './rows';
+export { removeEntities, removeLinks } from './remove-entities';
+export { type EntityFacts, type EntityRow, factsOf, referenceHash } from './rows';
 export {
   findByCompanyNumber,
   keepRegisterReading,

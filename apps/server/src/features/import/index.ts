@@ -1,1 +1,3 @@
-export { type ImportOptions, importFile } from './import-file';
+export { type Company, kindOf } from './company';
+export { mergeCompany } from './merge';
+export { saveCompany } from './save-company';

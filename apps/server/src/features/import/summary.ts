@@ -1,4 +1,4 @@
-import type { Outcome, Report, ReportRow } from './report';
+import type { ImportCounts, ImportPreview, ImportRow } from '@portal/contract';
 
 const MAX_ROWS_TO_CHECK = 15;
 
@@ -6,15 +6,15 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
 }
 
-function describe({ line, entity, problems }: ReportRow): string {
-  const text = `  Line ${line}, ${entity.name.slice(0, 60) || 'no name'}: ${problems.join(' ')}`;
-  // A cell must not be able to send commands to the terminal.
-  return text.replace(/\p{Cc}/gu, '\uFFFD');
+function describe({ line, entity, problems }: ImportRow): string {
+  return `  Line ${line}, ${entity.name.slice(0, 60) || 'no name'}: ${problems.join(' ')}`;
 }
 
-function headline(rows: ReportRow[], isDryRun: boolean): string[] {
-  const count = (outcome: Outcome): number => rows.filter((row) => row.outcome === outcome).length;
-  const companies = counted(rows.length - count('failed') - count('repeated'), 'company', 'companies');
+function headline(rows: ImportRow[], isDryRun: boolean): string[] {
+  const count = (outcome: ImportRow['outcome']): number => rows.filter((row) => row.outcome === outcome).length;
+  const loadedCount = rows.length - count('failed') - count('repeated');
+  const isFromRegister = rows.every(({ outcome, entity }) => entity.registerStatus || ['failed', 'repeated'].includes(outcome));
+  const companies = isFromRegister ? counted(loadedCount, 'company', 'companies') : counted(loadedCount, 'client');
   const deadlines = counted(rows.flatMap((row) => row.deadlines).length, 'open deadline');
   if (isDryRun)
     return [`Ready to load ${companies}, with ${deadlines}.`, 'This was a dry run, so nothing was saved.'];
@@ -25,11 +25,19 @@ function headline(rows: ReportRow[], isDryRun: boolean): string[] {
   return [`Loaded ${companies}${outcomes.length > 0 ? ` (${outcomes.join(', ')})` : ''}, with ${deadlines}.`];
 }
 
+export function accountantsNotice(unknown: ImportPreview['unknownAccountants']): string[] {
+  if (unknown.length === 0) return [];
+  const names = unknown.slice(0, 10).map(({ name, clientCount }) => `${name} (${counted(clientCount, 'client')})`);
+  const cure = unknown.some(({ hasEmail }) => hasEmail) ? 'Import again with --add-staff to add them.' : 'Invite them under those names, then import again.';
+  return [`These accountants are not on the staff, so were not assigned: ${names.join(', ')}${unknown.length > 10 ? ' and more' : ''}. ${cure}`];
+}
+
 /** A few lines on what happened, then the rows that need a person. Every row that failed is listed. */
-export function summarise({ rows, notices }: Report, isDryRun: boolean): string {
+export function summarise({ rows, notices }: Pick<ImportPreview, 'rows' | 'notices'>, { people }: ImportCounts, isDryRun: boolean): string {
   const failed = rows.filter((row) => row.outcome === 'failed');
   const toCheck = rows.filter((row) => row.outcome !== 'failed' && row.problems.length > 0);
-  const lines = [...headline(rows, isDryRun), ...notices];
+  const uninvited = people > 0 && !isDryRun ? [`Added ${counted(people, 'person', 'people')}. Nobody was e-mailed: invite them from People in the app.`] : [];
+  const lines = [...headline(rows, isDryRun), ...uninvited, ...notices];
 
   if (toCheck.length > 0) {
     lines.push(
@@ -45,5 +53,6 @@ export function summarise({ rows, notices }: Report, isDryRun: boolean): string 
   }
   const failures =
     failed.length > 0 ? ['', `${counted(failed.length, 'row')} left out:`, ...failed.map(describe)] : [];
-  return `${[...lines, ...failures].join('\n')}\n`;
+  // A cell must not be able to send commands to the terminal.
+  return [...lines, ...failures].map((line) => `${line.replace(/\p{Cc}/gu, '\uFFFD')}\n`).join('');
 }

@@ -27,6 +27,6 @@ export async function resumeObligations(tx: Tx, entity: Row<'entities'>): Promis
 }
 
 /** Their letters and attachments must have gone first. */
-export async function eraseObligations(tx: Tx, entityId: string): Promise<void> {
-  await tx.db.deleteFrom('obligations').where('entityId', '=', entityId).execute();
+export async function eraseObligations(tx: Tx, ...entityIds: string[]): Promise<void> {
+  await tx.db.deleteFrom('obligations').where('entityId', 'in', entityIds).execute();
 }

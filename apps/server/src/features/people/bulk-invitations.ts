@@ -29,7 +29,7 @@ function invitable(db: Database): SelectQueryBuilder<Schema, 'users', object> {
       const engaged = theirs.where('endedOn', 'is', null);
       // Everyone has a Personal entity, so a bare one does not show that the firm acts for them.
       const isActedFor = eb.or([
-        eb.exists(engaged.where((entity) => entity.or([entity('ownerId', 'is', null), entity('services', '!=', NO_SERVICES)]))),
+        eb.exists(engaged.where((entity) => entity.or([entity('ownerId', 'is', null), entity('services', '!=', '')]))),
         eb.not(eb.exists(theirs.where('endedOn', 'is not', null))),
       ]);
       return eb.and([eb.not(eb.exists(joined)), isActedFor]);

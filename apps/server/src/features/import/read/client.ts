@@ -121,7 +121,7 @@ function readAccountant(cells: Cells): Client['accountant'] {
 }
 
 /** Personal tax needs an owner who can sign in, and has no VAT or payroll. Anyone else is kept as a sole trader. */
-function settleIndividual(cells: Cells, client: Client, { main }: People): void {
+function settleIndividual(cells: Cells, client: Client, { main, withoutEmail }: People): void {
   const { facts, contacts, usualServices } = client;
   if (facts.kind !== 'personal' && facts.kind !== 'sole_trader') return;
   facts.utr ??= main.utr;
@@ -131,8 +131,14 @@ function settleIndividual(cells: Cells, client: Client, { main }: People): void 
   const isTrading = [...facts.services, ...usualServices].some(
     (service) => servicesFor('sole_trader').includes(service) && !servicesFor('personal').includes(service),
   );
+  // A later contact's address is not theirs.
+  if (main.name && withoutEmail[0] === main.name) contacts.length = 0;
   if (main.hasBadEmail) cells.fault('email', 'Personal tax needs its owner’s address.');
   else if (isTrading || facts.vatNumber || contacts.length === 0) facts.kind = 'sole_trader';
+  else {
+    facts.name = contacts[0]?.name ?? facts.name;
+    for (const { name } of contacts.splice(1)) cells.warnings.push(`Personal tax is not shared, so ${name} was not added.`);
+  }
   if (contacts.length === 0) cells.warnings.push('With no e-mail address, they are kept as a sole trader with no contact.');
 }
 

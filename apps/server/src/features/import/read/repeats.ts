@@ -73,6 +73,7 @@ export class Repeats {
   add(row: ClientRow): ClientRow {
     const { client } = row;
     if (!client) return row;
+    this.#partSharedAddress(row, client);
     const unused = (problem: string): ClientRow => ({ ...row, client: null, isCopy: false, problems: [problem] });
     if (client.contacts.length > MAX_CONTACTS) return unused(`A client can have ${MAX_CONTACTS} contacts at most.`);
     const name = nameKey(client.facts.name);
@@ -103,6 +104,18 @@ export class Repeats {
     this.#remember(first);
     const problems = hasAdded ? row.problems.filter((text) => !first.problems.includes(text)) : [`This row repeats line ${first.line}.`];
     return { ...row, client: null, isCopy: true, problems };
+  }
+
+  /** A couple may share an address, but one sign-in has only one person's tax. */
+  #partSharedAddress(row: ClientRow, client: Client): void {
+    const [owner] = client.contacts;
+    const first = client.facts.kind === 'personal' && this.#byIdentifier.get(`The address ${owner?.email}`);
+    if (!first || nameKey(first.client.facts.name) === nameKey(client.facts.name)) return;
+    if (client.facts.utr && client.facts.utr === first.client.facts.utr) return;
+    client.facts.kind = 'sole_trader';
+    row.label.kind = 'sole_trader';
+    client.contacts = [];
+    row.problems.push(`Their e-mail address is already on line ${first.line}, so they are kept as a sole trader with no contact.`);
   }
 
   #remember(row: ReadRow): void {
