@@ -72,7 +72,9 @@ const importChoices = z.object({
     .transform((text) => text.split(',').map((name) => (name === '-' ? null : name)))
     .pipe(z.array(field.nullable()))
     .optional()
-    .describe('Each column’s field, or “-” to leave it out, joined by commas. By default the headings decide'),
+    .describe(
+      'Each column’s field, or “-” to leave it out, joined by commas. By default the headings decide',
+    ),
   accountants: z
     .string()
     .transform((text) => text.split('\n').map((pair) => [pair.split(' ', 1)[0], pair.replace(/^\S* /, '')]))

@@ -119,7 +119,9 @@ export const peopleRoutes = {
     path: '/api/bulk-invitations',
     summary: 'E-mail an invitation to every imported client who has had none',
     roles: ADMIN,
-    body: z.object({ count: z.number().int().describe('As last shown. If it has changed, nobody is invited') }),
+    body: z.object({
+      count: z.number().int().describe('As last shown. If it has changed, nobody is invited'),
+    }),
     errors: ['stale', 'mail_unavailable'],
     changes: ['people'],
     offline: 'blocked',

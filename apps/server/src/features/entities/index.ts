@@ -1,4 +1,10 @@
-export { createEntities, createEntity, type EntityToCreate, type NewEntity, NOTHING_KNOWN } from './create-entities';
+export {
+  createEntities,
+  createEntity,
+  type EntityToCreate,
+  type NewEntity,
+  NOTHING_KNOWN,
+} from './create-entities';
 export { anonymiseEntity, dropLinksOf, eraseEntity, reassignEntities, setEndedOn } from './leaving';
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
 export { removeEntities, removeLinks } from './remove-entities';

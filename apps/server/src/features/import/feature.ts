@@ -19,11 +19,15 @@ export function importFeature(deps: Dependencies): Feature<typeof importRoutes> 
 
   return {
     handlers: {
-      previewImport: async ({ caller, query, request }) => (await uploads()).preview(request, caller.firmId, query),
+      previewImport: async ({ caller, query, request }) =>
+        (await uploads()).preview(request, caller.firmId, query),
 
       async startImport({ caller, params, query: { fileName, columns, ...choices }, request }) {
         const { rows } = await (await uploads()).read(request, columns);
-        return toSummary(await startImport(deps, caller, { ...params, fileName, rows, choices }), deps.clock.now());
+        return toSummary(
+          await startImport(deps, caller, { ...params, fileName, rows, choices }),
+          deps.clock.now(),
+        );
       },
 
       listImports: async ({ caller }) => ({
@@ -31,9 +35,11 @@ export function importFeature(deps: Dependencies): Feature<typeof importRoutes> 
         nextCursor: null,
       }),
 
-      getImport: ({ caller, params }) => getImport({ ...deps, now: deps.clock.now() }, caller.firmId, params.importId),
+      getImport: ({ caller, params }) =>
+        getImport({ ...deps, now: deps.clock.now() }, caller.firmId, params.importId),
 
-      undoImport: ({ caller, params }) => transact(deps, caller.userId, (tx) => startUndoing(tx, caller.firmId, params.importId)),
+      undoImport: ({ caller, params }) =>
+        transact(deps, caller.userId, (tx) => startUndoing(tx, caller.firmId, params.importId)),
 
       getImportTemplate: template,
 

@@ -58,9 +58,12 @@ async function readList(file: string, today: CalendarDate): Promise<ClientList> 
     const problem = mappingProblem(sheet, mapping);
     if (problem) throw new CommandError(problem);
     const list = await readClientList(sheet, mapping, today);
-    const unread = sheet.headings.filter((heading, at) => heading && !mapping[at]).map((heading) => heading.slice(0, 40));
+    const unread = sheet.headings
+      .filter((heading, at) => heading && !mapping[at])
+      .map((heading) => heading.slice(0, 40));
     const isRegister = list.rows.some(({ client }) => client?.isFromRegister);
-    if (unread.length > 0 && !isRegister) list.notices.push(`These columns were not read: ${unread.join(', ')}.`);
+    if (unread.length > 0 && !isRegister)
+      list.notices.push(`These columns were not read: ${unread.join(', ')}.`);
     return list;
   } catch (error) {
     throw error instanceof ApiError ? new CommandError(error.message) : error;
@@ -73,7 +76,11 @@ async function addToReport({ db }: Tx, report: Report, plans: LoadedPlan[]): Pro
   const open = await db
     .selectFrom('obligations')
     .select(['entityId', 'rule', 'type', 'dueDate'])
-    .where('entityId', 'in', plans.map(({ entityId }) => entityId ?? ''))
+    .where(
+      'entityId',
+      'in',
+      plans.map(({ entityId }) => entityId ?? ''),
+    )
     .where('doneOn', 'is', null)
     .where('deletedAt', 'is', null)
     .execute();
@@ -81,14 +88,21 @@ async function addToReport({ db }: Tx, report: Report, plans: LoadedPlan[]): Pro
 }
 
 /** It stands as stopped until its last batch, since nothing will carry it on if the command is cut short. */
-async function load(deps: Dependencies, target: Import, list: ClientList, choices: StaffChoices, stderr: Output): Promise<Report> {
+async function load(
+  deps: Dependencies,
+  target: Import,
+  list: ClientList,
+  choices: StaffChoices,
+  stderr: Output,
+): Promise<Report> {
   const report = new Report();
   const { id, firmId } = target;
   let pauseAtMs = performance.now() + WORK_MS;
   for (const [position, batch] of inBatches(list.rows).entries()) {
     await transact(deps, null, async (tx) => {
       const current = await findImport(tx.db, firmId, id);
-      if (current.state !== 'stopped') throw new CommandError('This import is being undone in the app, so it has stopped.');
+      if (current.state !== 'stopped')
+        throw new CommandError('This import is being undone in the app, so it has stopped.');
       const plans = await loadBatch(tx, current, batch, choices);
       await recordLoaded(tx, current, position, plans);
       await addToReport(tx, report, plans);
@@ -112,18 +126,33 @@ async function finish(tx: Tx, importId: string, { counts }: Report): Promise<voi
   await tx.db.deleteFrom('imports').where('id', '=', importId).execute();
 }
 
-async function save(list: ClientList, file: string, data: string, choices: StaffChoices, context: Surroundings): Promise<Report> {
+async function save(
+  list: ClientList,
+  file: string,
+  data: string,
+  choices: StaffChoices,
+  context: Surroundings,
+): Promise<Report> {
   const { clock, env, stderr } = context;
   const settings = readSettings({ data }, env);
-  const kind = !settings.databaseUrl && existsSync(join(settings.dataDir, 'portal.db')) ? 'existing' : 'practice';
+  const kind =
+    !settings.databaseUrl && existsSync(join(settings.dataDir, 'portal.db')) ? 'existing' : 'practice';
   const deps = await openDependencies(settings, { kind, clock, stderr });
   try {
     const firm = await transact(deps, null, findOrStartFirm);
     if (!firm.name) {
-      list.notices.push(`The firm in ${settings.dataDir} is not set up yet. Run “portal serve” with that folder, and follow its link.`);
+      list.notices.push(
+        `The firm in ${settings.dataDir} is not set up yet. Run “portal serve” with that folder, and follow its link.`,
+      );
     }
     const target = await transact(deps, null, (tx) =>
-      addImport(tx, { id: randomUUID(), firmId: firm.id, fileName: basename(file), state: 'stopped', stepCount: list.rows.length }),
+      addImport(tx, {
+        id: randomUUID(),
+        firmId: firm.id,
+        fileName: basename(file),
+        state: 'stopped',
+        stepCount: list.rows.length,
+      }),
     );
     return await load(deps, target, list, choices, stderr);
   } finally {
@@ -141,10 +170,18 @@ export async function importFile(file: string, options: ImportOptions, context: 
     ? await previewRows(list.rows, choices, today, async () => ({ people: new Map(), entities: [] }))
     : await save(list, file, options.data, choices, context);
 
-  const rows = report.rows.map((row) => (isDryRun && row.outcome === 'added' ? { ...row, outcome: 'checked' as const } : row));
+  const rows = report.rows.map((row) =>
+    isDryRun && row.outcome === 'added' ? { ...row, outcome: 'checked' as const } : row,
+  );
   const notices = [...list.notices, ...accountantsNotice(report.unknownAccountants)];
-  context.stdout.write(options.json ? `${JSON.stringify({ notices, rows })}\n` : summarise({ notices, rows }, report.counts, isDryRun));
+  context.stdout.write(
+    options.json
+      ? `${JSON.stringify({ notices, rows })}\n`
+      : summarise({ notices, rows }, report.counts, isDryRun),
+  );
   if (report.counts.failed > 0) {
-    throw new CommandError(`${counted(report.counts.failed, 'row')} could not be loaded. Correct the file and import it again.`);
+    throw new CommandError(
+      `${counted(report.counts.failed, 'row')} could not be loaded. Correct the file and import it again.`,
+    );
   }
 }

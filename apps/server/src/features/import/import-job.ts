@@ -6,7 +6,15 @@ import { ApiError } from '../../core/errors';
 import { enqueue, type JobKind } from '../../core/jobs';
 import type { Notice } from '../../core/live';
 import { type Tx, transact } from '../../core/transaction';
-import { addImport, batchId, findImport, type Import, recordLoaded, toSummary, updateImport } from './imports';
+import {
+  addImport,
+  batchId,
+  findImport,
+  type Import,
+  recordLoaded,
+  toSummary,
+  updateImport,
+} from './imports';
 import { inBatches, loadBatch } from './load/load-batch';
 import type { StaffChoices } from './load/plan';
 import type { ClientRow } from './read/client';
@@ -31,17 +39,27 @@ function progressNotice(firmId: string): Notice {
 async function finish(tx: Tx, { id, firmId }: Import, state: Import['state']): Promise<void> {
   await updateImport(tx, id, { state });
   tx.notices.push(progressNotice(firmId), { event: { topic: 'people' }, staffOf: firmId });
-  for (const topic of ['entities', 'obligations'] as const) tx.notices.push({ event: { topic }, everyoneOf: firmId });
+  for (const topic of ['entities', 'obligations'] as const)
+    tx.notices.push({ event: { topic }, everyoneOf: firmId });
 }
 
 async function loadNext(tx: Tx, target: Import, choices: StaffChoices): Promise<boolean> {
   const waiting = { importId: target.id, isLoaded: 0 } as const;
-  const next = await tx.db.selectFrom('importBatches').selectAll().where((eb) => eb.and(waiting)).orderBy('position').limit(1).executeTakeFirst();
+  const next = await tx.db
+    .selectFrom('importBatches')
+    .selectAll()
+    .where((eb) => eb.and(waiting))
+    .orderBy('position')
+    .limit(1)
+    .executeTakeFirst();
   if (!next) return false;
   const { position, sealed } = next;
   const rows: ClientRow[] = JSON.parse(tx.keys.unseal(batchId(target.id, position), sealed));
   await recordLoaded(tx, target, position, await loadBatch(tx, target, rows, choices));
-  await tx.db.deleteFrom('importBatches').where((eb) => eb.and({ ...waiting, position })).execute();
+  await tx.db
+    .deleteFrom('importBatches')
+    .where((eb) => eb.and({ ...waiting, position }))
+    .execute();
   return true;
 }
 
@@ -57,7 +75,8 @@ async function step(deps: Dependencies, { firmId, importId, choices }: Payload):
     const target = await findImport(tx.db, firmId, importId);
     if (target.state !== 'loading' && target.state !== 'undoing') return false;
     tx.actorId = target.actorId;
-    const hasMore = target.state === 'loading' ? await loadNext(tx, target, choices) : await undoNext(tx, target);
+    const hasMore =
+      target.state === 'loading' ? await loadNext(tx, target, choices) : await undoNext(tx, target);
     // Open screens fetch again once, at the end, and not after every batch.
     tx.notices.length = 0;
     if (!hasMore) await finish(tx, target, target.state === 'loading' ? 'loaded' : 'undone');
@@ -91,7 +110,12 @@ async function carryOn(tx: Tx, payload: Payload): Promise<void> {
 export async function startImport(
   deps: Dependencies,
   { userId, firmId }: { userId: string; firmId: string },
-  { importId, fileName, rows, choices }: { importId: string; fileName: string; rows: ClientRow[]; choices: StaffChoices },
+  {
+    importId,
+    fileName,
+    rows,
+    choices,
+  }: { importId: string; fileName: string; rows: ClientRow[]; choices: StaffChoices },
 ): Promise<Import> {
   const sealedBatches: string[] = [];
   for (const [position, batch] of inBatches(rows).entries()) {
@@ -102,7 +126,13 @@ export async function startImport(
     if (await tx.db.selectFrom('imports').select('id').where('id', '=', importId).executeTakeFirst()) {
       return findImport(tx.db, firmId, importId);
     }
-    const started = await addImport(tx, { id: importId, firmId, fileName, state: 'loading', stepCount: rows.length });
+    const started = await addImport(tx, {
+      id: importId,
+      firmId,
+      fileName,
+      state: 'loading',
+      stepCount: rows.length,
+    });
     for (const [position, sealed] of sealedBatches.entries()) {
       await tx.db.insertInto('importBatches').values({ importId, isLoaded: 0, position, sealed }).execute();
     }
@@ -114,14 +144,20 @@ export async function startImport(
 export async function startUndoing(tx: Tx, firmId: string, importId: string): Promise<void> {
   const target = await findImport(tx.db, firmId, importId);
   if (target.state === 'undoing' || target.state === 'undone') return;
-  if (!toSummary(target, tx.now).canUndo) throw new ApiError('conflict', 'This import has nothing left to undo.');
+  if (!toSummary(target, tx.now).canUndo)
+    throw new ApiError('conflict', 'This import has nothing left to undo.');
   const { count } = await tx.db
     .selectFrom('importedRecords')
     .select((eb) => eb.fn.countAll().as('count'))
     .where((eb) => eb.and({ importId, isKept: 0 }))
     .executeTakeFirstOrThrow();
   await tx.db.deleteFrom('importBatches').where('importId', '=', importId).execute();
-  await updateImport(tx, importId, { state: 'undoing', actorId: tx.actorId, stepCount: Number(count), stepsDone: 0 });
+  await updateImport(tx, importId, {
+    state: 'undoing',
+    actorId: tx.actorId,
+    stepCount: Number(count),
+    stepsDone: 0,
+  });
   await audit(tx, { action: 'import.undone', firmId, subjectId: importId });
   await carryOn(tx, { importId, firmId, choices: {} });
 }

@@ -15,11 +15,24 @@ type Reader = Pick<Tx, 'db' | 'keys' | 'now'>;
 const MAX_LISTED = 1000;
 
 export function findImport(db: Database, firmId: string, id: string): Promise<Import> {
-  return db.selectFrom('imports').selectAll().where('id', '=', id).where('firmId', '=', firmId).executeTakeFirstOrThrow(notFound);
+  return db
+    .selectFrom('imports')
+    .selectAll()
+    .where('id', '=', id)
+    .where('firmId', '=', firmId)
+    .executeTakeFirstOrThrow(notFound);
 }
 
-export async function addImport(tx: Tx, fields: Pick<Import, 'id' | 'firmId' | 'fileName' | 'state' | 'stepCount'>): Promise<Import> {
-  const last = await tx.db.selectFrom('imports').select('sequence').orderBy('sequence', 'desc').limit(1).executeTakeFirst();
+export async function addImport(
+  tx: Tx,
+  fields: Pick<Import, 'id' | 'firmId' | 'fileName' | 'state' | 'stepCount'>,
+): Promise<Import> {
+  const last = await tx.db
+    .selectFrom('imports')
+    .select('sequence')
+    .orderBy('sequence', 'desc')
+    .limit(1)
+    .executeTakeFirst();
   const row = {
     ...fields,
     sequence: (last?.sequence ?? 0) + 1,
@@ -45,12 +58,21 @@ export function batchId(importId: string, position: number): string {
 }
 
 /** Counts a batch that has loaded, and keeps its rows' problems. */
-export async function recordLoaded(tx: Tx, target: Import, position: number, plans: readonly Plan[]): Promise<void> {
+export async function recordLoaded(
+  tx: Tx,
+  target: Import,
+  position: number,
+  plans: readonly Plan[],
+): Promise<void> {
   const { id: importId, firmId } = target;
   const before: ImportCounts = JSON.parse(target.counts);
   const counts = addCounts(before, plans);
-  await updateImport(tx, importId, { counts: JSON.stringify(counts), stepsDone: target.stepsDone + plans.length });
-  if (hasChanges(counts) && !hasChanges(before)) await audit(tx, { action: 'import.loaded', firmId, subjectId: importId });
+  await updateImport(tx, importId, {
+    counts: JSON.stringify(counts),
+    stepsDone: target.stepsDone + plans.length,
+  });
+  if (hasChanges(counts) && !hasChanges(before))
+    await audit(tx, { action: 'import.loaded', firmId, subjectId: importId });
 
   const problems: ImportDetails['problems'] = plans
     .filter((plan) => plan.problems.length > 0)
@@ -80,16 +102,30 @@ export function toSummary(row: Import, now: Date): ImportSummary {
 }
 
 export async function listImports({ db, now }: Reader, firmId: string): Promise<ImportSummary[]> {
-  const rows = await db.selectFrom('imports').selectAll().where('firmId', '=', firmId).orderBy('sequence', 'desc').limit(50).execute();
+  const rows = await db
+    .selectFrom('imports')
+    .selectAll()
+    .where('firmId', '=', firmId)
+    .orderBy('sequence', 'desc')
+    .limit(50)
+    .execute();
   return rows.map((row) => toSummary(row, now));
 }
 
 async function problemsOf({ db, keys }: Reader, importId: string): Promise<ImportDetails['problems']> {
-  const batches = await db.selectFrom('importBatches').selectAll().where((eb) => eb.and({ importId, isLoaded: 1 })).execute();
+  const batches = await db
+    .selectFrom('importBatches')
+    .selectAll()
+    .where((eb) => eb.and({ importId, isLoaded: 1 }))
+    .execute();
   const rows = batches
-    .flatMap(({ position, sealed }): ImportDetails['problems'] => JSON.parse(keys.unseal(batchId(importId, position), sealed)))
+    .flatMap(({ position, sealed }): ImportDetails['problems'] =>
+      JSON.parse(keys.unseal(batchId(importId, position), sealed)),
+    )
     .sort((one, other) => one.line - other.line);
-  return [true, false].flatMap((isFailed) => rows.filter(({ outcome }) => (outcome === 'failed') === isFailed).slice(0, MAX_LISTED));
+  return [true, false].flatMap((isFailed) =>
+    rows.filter(({ outcome }) => (outcome === 'failed') === isFailed).slice(0, MAX_LISTED),
+  );
 }
 
 export async function getImport(reader: Reader, firmId: string, importId: string): Promise<ImportDetails> {
@@ -111,7 +147,11 @@ export async function getImport(reader: Reader, firmId: string, importId: string
 /** Once an import can no longer be undone, nothing of it is kept but its rows in the audit log. */
 export function forgetOldImports(deps: Dependencies): Promise<void> {
   return transact(deps, null, async ({ db, now }) => {
-    const old = db.selectFrom('imports').select('id').where('createdAt', '<=', oldestUndoable(now)).where('state', 'not in', ['loading', 'undoing']);
+    const old = db
+      .selectFrom('imports')
+      .select('id')
+      .where('createdAt', '<=', oldestUndoable(now))
+      .where('state', 'not in', ['loading', 'undoing']);
     await db.deleteFrom('importBatches').where('importId', 'in', old).execute();
     await db.deleteFrom('importedRecords').where('importId', 'in', old).execute();
     await db.deleteFrom('imports').where('id', 'in', old).execute();

@@ -10,9 +10,14 @@ export async function saveCompany(
   stored: EntityRow,
   company: Company,
 ): Promise<{ entity: EntityRow; hasChanged: boolean; problems: string[] }> {
-  const { changes, dueDates, problems, isOlder } = mergeCompany(factsOf(tx.keys, stored), company, registerReadingOf(stored));
+  const { changes, dueDates, problems, isOlder } = mergeCompany(
+    factsOf(tx.keys, stored),
+    company,
+    registerReadingOf(stored),
+  );
   if (!isOlder) await keepRegisterReading(tx, stored, company);
-  if (Object.keys(changes).length > 0) return { ...(await updateEntity(tx, stored, changes, dueDates)), problems };
+  if (Object.keys(changes).length > 0)
+    return { ...(await updateEntity(tx, stored, changes, dueDates)), problems };
 
   // With no new facts there is no new filing, so a deadline that staff reopened stays open.
   const movedCount = await syncSeries(tx, stored, { haveFactsChanged: false, registerDueDates: dueDates });

@@ -11,10 +11,15 @@ function describe({ line, entity, problems }: ImportRow): string {
 }
 
 function headline(rows: ImportRow[], isDryRun: boolean): string[] {
-  const count = (outcome: ImportRow['outcome']): number => rows.filter((row) => row.outcome === outcome).length;
+  const count = (outcome: ImportRow['outcome']): number =>
+    rows.filter((row) => row.outcome === outcome).length;
   const loadedCount = rows.length - count('failed') - count('repeated');
-  const isFromRegister = rows.every(({ outcome, entity }) => entity.registerStatus || ['failed', 'repeated'].includes(outcome));
-  const companies = isFromRegister ? counted(loadedCount, 'company', 'companies') : counted(loadedCount, 'client');
+  const isFromRegister = rows.every(
+    ({ outcome, entity }) => entity.registerStatus || ['failed', 'repeated'].includes(outcome),
+  );
+  const companies = isFromRegister
+    ? counted(loadedCount, 'company', 'companies')
+    : counted(loadedCount, 'client');
   const deadlines = counted(rows.flatMap((row) => row.deadlines).length, 'open deadline');
   if (isDryRun)
     return [`Ready to load ${companies}, with ${deadlines}.`, 'This was a dry run, so nothing was saved.'];
@@ -27,16 +32,31 @@ function headline(rows: ImportRow[], isDryRun: boolean): string[] {
 
 export function accountantsNotice(unknown: ImportPreview['unknownAccountants']): string[] {
   if (unknown.length === 0) return [];
-  const names = unknown.slice(0, 10).map(({ name, clientCount }) => `${name} (${counted(clientCount, 'client')})`);
-  const cure = unknown.some(({ hasEmail }) => hasEmail) ? 'Import again with --add-staff to add them.' : 'Invite them under those names, then import again.';
-  return [`These accountants are not on the staff, so were not assigned: ${names.join(', ')}${unknown.length > 10 ? ' and more' : ''}. ${cure}`];
+  const names = unknown
+    .slice(0, 10)
+    .map(({ name, clientCount }) => `${name} (${counted(clientCount, 'client')})`);
+  const cure = unknown.some(({ hasEmail }) => hasEmail)
+    ? 'Import again with --add-staff to add them.'
+    : 'Invite them under those names, then import again.';
+  return [
+    `These accountants are not on the staff, so were not assigned: ${names.join(', ')}${unknown.length > 10 ? ' and more' : ''}. ${cure}`,
+  ];
 }
 
 /** A few lines on what happened, then the rows that need a person. Every row that failed is listed. */
-export function summarise({ rows, notices }: Pick<ImportPreview, 'rows' | 'notices'>, { people }: ImportCounts, isDryRun: boolean): string {
+export function summarise(
+  { rows, notices }: Pick<ImportPreview, 'rows' | 'notices'>,
+  { people }: ImportCounts,
+  isDryRun: boolean,
+): string {
   const failed = rows.filter((row) => row.outcome === 'failed');
   const toCheck = rows.filter((row) => row.outcome !== 'failed' && row.problems.length > 0);
-  const uninvited = people > 0 && !isDryRun ? [`Added ${counted(people, 'person', 'people')}. Nobody was e-mailed: invite them from People in the app.`] : [];
+  const uninvited =
+    people > 0 && !isDryRun
+      ? [
+          `Added ${counted(people, 'person', 'people')}. Nobody was e-mailed: invite them from People in the app.`,
+        ]
+      : [];
   const lines = [...headline(rows, isDryRun), ...uninvited, ...notices];
 
   if (toCheck.length > 0) {

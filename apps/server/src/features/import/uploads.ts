@@ -15,7 +15,8 @@ const MAX_SHOWN = 1000;
 const MAX_ACCOUNTANTS = 30;
 
 function someOfEachGroup(rows: readonly ImportRow[]): ImportRow[] {
-  const groupOf = ({ outcome, problems }: ImportRow): number => (outcome === 'failed' ? 0 : problems.length > 0 ? 1 : 2);
+  const groupOf = ({ outcome, problems }: ImportRow): number =>
+    outcome === 'failed' ? 0 : problems.length > 0 ? 1 : 2;
   return [0, 1, 2].flatMap((group) => rows.filter((row) => groupOf(row) === group).slice(0, MAX_SHOWN));
 }
 
@@ -49,7 +50,11 @@ export class Uploads {
   }
 
   /** A problem that other columns might cure comes with the columns, and not as a refusal. */
-  async preview(request: FastifyRequest, firmId: string, { columns: chosen, ...choices }: ImportChoices): Promise<ImportPreview> {
+  async preview(
+    request: FastifyRequest,
+    firmId: string,
+    { columns: chosen, ...choices }: ImportChoices,
+  ): Promise<ImportPreview> {
     const sheet = await this.#receive(request);
     const mapping = chosen ?? suggestMapping(sheet);
     const columns = sheet.headings.map((heading, at) => ({
@@ -62,11 +67,20 @@ export class Uploads {
       throw error;
     });
     if (list instanceof ApiError) {
-      return { columns, problem: list.message, notices: sheet.notices, counts: NO_COUNTS, unknownAccountants: [], rows: [] };
+      return {
+        columns,
+        problem: list.message,
+        notices: sheet.notices,
+        counts: NO_COUNTS,
+        unknownAccountants: [],
+        rows: [],
+      };
     }
 
     const { deps } = this;
-    const report = await previewRows(list.rows, choices, todayAt(deps.clock.now()), (clients) => loadDirectory(deps, firmId, clients));
+    const report = await previewRows(list.rows, choices, todayAt(deps.clock.now()), (clients) =>
+      loadDirectory(deps, firmId, clients),
+    );
     return {
       columns,
       problem: null,

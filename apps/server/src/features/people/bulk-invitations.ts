@@ -29,7 +29,9 @@ function invitable(db: Database): SelectQueryBuilder<Schema, 'users', object> {
       const engaged = theirs.where('endedOn', 'is', null);
       // Everyone has a Personal entity, so a bare one does not show that the firm acts for them.
       const isActedFor = eb.or([
-        eb.exists(engaged.where((entity) => entity.or([entity('ownerId', 'is', null), entity('services', '!=', '')]))),
+        eb.exists(
+          engaged.where((entity) => entity.or([entity('ownerId', 'is', null), entity('services', '!=', '')])),
+        ),
         eb.not(eb.exists(theirs.where('endedOn', 'is not', null))),
       ]);
       return eb.and([eb.not(eb.exists(joined)), isActedFor]);
@@ -62,7 +64,10 @@ export function queueInvitations(deps: Dependencies, caller: Caller, shownCount:
   return transact(deps, caller.userId, async (tx) => {
     const { uninvited } = await countUninvited(tx.db, firmId);
     if (uninvited !== shownCount) {
-      throw new ApiError('stale', `The number to invite is now ${uninvited}, so nobody was invited. Look again.`);
+      throw new ApiError(
+        'stale',
+        `The number to invite is now ${uninvited}, so nobody was invited. Look again.`,
+      );
     }
     const userIds = invitable(tx.db).select('id').where('firmId', '=', firmId);
     await tx.db.updateTable('users').set({ invitation: 'queued' }).where('id', 'in', userIds).execute();

@@ -1,4 +1,11 @@
+export { sendQueuedInvitations } from './bulk-invitations';
 export { getPerson } from './find-people';
 export { anonymisePerson, markDeactivated, markDeleted, markReactivated } from './leaving';
-export { sendQueuedInvitations } from './bulk-invitations';
-export { addUninvited, createUser, type ImportedPerson, removeUninvited, saveDetails, updateUser } from './save-user';
+export {
+  addUninvited,
+  createUser,
+  type ImportedPerson,
+  removeUninvited,
+  saveDetails,
+  updateUser,
+} from './save-user';

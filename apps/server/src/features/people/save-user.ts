@@ -55,14 +55,20 @@ export async function addUninvited(tx: Tx, firmId: string, people: readonly Impo
     .insertInto('users')
     .values(people.map((person) => ({ id: person.id, role: person.role, ...columnsFor(person), ...shared })))
     .execute();
-  await auditAll(tx, people.map(({ id }) => ({ action: 'person.added', firmId, subjectId: id })));
+  await auditAll(
+    tx,
+    people.map(({ id }) => ({ action: 'person.added', firmId, subjectId: id })),
+  );
 }
 
 /** Only for people whom no record names. */
 export async function removeUninvited(tx: Tx, firmId: string, userIds: readonly string[]): Promise<void> {
   if (userIds.length === 0) return;
   await tx.db.deleteFrom('users').where('id', 'in', userIds).execute();
-  await auditAll(tx, userIds.map((subjectId) => ({ action: 'person.removed', firmId, subjectId })));
+  await auditAll(
+    tx,
+    userIds.map((subjectId) => ({ action: 'person.removed', firmId, subjectId })),
+  );
 }
 
 export async function updateUser(tx: Tx, before: Person, changes: Partial<Details>): Promise<Person> {

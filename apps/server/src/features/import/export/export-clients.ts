@@ -21,7 +21,13 @@ import { type EntityFacts, type EntityRow, factsOf } from '../../entities';
 import { withLastFilings } from '../../obligations';
 import { TEMPLATE_FIELDS } from './template';
 
-const FIELDS: readonly ImportField[] = [...TEMPLATE_FIELDS, 'accountsDue', 'confirmationDue', 'status', 'portalId'];
+const FIELDS: readonly ImportField[] = [
+  ...TEMPLATE_FIELDS,
+  'accountsDue',
+  'confirmationDue',
+  'status',
+  'portalId',
+];
 const PAGE_SIZE = 100;
 
 type Cells = Partial<Record<ImportField, string | number | null>>;
@@ -31,7 +37,10 @@ function cellsFor(facts: EntityFacts): Cells {
   const written = (date: CalendarDate | null): string | null => date && formatDate(date);
   return {
     name: facts.name,
-    kind: facts.isPublic && facts.kind === 'limited_company' ? 'Public limited company' : ENTITY_KIND_NAMES[facts.kind],
+    kind:
+      facts.isPublic && facts.kind === 'limited_company'
+        ? 'Public limited company'
+        : ENTITY_KIND_NAMES[facts.kind],
     companyNumber: facts.companyNumber,
     utr: facts.utr,
     vatNumber: facts.vatNumber,
@@ -66,7 +75,11 @@ async function rowsFor({ db, keys }: Dependencies, entities: EntityRow[]): Promi
   const staff = await db
     .selectFrom('users')
     .select(['id', 'name', 'email'])
-    .where('id', 'in', entities.map(({ accountantId }) => accountantId ?? ''))
+    .where(
+      'id',
+      'in',
+      entities.map(({ accountantId }) => accountantId ?? ''),
+    )
     .execute();
   const filings = await db
     .selectFrom('obligations')
@@ -77,7 +90,9 @@ async function rowsFor({ db, keys }: Dependencies, entities: EntityRow[]): Promi
     .execute();
 
   return entities.flatMap((entity) => {
-    const own = filings.filter(({ entityId }) => entityId === entity.id).map((row) => ({ ...row, isHeld: false }));
+    const own = filings
+      .filter(({ entityId }) => entityId === entity.id)
+      .map((row) => ({ ...row, isHeld: false }));
     const registerDate = (rule: DeadlineRule): string | null => {
       const open = own.find((row) => row.rule === rule && !row.doneOn && !row.deletedAt);
       return open?.dateSource === 'register' ? formatDate(open.dueDate) : null;
@@ -94,7 +109,9 @@ async function rowsFor({ db, keys }: Dependencies, entities: EntityRow[]): Promi
     const people = contacts.filter(({ entityId }) => entityId === entity.id);
     const rows = people.map(({ name, email }): Cells => ({ ...shared, contactName: name, email }));
     // A Personal entity whose owner has gone is nobody's.
-    return (rows.length > 0 || entity.ownerId ? rows : [shared]).map((cells) => FIELDS.map((field) => textCell(String(cells[field] ?? ''))));
+    return (rows.length > 0 || entity.ownerId ? rows : [shared]).map((cells) =>
+      FIELDS.map((field) => textCell(String(cells[field] ?? ''))),
+    );
   });
 }
 
@@ -112,11 +129,17 @@ async function* pages(deps: Dependencies, firmId: string): Batches {
     const { sortName, id } = last;
     yield await rowsFor(deps, entities);
     await yieldToRequests();
-    entities = await current.where(({ eb, refTuple, tuple }) => eb(refTuple('sortName', 'id'), '>', tuple(sortName, id))).execute();
+    entities = await current
+      .where(({ eb, refTuple, tuple }) => eb(refTuple('sortName', 'id'), '>', tuple(sortName, id)))
+      .execute();
   }
 }
 
 export async function exportClients(deps: Dependencies, { userId, firmId }: Caller): Promise<Download> {
   await transact(deps, userId, (tx) => audit(tx, { action: 'client_list.exported', firmId }));
-  return csvDownload('Clients.csv', FIELDS.map((field) => IMPORT_FIELD_NAMES[field]), pages(deps, firmId));
+  return csvDownload(
+    'Clients.csv',
+    FIELDS.map((field) => IMPORT_FIELD_NAMES[field]),
+    pages(deps, firmId),
+  );
 }

@@ -46,7 +46,10 @@ export async function loadDirectory(
     ' ',
     ...clients.flatMap(values).flatMap((value) => value || []),
   ];
-  const emails = each(({ contacts, accountant }) => [...contacts.map(({ email }) => email), accountant?.email]);
+  const emails = each(({ contacts, accountant }) => [
+    ...contacts.map(({ email }) => email),
+    accountant?.email,
+  ]);
   const users = db.selectFrom('users').select(['id', 'name', 'email', 'role', 'firmId', 'leftAt']);
   const people = await users
     .where('email', 'in', emails)
@@ -57,13 +60,31 @@ export async function loadDirectory(
   const inFirm = entities.where('firmId', '=', firmId);
   const utrHashes = each(({ facts }) => [facts.utr && referenceHash(keys, 'utr', facts.utr)]);
   const found = await inFirm
-    .where('companyNumber', 'in', each(({ facts }) => [facts.companyNumber]))
-    .unionAll(inFirm.where('sortName', 'in', each(({ facts }) => spellings(facts.name))))
+    .where(
+      'companyNumber',
+      'in',
+      each(({ facts }) => [facts.companyNumber]),
+    )
+    .unionAll(
+      inFirm.where(
+        'sortName',
+        'in',
+        each(({ facts }) => spellings(facts.name)),
+      ),
+    )
     .unionAll(entities.where('utrHash', 'in', utrHashes))
-    .unionAll(entities.where('id', 'in', each(({ portalId }) => [portalId.replace(/[^\w-]/g, '')])))
+    .unionAll(
+      entities.where(
+        'id',
+        'in',
+        each(({ portalId }) => [portalId.replace(/[^\w-]/g, '')]),
+      ),
+    )
     .unionAll(entities.where('ownerId', 'in', [' ', ...people.map(({ id }) => id)]))
     .execute();
-  const rows = [...new Map(found.map((row) => [row.id, row])).values()].filter((row) => row.firmId === firmId);
+  const rows = [...new Map(found.map((row) => [row.id, row])).values()].filter(
+    (row) => row.firmId === firmId,
+  );
 
   const ids = [' ', ...rows.map(({ id }) => id)];
   const links = await db.selectFrom('entityClients').selectAll().where('entityId', 'in', ids).execute();
@@ -86,7 +107,9 @@ export async function loadDirectory(
       facts: factsOf(keys, row),
       nameKey: nameKey(row.name),
       clientIds: links.filter(({ entityId }) => entityId === row.id).map(({ userId }) => userId),
-      unlinkedIds: unlinkings.flatMap(({ subjectId, relatedId }) => (subjectId === row.id && relatedId) || []),
+      unlinkedIds: unlinkings.flatMap(
+        ({ subjectId, relatedId }) => (subjectId === row.id && relatedId) || [],
+      ),
     })),
   };
 }

@@ -1,10 +1,4 @@
-import {
-  type CalendarDate,
-  formatYearEnd,
-  IMPORT_FIELD_NAMES,
-  SERVICES,
-  type Service,
-} from '@portal/domain';
+import { type CalendarDate, formatYearEnd, IMPORT_FIELD_NAMES, SERVICES, type Service } from '@portal/domain';
 import type { EntityFacts } from '../../entities';
 import type { Client } from '../read/client';
 

@@ -34,7 +34,12 @@ function entityFor({ row: { client }, facts, linkIds, accountantId }: Plan): Ent
 
 /** Resolves to what undoing would take back, which leaves out what the register said and any filing. */
 async function change(tx: Tx, plan: Plan, { row, facts }: KnownEntity): Promise<Additions | null> {
-  const { row: { client }, changes, linkIds, accountantId } = plan;
+  const {
+    row: { client },
+    changes,
+    linkIds,
+    accountantId,
+  } = plan;
   const hasAdditions = Object.keys(changes).length > 0 || linkIds.length > 0 || accountantId !== null;
   let entity = row;
   if (client?.isFromRegister && client.company) {
@@ -61,7 +66,11 @@ export async function loadBatch(
   choices: StaffChoices,
 ): Promise<LoadedPlan[]> {
   tx.isQuiet = true;
-  const directory = await loadDirectory(tx, firmId, rows.flatMap(({ client }) => client ?? []));
+  const directory = await loadDirectory(
+    tx,
+    firmId,
+    rows.flatMap(({ client }) => client ?? []),
+  );
   const planner = new Planner(directory, choices);
   const plans: LoadedPlan[] = rows.map((row) => planner.plan(row));
 

@@ -28,7 +28,9 @@ function matchByName(directory: Directory, client: Client): Match {
   const name = nameKey(facts.name);
   const namesakes = directory.entities.filter((known) => known.nameKey === name && !known.row.ownerId);
   const possible = namesakes.filter(
-    (known) => !haveOtherNumbers(known.facts, facts) && (!client.isKindKnown || !client.isNamesake || known.facts.kind === facts.kind),
+    (known) =>
+      !haveOtherNumbers(known.facts, facts) &&
+      (!client.isKindKnown || !client.isNamesake || known.facts.kind === facts.kind),
   );
   const sharing = possible.filter((known) => hasContactOf(directory, known, client));
   // Two people can share a name, and taking them for one would show each the other's affairs.
@@ -37,11 +39,16 @@ function matchByName(directory: Directory, client: Client): Match {
   const others = client.isNamesake ? [] : possible.filter((known) => !mayBeStranger(known));
   const likely = sharing.length > 0 ? sharing : others;
   const isAsBare = ({ facts: known, clientIds }: KnownEntity): boolean =>
-    known.utr === facts.utr && known.companyNumber === facts.companyNumber && (clientIds.length === 0 || sharing.length > 0);
+    known.utr === facts.utr &&
+    known.companyNumber === facts.companyNumber &&
+    (clientIds.length === 0 || sharing.length > 0);
   const [entity, rival] = likely.length > 1 ? likely.filter(isAsBare) : likely;
 
   if (likely.length > 1 && (!entity || rival)) {
-    return { refusal: 'Several clients already have this name. Give the row a company number, a UTR or a contact’s address.' };
+    return {
+      refusal:
+        'Several clients already have this name. Give the row a company number, a UTR or a contact’s address.',
+    };
   }
   if (entity || namesakes.length === 0) return { entity };
   return { warning: 'Another client has this name and different details, so this one is added separately.' };
@@ -56,10 +63,15 @@ function matchIndividual(directory: Directory, client: Client): Match {
   const personal = person && directory.entities.find(({ row }) => row.ownerId === person.id);
   const hasSameUtr = facts.utr && facts.utr === personal?.facts.utr;
   if (person && !hasSameUtr && !mayBeSamePerson(person.name, facts.name)) {
-    return { refusal: `${person.email} is the address of ${person.name}. If that is the same person, use that name.` };
+    return {
+      refusal: `${person.email} is the address of ${person.name}. If that is the same person, use that name.`,
+    };
   }
-  const holder = directory.entities.find((known) => known.row.ownerId && facts.utr && known.facts.utr === facts.utr);
-  if (holder && !hasSameUtr) return { refusal: `${holder.row.name} already has this UTR, under another e-mail address.` };
+  const holder = directory.entities.find(
+    (known) => known.row.ownerId && facts.utr && known.facts.utr === facts.utr,
+  );
+  if (holder && !hasSameUtr)
+    return { refusal: `${holder.row.name} already has this UTR, under another e-mail address.` };
 
   // An earlier import may have kept them as a sole trader, for want of an address.
   if (client.portalId || personal?.facts.services.length) return { entity: personal };
@@ -73,11 +85,14 @@ export function matchClient(directory: Directory, client: Client): Match {
   const { facts } = client;
   if (facts.kind === 'personal') return matchIndividual(directory, client);
   const businesses = directory.entities.filter(({ row }) => !row.ownerId);
-  const byNumber = businesses.find((known) => facts.companyNumber && known.facts.companyNumber === facts.companyNumber);
+  const byNumber = businesses.find(
+    (known) => facts.companyNumber && known.facts.companyNumber === facts.companyNumber,
+  );
   if (client.isFromRegister) return { entity: byNumber };
 
   const byId = businesses.find(({ row }) => row.id === client.portalId);
-  if (byId && byNumber && byId !== byNumber) return { refusal: `${byNumber.row.name} already has this company number.` };
+  if (byId && byNumber && byId !== byNumber)
+    return { refusal: `${byNumber.row.name} already has this company number.` };
   if (byId ?? byNumber) return { entity: byId ?? byNumber };
 
   const byUtr = businesses.filter((known) => facts.utr && known.facts.utr === facts.utr);
@@ -85,7 +100,9 @@ export function matchClient(directory: Directory, client: Client): Match {
   if (entity && !haveOtherNumbers(entity.facts, facts)) return { entity };
   // A UTR copied down a column by mistake must not hand one client's affairs to another's contact.
   if (byUtr[0] && !client.portalId) {
-    const renamed = byUtr.find((known) => hasContactOf(directory, known, client) && !haveOtherNumbers(known.facts, facts));
+    const renamed = byUtr.find(
+      (known) => hasContactOf(directory, known, client) && !haveOtherNumbers(known.facts, facts),
+    );
     return renamed ? { entity: renamed } : { refusal: `${byUtr[0].row.name} already has this UTR.` };
   }
   return matchByName(directory, client);

@@ -70,7 +70,8 @@ export class Planner {
     const { entity: known, refusal, warning } = matchClient(this.directory, client);
     const earlierLine = known && this.#linesByEntity.get(known);
     if (refusal) return { ...plan, problems: [refusal] };
-    if (earlierLine) return { ...plan, problems: [`This is ${known.row.name}, which is also on line ${earlierLine}.`] };
+    if (earlierLine)
+      return { ...plan, problems: [`This is ${known.row.name}, which is also on line ${earlierLine}.`] };
     if (warning) plan.problems.push(warning);
     if (known) this.#linesByEntity.set(known, row.line);
     plan.known = known;
@@ -100,15 +101,21 @@ export class Planner {
       const person = this.directory.people.get(contact.email) ?? this.#add(plan, contact, 'client');
       const isLinked = plan.known?.clientIds.includes(person.id);
       if (person.isUnavailable || isStaff(person.role)) {
-        plan.problems.push(`${person.email} belongs to a member of staff or to someone who has left, so was not linked.`);
+        plan.problems.push(
+          `${person.email} belongs to a member of staff or to someone who has left, so was not linked.`,
+        );
       } else if (!isLinked && plan.known?.unlinkedIds.includes(person.id)) {
-        plan.problems.push(`An admin unlinked ${person.name} from this client, so they were not linked again.`);
+        plan.problems.push(
+          `An admin unlinked ${person.name} from this client, so they were not linked again.`,
+        );
       } else {
         plan.contacts.push(person);
         if (isLinked) continue;
         plan.linkIds.push(person.id);
         if (!mayBeSamePerson(person.name, contact.name) && !contact.email.startsWith(`${contact.name}@`)) {
-          plan.problems.push(`${person.email} is the address of ${person.name}, who is linked in place of ${contact.name}.`);
+          plan.problems.push(
+            `${person.email} is the address of ${person.name}, who is linked in place of ${contact.name}.`,
+          );
         }
       }
     }
@@ -121,7 +128,8 @@ export class Planner {
     const chosenId = this.choices.accountants?.find(([, written]) => written === name)?.[0];
     let person = matchAccountant(this.directory, accountant, chosenId);
     if (assignedId) {
-      if (person && person.id !== assignedId) plan.problems.push('It already has another accountant, who was kept.');
+      if (person && person.id !== assignedId)
+        plan.problems.push('It already has another accountant, who was kept.');
       return;
     }
     if (!person && email && this.choices.addStaff && !this.directory.people.has(email)) {
@@ -135,25 +143,39 @@ export class Planner {
 function allowedServices(plan: Plan, kind: EntityKind, stated: Service[], usual: Service[]): Service[] {
   const allowed = servicesFor(kind);
   for (const service of stated.filter((name) => !allowed.includes(name))) {
-    plan.problems.push(`${SERVICE_NAMES[service]} does not apply to the type “${ENTITY_KIND_NAMES[kind]}”. It was left out.`);
+    plan.problems.push(
+      `${SERVICE_NAMES[service]} does not apply to the type “${ENTITY_KIND_NAMES[kind]}”. It was left out.`,
+    );
   }
   return SERVICES.filter((service) => allowed.includes(service) && [...stated, ...usual].includes(service));
 }
 
 function planNew(plan: Plan, { facts, usualServices }: Client): EntityFacts {
   plan.outcome = 'added';
-  const { name, kind, utr } = facts;
-  const said = kind === 'personal' ? { utr } : Object.fromEntries(Object.entries(facts).filter(([, value]) => value));
-  return { ...NOTHING_KNOWN, ...said, name, kind, services: allowedServices(plan, kind, facts.services, usualServices) };
+  const { name, kind, utr = null } = facts;
+  const said =
+    kind === 'personal' ? { utr } : Object.fromEntries(Object.entries(facts).filter(([, value]) => value));
+  return {
+    ...NOTHING_KNOWN,
+    ...said,
+    name,
+    kind,
+    services: allowedServices(plan, kind, facts.services, usualServices),
+  };
 }
 
 function planChanges(plan: Plan, client: Client, { row, facts: stored }: KnownEntity): EntityFacts {
   const last = registerReadingOf(row);
-  const merge = client.isFromRegister && client.company && mergeCompany(stored, client.company, last);
+  const merge = client.isFromRegister && client.company ? mergeCompany(stored, client.company, last) : null;
   // A company that came from the register, or a director's Personal entity, has been given no services yet.
   const usual = stored.services.length === 0 ? client.usualServices : [];
   const services = allowedServices(plan, stored.kind, client.facts.services, usual);
-  const fromRegister = { yearEnd: null, incorporatedOn: null, lastAccountsTo: null, lastConfirmationOn: null };
+  const fromRegister = {
+    yearEnd: null,
+    incorporatedOn: null,
+    lastAccountsTo: null,
+    lastConfirmationOn: null,
+  };
   const { changes, disputed } = fillIn(stored, { ...client.facts, ...(merge && fromRegister) }, services);
 
   if (merge) plan.problems.push(...merge.problems);
@@ -161,12 +183,15 @@ function planChanges(plan: Plan, client: Client, { row, facts: stored }: KnownEn
     if (nameKey(stored.name) !== nameKey(client.facts.name)) disputed.unshift(`Name (“${stored.name}”)`);
     if (client.isKindKnown && stored.kind !== client.facts.kind) disputed.push('Client type');
   }
-  if (disputed.length > 0) plan.problems.push(`The portal keeps its own, which differs from the file: ${disputed.join(', ')}.`);
+  if (disputed.length > 0)
+    plan.problems.push(`The portal keeps its own, which differs from the file: ${disputed.join(', ')}.`);
 
-  const facts = { ...stored, ...(merge && merge.changes), ...changes };
-  const hasNewDates = merge && !merge.isOlder && JSON.stringify(last?.dueDates) !== JSON.stringify(client.dueDates);
-  const hasNewFacts = Object.keys({ ...(merge && merge.changes), ...changes }).length > 0;
+  const facts = { ...stored, ...merge?.changes, ...changes };
+  const hasNewDates =
+    merge && !merge.isOlder && JSON.stringify(last?.dueDates) !== JSON.stringify(client.dueDates);
+  const hasNewFacts = Object.keys({ ...merge?.changes, ...changes }).length > 0;
   plan.changes = changes;
-  plan.outcome = hasNewFacts || hasNewDates || plan.linkIds.length > 0 || plan.accountantId ? 'updated' : 'unchanged';
+  plan.outcome =
+    hasNewFacts || hasNewDates || plan.linkIds.length > 0 || plan.accountantId ? 'updated' : 'unchanged';
   return facts;
 }

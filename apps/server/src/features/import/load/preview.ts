@@ -19,7 +19,9 @@ export async function previewRows(
   for (const batch of inBatches(rows)) {
     const clients = batch.flatMap(({ client }) => client ?? []);
     const directory = await lookUp(clients);
-    const named = clients.flatMap(({ contacts }) => contacts.flatMap(({ email }) => plannedClients.get(email) ?? []));
+    const named = clients.flatMap(({ contacts }) =>
+      contacts.flatMap(({ email }) => plannedClients.get(email) ?? []),
+    );
     for (const person of [...plannedStaff, ...named]) directory.people.set(person.email, person);
 
     const planner = new Planner(directory, choices);
@@ -28,7 +30,9 @@ export async function previewRows(
       if (isStaff(person.role)) plannedStaff.push(person);
       else plannedClients.set(person.email, person);
     }
-    report.add(plans, ({ facts, known, row }) => (facts && !known ? firstDeadlines(facts, today, row.client?.dueDates) : []));
+    report.add(plans, ({ facts, known, row }) =>
+      facts && !known ? firstDeadlines(facts, today, row.client?.dueDates) : [],
+    );
     await yieldToRequests();
   }
   return report;

@@ -14,7 +14,14 @@ export interface OpenDeadline {
   dueDate: CalendarDate;
 }
 
-export const NO_COUNTS: ImportCounts = { added: 0, updated: 0, unchanged: 0, failed: 0, toCheck: 0, people: 0 };
+export const NO_COUNTS: ImportCounts = {
+  added: 0,
+  updated: 0,
+  unchanged: 0,
+  failed: 0,
+  toCheck: 0,
+  people: 0,
+};
 
 export function addCounts(before: ImportCounts, plans: readonly Plan[]): ImportCounts {
   const counts = { ...before };
@@ -37,8 +44,18 @@ function firstOfEachSeries(open: readonly OpenDeadline[]): ImportRow['deadlines'
   });
 }
 
-export function reportRow({ row, outcome, facts, contacts, problems }: Plan, open: readonly OpenDeadline[]): ImportRow {
-  const { name, kind, companyNumber, utr = null, vatNumber = null, registerStatus = null } = { ...row.label, ...facts };
+export function reportRow(
+  { row, outcome, facts, contacts, problems }: Plan,
+  open: readonly OpenDeadline[],
+): ImportRow {
+  const {
+    name,
+    kind,
+    companyNumber,
+    utr = null,
+    vatNumber = null,
+    registerStatus = null,
+  } = { ...row.label, ...facts };
   return {
     line: row.line,
     outcome,
@@ -55,7 +72,10 @@ export class Report {
   readonly #rows: ImportRow[] = [];
   readonly #accountants = new Map<string, ImportPreview['unknownAccountants'][number]>();
 
-  add<Planned extends Plan>(plans: readonly Planned[], deadlinesOf: (plan: Planned) => readonly OpenDeadline[]): void {
+  add<Planned extends Plan>(
+    plans: readonly Planned[],
+    deadlinesOf: (plan: Planned) => readonly OpenDeadline[],
+  ): void {
     this.counts = addCounts(this.counts, plans);
     for (const plan of plans) {
       this.#rows.push(reportRow(plan, deadlinesOf(plan)));

@@ -99,12 +99,19 @@ export class Cells {
   }
 
   /** Null for an empty cell. One that `parse` cannot read is a fault. */
-  read<Value>(field: ImportField, parse: (text: string) => Value | null | undefined, hint: string): Value | null {
+  read<Value>(
+    field: ImportField,
+    parse: (text: string) => Value | null | undefined,
+    hint: string,
+  ): Value | null {
     const text = this.text(field);
     return text ? (parse(text) ?? this.fault(field, hint)) : null;
   }
 
-  date(field: ImportField, notAfter: CalendarDate = `${dateParts(this.today).year + 10}-12-31`): CalendarDate | null {
+  date(
+    field: ImportField,
+    notAfter: CalendarDate = `${dateParts(this.today).year + 10}-12-31`,
+  ): CalendarDate | null {
     const parse = (text: string): CalendarDate | null => parseWrittenDate(text, this.order, notAfter);
     return this.read(field, parse, 'Write a real date as dd/mm/yyyy.');
   }

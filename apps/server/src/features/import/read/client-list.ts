@@ -31,7 +31,9 @@ const DATE_FIELDS: readonly ImportField[] = [
 const ORDER_NOTICES = {
   'day first': [],
   'month first': ['The dates in this file are written month first, and were read that way.'],
-  unproved: ['No date in this file shows whether the day or the month comes first. They were read day first.'],
+  unproved: [
+    'No date in this file shows whether the day or the month comes first. They were read day first.',
+  ],
 };
 
 const USUAL_SERVICES =
@@ -63,7 +65,9 @@ function widthProblem({ cells }: SheetRow, headings: readonly string[], isRagged
 /** Someone listed both as a sole trader and as an individual files one tax return. */
 function giveOneReturnEach(rows: readonly ClientRow[]): void {
   const clients = rows.flatMap(({ client }) => client ?? []);
-  const owners = new Set(clients.flatMap(({ facts, contacts }) => (facts.kind === 'personal' ? contacts[0]?.email : [])));
+  const owners = new Set(
+    clients.flatMap(({ facts, contacts }) => (facts.kind === 'personal' ? contacts[0]?.email : [])),
+  );
   for (const client of clients) {
     const [main] = client.contacts;
     if (client.facts.kind !== 'sole_trader' || !main || !owners.has(main.email)) continue;
@@ -72,7 +76,11 @@ function giveOneReturnEach(rows: readonly ClientRow[]): void {
 }
 
 /** The mapping must have passed `mappingProblem`. */
-export async function readClientList(sheet: Sheet, mapping: Mapping, today: CalendarDate): Promise<ClientList> {
+export async function readClientList(
+  sheet: Sheet,
+  mapping: Mapping,
+  today: CalendarDate,
+): Promise<ClientList> {
   const layout = new Layout(sheet.headings, mapping);
   const body = sheet.rows.slice(0, sheet.rows.findLastIndex((row) => !isFooter(row)) + 1);
   const dateColumns = DATE_FIELDS.flatMap((field) => layout.columns.get(field) ?? []);
@@ -87,7 +95,10 @@ export async function readClientList(sheet: Sheet, mapping: Mapping, today: Cale
   const repeats = new Repeats();
   const rows: ClientRow[] = [];
   await eachInTurn(body, (source) => {
-    const row = readClient(source.line, new Cells(layout, source.cells, order === 'unproved' ? 'day first' : order, today));
+    const row = readClient(
+      source.line,
+      new Cells(layout, source.cells, order === 'unproved' ? 'day first' : order, today),
+    );
     const problem = widthProblem(source, sheet.headings, isRagged);
     rows.push(repeats.add(problem ? { ...row, client: null, problems: [problem] } : row));
   });

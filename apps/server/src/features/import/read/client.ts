@@ -16,7 +16,7 @@ import { fold } from '../../../core/search';
 import type { NewEntity } from '../../entities';
 import { type Company, kindOf } from '../company';
 import type { Cells } from './cells';
-import { type Contact, parseEmail, type People, readPeople } from './contacts';
+import { type Contact, type People, parseEmail, readPeople } from './contacts';
 import { type Kind, kindShownBy, readKind } from './kinds';
 import { readServiceFacts, readServices } from './services';
 import { readSplitYearEnd, readYearEnd } from './year-ends';
@@ -91,7 +91,8 @@ function readStatus(cells: Cells): string | null {
   const status = cells.text('status').replace(/^active\.?$/i, 'Active');
   if (status.length > 80 || /\p{Cc}/u.test(status)) cells.fault('status', 'That is not a status.');
   const registerStatus = status || (cells.layout.isExtract ? 'Unknown' : null);
-  if (isFlaggedStatus(registerStatus)) cells.warnings.push(`Its status at Companies House is “${registerStatus}”.`);
+  if (isFlaggedStatus(registerStatus))
+    cells.warnings.push(`Its status at Companies House is “${registerStatus}”.`);
   return registerStatus;
 }
 
@@ -105,7 +106,8 @@ function findKind(cells: Cells, name: string, companyNumber: string | null, peop
   // "Company" covers an LLP and a plc too, and a charity may be a company.
   const isVague = /^(company|charity)$/i.test(written);
   if (stated && !(isVague && shown)) return stated;
-  if (written && !stated) cells.warnings.push(`${cells.describe('kind')} That type is not known, so check the one chosen.`);
+  if (written && !stated)
+    cells.warnings.push(`${cells.describe('kind')} That type is not known, so check the one chosen.`);
   if (shown) return shown;
   if (!written && fold(name) === fold(people.main.name)) return { kind: 'personal', isPublic: false };
   if (!written) cells.warnings.push('Nothing shows its type, so it is “Other organisation”.');
@@ -116,7 +118,11 @@ function readAccountant(cells: Cells): Client['accountant'] {
   const [name, address] = [cells.text('accountant'), cells.text('accountantEmail')];
   const email = (address || name.includes('@') ? parseEmail(address || name) : null) ?? null;
   if (address && !email) cells.leaveOut('accountantEmail', 'That is not an e-mail address.');
-  const shown = name.replace(/\s*<.*>$/, '').replace(/\p{Cc}/gu, '').slice(0, 160) || email;
+  const shown =
+    name
+      .replace(/\s*<.*>$/, '')
+      .replace(/\p{Cc}/gu, '')
+      .slice(0, 160) || email;
   return shown ? { name: shown, email } : null;
 }
 
@@ -137,9 +143,11 @@ function settleIndividual(cells: Cells, client: Client, { main, withoutEmail }: 
   else if (isTrading || facts.vatNumber || contacts.length === 0) facts.kind = 'sole_trader';
   else {
     facts.name = contacts[0]?.name ?? facts.name;
-    for (const { name } of contacts.splice(1)) cells.warnings.push(`Personal tax is not shared, so ${name} was not added.`);
+    for (const { name } of contacts.splice(1))
+      cells.warnings.push(`Personal tax is not shared, so ${name} was not added.`);
   }
-  if (contacts.length === 0) cells.warnings.push('With no e-mail address, they are kept as a sole trader with no contact.');
+  if (contacts.length === 0)
+    cells.warnings.push('With no e-mail address, they are kept as a sole trader with no contact.');
 }
 
 export function readClient(line: number, cells: Cells): ClientRow {
@@ -153,7 +161,8 @@ export function readClient(line: number, cells: Cells): ClientRow {
   const registerStatus = readStatus(cells);
   const found = findKind(cells, name, companyNumber, people);
   const { kind, isPublic } = found ?? { kind: 'other', isPublic: false };
-  if (companyNumber && !cells.text('name')) cells.fault('name', 'The row has a company number, so it needs the company’s name.');
+  if (companyNumber && !cells.text('name'))
+    cells.fault('name', 'The row has a company number, so it needs the company’s name.');
   // Numbers are issued in order, so a low one shows that a two-digit year is not of this century.
   const isOldNumber = /^(00|SC0[0-4])/.test(companyNumber ?? '');
   const filing = {
@@ -167,7 +176,10 @@ export function readClient(line: number, cells: Cells): ClientRow {
     lastAccountsTo: cells.pastDate('lastAccountsTo'),
     lastConfirmationOn: cells.pastDate('lastConfirmationOn'),
   };
-  const dueDates = { annual_accounts: cells.date('accountsDue'), confirmation_statement: cells.date('confirmationDue') };
+  const dueDates = {
+    annual_accounts: cells.date('accountsDue'),
+    confirmation_statement: cells.date('confirmationDue'),
+  };
 
   const stated = readServices(cells);
   const references = {
@@ -181,9 +193,19 @@ export function readClient(line: number, cells: Cells): ClientRow {
 
   const isOnePerson = kind === 'personal' || kind === 'sole_trader';
   const client: Client = {
-    facts: { ...filing, ...references, ...serviceFacts, services: SERVICES.filter((service) => stated.on.includes(service)) },
-    usualServices: isListed ? [] : SERVICES.filter((service) => usual.includes(service) && !stated.off.includes(service)),
-    company: registerStatus && companyNumber && kind !== 'personal' ? { ...filing, kind, companyNumber, registerStatus, dueDates } : null,
+    facts: {
+      ...filing,
+      ...references,
+      ...serviceFacts,
+      services: SERVICES.filter((service) => stated.on.includes(service)),
+    },
+    usualServices: isListed
+      ? []
+      : SERVICES.filter((service) => usual.includes(service) && !stated.off.includes(service)),
+    company:
+      registerStatus && companyNumber && kind !== 'personal'
+        ? { ...filing, kind, companyNumber, registerStatus, dueDates }
+        : null,
     isFromRegister: isExtract,
     dueDates,
     contacts: people.contacts.map((contact, index) => ({
@@ -197,7 +219,8 @@ export function readClient(line: number, cells: Cells): ClientRow {
   };
   settleIndividual(cells, client, people);
   for (const person of people.withoutEmail) {
-    if (kind !== 'personal' || person !== people.main.name) cells.warnings.push(`${person} has no e-mail address, so was not added.`);
+    if (kind !== 'personal' || person !== people.main.name)
+      cells.warnings.push(`${person} has no e-mail address, so was not added.`);
   }
 
   const label = { name, kind: client.facts.kind, companyNumber };

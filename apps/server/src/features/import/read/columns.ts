@@ -36,7 +36,8 @@ const ALIASES: Partial<Record<ImportField, string>> = {
   yearEndDay: 'Fiscal year end day',
   yearEndMonth: 'Fiscal year end month',
   services: 'Service, Services provided',
-  vatPeriod: 'VAT stagger, VAT quarter, VAT quarter end, VAT period, VAT periods, VAT period end, VAT frequency',
+  vatPeriod:
+    'VAT stagger, VAT quarter, VAT quarter end, VAT period, VAT periods, VAT period end, VAT frequency',
   payeReference: 'PAYE employers reference, Employer PAYE reference, PAYE ref',
   accountsOfficeReference: 'PAYE accounts office reference, Accounts office ref',
   payday: 'Pay date',
@@ -79,7 +80,9 @@ function namesOf(field: ImportField): string[] {
 }
 
 const KNOWN = new Map(
-  IMPORT_FIELDS.flatMap((field) => namesOf(field).map((name, rank) => [keyOf(name), { field, rank }] as const)),
+  IMPORT_FIELDS.flatMap((field) =>
+    namesOf(field).map((name, rank) => [keyOf(name), { field, rank }] as const),
+  ),
 );
 export const KNOWN_HEADING_KEYS: ReadonlySet<string> = new Set(KNOWN.keys());
 
@@ -115,7 +118,8 @@ export function suggestMapping(sheet: Sheet): Mapping {
     if (contact === 1 || !known || REPEATING.includes(known.field)) return known;
     return key === 'name' ? KNOWN.get('contactname') : undefined;
   });
-  const columnsOf = (field: ImportField): number[] => found.flatMap((known, at) => (known?.field === field ? at : []));
+  const columnsOf = (field: ImportField): number[] =>
+    found.flatMap((known, at) => (known?.field === field ? at : []));
 
   // Xero's contact is the client itself, while a plain "Name" beside a company's is a person's.
   const xeroName = keys.indexOf('contactname');
@@ -155,7 +159,10 @@ export function mappingProblem({ headings, rows }: Sheet, mapping: Mapping): str
   const isRegister = isExtract(headings);
   if (rows.length === 0) return `The file has headings but no ${isRegister ? 'companies' : 'clients'}.`;
   if (isRegister) return extractProblem(mapping);
-  if (mapping.includes('status') && !(mapping.includes('lastAccountsTo') && mapping.includes('lastConfirmationOn'))) {
+  if (
+    mapping.includes('status') &&
+    !(mapping.includes('lastAccountsTo') && mapping.includes('lastConfirmationOn'))
+  ) {
     return 'A Companies House status needs columns for both last filings, or each company would read as never having filed. Leave the status out.';
   }
   return null;

@@ -24,7 +24,11 @@ export function parseEmail(text: string): string | undefined {
 
 /** A contact with no name is left with an empty one. */
 export function readPeople(cells: Cells): People {
-  const people: People = { main: { name: '', utr: null, hasBadEmail: false }, contacts: [], withoutEmail: [] };
+  const people: People = {
+    main: { name: '', utr: null, hasBadEmail: false },
+    contacts: [],
+    withoutEmail: [],
+  };
   const text = (column: number | undefined, isName = false): string => {
     const cell = cells.at(column, isName);
     // Na and Nat are names.
@@ -33,17 +37,24 @@ export function readPeople(cells: Cells): People {
 
   for (const [index, columns] of cells.layout.contacts.entries()) {
     const name =
-      text(columns.contactName, true) || `${text(columns.firstName, true)} ${text(columns.lastName, true)}`.trim();
+      text(columns.contactName, true) ||
+      `${text(columns.firstName, true)} ${text(columns.lastName, true)}`.trim();
     const nameProblem = name && personDetails.shape.name.safeParse(name).error?.issues[0]?.message;
     if (nameProblem) cells.fault('contactName', nameProblem, columns.contactName ?? columns.firstName);
 
     const typedUtr = text(columns.personalUtr);
     const tidied = typedUtr ? tidyUtr(typedUtr) : null;
-    const utr = tidied && (tidied.value ?? cells.leaveOut('personalUtr', tidied.problem, columns.personalUtr));
+    const utr =
+      tidied && (tidied.value ?? cells.leaveOut('personalUtr', tidied.problem, columns.personalUtr));
 
     const cell = text(columns.email);
     const whole = cell.split('@').length === 2 ? parseEmail(cell) : undefined;
-    const emails = whole ? [whole] : cell.split(/[;,]| \/ /).filter((part) => part.trim()).map((part) => parseEmail(part.trim()));
+    const emails = whole
+      ? [whole]
+      : cell
+          .split(/[;,]| \/ /)
+          .filter((part) => part.trim())
+          .map((part) => parseEmail(part.trim()));
     const hasBadEmail = emails.includes(undefined);
     if (hasBadEmail) cells.leaveOut('email', 'That is not an e-mail address.', columns.email);
     if (index === 0) people.main = { name, utr, hasBadEmail };

@@ -1,13 +1,16 @@
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@portal/domain';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
-import { readExtract } from './extract';
-import { MAX_FILE_BYTES, MAX_ROWS } from './table';
-import { extractText, HEADINGS } from './testing/extracts';
+import { extractText, HEADINGS } from '../testing/extracts';
+import { readList } from '../testing/read-list';
 
 const TODAY = '2020-05-01';
-const read = (content) => readExtract(Buffer.from(content), TODAY);
-const companies = (content) => read(content).rows.map((row) => row.company);
-const only = (cells) => read(extractText([cells])).rows[0];
+async function read(content) {
+  const { rows, notices } = await readList(content, TODAY);
+  return { notices, rows: rows.map((row) => ({ ...row, company: row.client?.company ?? null })) };
+}
+const companies = async (content) => (await read(content)).rows.map((row) => row.company);
+const only = async (cells) => (await read(extractText([cells]))).rows[0];
 
 const CLEAN = extractText([
   { CompanyName: 'CAFÉ O’NEILL, SONS & DAUGHTERS LTD' },
@@ -17,8 +20,8 @@ const redate = (write) =>
   CLEAN.replace(/(\d\d)\/(\d\d)\/(\d{4})/g, (_, day, month, year) => write(day, month, year));
 const monthName = (month) => 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')[month - 1];
 
-test('a row becomes a company with its filings and the register’s due dates', () => {
-  expect(companies(CLEAN)[0]).toEqual({
+test('a row becomes a company with its filings and the register’s due dates', async () => {
+  expect((await companies(CLEAN))[0]).toEqual({
     name: 'CAFÉ O’NEILL, SONS & DAUGHTERS LTD',
     companyNumber: '09990001',
     kind: 'limited_company',
@@ -40,15 +43,15 @@ test.each([
   ['Limited Liability Partnership', 'llp', false],
   ['Limited Partnership', 'partnership', false],
   ['Private Unlimited Company', 'other', false],
-])('a %s is a %s', (CompanyCategory, kind, isPublic) => {
-  expect(only({ CompanyCategory }).company).toMatchObject({ kind, isPublic });
+])('a %s is a %s', async (CompanyCategory, kind, isPublic) => {
+  expect((await only({ CompanyCategory })).company).toMatchObject({ kind, isPublic });
 });
 
 test.each([
   ['Liquidation', 'Liquidation'],
   ['', 'Unknown'],
-])('a company whose status is "%s" is kept and flagged', (CompanyStatus, registerStatus) => {
-  expect(only({ CompanyStatus })).toMatchObject({
+])('a company whose status is "%s" is kept and flagged', async (CompanyStatus, registerStatus) => {
+  expect(await only({ CompanyStatus })).toMatchObject({
     company: { registerStatus },
     problems: [expect.stringContaining(registerStatus)],
   });
@@ -74,13 +77,13 @@ describe('a file as people save it reads like a clean one', () => {
       'month names': redate((day, month, year) => `${day}-${monthName(month)}-${year.slice(2)}`),
       'month names first': redate((day, month, year) => `"${monthName(month)} ${+day}, ${year}"`),
     }),
-  )('%s', (_, content) => {
+  )('%s', async (_, content) => {
     expect(content).not.toBe(CLEAN);
-    expect(companies(content)).toEqual(companies(CLEAN));
+    expect(await companies(content)).toEqual(await companies(CLEAN));
   });
 
-  test('a two-digit year is in the right century', () => {
-    const row = only({ CompanyNumber: '00099001', IncorporationDate: '14/03/12' });
+  test('a two-digit year is in the right century', async () => {
+    const row = await only({ CompanyNumber: '00099001', IncorporationDate: '14/03/12' });
     expect(row.company.incorporatedOn).toBe('1912-03-14');
   });
 });
@@ -88,23 +91,25 @@ describe('a file as people save it reads like a clean one', () => {
 describe('month-first dates', () => {
   const american = redate((day, month, year) => `${month}/${day}/${year}`);
 
-  test('are read that way, with a notice, when the file proves it', () => {
-    expect(companies(american)).toEqual(companies(CLEAN));
-    expect(read(american).notices).toEqual([expect.stringContaining('month first')]);
+  test('are read that way, with a notice, when the file proves it', async () => {
+    expect(await companies(american)).toEqual(await companies(CLEAN));
+    expect((await read(american)).notices).toEqual([expect.stringContaining('month first')]);
   });
 
-  test('stop the import when they are mixed with day-first ones', () => {
-    expect(() => read(CLEAN + american)).toThrow(/mixes day-first dates \(“31\/03\/2019”, line 2\).*line 5/);
+  test('stop the import when they are mixed with day-first ones', async () => {
+    await expect(read(CLEAN + american)).rejects.toThrow(
+      /mixes day-first dates \(“31\/03\/2019”, line 2\).*line 5/,
+    );
   });
 
-  test('fail only their own row when there is just one', () => {
-    const { rows } = read(extractText([{}, { 'Accounts.LastMadeUpDate': '03/31/2019' }]));
+  test('fail only their own row when there is just one', async () => {
+    const { rows } = await read(extractText([{}, { 'Accounts.LastMadeUpDate': '03/31/2019' }]));
     expect(rows.map((row) => row.company !== null)).toEqual([true, false]);
   });
 
-  test('get a notice when nothing rules them out', () => {
+  test('get a notice when nothing rules them out', async () => {
     const noProof = CLEAN.replace(/\b(31|18)\//g, '05/');
-    expect(read(noProof).notices).toEqual([expect.stringContaining('read day first')]);
+    expect((await read(noProof)).notices).toEqual([expect.stringContaining('read day first')]);
   });
 });
 
@@ -118,8 +123,8 @@ describe('a bad row is named, and does not block the others', () => {
     ['Accounts.AccountRefDay', '32'],
     ['CompanyNumber', '9.99E+06'],
     ['CompanyName', ''],
-  ])('%s of "%s"', (heading, text) => {
-    const { rows } = read(
+  ])('%s of "%s"', async (heading, text) => {
+    const { rows } = await read(
       `Title\n${extractText([{ CompanyName: 'ON TWO\nLINES LTD' }, { [heading]: text }, {}])}`,
     );
     expect(rows.map(({ line, company }) => [line, company !== null])).toEqual([
@@ -132,14 +137,16 @@ describe('a bad row is named, and does not block the others', () => {
     ]);
   });
 
-  test('a row that was cut short', () => {
-    const { rows } = read(CLEAN.replace(/,[^,]*$/, ''));
+  test('a row that was cut short', async () => {
+    const { rows } = await read(CLEAN.replace(/,[^,]*$/, ''));
     expect(rows[1]).toMatchObject({ company: null, problems: [expect.stringContaining('10 cells')] });
   });
 
-  test('a repeated company number', () => {
+  test('a repeated company number', async () => {
     const same = { CompanyNumber: '09990001', CompanyName: 'ONE LTD' };
-    const { rows } = read(extractText([same, same, { CompanyNumber: '9990001', CompanyName: 'TWO LTD' }]));
+    const { rows } = await read(
+      extractText([same, same, { CompanyNumber: '9990001', CompanyName: 'TWO LTD' }]),
+    );
     expect(rows).toMatchObject([
       { company: { name: 'ONE LTD' } },
       { company: null, isCopy: true, problems: ['This row repeats line 2.'] },
@@ -150,8 +157,8 @@ describe('a bad row is named, and does not block the others', () => {
 
 test.each([
   ['is empty', '', /empty/],
-  ['is a workbook', 'PK\u0003\u0004\u0014\u0000', /save the sheet as CSV/],
-  ['is some other list', 'Name,Email\nJo,jo@example.com\n', /not a Companies House extract/],
+  ['is a damaged workbook', 'PK\u0003\u0004\u0014\u0000', /damaged/],
+  ['is some other list', 'Item,Price\nTea,2\n', /No column is known to hold the client’s name/],
   ['has no rows', extractText([]), /no companies/],
   [
     'lacks a filing column',
@@ -164,8 +171,8 @@ test.each([
     /two columns named CompanyStatus/,
   ],
   ['leaves a quotation open', CLEAN.replace('LTD"', 'LTD'), /Line 2 has a quotation mark/],
-  ['has too many rows', CLEAN + 'x\n'.repeat(MAX_ROWS - 1), /over 30,000 rows/],
-  ['is too large', Buffer.alloc(MAX_FILE_BYTES + 1), /over 25 MB/],
-])('a file that %s is refused with the cause', (_, content, message) => {
-  expect(() => read(content)).toThrow(message);
+  ['has too many rows', CLEAN + 'x\n'.repeat(MAX_IMPORT_ROWS - 1), /over 30,000 rows/],
+  ['is too large', Buffer.alloc(MAX_IMPORT_BYTES + 1), /over 25 MB/],
+])('a file that %s is refused with the cause', async (_, content, message) => {
+  await expect(read(content)).rejects.toThrow(message);
 });

@@ -7,7 +7,10 @@ export interface Kind {
 }
 
 const WRITTEN: [RegExp, EntityKind][] = [
-  [/^(uk )?(limited|ltd|limited company|ltd company|ltd co|limited co|company|private company|corporation|(company )?limited by guarantee)$/, 'limited_company'],
+  [
+    /^(uk )?(limited|ltd|limited company|ltd company|ltd co|limited co|company|private company|corporation|(company )?limited by guarantee)$/,
+    'limited_company',
+  ],
   [/^(general |ordinary |business )?partnership$/, 'partnership'],
   [/^(sole ?trade|sole proprietor|self employed)/, 'sole_trader'],
   [/^(self assessment|individual|person|personal|personal tax|sa|director|landlord)$/, 'personal'],

@@ -11,7 +11,9 @@ export function nameKey(name: string): string {
 }
 
 export function haveOtherNumbers(one: Identity, other: Identity): boolean {
-  return (['companyNumber', 'utr'] as const).some((fact) => one[fact] && other[fact] && one[fact] !== other[fact]);
+  return (['companyNumber', 'utr'] as const).some(
+    (fact) => one[fact] && other[fact] && one[fact] !== other[fact],
+  );
 }
 
 /** What can belong to only one client, each with the words for it. */
@@ -20,7 +22,9 @@ function identifiers({ facts, portalId, contacts }: Client): string[] {
     facts.kind === 'personal'
       ? [`The address ${contacts[0]?.email}`]
       : [facts.companyNumber && `Company number ${facts.companyNumber}`, facts.utr && `The UTR ${facts.utr}`];
-  return [portalId && `Portal ID ${portalId}`, ...found].filter((text) => typeof text === 'string').filter(Boolean);
+  return [portalId && `Portal ID ${portalId}`, ...found]
+    .filter((text) => typeof text === 'string')
+    .filter(Boolean);
 }
 
 /** Two people can share a name, and taking them for one would show each the other's affairs. */
@@ -37,7 +41,10 @@ function areNamesakes(first: Client, later: Client): boolean {
 
 function disagree(first: Client, later: Client): boolean {
   if (later.isFromRegister) return JSON.stringify(first.company) !== JSON.stringify(later.company);
-  const said = ({ facts: { services: _, name, kind, isPublic, ...facts }, ...client }: Client): Record<string, unknown> => ({
+  const said = ({
+    facts: { services: _, name, kind, isPublic, ...facts },
+    ...client
+  }: Client): Record<string, unknown> => ({
     ...facts,
     ...client.dueDates,
     name: nameKey(name),
@@ -54,12 +61,18 @@ function absorb(first: Client, later: Client): boolean {
   const blanks = Object.entries(later.facts).filter(([fact]) => !first.facts[fact as keyof Client['facts']]);
   Object.assign(first.facts, Object.fromEntries(blanks));
   if (!first.isKindKnown && later.isKindKnown) Object.assign(first.facts, { kind: later.facts.kind });
-  first.facts.services = SERVICES.filter((name) => [first, later].some(({ facts }) => facts.services.includes(name)));
-  first.usualServices = SERVICES.filter((name) => [first, later].some(({ usualServices }) => usualServices.includes(name)));
+  first.facts.services = SERVICES.filter((name) =>
+    [first, later].some(({ facts }) => facts.services.includes(name)),
+  );
+  first.usualServices = SERVICES.filter((name) =>
+    [first, later].some(({ usualServices }) => usualServices.includes(name)),
+  );
   first.dueDates.annual_accounts ??= later.dueDates.annual_accounts;
   first.dueDates.confirmation_statement ??= later.dueDates.confirmation_statement;
   first.accountant ??= later.accountant;
-  first.contacts.push(...later.contacts.filter(({ email }) => !first.contacts.some((known) => known.email === email)));
+  first.contacts.push(
+    ...later.contacts.filter(({ email }) => !first.contacts.some((known) => known.email === email)),
+  );
   return JSON.stringify(first) !== before;
 }
 
@@ -74,35 +87,55 @@ export class Repeats {
     const { client } = row;
     if (!client) return row;
     this.#partSharedAddress(row, client);
-    const unused = (problem: string): ClientRow => ({ ...row, client: null, isCopy: false, problems: [problem] });
-    if (client.contacts.length > MAX_CONTACTS) return unused(`A client can have ${MAX_CONTACTS} contacts at most.`);
+    const unused = (problem: string): ClientRow => ({
+      ...row,
+      client: null,
+      isCopy: false,
+      problems: [problem],
+    });
+    if (client.contacts.length > MAX_CONTACTS)
+      return unused(`A client can have ${MAX_CONTACTS} contacts at most.`);
     const name = nameKey(client.facts.name);
     const isPersonal = client.facts.kind === 'personal';
     const sameName = isPersonal || client.isFromRegister ? [] : (this.#byName.get(name) ?? []);
 
     const shared = identifiers(client).find((text) => {
       const holder = this.#byIdentifier.get(text)?.client.portalId;
-      return holder !== undefined && !(holder && client.portalId && holder !== client.portalId && text.startsWith('The UTR'));
+      return (
+        holder !== undefined &&
+        !(holder && client.portalId && holder !== client.portalId && text.startsWith('The UTR'))
+      );
     });
-    const first = shared ? this.#byIdentifier.get(shared) : sameName.find((other) => !areNamesakes(other.client, client));
+    const first = shared
+      ? this.#byIdentifier.get(shared)
+      : sameName.find((other) => !areNamesakes(other.client, client));
     if (!first) {
       client.isNamesake = sameName.length > 0;
       if (sameName[0] && identifiers(client).length === 0 && client.contacts.length === 0) {
-        return unused(`Line ${sameName[0].line} is another client of this name. Give this one a UTR or an e-mail address.`);
+        return unused(
+          `Line ${sameName[0].line} is another client of this name. Give this one a UTR or an e-mail address.`,
+        );
       }
       if (!isPersonal) this.#byName.set(name, [...sameName.slice(0, 50), { ...row, client }]);
       this.#remember({ ...row, client });
       return row;
     }
 
-    const isTaken = identifiers(client).some((text) => (this.#byIdentifier.get(text) ?? first).line !== first.line);
+    const isTaken = identifiers(client).some(
+      (text) => (this.#byIdentifier.get(text) ?? first).line !== first.line,
+    );
     if (isTaken || disagree(first.client, client)) {
-      return unused(`${shared ?? 'This client'} is also on line ${first.line}, with different details. That line was used.`);
+      return unused(
+        `${shared ?? 'This client'} is also on line ${first.line}, with different details. That line was used.`,
+      );
     }
-    if (first.client.contacts.length >= MAX_CONTACTS) return unused(`A client can have ${MAX_CONTACTS} contacts at most.`);
+    if (first.client.contacts.length >= MAX_CONTACTS)
+      return unused(`A client can have ${MAX_CONTACTS} contacts at most.`);
     const hasAdded = absorb(first.client, client);
     this.#remember(first);
-    const problems = hasAdded ? row.problems.filter((text) => !first.problems.includes(text)) : [`This row repeats line ${first.line}.`];
+    const problems = hasAdded
+      ? row.problems.filter((text) => !first.problems.includes(text))
+      : [`This row repeats line ${first.line}.`];
     return { ...row, client: null, isCopy: true, problems };
   }
 
@@ -115,7 +148,9 @@ export class Repeats {
     client.facts.kind = 'sole_trader';
     row.label.kind = 'sole_trader';
     client.contacts = [];
-    row.problems.push(`Their e-mail address is already on line ${first.line}, so they are kept as a sole trader with no contact.`);
+    row.problems.push(
+      `Their e-mail address is already on line ${first.line}, so they are kept as a sole trader with no contact.`,
+    );
   }
 
   #remember(row: ReadRow): void {

@@ -26,7 +26,8 @@ const WRITTEN: Record<Service, RegExp> = {
 };
 
 /** These follow from a company's type, or have no deadline. */
-const NEEDS_NO_SERVICE = /^((annual|year end|statutory|management) )?accounts$|^(confirmation statement|cs01|bookkeeping)$/;
+const NEEDS_NO_SERVICE =
+  /^((annual|year end|statutory|management) )?accounts$|^(confirmation statement|cs01|bookkeeping)$/;
 
 const YES = /^(y|yes|true|1|x|✓|✔|weekly|fortnightly|monthly|quarterly)$/i;
 const NO = /^(n|no|false|0)$/i;
@@ -39,18 +40,26 @@ export interface StatedServices {
 
 export function readServices(cells: Cells): StatedServices {
   const stated: StatedServices = { on: [], off: [] };
-  const listed = cells.text('services').split(/[,;|/+&]| and /i).map((text) => text.trim());
+  const listed = cells
+    .text('services')
+    .split(/[,;|/+&]| and /i)
+    .map((text) => text.trim());
   for (const text of listed.filter(Boolean)) {
     const words = text.toLowerCase().replace(/[-_]/g, ' ');
     const service = SERVICES.find(
       (name) => WRITTEN[name].test(words) || SERVICE_NAMES[name].toLowerCase() === words,
     );
     if (service) stated.on.push(service);
-    else if (!NEEDS_NO_SERVICE.test(words)) cells.warnings.push(`The service ${quoted(text)} is not known. It was left out.`);
+    else if (!NEEDS_NO_SERVICE.test(words))
+      cells.warnings.push(`The service ${quoted(text)} is not known. It was left out.`);
   }
   for (const service of SERVICES) {
     if (!cells.layout.columns.has(service)) continue;
-    const isOn = cells.read(service, (text) => YES.test(text) || (NO.test(text) ? false : null), 'Write yes or no.');
+    const isOn = cells.read(
+      service,
+      (text) => YES.test(text) || (NO.test(text) ? false : null),
+      'Write yes or no.',
+    );
     stated[isOn ? 'on' : 'off'].push(service);
   }
   return stated;
@@ -63,7 +72,9 @@ function staggerOf(month: number): VatPeriod | undefined {
 /** "Quarterly" alone is known, but does not say which quarters. */
 function parseVatPeriod(text: string, order: DateOrder): VatPeriod | 'quarterly' | 'no' | undefined {
   const words = text.toLowerCase();
-  const named = VAT_PERIODS.find((period) => [period, VAT_PERIOD_NAMES[period].toLowerCase()].includes(words));
+  const named = VAT_PERIODS.find((period) =>
+    [period, VAT_PERIOD_NAMES[period].toLowerCase()].includes(words),
+  );
   if (named) return named;
   if (/^(annual(ly| accounting)?|yearly)$/.test(words)) return 'annual';
   if (/^(quarterly|yes|y)$/.test(words)) return 'quarterly';
@@ -73,8 +84,12 @@ function parseVatPeriod(text: string, order: DateOrder): VatPeriod | 'quarterly'
 
   const date = parseYearEnd(text, order);
   // The first of a month starts a quarter as likely as it ends one.
-  if (/\d/.test(text)) return date && dateParts(date).day >= 28 ? staggerOf(dateParts(date).month) : undefined;
-  const months = words.split(/[^a-z]+/).map(monthNumber).filter(Boolean);
+  if (/\d/.test(text))
+    return date && dateParts(date).day >= 28 ? staggerOf(dateParts(date).month) : undefined;
+  const months = words
+    .split(/[^a-z]+/)
+    .map(monthNumber)
+    .filter(Boolean);
   const staggers = new Set(months.map(staggerOf));
   return staggers.size === 1 && !/annual|start|from/.test(words) ? [...staggers][0] : undefined;
 }

@@ -60,7 +60,11 @@ function orderShownBy({ text }: DateCell): DateOrder | 'either' | null {
 
 /** Learns from a file's dates whether the day or the month comes first. */
 export class DateOrderFinder {
-  readonly #shown: Record<DateOrder | 'either', DateCell[]> = { 'day first': [], 'month first': [], either: [] };
+  readonly #shown: Record<DateOrder | 'either', DateCell[]> = {
+    'day first': [],
+    'month first': [],
+    either: [],
+  };
 
   add(cell: DateCell): void {
     const order = orderShownBy(cell);

@@ -41,7 +41,10 @@ export class SheetReader {
       .run({ file, knownKeys: this.knownKeys, maxRows: MAX_IMPORT_ROWS })
       .catch((error: NodeJS.ErrnoException) => {
         if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-        throw new ApiError('too_large', 'The file has too many cells. Remove the columns that you do not need.');
+        throw new ApiError(
+          'too_large',
+          'The file has too many cells. Remove the columns that you do not need.',
+        );
       });
     if ('refusal' in result) throw new ApiError(result.code, result.refusal);
 

@@ -23,7 +23,10 @@ async function readRows({ file, ...reading }) {
     throw new Refusal('This workbook has a password, or is an old .xls file. Save it as plain .xlsx or CSV.');
   }
   if (signature === '504b0304') return (await import('./read-workbook.js')).readWorkbook(bytes, reading);
-  return { rows: bytes.length > 0 ? (await import('./read-csv.js')).readCsv(bytes, reading) : [], notices: [] };
+  return {
+    rows: bytes.length > 0 ? (await import('./read-csv.js')).readCsv(bytes, reading) : [],
+    notices: [],
+  };
 }
 
 /**

@@ -25,17 +25,26 @@ export async function fingerprints(
     .selectFrom('entityClients')
     .innerJoin('users', 'users.id', 'entityClients.userId')
     .select(['entityId', 'email'])
-    .where('entityId', 'in', entities.map(({ id }) => id))
+    .where(
+      'entityId',
+      'in',
+      entities.map(({ id }) => id),
+    )
     .orderBy('email')
     .execute();
   return new Map(
     entities.map((entity) => {
       const { id, accountantId, endedOn } = entity;
       // Empty facts are left out, so that a release that adds one changes no fingerprint.
-      const facts = Object.entries(factsOf(keys, entity)).filter(([, value]) => value).sort();
+      const facts = Object.entries(factsOf(keys, entity))
+        .filter(([, value]) => value)
+        .sort();
       const emails = contacts.filter(({ entityId }) => entityId === id).map(({ email }) => email);
       const workCount = work.filter((entityId) => entityId === id).length;
-      return [id, keys.hash('referenceIndex', JSON.stringify([id, facts, emails, accountantId, endedOn, workCount]))];
+      return [
+        id,
+        keys.hash('referenceIndex', JSON.stringify([id, facts, emails, accountantId, endedOn, workCount])),
+      ];
     }),
   );
 }
@@ -47,7 +56,11 @@ export async function findEntities({ db }: Tx, ids: readonly string[]): Promise<
 export async function recordImported(
   tx: Tx,
   importId: string,
-  { created, changed, staffIds }: { created: EntityRow[]; changed: Map<string, Additions>; staffIds: string[] },
+  {
+    created,
+    changed,
+    staffIds,
+  }: { created: EntityRow[]; changed: Map<string, Additions>; staffIds: string[] },
 ): Promise<void> {
   const changedIds = [...changed.keys()];
   const work = changed.size > 0 ? await (await WorkFinder.open(tx.db)).onEntities(changedIds) : [];

@@ -44,7 +44,9 @@ async function withInvitedContacts({ db }: Tx, importId: string, entityIds: stri
     .leftJoin('credentials', 'credentials.userId', 'users.id')
     .select('entityId')
     .where('entityId', 'in', entityIds)
-    .where((eb) => eb.or([eb('invitation', 'is', null), eb('invitation', '=', 'queued'), eb('joinedAt', 'is not', null)]))
+    .where((eb) =>
+      eb.or([eb('invitation', 'is', null), eb('invitation', '=', 'queued'), eb('joinedAt', 'is not', null)]),
+    )
     .where((eb) =>
       eb.exists(
         eb
@@ -58,14 +60,23 @@ async function withInvitedContacts({ db }: Tx, importId: string, entityIds: stri
   return links.map(({ entityId }) => entityId);
 }
 
-async function takeBack(tx: Tx, entity: EntityRow, { before, linkIds, isAssigned }: Additions): Promise<void> {
+async function takeBack(
+  tx: Tx,
+  entity: EntityRow,
+  { before, linkIds, isAssigned }: Additions,
+): Promise<void> {
   await updateEntity(tx, entity, before);
   await removeLinks(tx, entity, linkIds);
   if (isAssigned) await assignAccountant(tx, entity, null);
 }
 
 /** Resolves to the ids of the records that were undone. All are of one step. */
-async function undoRecords(tx: Tx, { id, firmId }: Import, step: number, records: ImportedRecord[]): Promise<string[]> {
+async function undoRecords(
+  tx: Tx,
+  { id, firmId }: Import,
+  step: number,
+  records: ImportedRecord[],
+): Promise<string[]> {
   const finder = await WorkFinder.open(tx.db);
   const ids = records.map(({ subjectId }) => subjectId);
   if (step === STEPS.staff) {
@@ -77,13 +88,20 @@ async function undoRecords(tx: Tx, { id, firmId }: Import, step: number, records
   const entities = await findEntities(tx, ids);
   const prints = await fingerprints(tx, entities, await finder.onEntities(ids));
   const invited = step === STEPS.client ? [] : await withInvitedContacts(tx, id, ids);
-  const recordOf = (entity: EntityRow): ImportedRecord | undefined => records.find(({ subjectId }) => subjectId === entity.id);
-  let untouched = entities.filter((entity) => recordOf(entity)?.fingerprint === prints.get(entity.id) && !invited.includes(entity.id));
+  const recordOf = (entity: EntityRow): ImportedRecord | undefined =>
+    records.find(({ subjectId }) => subjectId === entity.id);
+  let untouched = entities.filter(
+    (entity) => recordOf(entity)?.fingerprint === prints.get(entity.id) && !invited.includes(entity.id),
+  );
 
   if (step === STEPS.changed) {
     for (const entity of untouched) await takeBack(tx, entity, JSON.parse(recordOf(entity)?.additions ?? ''));
   } else {
-    const ownerIds = await unusedPeople(tx, finder, untouched.flatMap(({ ownerId }) => ownerId ?? []));
+    const ownerIds = await unusedPeople(
+      tx,
+      finder,
+      untouched.flatMap(({ ownerId }) => ownerId ?? []),
+    );
     untouched = untouched.filter(({ ownerId }) => !ownerId || ownerIds.includes(ownerId));
     await removeEntities(tx, untouched);
     await removeUninvited(tx, firmId, ownerIds);
@@ -118,7 +136,11 @@ export async function undoBatch(tx: Tx, target: Import): Promise<number> {
     .updateTable('importedRecords')
     .set({ isKept: 1 })
     .where((eb) => eb.and({ ...pending, step }))
-    .where('subjectId', 'in', records.map(({ subjectId }) => subjectId))
+    .where(
+      'subjectId',
+      'in',
+      records.map(({ subjectId }) => subjectId),
+    )
     .execute();
   return records.length;
 }
