@@ -50,7 +50,7 @@ function matchByName(directory: Directory, client: Client): Match {
         'Several clients already have this name. Give the row a company number, a UTR or a contact’s address.',
     };
   }
-  if (entity || namesakes.length === 0) return { entity };
+  if (entity || client.isNamesake || possible.length === 0) return { entity };
   return { warning: 'Another client has this name and different details, so this one is added separately.' };
 }
 

@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { readList, workbookOf } from '../testing/read-list';
 
-const [UTR, OTHER_UTR, VAT] = ['2234567890', '1097172564', '012345624'];
+const [UTR, OTHER_UTR, VAT] = ['2234567890', '1097172564', '012345620'];
 const JO = { name: 'Jo Example', email: 'jo@example.test' };
 const SAM = { name: 'Sam Sample', email: 'sam@example.test' };
 

@@ -161,7 +161,7 @@ export function readClient(line: number, cells: Cells): ClientRow {
   const registerStatus = readStatus(cells);
   const found = findKind(cells, name, companyNumber, people);
   const { kind, isPublic } = found ?? { kind: 'other', isPublic: false };
-  if (companyNumber && !cells.text('name'))
+  if (companyNumber && name && !cells.text('name'))
     cells.fault('name', 'The row has a company number, so it needs the company’s name.');
   // Numbers are issued in order, so a low one shows that a two-digit year is not of this century.
   const isOldNumber = /^(00|SC0[0-4])/.test(companyNumber ?? '');

@@ -1,0 +1,1 @@
+export { ImportResultScreen as default } from '@/features/import/result-screen';
