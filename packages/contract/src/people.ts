@@ -103,7 +103,7 @@ export const peopleRoutes = {
     params,
     output: invitation,
     errors: ['conflict'],
-    changes: [],
+    changes: ['people'],
     offline: 'blocked',
   },
   countUninvited: {

@@ -1,7 +1,16 @@
 import { ACCEPTED_MIMES } from '@portal/domain';
 
+/** What a picker offers. Windows knows some types only by their ending. */
+export interface FileTypes {
+  mimes: string[];
+  endings: string[];
+}
+
 /** HEIC can be picked because the app converts it. */
-export const PICKABLE_MIMES: string[] = [...ACCEPTED_MIMES, 'image/heic', 'image/heif'];
+export const DOCUMENT_TYPES: FileTypes = {
+  mimes: [...ACCEPTED_MIMES, 'image/heic', 'image/heif'],
+  endings: ['.heic'],
+};
 
 /** A file that someone picked, dropped or photographed, and that has not been read yet. */
 export interface LocalFile {

@@ -1,13 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { localFile } from './local-file';
-import { type LocalFile, PICKABLE_MIMES } from './local-file.types';
+import { DOCUMENT_TYPES, type LocalFile } from './local-file.types';
 
 export type { LocalFile };
 
 /** Empty when the person cancels. */
-export async function pickFiles(): Promise<LocalFile[]> {
-  const { assets } = await getDocumentAsync({ type: PICKABLE_MIMES, multiple: true });
+export async function pickFiles(types = DOCUMENT_TYPES): Promise<LocalFile[]> {
+  const { assets } = await getDocumentAsync({ type: types.mimes, multiple: true });
   return (assets ?? []).map(({ uri, name }) => localFile(uri, name));
 }
 

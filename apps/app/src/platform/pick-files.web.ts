@@ -1,13 +1,12 @@
 import { browserFile } from './browser-file';
-import { type LocalFile, PICKABLE_MIMES } from './local-file.types';
+import { DOCUMENT_TYPES, type LocalFile } from './local-file.types';
 
 export type { LocalFile };
 
 /** A browser opens its picker only during a tap, so nothing is awaited before the click. */
-export function pickFiles(): Promise<LocalFile[]> {
+export function pickFiles(types = DOCUMENT_TYPES): Promise<LocalFile[]> {
   const input = document.createElement('input');
-  // Windows knows HEIC only by its ending.
-  const accept = [...PICKABLE_MIMES, '.heic'].join();
+  const accept = [...types.mimes, ...types.endings].join();
   Object.assign(input, { type: 'file', multiple: true, hidden: true, accept });
   // Safari drops the events of an input that is not in the page.
   document.body.append(input);

@@ -8,11 +8,17 @@ import { RADIUS, useColours } from '@/ui/theme';
 interface DropZoneProps {
   /** Shown while files are dragged over it, such as "Drop to send to Acme Ltd". */
   label: string;
+  hint?: string;
   onFiles(files: LocalFile[]): void;
   children: ReactNode;
 }
 
-export function DropZone({ label, onFiles, children }: DropZoneProps): ReactNode {
+export function DropZone({
+  label,
+  hint = 'PDFs and photos, up to 20 MB each',
+  onFiles,
+  children,
+}: DropZoneProps): ReactNode {
   const { accent, surface } = useColours();
   const zone = useRef<View>(null);
   const isDragging = useFileDrop(zone, onFiles);
@@ -21,7 +27,7 @@ export function DropZone({ label, onFiles, children }: DropZoneProps): ReactNode
       {children}
       {isDragging && (
         <View style={[styles.overlay, { borderColor: accent, backgroundColor: surface }]}>
-          <EmptyState icon="upload" title={label} message="PDFs and photos, up to 20 MB each" />
+          <EmptyState icon="upload" title={label} message={hint} />
         </View>
       )}
     </View>

@@ -8,7 +8,13 @@ import { MatchRow } from './column-choices';
 import type { Choices, Draft } from './use-draft';
 import { counted } from './words';
 
-export function AccountantChoices({ draft, onChange }: { draft: Draft; onChange(choices: Partial<Choices>): void }): ReactNode {
+export function AccountantChoices({
+  draft,
+  onChange,
+}: {
+  draft: Draft;
+  onChange(choices: Partial<Choices>): void;
+}): ReactNode {
   const { strangers, choices } = draft;
   const staff = useList('listPeople', { query: { group: 'staff' } }).data ?? [];
 
@@ -22,7 +28,8 @@ export function AccountantChoices({ draft, onChange }: { draft: Draft; onChange(
   return (
     <>
       <SectionNote>
-        These names are not on your staff. Choose who looks after their clients, or invite them later and import the file again.
+        These names are not on your staff. Choose who looks after their clients, or invite them later and
+        import the file again.
       </SectionNote>
       <Divider />
       {strangers.some(({ hasEmail }) => hasEmail) && (
@@ -42,7 +49,10 @@ export function AccountantChoices({ draft, onChange }: { draft: Draft; onChange(
             <Select
               label={name}
               options={[
-                { value: undefined, label: hasEmail && choices.addStaff ? 'Add as a new accountant' : 'Nobody for now' },
+                {
+                  value: undefined,
+                  label: hasEmail && choices.addStaff ? 'Add as a new accountant' : 'Nobody for now',
+                },
                 ...staff.map((person) => ({ value: person.id, label: person.name })),
               ]}
               value={choices.accountants.get(name)}

@@ -28,10 +28,19 @@ export function MatchRow(props: { title: string; subtitle: string; children: Rea
   );
 }
 
-export function ColumnChoices(props: { columns: ImportPreview['columns']; fields: Fields; onChange(fields: Fields): void }): ReactNode {
+export function ColumnChoices(props: {
+  columns: ImportPreview['columns'];
+  fields: Fields;
+  onChange(fields: Fields): void;
+}): ReactNode {
   const { columns, fields, onChange } = props;
   const items = columns
-    .map(({ heading, examples }, at) => ({ id: String(at), at, examples, title: heading || `Column ${at + 1}` }))
+    .map(({ heading, examples }, at) => ({
+      id: String(at),
+      at,
+      examples,
+      title: heading || `Column ${at + 1}`,
+    }))
     .filter(({ at, examples }) => columns[at]?.heading || examples.length > 0);
   return (
     <Divided items={items}>
@@ -42,7 +51,9 @@ export function ColumnChoices(props: { columns: ImportPreview['columns']; fields
             options={OPTIONS}
             value={fields[at] ?? undefined}
             filter={fields[at] ? 'on' : 'off'}
-            onChange={(chosen) => onChange(fields.map((field, other) => (other === at ? (chosen ?? null) : field)))}
+            onChange={(chosen) =>
+              onChange(fields.map((field, other) => (other === at ? (chosen ?? null) : field)))
+            }
           />
         </MatchRow>
       )}

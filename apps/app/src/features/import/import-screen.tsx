@@ -57,7 +57,12 @@ function ChooseFile(props: { isChecking: boolean; onFiles(files: LocalFile[]): P
             isBusy={props.isChecking}
             onPress={() => run(async () => props.onFiles(await pickFiles(SHEETS)))}
           />
-          <DownloadButton label="Get a template" route="getImportTemplate" input={{}} fileName="Client list.xlsx" />
+          <DownloadButton
+            label="Get a template"
+            route="getImportTemplate"
+            input={{}}
+            fileName="Client list.xlsx"
+          />
         </Row>
         <Text size="caption" colour="muted">
           {props.isChecking ? 'Checking the file…' : LIMITS}
@@ -77,7 +82,9 @@ export function ImportScreen(): ReactNode {
       <Screen
         title="Import"
         maxWidth={880}
-        actions={<DownloadButton label="Export clients" route="exportClients" input={{}} fileName="Clients.csv" />}
+        actions={
+          <DownloadButton label="Export clients" route="exportClients" input={{}} fileName="Clients.csv" />
+        }
       >
         {drafting.problem && (
           <Notice tone="bad" title="That file could not be checked">

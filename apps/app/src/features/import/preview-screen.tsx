@@ -50,13 +50,21 @@ export function PreviewScreen({ draft, isChecking, problem, change, start, close
   const [chosen, setChosen] = useState(offered[0]?.value);
   const view = offered.find(({ value }) => value === chosen) ?? views[3];
 
-  const unread = preview.columns.filter(({ heading, examples }, at) => heading && examples.length > 0 && !fields[at]);
+  const unread = preview.columns.filter(
+    ({ heading, examples }, at) => heading && examples.length > 0 && !fields[at],
+  );
   const unassignedCount = preview.unknownAccountants.reduce((sum, { clientCount }) => sum + clientCount, 0);
   const notices = [
-    ...(added + updated === 0 && unchanged > 0 ? ['These clients are here already, so there is nothing to import.'] : []),
+    ...(added + updated === 0 && unchanged > 0
+      ? ['These clients are here already, so there is nothing to import.']
+      : []),
     ...preview.notices,
-    ...(unread.length > 0 && !preview.problem ? [`${counted(unread.length, 'column is', 'columns are')} left out: see Columns.`] : []),
-    ...(unassignedCount > 0 ? [`${counted(unassignedCount, 'client')} will have no accountant: see Accountants.`] : []),
+    ...(unread.length > 0 && !preview.problem
+      ? [`${counted(unread.length, 'column is', 'columns are')} left out: see Columns.`]
+      : []),
+    ...(unassignedCount > 0
+      ? [`${counted(unassignedCount, 'client')} will have no accountant: see Accountants.`]
+      : []),
   ];
 
   async function load(): Promise<void> {
@@ -77,7 +85,12 @@ export function PreviewScreen({ draft, isChecking, problem, change, start, close
     </>
   );
   return (
-    <Screen title="Check the list" subtitle={`${draft.fileName} · nothing is saved yet`} maxWidth={880} actions={actions}>
+    <Screen
+      title="Check the list"
+      subtitle={`${draft.fileName} · nothing is saved yet`}
+      maxWidth={880}
+      actions={actions}
+    >
       {problem && (
         <>
           <Notice tone="bad" title="Your change could not be checked">
@@ -93,7 +106,11 @@ export function PreviewScreen({ draft, isChecking, problem, change, start, close
       <Chips label="Show" options={offered} value={view.value} onChange={setChosen} />
       <Card>
         {view.value === 'columns' ? (
-          <ColumnChoices columns={preview.columns} fields={fields} onChange={(columns) => change({ columns })} />
+          <ColumnChoices
+            columns={preview.columns}
+            fields={fields}
+            onChange={(columns) => change({ columns })}
+          />
         ) : view.value === 'accountants' ? (
           <AccountantChoices draft={draft} onChange={change} />
         ) : (

@@ -38,11 +38,15 @@ function Undone({ kept }: ImportDetails): ReactNode {
   return (
     <>
       <Notice tone="good" icon="undo" title="This import was undone">
-        {kept.length === 0 ? 'What it added has been removed.' : 'What it added has been removed, apart from these clients, who have been worked on or invited since.'}
+        {kept.length === 0
+          ? 'What it added has been removed.'
+          : 'What it added has been removed, apart from these clients, who have been worked on or invited since.'}
       </Notice>
       {kept.length > 0 && (
         <Section title={`${counted(kept.length, 'client')} kept`}>
-          <Divided items={kept.slice(0, MOST_KEPT_SHOWN)}>{({ id, name }) => <ListRow title={name} href={`/staff/entities/${id}`} />}</Divided>
+          <Divided items={kept.slice(0, MOST_KEPT_SHOWN)}>
+            {({ id, name }) => <ListRow title={name} href={`/staff/entities/${id}`} />}
+          </Divided>
           {kept.length > MOST_KEPT_SHOWN && <SectionNote>The rest are under Clients.</SectionNote>}
         </Section>
       )}
@@ -63,7 +67,11 @@ function Result({ details }: { details: ImportDetails }): ReactNode {
         </Notice>
       )}
       {state === 'loaded' && (
-        <Notice tone="good" icon="done" title={`${counted(counts.added + counts.updated, 'client')} imported`}>
+        <Notice
+          tone="good"
+          icon="done"
+          title={`${counted(counts.added + counts.updated, 'client')} imported`}
+        >
           Their deadlines are on the work list. Importing e-mailed nobody.
         </Notice>
       )}
@@ -89,7 +97,12 @@ export function ImportResultScreen(): ReactNode {
   const actions = (
     <>
       {data?.canUndo && (
-        <Button icon="undo" label={data.state === 'loading' ? 'Stop and undo' : 'Undo'} isBusy={isBusy} onPress={() => setIsAsking(true)} />
+        <Button
+          icon="undo"
+          label={data.state === 'loading' ? 'Stop and undo' : 'Undo'}
+          isBusy={isBusy}
+          onPress={() => setIsAsking(true)}
+        />
       )}
       {data?.state === 'loaded' && <Button kind="primary" label="Open the work list" href="/staff" />}
     </>

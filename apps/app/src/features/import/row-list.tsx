@@ -54,7 +54,9 @@ export function RowList({ rows, total }: { rows: ListedRow[]; total: number }): 
       {rows.length > shown.length ? (
         <Button kind="plain" label="Show more rows" onPress={() => setShownCount(shownCount * 4)} />
       ) : (
-        total > rows.length && <SectionNote>{`And ${(total - rows.length).toLocaleString('en-GB')} more.`}</SectionNote>
+        total > rows.length && (
+          <SectionNote>{`And ${(total - rows.length).toLocaleString('en-GB')} more.`}</SectionNote>
+        )
       )}
     </>
   );

@@ -16,7 +16,12 @@ export function Tally({ counts }: { counts: ImportCounts }): ReactNode {
       <Row wrap gap={16} role="list">
         {Object.entries(figures).map(([label, count]) => (
           <Column key={label} role="listitem" accessible style={{ flexGrow: 1, minWidth: 88 }}>
-            <Text size="title" strong figure colour={count === 0 ? 'muted' : label === 'Left out' ? 'bad' : 'text'}>
+            <Text
+              size="title"
+              strong
+              figure
+              colour={count === 0 ? 'muted' : label === 'Left out' ? 'bad' : 'text'}
+            >
               {count.toLocaleString('en-GB')}
             </Text>
             <Text size="small" colour="muted">

@@ -48,14 +48,23 @@ function queryFor({ columns, accountants, addStaff }: Choices): InputOf<'preview
 }
 
 function uploadOf(bytes: Uint8Array): { upload: Upload } {
-  return { upload: { bytes, mime: 'application/octet-stream', onProgress() {}, signal: new AbortController().signal } };
+  return {
+    upload: {
+      bytes,
+      mime: 'application/octet-stream',
+      onProgress() {},
+      signal: new AbortController().signal,
+    },
+  };
 }
 
 async function readOne([file, ...others]: [LocalFile, ...LocalFile[]]): Promise<Uint8Array> {
   try {
     if (others.length > 0) throw new Error('Import one file at a time.');
     if (file.sizeBytes > MAX_IMPORT_BYTES) {
-      throw new Error(`The file is over ${MAX_IMPORT_BYTES / 1024 / 1024} MB. Keep only your own clients, or split it.`);
+      throw new Error(
+        `The file is over ${MAX_IMPORT_BYTES / 1024 / 1024} MB. Keep only your own clients, or split it.`,
+      );
     }
     return await file.read();
   } finally {
@@ -72,7 +81,11 @@ export function useDraft(): Drafting {
   const latestCheck = useRef(0);
 
   async function previewOf(bytes: Uint8Array, choices: Choices): Promise<ImportPreview> {
-    const { data, error } = await session.call('previewImport', { query: queryFor(choices) }, uploadOf(bytes));
+    const { data, error } = await session.call(
+      'previewImport',
+      { query: queryFor(choices) },
+      uploadOf(bytes),
+    );
     if (error) throw error;
     return data;
   }

@@ -25,8 +25,8 @@ function AskFirst({ count, onClose }: { count: number; onClose(): void }): React
   return (
     <Sheet title={`E-mail ${people(count)}?`} onClose={onClose} footer={buttons}>
       <Text>
-        Each gets a link to join the portal, and then reminders of their deadlines. This cannot be taken back, and undoing an
-        import will then keep them.
+        Each gets a link to join the portal, and then reminders of their deadlines. This cannot be taken back,
+        and undoing an import will then keep them.
       </Text>
     </Sheet>
   );
@@ -38,7 +38,9 @@ export function InviteEveryone(): ReactNode {
   const canSendMail = useRead('getPortal', {}).data?.canSendMail;
   const [askedCount, setAskedCount] = useState<number>();
   if (counts?.queued && !counts.uninvited) {
-    return <Notice tone="accent" icon="mail">{`Sending invitations: ${people(counts.queued)} to go.`}</Notice>;
+    return (
+      <Notice tone="accent" icon="mail">{`Sending invitations: ${people(counts.queued)} to go.`}</Notice>
+    );
   }
   if (!counts?.uninvited) return null;
   return (
@@ -47,10 +49,17 @@ export function InviteEveryone(): ReactNode {
         <Column style={{ flexGrow: 1, flexBasis: 200, flexShrink: 1 }}>
           <Text strong>{`${people(counts.uninvited)} not invited yet`}</Text>
           <Text size="small" colour="muted">
-            {canSendMail === false ? 'Inviting them all needs a mail server.' : 'They hear nothing until you invite them.'}
+            {canSendMail === false
+              ? 'Inviting them all needs a mail server.'
+              : 'They hear nothing until you invite them.'}
           </Text>
         </Column>
-        <Button icon="mail" label="Invite them all" isDisabled={canSendMail === false} onPress={() => setAskedCount(counts.uninvited)} />
+        <Button
+          icon="mail"
+          label="Invite them all"
+          isDisabled={canSendMail === false}
+          onPress={() => setAskedCount(counts.uninvited)}
+        />
       </Row>
       {askedCount !== undefined && <AskFirst count={askedCount} onClose={() => setAskedCount(undefined)} />}
     </Card>

@@ -13,6 +13,7 @@ import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { SearchBar } from '@/ui/search-bar';
 import { EmptyState } from '@/ui/states';
+import { InviteEveryone } from './invite-everyone';
 import { InviteForm } from './invite-form';
 import { MailNotice } from './mail-notice';
 
@@ -26,6 +27,7 @@ const GROUPS = [
 function PersonBadge({ person }: { person: Person }): ReactNode {
   if (person.leftAt)
     return <Badge tone="muted" icon="cancelled" label={person.isDeleted ? 'Deleted' : 'Deactivated'} />;
+  if (person.awaitsInvitation) return <Badge tone="muted" icon="mail" label="Not invited" />;
   if (!person.hasJoined) return <Badge tone="warning" icon="mail" label="Invited" />;
   return isStaff(person.role) && <Badge tone="muted" label={ROLE_NAMES[person.role]} />;
 }
@@ -60,7 +62,7 @@ export function PeopleScreen(): ReactNode {
       message={
         group === 'left'
           ? 'Deactivated staff and deleted accounts appear here.'
-          : 'They appear here once an admin has invited them.'
+          : 'They appear here once an admin has invited or imported them.'
       }
     />
   );
@@ -73,6 +75,7 @@ export function PeopleScreen(): ReactNode {
       }
     >
       <MailNotice />
+      <InviteEveryone />
       <SearchBar label="Search people" onSearch={setSearch}>
         <Chips label="Show" options={GROUPS} value={group} onChange={setGroup} />
       </SearchBar>

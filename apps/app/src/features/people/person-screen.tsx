@@ -39,7 +39,7 @@ function AdminActions({ person }: { person: Person }): ReactNode {
         <Button
           kind="primary"
           icon="mail"
-          label="Invite again"
+          label={person.awaitsInvitation ? 'Invite' : 'Invite again'}
           isBusy={isBusy}
           onPress={() => run(inviteAgain)}
         />
@@ -126,7 +126,13 @@ export function PersonScreen(): ReactNode {
                 facts={{
                   'E-mail': data.email,
                   Role: ROLE_NAMES[data.role],
-                  Status: !data.leftAt && (data.hasJoined ? 'Joined' : 'Invited, not joined yet'),
+                  Status:
+                    !data.leftAt &&
+                    (data.hasJoined
+                      ? 'Joined'
+                      : data.awaitsInvitation
+                        ? 'Not invited yet'
+                        : 'Invited, not joined yet'),
                   Added: formatDate(londonDate(new Date(data.createdAt))),
                 }}
               />

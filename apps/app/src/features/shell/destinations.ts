@@ -58,6 +58,7 @@ export const STAFF_DESTINATIONS: Destinations = {
     { route: 'id-checks', href: '/staff/id-checks', label: 'ID checks', icon: 'idCard' },
     { route: 'people', href: '/staff/people', label: 'People', icon: 'people' },
     { route: 'checklists', href: '/staff/checklists', label: 'Checklists', icon: 'checklist' },
+    { route: 'import', href: '/staff/import', label: 'Import', icon: 'upload', isAdminOnly: true },
     { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'bank', isAdminOnly: true },
     { route: 'audit-log', href: '/staff/audit-log', label: 'Audit log', icon: 'shield', isAdminOnly: true },
     { route: 'account', href: '/staff/account', label: 'Settings', icon: 'settings' },

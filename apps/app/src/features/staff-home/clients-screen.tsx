@@ -20,7 +20,7 @@ const VIEWS: Record<EntityView, { label: string; title: string; message: string 
     label: 'All',
     title: 'Add your first client',
     message:
-      'Add a business and its Companies House deadlines appear by themselves. To bring in many at once, run “portal import” on the server.',
+      'Add a business and its Companies House deadlines appear by themselves. An admin can also import a whole list.',
   },
   mine: {
     label: 'Mine',
@@ -83,6 +83,7 @@ export function ClientsScreen(): ReactNode {
       {isAdmin && (
         <Button icon={isWide ? 'mail' : undefined} label="Invite" onPress={() => setSheet('invite')} />
       )}
+      {isAdmin && isWide && <Button icon="upload" label="Import a list" href="/staff/import" />}
       <Button kind="primary" icon="add" label="Add business" onPress={() => setSheet('add')} />
     </>
   );

@@ -117,7 +117,10 @@ export class Repeats {
         );
       }
       const alike = sameName.find((other) => !haveOtherNumbers(other.client.facts, client.facts));
-      if (alike) row.problems.push(`Line ${alike.line} has this name and different details, so they are taken for two clients.`);
+      if (alike)
+        row.problems.push(
+          `Line ${alike.line} has this name and different details, so they are taken for two clients.`,
+        );
       if (!isPersonal) this.#byName.set(name, [...sameName.slice(0, 50), { ...row, client }]);
       this.#remember({ ...row, client });
       return row;

@@ -17,7 +17,8 @@ export function parseYearEnd(text: string, order: DateOrder): CalendarDate | nul
   const whole = parseWrittenDate(text, order, '2099-12-31');
   if (whole) return dayOfYear(dateParts(whole).month, dateParts(whole).day);
 
-  const [, name = '', after] = /^(?:(?:end|last day)(?: of)? )?([a-z]+)\.?(?:[-/ ]+(\d{4}|\d\d?))?$/i.exec(text) ?? [];
+  const [, name = '', after] =
+    /^(?:(?:end|last day)(?: of)? )?([a-z]+)\.?(?:[-/ ]+(\d{4}|\d\d?))?$/i.exec(text) ?? [];
   if (name && after?.length !== 2 && after?.length !== 1) return dayOfYear(monthNumber(name));
   // Excel writes March 2026 as "Mar-26", which is no 26 March.
   if (name && Number(after) > 12 && Number(after) < 30 && !/^feb\w* 2[89]$/i.test(text)) return null;
