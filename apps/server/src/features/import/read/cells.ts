@@ -13,6 +13,13 @@ export function quoted(text: string): string {
   return `“${text.slice(0, 60)}”`;
 }
 
+/** A reference that a spreadsheet formatted as a number. 2.23E+09 has lost digits, so it is left to be refused. */
+function plainDigits(text: string): string {
+  if (/^\d{1,3}(,\d{3}){2,}(\.0+)?$/.test(text)) return text.replaceAll(',', '');
+  const [, first, decimals = '', exponent] = /^(\d)\.(\d+)E\+?(\d+)$/i.exec(text) ?? [];
+  return first && decimals.length === Number(exponent) ? first + decimals : text;
+}
+
 /** Where a file keeps each field. */
 export class Layout {
   readonly isExtract: boolean;
@@ -62,7 +69,7 @@ export class Cells {
       .replace(/\s+/g, ' ')
       .trim();
     // People keep a number's zeros from Excel by writing it as '01234567 or ="01234567".
-    if (!isName) return text.replace(/^'|^="(.*)"$/, '$1');
+    if (!isName) return plainDigits(text.replace(/^'|^="(.*)"$/, '$1'));
     return text.startsWith("'") && textCell(text.slice(1)) === text ? text.slice(1) : text;
   }
 

@@ -137,7 +137,7 @@ const TYPED = mapCells((cell) => {
 async function editedWorkbook(edit, sheets = { Clients: TYPED }) {
   const parts = unzipSync(await workbookOf(sheets));
   const sheet = 'xl/worksheets/sheet1.xml';
-  return zipSync({ ...parts, [sheet]: strToU8(edit(strFromU8(parts[sheet]))) });
+  return zipSync({ ...parts, [sheet]: strToU8(edit(strFromU8(parts[sheet]))) }, { level: 1 });
 }
 
 describe('a list as people save it reads like a clean one', () => {
@@ -173,6 +173,8 @@ describe('a list as people save it reads like a clean one', () => {
         ),
       'year ends in words': () => CLEAN.replace('31/03/2026', 'March').replace('05/04/2026', '5th April'),
       'lost zeros': () => CLEAN.replace(/,0(\d{7})/g, ',$1'),
+      'references formatted as numbers': () =>
+        CLEAN.replace('09990001', '9.990001E+06').replace(VAT, '"12,345,620"'),
       'a workbook': () => workbookOf({ Clients: TYPED }),
       'a workbook with a title and another sheet': () =>
         workbookOf({ Notes: [['Ask Pat']], Clients: [['Our clients'], [null], ...TYPED] }),

@@ -161,8 +161,9 @@ export function readClient(line: number, cells: Cells): ClientRow {
   const registerStatus = readStatus(cells);
   const found = findKind(cells, name, companyNumber, people);
   const { kind, isPublic } = found ?? { kind: 'other', isPublic: false };
-  if (companyNumber && name && !cells.text('name'))
-    cells.fault('name', 'The row has a company number, so it needs the company’s name.');
+  const isOnePerson = kind === 'personal' || kind === 'sole_trader';
+  if (name && !cells.text('name') && (companyNumber || !isOnePerson))
+    cells.fault('name', 'Enter the name of the business.');
   // Numbers are issued in order, so a low one shows that a two-digit year is not of this century.
   const isOldNumber = /^(00|SC0[0-4])/.test(companyNumber ?? '');
   const filing = {
@@ -191,7 +192,6 @@ export function readClient(line: number, cells: Cells): ClientRow {
   const usual = [USUAL_SERVICE[kind], references.vatNumber && 'vat', isEmployer && 'payroll'];
   const isListed = isExtract || columns.has('services');
 
-  const isOnePerson = kind === 'personal' || kind === 'sole_trader';
   const client: Client = {
     facts: {
       ...filing,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { importRoutes } from '@portal/contract';
-import { ADMIN_EMAIL } from '../../../testing';
-import { type CasesFor, nothing, type World } from '../../../testing/access-world';
+
+import { type Actor, type CasesFor, nothing, type World } from '../../../testing/access-world';
 
 const ADMINS = ['admin', 'otherAdmin'] as const;
 
@@ -10,9 +10,9 @@ function upload() {
   return { params: { importId: randomUUID() }, query: { fileName: 'Clients.csv' }, body };
 }
 
-async function ofNewImport({ portal }: World) {
+async function ofNewImport({ portal, actors }: World, actor: Actor = 'admin') {
   const input = upload();
-  await portal.as(ADMIN_EMAIL).call('startImport', input);
+  await portal.as(String(actors[actor].email)).call('startImport', input);
   await portal.catchUp();
   return { params: input.params };
 }
@@ -20,9 +20,15 @@ async function ofNewImport({ portal }: World) {
 export const importCases: CasesFor<typeof importRoutes> = {
   previewImport: { rightful: ADMINS, input: () => ({ query: {}, body: upload().body }) },
   startImport: { rightful: ADMINS, input: upload },
-  listImports: { rightful: ADMINS, input: nothing },
-  getImport: { rightful: ['admin'], input: ofNewImport },
-  undoImport: { rightful: ['admin'], input: ofNewImport },
+  listImports: {
+    rightful: ADMINS,
+    async input(world, actor) {
+      if (actor === 'admin' || actor === 'otherAdmin') await ofNewImport(world, actor);
+      return {};
+    },
+  },
+  getImport: { rightful: ['admin'], input: (world) => ofNewImport(world) },
+  undoImport: { rightful: ['admin'], input: (world) => ofNewImport(world) },
   getImportTemplate: { rightful: ADMINS, input: nothing },
   exportClients: { rightful: ADMINS, input: nothing },
 };
