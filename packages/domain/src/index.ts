@@ -35,4 +35,5 @@ export * from './requests';
 export * from './tasks';
 export * from './tax-payments';
 export * from './threads';
+export * from './work-list';
 export * from './work-stages';

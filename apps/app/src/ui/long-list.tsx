@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Card, Divider } from './layout';
 import { type Loadable, Loaded } from './states';
 import { useWidth } from './theme';
@@ -26,6 +28,9 @@ export function LongList<Item extends { id: string }>({
   children,
 }: LongListProps<Item>): ReactNode {
   const { isWide } = useWidth();
+  // In a browser a covered screen has no size, so FlashList would fetch and mount every row to fill it.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  if (isCovered) return null;
   const toEdges = { marginHorizontal: -17, borderRadius: 0, borderBottomWidth: 0 };
   return (
     <Card flex={1} style={!isWide && toEdges}>

@@ -16,12 +16,19 @@ import { ThreadsSection } from '../messages/threads-section';
 import { ObligationRequest } from '../requests/obligation-request';
 import { ProofOfChasing } from '../requests/review/proof-of-chasing';
 import { PaymentCard } from '../tax-payments/payment-card';
+import { StageSection } from '../work-list/stage-section';
 import { about } from './about';
 import { MarkDone } from './mark-done';
 import { ObligationFacts } from './obligation-facts';
 import { EditObligation } from './obligation-forms';
 
-function Actions({ obligation }: { obligation: OutputOf<'getObligation'> }): ReactNode {
+function Actions({
+  obligation,
+  backHref,
+}: {
+  obligation: OutputOf<'getObligation'>;
+  backHref: string;
+}): ReactNode {
   const update = useChange('updateObligation');
   const remove = useChange('deleteObligation');
   const { run, isBusy } = useAction();
@@ -38,7 +45,7 @@ function Actions({ obligation }: { obligation: OutputOf<'getObligation'> }): Rea
 
   async function removeAndLeave(): Promise<void> {
     await remove({ params }, about(obligation, 'Delete', 'Deadline deleted'));
-    router.dismissTo(`/staff/entities/${obligation.entityId}`);
+    router.dismissTo(backHref);
   }
 
   return (
@@ -64,22 +71,29 @@ function Actions({ obligation }: { obligation: OutputOf<'getObligation'> }): Rea
   );
 }
 
-export function StaffObligationScreen(): ReactNode {
+/** Back leads to the client's page, unless another place is given. */
+export function StaffObligationScreen({ back }: { back?: { label: string; href: string } }): ReactNode {
   const { obligationId } = useLocalSearchParams<{ obligationId: string }>();
   const obligation = useRead('getObligation', { params: { obligationId } });
   const entityId = obligation.data?.entityId;
   const entity = useRead('getEntity', entityId ? { params: { entityId } } : null).data;
+  const way = back ?? { label: 'Back', href: entityId ? `/staff/entities/${entityId}` : '/staff' };
   return (
     <Screen
       title={obligation.data ? taskName(obligation.data) : 'Deadline'}
       subtitle={entity?.name}
-      back={{ label: 'Back', href: entityId ? `/staff/entities/${entityId}` : '/staff' }}
+      back={way}
+      actions={
+        back &&
+        entityId && <Button icon="business" label="Open client" href={`/staff/entities/${entityId}`} />
+      }
       maxWidth={720}
     >
       <Loaded from={obligation}>
         {(data) => (
           <>
-            <Actions obligation={data} />
+            <Actions obligation={data} backHref={way.href} />
+            <StageSection obligation={data} />
             <PaymentCard obligation={data} isForStaff />
             <ObligationRequest obligation={data} />
             <ObligationApprovals obligation={data} />

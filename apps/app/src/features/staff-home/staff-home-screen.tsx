@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Screen } from '@/ui/screen';
+import { usePageTitle } from '@/ui/screen';
+import { WorkList } from '../work-list/work-list';
 import { StaffPrompts } from './staff-prompts';
 
+const TITLE = 'Work list';
+
 export function StaffHomeScreen(): ReactNode {
-  return (
-    <Screen title="Work list" maxWidth={1600} hasOwnScroll>
-      <StaffPrompts />
-    </Screen>
-  );
+  usePageTitle(TITLE);
+  return <WorkList title={TITLE} prompts={<StaffPrompts />} />;
 }

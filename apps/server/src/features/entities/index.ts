@@ -7,6 +7,7 @@ export {
 } from './create-entities';
 export { anonymiseEntity, dropLinksOf, eraseEntity, reassignEntities, setEndedOn } from './leaving';
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
+export { searchEntityIds } from './list-entities';
 export { removeEntities, removeLinks } from './remove-entities';
 export { type EntityFacts, type EntityRow, factsOf, referenceHash } from './rows';
 export {

@@ -69,6 +69,11 @@ function matching({ db, keys }: Dependencies, entities: Entities, search: string
   });
 }
 
+export async function searchEntityIds(deps: Dependencies, firmId: string, search: string): Promise<string[]> {
+  const entities = deps.db.selectFrom('entities').where('firmId', '=', firmId);
+  return (await matching(deps, entities, search).select('id').execute()).map(({ id }) => id);
+}
+
 export async function listEntities(
   deps: Dependencies,
   caller: Caller,

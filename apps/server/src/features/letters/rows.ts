@@ -5,6 +5,7 @@ import { ApiError, notFound } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import type { Person } from '../documents';
+import { followApprovals } from '../work-list';
 import { newerReports } from './newer-reports';
 
 export type LetterRow = Row<'letters'>;
@@ -95,13 +96,17 @@ export async function updateSigner(tx: Tx, signer: SignerRow, columns: Partial<S
     .execute();
 }
 
+/** What can change whether a deadline waits for approval. */
+const MOVES_STAGE = /^letter\.(sent|completed|reopened|withdrawn|replaced)$/;
+
 export async function recordChange(
   tx: Tx,
   firmId: string,
-  { id, entityId }: LetterRow,
+  { id, entityId, obligationId }: LetterRow,
   action: AuditEntry['action'],
   relatedId = entityId,
 ): Promise<void> {
   await audit(tx, { action, firmId, subjectId: id, relatedId });
   tx.notices.push({ event: { topic: 'letters', entityId }, staffOf: firmId });
+  if (MOVES_STAGE.test(action)) await followApprovals(tx, firmId, { obligationId, entityId });
 }

@@ -1,7 +1,73 @@
-import type { workListRoutes } from '@portal/contract';
+import { MAX_WORK_SELECTION, type workListRoutes } from '@portal/contract';
+import { workStageOf } from '@portal/domain';
+import { type Caller, requireEntity } from '../../core/access';
+import { audit } from '../../core/audit';
 import type { Dependencies } from '../../core/dependencies';
+import { ApiError, notFound } from '../../core/errors';
+import { transact } from '../../core/transaction';
+import type { Database, Row } from '../../db/schema';
 import type { Feature } from '../../http/feature';
+import { findRow } from '../obligations';
+import { assignWork, changeWork } from './change-work';
+import { exportWork } from './export-work';
+import { workFinder } from './find-work';
+import { orderedWork, toWorkItems } from './list-work';
+import { setStage } from './set-stage';
+import { summariseWork } from './summarise-work';
 
-export function workListFeature(_deps: Dependencies): Feature<typeof workListRoutes> {
-  return { handlers: {} };
+async function requireObligation(db: Database, caller: Caller, id: string): Promise<Row<'obligations'>> {
+  const row = await findRow(db, id);
+  if (!row) throw notFound();
+  await requireEntity(db, caller, row.entityId);
+  return row;
+}
+
+export function workListFeature(deps: Dependencies): Feature<typeof workListRoutes> {
+  const { db } = deps;
+  const findWork = workFinder(deps);
+
+  return {
+    handlers: {
+      async listWork({ caller, query }) {
+        const work = await findWork(caller, query);
+        const { items, nextCursor } = orderedWork(work, query);
+        return { items: await toWorkItems(db, items, work.today), nextCursor };
+      },
+
+      summariseWork: async ({ caller, query }) => summariseWork(await findWork(caller, query)),
+
+      async selectWork({ caller, query }) {
+        const { matching } = await findWork(caller, query);
+        if (matching.length > MAX_WORK_SELECTION) {
+          const most = MAX_WORK_SELECTION.toLocaleString('en-GB');
+          throw new ApiError(
+            'invalid_input',
+            `Up to ${most} can be selected at once. Narrow the list first.`,
+          );
+        }
+        return { items: matching.map(({ id, entityId, type }) => ({ id, entityId, type })) };
+      },
+
+      async exportWork({ caller, query }) {
+        const { firmId, userId } = caller;
+        const work = await findWork(caller, query);
+        const { items } = orderedWork(work, { ...query, limit: work.matching.length });
+        await transact(deps, userId, (tx) => audit(tx, { action: 'work_list.exported', firmId }));
+        return exportWork(db, items, work.today);
+      },
+
+      changeWork: ({ caller, body }) => changeWork(deps, caller, body.obligationIds, body.change),
+
+      assignWork: ({ caller, body }) => assignWork(deps, caller, body.obligationIds, body.accountantId),
+
+      async getWorkStage({ caller, params }) {
+        return { stage: workStageOf(await requireObligation(db, caller, params.obligationId)) };
+      },
+
+      async setWorkStage({ tx, caller, params, body }) {
+        const row = await requireObligation(tx.db, caller, params.obligationId);
+        await setStage(tx, caller.firmId, [row.id], body.stage);
+      },
+    },
+  };
 }

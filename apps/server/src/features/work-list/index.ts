@@ -1,1 +1,2 @@
+export { followApprovals } from './approvals';
 export { setStage } from './set-stage';

@@ -1,0 +1,1 @@
+export { WorkItemScreen as default } from '@/features/work-list/work-item-screen';

@@ -1,0 +1,57 @@
+import type { WorkFilters, WorkSummary } from '@portal/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useColours, useWidth } from '@/ui/theme';
+import { counted } from '../requests/wording';
+import { TickBox } from './tick-box';
+import type { Selection } from './use-selection';
+import type { ChangeFilters } from './use-work-filters';
+import { ColumnNames, TABLE_INSET } from './work-row';
+
+interface ListHeadingProps {
+  summary: WorkSummary | undefined;
+  filters: WorkFilters;
+  selection: Selection;
+  onChange: ChangeFilters;
+}
+
+/** Above the rows: how many there are, the box that selects them all, and their order. */
+export function ListHeading({ summary, filters, selection, onChange }: ListHeadingProps): ReactNode {
+  const { isWide } = useWidth();
+  const chosenCount = selection.chosen.size;
+  const isByRisk = filters.sort === 'risk';
+  return (
+    <Column style={{ backgroundColor: useColours().surface }}>
+      <Divider />
+      <Column style={isWide && TABLE_INSET}>
+        <Row gap={0} style={{ paddingRight: 4 }}>
+          <TickBox
+            label="Select all that match"
+            state={chosenCount > 0 && (chosenCount >= (summary?.total ?? 0) || 'mixed')}
+            onPress={() => (chosenCount > 0 ? selection.keepOnly([]) : selection.selectAll())}
+          />
+          <Row flex={1} wrap gap={8} style={{ rowGap: 0 }}>
+            <Text size="small" strong figure aria-live="polite">
+              {summary && counted(summary.total, 'deadline')}
+            </Text>
+            <Text size="small" figure colour="muted">
+              {summary && counted(summary.entityCount, 'client')}
+            </Text>
+          </Row>
+          {filters.stage !== 'filed' && (
+            <Button
+              kind="plain"
+              icon={isByRisk ? 'calendar' : 'flag'}
+              label={isByRisk ? 'Sort by date' : 'Sort by risk'}
+              onPress={() => onChange({ sort: isByRisk ? undefined : 'risk' })}
+            />
+          )}
+        </Row>
+        {isWide && <ColumnNames />}
+      </Column>
+      <Divider />
+    </Column>
+  );
+}

@@ -1,0 +1,26 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { portal, signIn, tap } from '@/testing/phone';
+
+test('staff land on the work list, narrow it to 31 January, and set a stage in bulk and on one deadline', async () => {
+  const alder = await portal.run('addEntity', { name: 'Alder Ltd' });
+  const jo = await portal.run('addClient', { name: 'Jo Example' });
+  await portal.run('addObligation', { entityId: alder.id });
+  const january = { type: 'self_assessment', action: 'file', dueDate: '2027-01-31' };
+  await portal.run('addObligation', { entityId: jo.personalEntityId, ...january });
+  await signIn((await portal.run('addStaff')).email);
+  await screen.findByText('Alder Ltd');
+
+  await tap('Who is still outstanding for 31 January?');
+  await screen.findByText('1 deadline');
+  await waitFor(() => expect(screen.queryByText('Alder Ltd')).toBeNull());
+  await tap(/^Select Jo Example/, 'checkbox');
+  await tap('Set stage');
+  await tap(/^Waiting for client$/, 'radio');
+  await tap('Change 1 deadline');
+
+  await tap(/Jo Example.*Waiting for client/, 'link');
+  await tap(/^In progress$/, 'radio');
+  await screen.findByRole('radio', { name: /^In progress$/, checked: true });
+  await tap('Work list');
+  expect(await screen.findByRole('link', { name: /Jo Example.*In progress/ })).toBeOnTheScreen();
+});
