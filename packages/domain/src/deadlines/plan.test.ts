@@ -144,7 +144,7 @@ test('the tax return of accounts already filed is still due, whether or not that
 test('a new company has two tax periods, or one if it began to trade later', () => {
   const company = client({ services: ['corporation_tax'], incorporatedOn: '2025-05-11' });
   expect(company.periods('corporation_tax_payment')).toEqual([
-    '11 May 2025 to 10 May 2026: 2027-02-11',
+    'Year to 10 May 2026: 2027-02-11',
     '11 May 2026 to 31 May 2026: 2027-03-01',
   ]);
   expect(company.dates('corporation_tax_return')).toEqual(['2027-05-31', '2027-05-31']);
@@ -163,13 +163,28 @@ test('paying a first tax period brings the second, however few days it has', () 
 test('an extended year is split, and both returns outlast the filing of its accounts', () => {
   const company = client({ ...MARCH_COMPANY, lastAccountsTo: '2025-03-31' }, '2026-08-01');
   company.edit({ yearEnd: '2026-06-30' });
-  const returns = ['1 Apr 2025 to 31 Mar 2026: 2027-06-30', '1 Apr 2026 to 30 Jun 2026: 2027-06-30'];
+  const returns = ['Year to 31 Mar 2026: 2027-06-30', '1 Apr 2026 to 30 Jun 2026: 2027-06-30'];
   expect(company.periods('corporation_tax_return')).toEqual(returns);
   expect(company.dates('corporation_tax_payment')).toEqual(['2027-01-01']);
 
   company.edit({ lastAccountsTo: '2026-06-30' });
   expect(company.periods('corporation_tax_return')).toEqual(returns);
   expect(company.dates('corporation_tax_payment')).toEqual(['2027-01-01']);
+});
+
+test('deleting the short accounts turns a new year end into an extension, for corporation tax too', () => {
+  const company = client(MARCH_COMPANY);
+  company.edit({ yearEnd: '2026-06-30' });
+  expect(company.periods('corporation_tax_payment')).toEqual(['1 Apr 2026 to 30 Jun 2026: 2027-04-01']);
+  company.mark(company.open('annual_accounts')[0], 'deleted');
+  expect(company.periods('corporation_tax_payment')).toEqual(['Year to 31 Mar 2027: 2028-01-01']);
+});
+
+test('years that are missing from the record count as ordinary ones', () => {
+  const company = client({ ...MARCH_COMPANY, services: [], lastAccountsTo: '2022-03-31' });
+  company.mark(company.open('annual_accounts')[0], 'done');
+  company.edit(MARCH_COMPANY);
+  expect(company.periods('corporation_tax_return')).toEqual(['Year to 31 Mar 2026: 2027-03-31']);
 });
 
 test('a shortened year moves the payment, and leaves last year’s return alone', () => {
@@ -183,6 +198,7 @@ test('a shortened year moves the payment, and leaves last year’s return alone'
 test('accounts made up a few days early bring back no tax that is paid, and split no later year', () => {
   const company = client({ ...MARCH_COMPANY, lastAccountsTo: '2025-03-31' }, '2026-10-01');
   company.mark(company.open('corporation_tax_payment')[0], 'done');
+  company.open('corporation_tax_return')[0].isTouched = true;
   company.edit({ lastAccountsTo: '2026-03-28' });
   expect(company.periods('corporation_tax_payment')).toEqual(['Year to 31 Mar 2027: 2028-01-01']);
   expect(company.dates('corporation_tax_return')).toEqual(['2027-03-28']);

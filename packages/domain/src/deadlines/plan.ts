@@ -76,6 +76,14 @@ function endBeforeLongPeriod(rows: readonly StoredDeadline[], end: CalendarDate)
   return first ? [monthsAfter(first.periodEnd, -12)] : [];
 }
 
+/** Staff delete a short period's accounts to say that the period before was extended over it. */
+function isSwallowed(rows: readonly StoredDeadline[], end: CalendarDate, previous?: CalendarDate): boolean {
+  const isDeleted = rowsOfRule(rows, 'annual_accounts').some(
+    (row) => row.periodEnd === end && row.state === 'deleted',
+  );
+  return isDeleted && previous !== undefined && end <= monthsAfter(previous, 6);
+}
+
 /** The ends of the accounts periods on record, once `steps` have been taken. */
 function accountsEnds({ facts, rows }: Planning, steps: readonly DeadlineStep[]): CalendarDate[] {
   const isLeft = (row: StoredDeadline): boolean =>
@@ -96,7 +104,7 @@ function accountsEnds({ facts, rows }: Planning, steps: readonly DeadlineStep[])
   ].sort();
   const before = ends[0] ? endBeforeLongPeriod(rows, ends[0]) : [];
   const afterIncorporation = before.filter((end) => !incorporatedOn || end > addDays(incorporatedOn, 183));
-  return [...afterIncorporation, ...ends];
+  return [...afterIncorporation, ...ends.filter((end, at) => !isSwallowed(rows, end, ends[at - 1]))];
 }
 
 /** Those that a hand-added deadline must name get first pick of them. */

@@ -168,8 +168,10 @@ export function planServiceSeries(series: ServiceSeries): {
     (row) => row.state === 'open' && !isOwed(row) && !slots.some((slot) => slot.row === row),
   );
   // Lateness is never tidied away, and what was written about a finished period belongs to that period.
-  const isMovable = (row: RuledRow): boolean =>
-    row.dueDate >= today && row.dateSource !== 'staff' && (!row.isTouched || row.periodEnd >= today);
+  const isMovable = (row: RuledRow, to: CalendarDate): boolean =>
+    row.dueDate >= today &&
+    (daysApart(row.periodEnd, to) <= YEAR_END_LEEWAY_DAYS ||
+      (row.dateSource !== 'staff' && (!row.isTouched || row.periodEnd >= today)));
 
   const steps: DeadlineStep[] = [];
   for (const slot of slots) {
@@ -180,7 +182,7 @@ export function planServiceSeries(series: ServiceSeries): {
       steps.push({ change: 'adopt', row, deadline: deadlineFor(rule, scheduled, row) });
     } else if (isShown) {
       const stray = nearest(
-        strays.filter(isMovable),
+        strays.filter((other) => isMovable(other, scheduled.periodEnd)),
         ({ periodEnd }) => daysApart(periodEnd, scheduled.periodEnd),
         364,
       );

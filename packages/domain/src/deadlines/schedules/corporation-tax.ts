@@ -44,7 +44,9 @@ function* accountsPeriods(facts: ScheduleFacts, from: CalendarDate): Iterable<Ac
 
   let start = incorporatedOn && isFirst(end) ? incorporatedOn : addDays(monthsAfter(end, -12), 1);
   for (;;) {
-    end = ends.shift() ?? yearEndAfter(yearEnd, addDays(end, YEAR_END_LEEWAY_DAYS));
+    // No period runs much over 18 months, so a longer gap in the record holds ordinary years.
+    const recorded = ends[0] && ends[0] < addMonths(start, 19) ? ends.shift() : undefined;
+    end = recorded ?? yearEndAfter(yearEnd, addDays(start, YEAR_END_LEEWAY_DAYS - 1));
     yield { start, end };
     // Accounts made up a few days short do not turn the next ordinary year into a long one.
     const usualEnd = yearEndAfter(yearEnd, addDays(end, -1));
@@ -59,7 +61,7 @@ function eachTaxPeriod(dueDateFor: (accounts: AccountsPeriod, end: CalendarDate)
       if (start > accounts.end) continue;
       const ends = taxPeriodEnds({ start, end: accounts.end });
       for (const periodEnd of ends) {
-        const isOrdinary = ends.length === 1 && periodEnd === lastDayOfMonthsFrom(start, 12);
+        const isOrdinary = periodEnd === lastDayOfMonthsFrom(start, 12);
         const periodLabel = `${isOrdinary ? 'Year' : formatDate(start)} to ${formatDate(periodEnd)}`;
         yield { periodEnd, dueDate: dueDateFor(accounts, periodEnd), periodLabel };
         start = addDays(periodEnd, 1);
