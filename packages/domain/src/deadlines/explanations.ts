@@ -32,36 +32,35 @@ function accounts({ end, dueDate, isPublic, isByRule }: Period): string {
 function companyReturn({ end, dueDate, isByRule }: Period): string {
   return isByRule && dueDate !== monthsAfter(end, 12)
     ? `A tax period cannot be longer than 12 months, so these accounts need two returns. Both are due 12 months after the accounts end. This one is for the period to ${day(end)}.`
-    : `The return is due 12 months after the tax period ends, which is on ${day(end)}.`;
+    : `The return is due 12 months after the tax period ends on ${day(end)}.`;
 }
 
 function vat({ end, dueDate, isByRule }: Period): string {
   if (!isByRule)
     return 'VAT is due a month and 7 days after its period ends, or 2 months under annual accounting.';
   return dueDate === vatDue(end)
-    ? `VAT is due a month and 7 days after its period ends, which is on ${day(end)}.`
-    : `Under annual accounting, the return and the balance are due 2 months after the VAT year ends, which is on ${day(end)}.`;
+    ? `VAT is due a month and 7 days after its period ends on ${day(end)}.`
+    : `Under annual accounting, the return and the balance are due 2 months after the VAT year ends on ${day(end)}.`;
 }
 
 function byThe22nd({ end }: Period): string {
-  return `HMRC must have the money by the 22nd after the period ends, which is on ${day(end)}. A cheque must arrive by ${day(postalDueDate(end))}.`;
+  return `HMRC must have the money by the 22nd after the period ends on ${day(end)}. A cheque must arrive by ${day(postalDueDate(end))}.`;
 }
 
 function byThe19th({ end }: Period): string {
-  return `It is due by the 19th after the tax month ends, which is on ${day(end)}.`;
+  return `It is due by the 19th after the tax month ends on ${day(end)}.`;
 }
 
 function taxReturn({ end }: Period): string {
   const { register, paper } = earlierReturnDates(end);
-  return `An online return is due on 31 January after the tax year ends, which is on ${day(end)}. The date for a paper return is ${day(paper)}, and for registering with HMRC ${day(register)}.`;
+  return `An online return is due on 31 January after the tax year ends on ${day(end)}. The date for a paper return is ${day(paper)}, and for registering with HMRC ${day(register)}.`;
 }
 
 const REASONS: Record<ObligationRule, (period: Period) => string> = {
   annual_accounts: accounts,
-  confirmation_statement: ({ end }) =>
-    `It is due 14 days after the review period ends, which is on ${day(end)}.`,
+  confirmation_statement: ({ end }) => `It is due 14 days after the review period ends on ${day(end)}.`,
   corporation_tax_payment: ({ end }) =>
-    `The tax is due 9 months and a day after the tax period ends, which is on ${day(end)}.`,
+    `The tax is due 9 months and a day after the tax period ends on ${day(end)}.`,
   corporation_tax_return: companyReturn,
   vat_return: vat,
   vat_payment: vat,
@@ -70,10 +69,10 @@ const REASONS: Record<ObligationRule, (period: Period) => string> = {
     'It is due on or before payday. If pay goes out early for a holiday, the usual payday is reported.',
   eps: byThe19th,
   paye_payment: byThe22nd,
-  p60: ({ end }) => `P60s are due by 31 May after the tax year ends, which is on ${day(end)}.`,
-  p11d: ({ end }) => `The forms are due by 6 July after the tax year ends, which is on ${day(end)}.`,
+  p60: ({ end }) => `P60s are due by 31 May after the tax year ends on ${day(end)}.`,
+  p11d: ({ end }) => `The forms are due by 6 July after the tax year ends on ${day(end)}.`,
   class_1a: ({ end }) =>
-    `HMRC must have the money by 22 July after the tax year ends, which is on ${day(end)}. A cheque must arrive by 19 July.`,
+    `HMRC must have the money by 22 July after the tax year ends on ${day(end)}. A cheque must arrive by 19 July.`,
   pension_contributions: () =>
     'What is taken from pay must reach the scheme by the 22nd of the next month. A scheme may set an earlier day.',
   pension_declaration: ({ end }) =>
@@ -85,11 +84,10 @@ const REASONS: Record<ObligationRule, (period: Period) => string> = {
   sa_return: taxReturn,
   partnership_return: taxReturn,
   sa_balance: ({ end }) =>
-    `What is left to pay is due on 31 January after the tax year ends, which is on ${day(end)}. A small bill can be taken through a tax code instead, if the return is filed by ${day(earlierReturnDates(end).taxCode)}.`,
+    `What is left to pay is due on 31 January after the tax year ends on ${day(end)}. A small bill can be taken through a tax code instead, if the return is filed by ${day(earlierReturnDates(end).taxCode)}.`,
   sa_first_on_account: ({ end }) => `It is due on 31 January during the tax year, which ends on ${day(end)}.`,
-  sa_second_on_account: ({ end }) => `It is due on 31 July after the tax year ends, which is on ${day(end)}.`,
-  mtd_update: ({ end }) =>
-    `An update is due on the 7th of the month after the quarter ends, which is on ${day(end)}.`,
+  sa_second_on_account: ({ end }) => `It is due on 31 July after the tax year ends on ${day(end)}.`,
+  mtd_update: ({ end }) => `An update is due on the 7th of the month after the quarter ends on ${day(end)}.`,
   cis_return: byThe19th,
   cis_payment: byThe22nd,
 };

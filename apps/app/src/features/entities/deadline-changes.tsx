@@ -29,7 +29,7 @@ function ChangeRow({ change }: { change: DeadlineChange }): ReactNode {
           {taskName(change)}
         </Text>
         <Text size="caption" colour="muted">
-          {hasNewPeriod ? `${periodLabel} (was ${before.periodLabel})` : periodLabel}
+          {hasNewPeriod ? `${periodLabel}\nwas ${before.periodLabel}` : periodLabel}
         </Text>
       </Column>
       <Column align="flex-end">

@@ -117,8 +117,8 @@ export function StaffEntityScreen(): ReactNode {
                   >
                     <EntityFacts entity={data} />
                   </Section>
-                  <ThreadsSection entityId={entityId} />
                   <EntityServices entity={data} isForStaff />
+                  <ThreadsSection entityId={entityId} />
                   <EntityClients entity={data} />
                   <EntityAccountant entity={data} />
                   <EndEngagement entity={data} />

@@ -4,7 +4,7 @@ import { type Tx, transact } from '../../core/transaction';
 import { carryOut, planFrom } from './series';
 import { loadForPlanning, type StoredRow } from './stored-series';
 
-const BATCH_SIZE = 40;
+const BATCH_SIZE = 20;
 
 /** Each plan moves `rollsOn` past today, so a run that is cut short or made twice does no harm. */
 async function rollBatch(tx: Tx): Promise<number> {
