@@ -20,7 +20,7 @@ import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { setStage } from '../work-list';
 import { chaseableClients } from './audience';
-import { itemsOf, type Person, updateRequest } from './rows';
+import { type Person, updateRequest } from './rows';
 
 /** With the longest checklist, a batch's items stay within what one SQL statement may hold. */
 const BATCH = 100;
@@ -69,6 +69,17 @@ function reasonToSkip({ endedOn, deletedAt, doneOn }: Target, had: number, gains
   return had + gains > MAX_REQUEST_ITEMS ? 'full' : undefined;
 }
 
+async function keysByRequest(db: Database, requestIds: string[]): Promise<Map<string, string[]>> {
+  const keys = new Map(requestIds.map((id) => [id, [] as string[]]));
+  if (requestIds.length === 0) return keys;
+  const items = db
+    .selectFrom('requestItems')
+    .select(['requestId', 'label'])
+    .where('requestId', 'in', requestIds);
+  for (const item of await items.execute()) keys.get(item.requestId)?.push(requestItemKey(item));
+  return keys;
+}
+
 async function plan(
   tx: Tx,
   targets: readonly Target[],
@@ -84,19 +95,16 @@ async function plan(
     )
     .where('withdrawnAt', 'is', null)
     .execute();
-  const askedBefore =
-    live.length > 0
-      ? await itemsOf(
-          tx.db,
-          live.map(({ id }) => id),
-        )
-      : [];
+  const askedBefore = await keysByRequest(
+    tx.db,
+    live.map(({ id }) => id),
+  );
 
   const askings: Asking[] = [];
   const skipped: RequestsSent['skipped'] = [];
   for (const target of targets) {
     const earlier = live.find(({ obligationId }) => obligationId === target.id);
-    const keys = askedBefore.filter(({ requestId }) => requestId === earlier?.id).map(requestItemKey);
+    const keys = (earlier && askedBefore.get(earlier.id)) ?? [];
     const items = earlier
       ? checklist.items.filter((item) => !keys.includes(requestItemKey(item)))
       : checklist.items;
@@ -150,7 +158,11 @@ async function store(
   }
   if (fresh.length > 0) await tx.db.insertInto('requests').values(fresh).execute();
   const items = askings.flatMap(({ requestId, items, firstPosition }) =>
-    items.map((item, index) => ({ ...item, id: randomUUID(), requestId, position: firstPosition + index })),
+    items.map((item, index) => {
+      const position = firstPosition + index;
+      // Ids that sort together keep a request's items on one page of the index.
+      return { ...item, id: `${requestId}-${position}`, requestId, position };
+    }),
   );
   await tx.db.insertInto('requestItems').values(items).execute();
 }
