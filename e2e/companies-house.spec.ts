@@ -1,5 +1,5 @@
 import { companyProfile, REGISTER_KEY } from '@portal/server/testing';
-import { ADMIN_EMAIL, button, expect, field, goTo, heading, signIn, test, text } from './fixtures';
+import { ADMIN_EMAIL, button, expect, field, goTo, heading, link, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
 
 const NUMBER = '01234567';
@@ -25,7 +25,7 @@ test('a number fills in the company, and its filing at the register is confirmed
   await lookEveryWay(page, 'company-look-up');
   await page.getByRole('dialog').getByRole('button', { name: 'Add business' }).click();
   await expect(heading(page, 'REGISTERED EXAMPLE LIMITED')).toBeVisible();
-  await expect(text(page, /File annual accounts by 31 Mar$/)).toBeVisible();
+  await expect(link(page, 'File annual accounts by 31 Mar Year to 30 Jun 2026')).toBeVisible();
 
   const accounts = {
     last_accounts: { period_end_on: '2026-06-30' },

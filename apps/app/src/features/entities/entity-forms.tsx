@@ -1,5 +1,5 @@
 import { type Entity, newEntity, type RegisterCompany } from '@portal/contract';
-import { BUSINESS_KINDS, ENTITY_KIND_NAMES, filesAtCompaniesHouse } from '@portal/domain';
+import { BUSINESS_KINDS, ENTITY_KIND_NAMES, filesAtCompaniesHouse, londonDate, yearEndAfter } from '@portal/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
@@ -111,7 +111,8 @@ export function AddEntity({ onClose }: { onClose(): void }): ReactNode {
   const canLookUp = Boolean(useRead('getRegisterLink', {}).data?.savedAt);
 
   function fillIn({ companyNumber: _, registerStatus: __, ...company }: RegisterCompany): void {
-    form.reset({ ...form.getValues(), ...company }, { keepDefaultValues: true });
+    const yearEnd = company.yearEnd && yearEndAfter(company.yearEnd, londonDate(new Date()));
+    form.reset({ ...form.getValues(), ...company, yearEnd }, { keepDefaultValues: true });
   }
 
   return (
