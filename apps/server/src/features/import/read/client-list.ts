@@ -1,11 +1,11 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import type { CalendarDate, ImportField } from '@portal/domain';
+import { type CalendarDate, formatDate, type ImportField } from '@portal/domain';
 import type { Sheet, SheetRow } from '../sheet/sheet-reader';
 import { Cells, Layout } from './cells';
 import { type ClientRow, readClient } from './client';
 import type { Mapping } from './columns';
 import { Repeats } from './repeats';
-import { DateOrderFinder } from './written-dates';
+import { DateOrderFinder, fromDayCount } from './written-dates';
 
 export interface ClientList {
   /** In the order to load them: individuals first, so that each person is named by their own row. */
@@ -43,7 +43,7 @@ const USUAL_SERVICES =
 const FOOTER =
   /^((grand |sub)?totals?( (clients|rows|records))?[:\s\d,]*$|[\d,]+ (rows|records|clients|contacts)\b|(report )?(generated|exported|printed|downloaded)( (on|by|at|from)\b|:| \d)|(source|notes?):|end of (report|list|file)|page \d+ of )/i;
 
-export async function eachInTurn<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
+async function eachInTurn<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
   for (const [index, item] of items.entries()) {
     if (index % 200 === 199) await yieldToRequests();
     visit(item);
@@ -85,8 +85,17 @@ export async function readClientList(
   const body = sheet.rows.slice(0, sheet.rows.findLastIndex((row) => !isFooter(row)) + 1);
   const dateColumns = DATE_FIELDS.flatMap((field) => layout.columns.get(field) ?? []);
   const finder = new DateOrderFinder();
+  let dayCountNotice: string | undefined;
   await eachInTurn(body, ({ line, cells }) => {
-    for (const at of dateColumns) if (cells[at]) finder.add({ line, text: cells[at].normalize('NFKC') });
+    for (const at of dateColumns) {
+      const text = cells[at]?.normalize('NFKC');
+      if (!text) continue;
+      finder.add({ line, text });
+      const date = !layout.isExtract && fromDayCount(text);
+      if (!date) continue;
+      cells[at] = date;
+      dayCountNotice ??= `Some dates are Excel’s day numbers. On line ${line}, ${text} was read as ${formatDate(date)}.`;
+    }
   });
   const order = finder.result();
 
@@ -111,6 +120,7 @@ export async function readClientList(
     notices: [
       ...sheet.notices,
       ...ORDER_NOTICES[order],
+      ...(dayCountNotice ? [dayCountNotice] : []),
       ...(footer ? [`From line ${footer.line} on is a footer, which was not read.`] : []),
       ...(rows.some(({ client }) => client?.usualServices.length) ? [USUAL_SERVICES] : []),
     ],

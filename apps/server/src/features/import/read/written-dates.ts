@@ -1,4 +1,4 @@
-import { type CalendarDate, dateParts, isCalendarDate, MONTH_NAMES } from '@portal/domain';
+import { addDays, type CalendarDate, dateParts, isCalendarDate, MONTH_NAMES } from '@portal/domain';
 import { ApiError } from '../../../core/errors';
 
 export type DateOrder = 'day first' | 'month first';
@@ -11,6 +11,11 @@ const DAY_THEN_NAME =
   /^(?<day>\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?<month>[a-z]{3,})[-/., ]*(?<year>\d{4}|\d{2})$/i;
 const NAME_THEN_DAY =
   /^(?<month>[a-z]{3,})[-/. ]+(?<day>\d{1,2})(?:st|nd|rd|th)?[-/., ]+(?<year>\d{4}|\d{2})$/i;
+
+/** A date that has lost its format in Excel is a count of days. Only those from 1982 to 2064 are taken for one. */
+export function fromDayCount(text: string): CalendarDate | null {
+  return /^[3-5]\d{4}(\.\d+)?$/.test(text) ? addDays('1899-12-30', Math.floor(Number(text))) : null;
+}
 
 function dateOnly(text: string): string {
   return text.replace(TIME_OF_DAY, '').replace(WEEKDAY, '').replace(/\s+/g, ' ').trim();
