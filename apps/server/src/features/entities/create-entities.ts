@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { NO_SERVICES } from '@portal/domain';
 import { type AuditEntry, auditAll } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
+import { orderedId } from '../../db/ordered-id';
 import { planFrom, type RegisterDueDates, type RegisterReading, saveFirstDeadlines } from '../obligations';
 import { columnsFor, differences, type EntityFacts, type EntityRow } from './rows';
 import { numberTakenBy } from './save-entity';
@@ -36,7 +36,7 @@ export interface EntityToCreate {
 
 function rowFor(tx: Tx, firmId: string, item: EntityToCreate): EntityRow {
   const { details, ownerId = null, accountantId = null, registerReading } = item;
-  const id = randomUUID();
+  const id = orderedId();
   const blank = { ...NOTHING_KNOWN, name: details.name, kind: details.kind };
   return {
     ...columnsFor(tx.keys, id, { ...blank, ...differences(blank, details) }),

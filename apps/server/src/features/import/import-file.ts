@@ -1,21 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
 import type { CalendarDate } from '@portal/domain';
 import { type Clock, todayAt } from '../../core/clock';
-import { type Dependencies, openDependencies } from '../../core/dependencies';
+import { openDependencies } from '../../core/dependencies';
 import { ApiError, CommandError, messageOf } from '../../core/errors';
 import type { Output } from '../../core/log';
 import { type Env, readSettings } from '../../core/settings';
-import { type Tx, transact } from '../../core/transaction';
+import { transact } from '../../core/transaction';
 import { findOrStartFirm } from '../portal';
-import { addImport, findImport, hasChanges, type Import, recordLoaded, updateImport } from './imports';
-import { inBatches, type LoadedPlan, loadBatch } from './load/load-batch';
 import type { StaffChoices } from './load/plan';
 import { previewRows } from './load/preview';
-import { Report } from './load/report';
+import type { Report } from './load/report';
+import { loadAtOnce } from './load-at-once';
 import { type ClientList, readClientList } from './read/client-list';
 import { KNOWN_HEADING_KEYS, mappingProblem, suggestMapping } from './read/columns';
 import { checkFileSize, SheetReader } from './sheet/sheet-reader';
@@ -35,14 +32,7 @@ interface Surroundings {
   stderr: Output;
 }
 
-const PROGRESS_EVERY_BATCHES = 40;
-
-/**
- * A server that wants SQLite's write lock asks every 25 ms or less at first, and only every 100 ms
- * after a while. Work that is this short, with this pause after it, always lets it in early.
- */
-const WORK_MS = 50;
-const PAUSE_MS = 25;
+const PROGRESS_EVERY_ROWS = 2000;
 
 function refuseFile(file: string, error: NodeJS.ErrnoException): never {
   const causes: Record<string, string> = { ENOENT: 'there is no such file', EISDIR: 'it is a folder' };
@@ -72,60 +62,6 @@ async function readList(file: string, today: CalendarDate): Promise<ClientList> 
   }
 }
 
-async function addToReport({ db }: Tx, report: Report, plans: LoadedPlan[]): Promise<void> {
-  const open = await db
-    .selectFrom('obligations')
-    .select(['entityId', 'rule', 'type', 'dueDate'])
-    .where(
-      'entityId',
-      'in',
-      plans.map(({ entityId }) => entityId ?? ''),
-    )
-    .where('doneOn', 'is', null)
-    .where('deletedAt', 'is', null)
-    .execute();
-  report.add(plans, (plan) => open.filter(({ entityId }) => entityId === plan.entityId));
-}
-
-/** It stands as stopped until its last batch, since nothing will carry it on if the command is cut short. */
-async function load(
-  deps: Dependencies,
-  target: Import,
-  list: ClientList,
-  choices: StaffChoices,
-  stderr: Output,
-): Promise<Report> {
-  const report = new Report();
-  const { id, firmId } = target;
-  let pauseAtMs = performance.now() + WORK_MS;
-  for (const [position, batch] of inBatches(list.rows).entries()) {
-    await transact(deps, null, async (tx) => {
-      const current = await findImport(tx.db, firmId, id);
-      if (current.state !== 'stopped')
-        throw new CommandError('This import is being undone in the app, so it has stopped.');
-      const plans = await loadBatch(tx, current, batch, choices);
-      await recordLoaded(tx, current, position, plans);
-      await addToReport(tx, report, plans);
-      const doneCount = current.stepsDone + batch.length;
-      if (doneCount === list.rows.length) await finish(tx, id, report);
-      else if ((position + 1) % PROGRESS_EVERY_BATCHES === 0) {
-        stderr.write(`${doneCount.toLocaleString('en-GB')} of ${counted(list.rows.length, 'row')}…\n`);
-      }
-    });
-    if (performance.now() < pauseAtMs) continue;
-    await pause(PAUSE_MS);
-    pauseAtMs = performance.now() + WORK_MS;
-  }
-  return report;
-}
-
-/** A run that changed nothing leaves no trace. */
-async function finish(tx: Tx, importId: string, { counts }: Report): Promise<void> {
-  if (hasChanges(counts)) return updateImport(tx, importId, { state: 'loaded' });
-  await tx.db.deleteFrom('importBatches').where('importId', '=', importId).execute();
-  await tx.db.deleteFrom('imports').where('id', '=', importId).execute();
-}
-
 async function save(
   list: ClientList,
   file: string,
@@ -145,16 +81,19 @@ async function save(
         `The firm in ${settings.dataDir} is not set up yet. Run “portal serve” with that folder, and follow its link.`,
       );
     }
-    const target = await transact(deps, null, (tx) =>
-      addImport(tx, {
-        id: randomUUID(),
-        firmId: firm.id,
-        fileName: basename(file),
-        state: 'stopped',
-        stepCount: list.rows.length,
-      }),
-    );
-    return await load(deps, target, list, choices, stderr);
+    let lastShownCount = 0;
+    return await loadAtOnce(deps, list.rows, {
+      firmId: firm.id,
+      fileName: basename(file),
+      choices,
+      isShared: kind === 'existing' || Boolean(settings.databaseUrl),
+      onProgress(doneCount) {
+        if (doneCount < lastShownCount + PROGRESS_EVERY_ROWS) return;
+        lastShownCount = doneCount;
+        stderr.write(`${doneCount.toLocaleString('en-GB')} of ${counted(list.rows.length, 'row')}…
+`);
+      },
+    });
   } finally {
     await deps.db.destroy();
   }

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { Obligation } from '@portal/contract';
 import { type CalendarDate, type ObligationStatus, statusOn } from '@portal/domain';
 import { type AuditEntry, audit, auditAll } from '../../core/audit';
 import { clearFromInbox } from '../../core/inbox';
 import type { Tx } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
+import { orderedId } from '../../db/ordered-id';
 import type { Database, Row } from '../../db/schema';
 
 export type ObligationRow = Row<'obligations'>;
@@ -55,7 +55,7 @@ export type NewObligationRow = Omit<
 export function newRow(tx: Tx, entityId: string, fields: NewObligationRow): ObligationRow {
   return {
     ...fields,
-    id: randomUUID(),
+    id: orderedId(),
     entityId,
     status: storedStatus(tx, fields),
     stage: 'not_started',

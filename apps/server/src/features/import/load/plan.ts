@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { ImportChoices, ImportRow } from '@portal/contract';
 import {
   ENTITY_KIND_NAMES,
@@ -11,6 +10,7 @@ import {
   serviceGaps,
   servicesFor,
 } from '@portal/domain';
+import { orderedId } from '../../../db/ordered-id';
 import { type EntityFacts, NOTHING_KNOWN } from '../../entities';
 import { registerReadingOf } from '../../obligations';
 import { mergeCompany } from '../merge';
@@ -90,7 +90,7 @@ export class Planner {
   }
 
   #add(plan: Plan, contact: Contact, role: Role): KnownPerson {
-    const person = { ...contact, id: randomUUID(), role, isUnavailable: false };
+    const person = { ...contact, id: orderedId(), role, isUnavailable: false };
     this.directory.people.set(person.email, person);
     plan.newPeople.push(person);
     return person;

@@ -175,7 +175,8 @@ describe('a list as people save it reads like a clean one', () => {
       'lost zeros': () => CLEAN.replace(/,0(\d{7})/g, ',$1'),
       'references formatted as numbers': () =>
         CLEAN.replace('09990001', '9.990001E+06').replace(VAT, '"12,345,620"'),
-      'dates as Excel’s day numbers': () => CLEAN.replace('31/03/2025', '45747').replace('05/04/2026', '46117'),
+      'dates as Excel’s day numbers': () =>
+        CLEAN.replace('31/03/2025', '45747').replace('05/04/2026', '46117'),
       'a workbook': () => workbookOf({ Clients: TYPED }),
       'a workbook with a title and another sheet': () =>
         workbookOf({ Notes: [['Ask Pat']], Clients: [['Our clients'], [null], ...TYPED] }),
