@@ -9,14 +9,26 @@ import { checkRowCount, Refusal } from './limits.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /**
- * @param {Buffer | string} content
+ * @param {string} content
+ * @param {number} start
+ * @param {number} end
  * @returns {number}
  */
-function countLineBreaks(content, start = 0, end = content.length) {
+function countLineBreaks(content, start, end) {
   let count = 0;
   for (let at = content.indexOf('\n', start); at !== -1 && at < end; at = content.indexOf('\n', at + 1))
     count += 1;
   return count;
+}
+
+/**
+ * Quick, since it needs no decoding. It leaves out empty rows, and line breaks inside cells.
+ * @param {Buffer} bytes
+ * @returns {number}
+ */
+function roughRowCount(bytes) {
+  const unquoted = bytes.toString('latin1').replace(/"[^"]*"/g, (cell) => (cell.length > 2 ? 'x' : ''));
+  return unquoted.match(/\w.*/g)?.length ?? 0;
 }
 
 /**
@@ -71,8 +83,7 @@ function splitRows(body, delimiter, firstLine, maxRows) {
  * @returns {SheetRow[]}
  */
 export function readCsv(bytes, { knownKeys, maxRows }) {
-  // Before the slow work of decoding. The margin is for empty rows, and cells of several lines.
-  checkRowCount(countLineBreaks(bytes) / 4, maxRows);
+  checkRowCount(roughRowCount(bytes) - MAX_TITLE_LINES - 1, maxRows);
   const text = decode(bytes).replace(/\r\n?/g, '\n');
   const top = text.split('\n', MAX_TITLE_LINES + 1);
   const { at, delimiter } = DELIMITERS.map((delimiter) => {
