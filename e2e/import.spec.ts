@@ -30,7 +30,7 @@ test('an admin goes from an empty firm to 600 clients with their deadlines, and 
 
   await page.clock.setFixedTime(portal.clock.now());
   await signIn(page, ADMIN_EMAIL);
-  await link(page, 'Import your clients').click();
+  await link(page, 'Bring in your client list').click();
   await choose(page, 'Empty.csv', Buffer.from('\n'));
   await expect(page.getByRole('alert')).toContainText('The file is empty.', SLOW);
   await lookEveryWay(page, 'import');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { cachedFiles, picker } from '@/testing/capture-stand-ins';
-import { goOffline, goOnline, openFromMore, portal, signIn, tap } from '@/testing/phone';
+import { openFromMore, portal, signIn, tap } from '@/testing/phone';
 
-test('an admin imports a list picked on the phone, after a first try offline', async () => {
+test('an admin imports a list picked on the phone, after a first try while the server is down', async () => {
   const admin = await portal.run('addStaff', { role: 'admin' });
   await signIn(admin.email);
   await openFromMore('Import');
@@ -12,10 +12,10 @@ test('an admin imports a list picked on the phone, after a first try offline', a
   await screen.findByText(/Year end is “31 Smarch”/);
   expect(cachedFiles()).toEqual([]);
 
-  goOffline();
+  await portal.run('stop');
   await tap('Import 1 client');
   await screen.findByText(/can’t reach the portal/);
-  goOnline();
+  await portal.run('restart');
   await tap('Import 1 client');
   await screen.findByText('1 client imported');
   const { items } = await portal.run('callAsAdmin', 'listEntities', { query: { search: 'Phoned Ltd' } });
