@@ -4,7 +4,9 @@ import { type Entry, isUpload } from '@/state/outbox/entry';
 import { useAppSelector } from '@/state/store';
 
 /** An item as it will stand once this device has sent what it holds for it. */
-export interface ShownItem extends RequestItem {
+export interface ShownItem extends Omit<RequestItem, 'answer'> {
+  /** One that is still on this device has no `by`. */
+  answer: (RequestAnswer & { by?: RequestItem['sentBy'] }) | null;
   /** Uploads on their way, and anything that the server refused. */
   unsent: Entry[];
   isQueued: boolean;
@@ -40,6 +42,6 @@ export function useShownItems({ items }: RecordsRequest): ShownItem[] {
   return items.map((item) => withUnsentWork(item, entries));
 }
 
-export function countMissing(items: readonly RequestItem[]): number {
+export function countMissing(items: readonly ShownItem[]): number {
   return items.filter(({ state }) => isItemMissing(state)).length;
 }

@@ -32,7 +32,7 @@ export function LinkForm({ email, onLinkSent, onUsePassword }: LinkFormProps): R
   return (
     <Entrance
       title="Confirm that it is you"
-      lead="You need no password and no app. We will e-mail you a link that opens your checklist."
+      lead="You need no password and no app. We will send you a link that opens your checklist."
     >
       <TextField
         form={form}

@@ -1,4 +1,4 @@
-import { type RecordsRequest, type RequestItem, requestAnswer } from '@portal/contract';
+import { type RecordsRequest, requestAnswer } from '@portal/contract';
 import { answerTypesFor, isStaff, REQUEST_ANSWER_NAMES, type RequestAnswerType } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
@@ -7,11 +7,12 @@ import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
 import { useForm } from '@/ui/form/use-form';
 import { Notice } from '@/ui/notice';
+import type { ShownItem } from '../unsent-work';
 import { useAnswering } from './use-answering';
 
 interface AnswerSheetProps {
   request: RecordsRequest;
-  item: RequestItem;
+  item: ShownItem;
   /** The choice that was tapped to open it. */
   type?: RequestAnswerType;
   onClose(): void;

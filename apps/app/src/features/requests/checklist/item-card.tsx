@@ -1,5 +1,5 @@
 import type { RequestItem } from '@portal/contract';
-import { formatDate, isStaff, londonDate } from '@portal/domain';
+import { formatDate, isItemMissing, isStaff, londonDate } from '@portal/domain';
 import type { ComponentProps, ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
@@ -24,19 +24,17 @@ function answeredBy({ name, isStaff: isByStaff, at }: NonNullable<RequestItem['s
   return `${isByStaff ? `Entered by ${name} for the client` : `From ${name}`}, ${formatDate(londonDate(new Date(at)))}`;
 }
 
-function Answer({ item: { answer, sentBy, state, isQueued, documents } }: { item: ShownItem }): ReactNode {
+function Answer({ item: { answer, state } }: { item: ShownItem }): ReactNode {
   const backgroundColor = useColours().page;
   if (!answer) return null;
-  // `sentBy` is whoever acted last, so it says nothing of the answer once a file has followed it.
-  const isTheirs = sentBy && !isQueued && documents.every(({ ownerName }) => ownerName === sentBy.name);
   return (
     <Column padding={12} style={{ backgroundColor, borderRadius: RADIUS.control }}>
       <Text selectable colour={state === 'returned' ? 'muted' : 'text'}>
         {answerInWords(answer)}
       </Text>
-      {isTheirs && (
+      {answer.by && (
         <Text size="caption" colour="muted">
-          {answeredBy(sentBy)}
+          {answeredBy(answer.by)}
         </Text>
       )}
     </Column>
@@ -55,6 +53,7 @@ export function ItemCard({ item, onOpenFile, children }: ItemCardProps): ReactNo
   const isForStaff = isStaff(useIdentity().role);
   const { label, help, state, returnReason, documents, unsent } = item;
   const hasRows = documents.length + unsent.length > 0;
+  const areActionsFirst = !hasRows || isItemMissing(state);
   const showsReason = state === 'returned' || (isForStaff && state === 'sent');
   return (
     <Card role="group" aria-label={label}>
@@ -80,7 +79,7 @@ export function ItemCard({ item, onOpenFile, children }: ItemCardProps): ReactNo
           </Notice>
         )}
         <Answer item={item} />
-        {!hasRows && children}
+        {areActionsFirst && children}
       </Column>
       {hasRows && (
         <>
@@ -94,8 +93,8 @@ export function ItemCard({ item, onOpenFile, children }: ItemCardProps): ReactNo
               )
             }
           </Divided>
-          {children && (
-            <Column padding={16} style={{ paddingTop: 4 }}>
+          {!areActionsFirst && children && (
+            <Column padding={16} style={{ paddingTop: 8 }}>
               {children}
             </Column>
           )}

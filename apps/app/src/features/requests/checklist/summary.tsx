@@ -1,6 +1,7 @@
 import type { RecordsRequest } from '@portal/contract';
-import { formatDate, timeLeft } from '@portal/domain';
+import { formatDate, isStaff, timeLeft } from '@portal/domain';
 import type { ReactNode } from 'react';
+import { useIdentity } from '@/state/store';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -10,6 +11,7 @@ import { useToday } from '../use-requests';
 
 /** How far along a checklist is and when it is wanted, or why nothing more is needed. */
 export function Summary({ request, items }: { request: RecordsRequest; items: ShownItem[] }): ReactNode {
+  const isForStaff = isStaff(useIdentity().role);
   const today = useToday(request);
   const { status, wantedBy } = request;
   const missingCount = countMissing(items);
@@ -33,7 +35,7 @@ export function Summary({ request, items }: { request: RecordsRequest; items: Sh
     <Column gap={8}>
       <Row wrap justify="space-between" style={{ rowGap: 0 }}>
         <Text size="small" strong figure role="status">
-          {`${doneCount} of ${items.length} done`}
+          {`${doneCount} of ${items.length} ${isForStaff ? 'received' : 'done'}`}
         </Text>
         {missingCount > 0 && (
           <Text size="small" strong={isLate} colour={isLate ? 'bad' : 'muted'}>

@@ -1,13 +1,14 @@
-import type { RecordsRequest, RequestAnswer, RequestItem } from '@portal/contract';
+import type { RecordsRequest, RequestAnswer } from '@portal/contract';
 import { useChange } from '@/state/outbox/use-change';
 import type { Target } from '../../documents/target';
+import type { ShownItem } from '../unsent-work';
 
 interface Answering {
   answer(body: RequestAnswer): Promise<unknown>;
   takeBack(): Promise<unknown>;
 }
 
-export function useAnswering({ entityId }: RecordsRequest, item: RequestItem): Answering {
+export function useAnswering({ entityId }: RecordsRequest, item: ShownItem): Answering {
   const answer = useChange('answerRequestItem');
   const clear = useChange('clearRequestAnswer');
   const params = { itemId: item.id };
@@ -22,9 +23,6 @@ export function useAnswering({ entityId }: RecordsRequest, item: RequestItem): A
   };
 }
 
-export function targetForItem(
-  { entityId, obligationId, taxYear }: RecordsRequest,
-  item: RequestItem,
-): Target {
+export function targetForItem({ entityId, obligationId, taxYear }: RecordsRequest, item: ShownItem): Target {
   return { entityId, obligationId, taxYear, category: item.category, requestItemId: item.id };
 }

@@ -60,16 +60,10 @@ export function ChasingSection({ request }: { request: RecordsRequest }): ReactN
         <Column padding={16} gap={12}>
           {!chasing.isReachable && (
             <Notice tone="warning" title="Nobody is being told">
-              No client of this business has joined or holds a working invitation. Invite one under People.
+              Its clients need an invitation from People, or have turned these messages off.
             </Notice>
           )}
           <Row wrap gap={8}>
-            <Button
-              icon="bell"
-              label="Nudge now"
-              isBusy={nudging.isBusy}
-              onPress={() => nudging.run(async () => toast(nudged(await nudge({ params }), today)))}
-            />
             {chasing.isPaused ? (
               <Button
                 icon="repeat"
@@ -78,7 +72,15 @@ export function ChasingSection({ request }: { request: RecordsRequest }): ReactN
                 onPress={() => resuming.run(() => change({ params, body: { isPaused: false } }))}
               />
             ) : (
-              <Button icon="pause" label="Pause" onPress={() => setSheet('pause')} />
+              <>
+                <Button
+                  icon="bell"
+                  label="Nudge now"
+                  isBusy={nudging.isBusy}
+                  onPress={() => nudging.run(async () => toast(nudged(await nudge({ params }), today)))}
+                />
+                <Button icon="pause" label="Pause" onPress={() => setSheet('pause')} />
+              </>
             )}
           </Row>
         </Column>

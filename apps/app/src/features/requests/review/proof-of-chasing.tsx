@@ -17,9 +17,9 @@ function EventRow({ event, isInFull }: { event: ChasingEvent; isInFull: boolean 
   return (
     <Column gap={2} style={{ paddingHorizontal: 16, paddingVertical: 12 }}>
       <Text size="small">{event.summary}</Text>
-      {isInFull && event.details.length > 0 && (
-        <Text size="caption" colour="muted">
-          {event.details.join('\n')}
+      {event.details.length > 0 && (
+        <Text size="caption" colour="muted" numberOfLines={isInFull ? undefined : 1}>
+          {event.details.join(isInFull ? '\n' : ' · ')}
         </Text>
       )}
       <Row wrap gap={8}>

@@ -1,4 +1,4 @@
-import { type RequestItem, requestItemReturn } from '@portal/contract';
+import { requestItemReturn } from '@portal/contract';
 import type { ReactNode } from 'react';
 import { useWrite } from '@/state/requests';
 import { useToast } from '@/state/use-action';
@@ -8,6 +8,7 @@ import { TextField } from '@/ui/form/text-field';
 import { useEditVersion } from '@/ui/form/use-edit-version';
 import { useForm } from '@/ui/form/use-form';
 import { Row } from '@/ui/layout';
+import type { ShownItem } from '../unsent-work';
 
 const USUAL_REASONS = {
   'Hard to read': 'We cannot read this. Please send a clearer copy.',
@@ -15,7 +16,7 @@ const USUAL_REASONS = {
   'Wrong period': 'This is for a different period. Please check the dates.',
 };
 
-export function ReturnSheet({ item, onClose }: { item: RequestItem; onClose(): void }): ReactNode {
+export function ReturnSheet({ item, onClose }: { item: ShownItem; onClose(): void }): ReactNode {
   const returnItem = useWrite('returnRequestItem');
   const withVersion = useEditVersion(item.version);
   const toast = useToast();

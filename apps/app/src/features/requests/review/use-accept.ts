@@ -5,7 +5,7 @@ import { useAction } from '@/state/use-action';
 /** Accepts items as they are on screen. The server refuses if one has changed since. */
 export function useAccept({ id: requestId }: RecordsRequest): {
   isBusy: boolean;
-  accept(items: readonly RequestItem[]): Promise<void>;
+  accept(items: readonly Pick<RequestItem, 'id' | 'version'>[]): Promise<void>;
 } {
   const accept = useWrite('acceptRequestItems');
   const { run, isBusy } = useAction();
