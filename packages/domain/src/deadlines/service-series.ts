@@ -171,7 +171,7 @@ export function planServiceSeries(series: ServiceSeries): {
   const isMovable = (row: RuledRow, to: CalendarDate): boolean =>
     row.dueDate >= today &&
     (daysApart(row.periodEnd, to) <= YEAR_END_LEEWAY_DAYS ||
-      (row.dateSource !== 'staff' && (!row.isTouched || row.periodEnd >= today)));
+      (row.dateSource !== 'staff' && !row.hasAmount && (!row.isTouched || row.periodEnd >= today)));
 
   const steps: DeadlineStep[] = [];
   for (const slot of slots) {

@@ -8,6 +8,8 @@ export interface StoredDeadline extends Task, Omit<SeriesRow, 'periodEnd'> {
   /** Null, like the rule, for one added by hand. */
   periodEnd: CalendarDate | null;
   hasOwnLabel: boolean;
+  /** Whether staff have said how much to pay, which is true of that period alone. */
+  hasAmount: boolean;
 }
 
 /** A deadline that a rule calls for. */

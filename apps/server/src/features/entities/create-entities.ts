@@ -5,7 +5,7 @@ import { insertAll } from '../../db/insert-all';
 import { orderedId } from '../../db/ordered-id';
 import { planFrom, type RegisterDueDates, type RegisterReading, saveFirstDeadlines } from '../obligations';
 import { columnsFor, differences, type EntityFacts, type EntityRow } from './rows';
-import { numberTakenBy } from './save-entity';
+import { requireFreeNumbers } from './save-entity';
 
 export type NewEntity = Pick<EntityFacts, 'name' | 'kind'> & Partial<EntityFacts>;
 
@@ -54,18 +54,6 @@ function rowFor(tx: Tx, firmId: string, item: EntityToCreate): EntityRow {
   };
 }
 
-async function requireFreeNumbers(tx: Tx, firmId: string, items: readonly EntityToCreate[]): Promise<void> {
-  const numbers = items.flatMap(({ details }) => details.companyNumber ?? []);
-  if (numbers.length === 0) return;
-  const holder = await tx.db
-    .selectFrom('entities')
-    .select('name')
-    .where('firmId', '=', firmId)
-    .where('companyNumber', 'in', numbers)
-    .executeTakeFirst();
-  if (holder) throw numberTakenBy(holder);
-}
-
 function auditEntries({ id, firmId, accountantId }: EntityRow, clientIds: readonly string[]): AuditEntry[] {
   const about = { firmId, subjectId: id };
   return [
@@ -84,7 +72,11 @@ export async function createEntities(
   firmId: string,
   items: readonly EntityToCreate[],
 ): Promise<EntityRow[]> {
-  await requireFreeNumbers(tx, firmId, items);
+  await requireFreeNumbers(
+    tx,
+    firmId,
+    items.map(({ details }) => details),
+  );
   const made = items.map((item) => {
     const { registerDueDates = {}, clientIds } = item;
     const plan = planFrom(rowFor(tx, firmId, item), [], tx.today, {

@@ -11,7 +11,6 @@ export { searchEntityIds } from './list-entities';
 export { removeEntities, removeLinks } from './remove-entities';
 export { type EntityFacts, type EntityRow, factsOf, referenceHash } from './rows';
 export {
-  findByCompanyNumber,
   keepRegisterReading,
   updateEntity,
 } from './save-entity';

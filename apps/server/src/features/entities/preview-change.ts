@@ -4,7 +4,7 @@ import type { Tx } from '../../core/transaction';
 import { planFor } from '../obligations';
 import { checkedEdits } from './check-facts';
 import { columnsFor, type EntityFacts, type EntityRow, factsOf } from './rows';
-import { requireFreeNumber } from './save-entity';
+import { requireFreeNumbers } from './save-entity';
 
 function toChange(step: DeadlineStep): DeadlineChange {
   const { rule, type, action, periodLabel, dueDate } = 'deadline' in step ? step.deadline : step.row;
@@ -20,7 +20,7 @@ export async function previewChange(
   changes: Partial<EntityFacts>,
 ): Promise<DeadlineChange[]> {
   const edits = await checkedEdits(reader, entity, changes);
-  await requireFreeNumber(reader, entity.firmId, edits.companyNumber);
+  await requireFreeNumbers(reader, entity.firmId, [edits]);
   if (!bearsOnDeadlines(edits)) return [];
 
   const columns = columnsFor(reader.keys, entity.id, { ...factsOf(reader.keys, entity), ...edits });

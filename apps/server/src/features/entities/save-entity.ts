@@ -15,30 +15,22 @@ export async function recordChange(
   tx.notices.push({ event: { topic: 'entities', entityId: entity.id }, staffOf: entity.firmId });
 }
 
-export function findByCompanyNumber(
+/** Refuses company numbers that the firm's entities already have. */
+export async function requireFreeNumbers(
   { db }: Pick<Tx, 'db'>,
   firmId: string,
-  companyNumber: string,
-): Promise<EntityRow | undefined> {
-  return db
-    .selectFrom('entities')
-    .selectAll()
-    .where('firmId', '=', firmId)
-    .where('companyNumber', '=', companyNumber)
-    .executeTakeFirst();
-}
-
-export function numberTakenBy({ name }: { name: string }): Error {
-  return fieldError('companyNumber', `${name} already has this company number.`, 'conflict');
-}
-
-export async function requireFreeNumber(
-  reader: Pick<Tx, 'db'>,
-  firmId: string,
-  companyNumber?: string | null,
+  facts: readonly Partial<EntityFacts>[],
 ): Promise<void> {
-  const holder = companyNumber && (await findByCompanyNumber(reader, firmId, companyNumber));
-  if (holder) throw numberTakenBy(holder);
+  const numbers = facts.flatMap(({ companyNumber }) => companyNumber ?? []);
+  if (numbers.length === 0) return;
+  const holder = await db
+    .selectFrom('entities')
+    .select('name')
+    .where('firmId', '=', firmId)
+    .where('companyNumber', 'in', numbers)
+    .executeTakeFirst();
+  if (holder)
+    throw fieldError('companyNumber', `${holder.name} already has this company number.`, 'conflict');
 }
 
 /** Changes the facts that are given, and moves the deadlines to match. Writes nothing if nothing differs. */
@@ -53,7 +45,7 @@ export async function updateEntity(
   let entity = before;
 
   if (Object.keys(edits).length > 0) {
-    await requireFreeNumber(tx, before.firmId, edits.companyNumber);
+    await requireFreeNumbers(tx, before.firmId, [edits]);
     const columns = {
       ...columnsFor(tx.keys, before.id, { ...facts, ...edits }),
       version: before.version + 1,

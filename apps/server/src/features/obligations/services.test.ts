@@ -138,6 +138,22 @@ test('turning a service off keeps a deadline that has a note, a stage or a docum
   expect(await acme.dates()).toEqual(['p11d 2027-07-06', 'vat_payment 2027-02-07', 'vat_return 2027-02-07']);
 });
 
+test('an amount to pay stays with its period when the year end changes', async () => {
+  const acme = await business({
+    services: ['corporation_tax'],
+    yearEnd: '2026-03-31',
+    lastAccountsTo: '2026-03-31',
+  });
+  const { id } = await acme.find('corporation_tax_payment');
+  const body = { amountPence: 840_000, reference: null, version: 0 };
+  await acme.portal.admin.call('setTaxAmount', { params: { obligationId: id }, body });
+  await acme.editFacts({ yearEnd: '2026-12-31' });
+  expect((await acme.open()).filter(({ action }) => action === 'pay')).toMatchObject([
+    { periodEnd: '2026-12-31' },
+    { id, periodEnd: '2027-03-31' },
+  ]);
+});
+
 test('a Personal entity has no deadlines until self assessment is on, and takes no business service', async () => {
   const { portal } = await business({});
   const params = { entityId: (await portal.addClient()).personalEntityId };

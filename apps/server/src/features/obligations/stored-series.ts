@@ -10,7 +10,7 @@ import {
   type SeriesRow,
   type StoredDeadline,
 } from '@portal/domain';
-import type { SelectQueryBuilder, SqlBool } from 'kysely';
+import type { ExpressionWrapper, SelectQueryBuilder, SqlBool } from 'kysely';
 import type { Database, Schema } from '../../db/schema';
 import type { ObligationRow } from './rows';
 
@@ -20,7 +20,7 @@ export const HOLDERS = ['attachments', 'letters', 'requests', 'threads', 'taxPay
 /** A return can be due 18 months after its period ends. Older closed periods cannot come back. */
 const REMEMBERED_MONTHS = 24;
 
-export type StoredRow = ObligationRow & { isHeld: SqlBool };
+export type StoredRow = ObligationRow & { isHeld: SqlBool; hasAmount: SqlBool };
 
 function rowsOf(
   db: Database,
@@ -30,12 +30,20 @@ function rowsOf(
     .selectFrom('obligations')
     .selectAll()
     .select((eb) => {
-      const holders = HOLDERS.map((table) =>
-        eb.exists(
-          eb.selectFrom(table).select('obligationId').whereRef('obligationId', '=', 'obligations.id'),
-        ),
-      );
-      return eb.and([eb('doneOn', 'is', null), eb.or(holders)]).as('isHeld');
+      const isHeldBy = (
+        tables: readonly (typeof HOLDERS)[number][],
+      ): ExpressionWrapper<Schema, 'obligations', SqlBool> =>
+        eb.or(
+          tables.map((table) =>
+            eb.exists(
+              eb.selectFrom(table).select('obligationId').whereRef('obligationId', '=', 'obligations.id'),
+            ),
+          ),
+        );
+      return [
+        eb.and([eb('doneOn', 'is', null), isHeldBy(HOLDERS)]).as('isHeld'),
+        isHeldBy(['taxPayments']).as('hasAmount'),
+      ];
     })
     .where('entityId', 'in', entityIds)
     .orderBy('periodEnd')
@@ -77,6 +85,7 @@ export function toStoredDeadline(row: StoredRow): StoredDeadline {
   return {
     ...{ id, rule, type, action, periodLabel, periodEnd, dueDate, dateSource, madeUpTo, createdOn },
     hasOwnLabel,
+    hasAmount: Boolean(row.hasAmount),
     isTouched: dateSource === 'staff' || hasOwnLabel || isWorkedOn,
     state: stateOf(row),
   };

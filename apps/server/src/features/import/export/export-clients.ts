@@ -92,7 +92,7 @@ async function rowsFor({ db, keys }: Dependencies, entities: EntityRow[]): Promi
   return entities.flatMap((entity) => {
     const own = filings
       .filter(({ entityId }) => entityId === entity.id)
-      .map((row) => ({ ...row, isHeld: false }));
+      .map((row) => ({ ...row, isHeld: false, hasAmount: false }));
     const registerDate = (rule: DeadlineRule): string | null => {
       const open = own.find((row) => row.rule === rule && !row.doneOn && !row.deletedAt);
       return open?.dateSource === 'register' ? formatDate(open.dueDate) : null;
