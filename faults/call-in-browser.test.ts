@@ -82,6 +82,21 @@ test('in Chromium, a call and an open dashboard carry on while each server in tu
   await expectSoundAndPicture(guest);
   for (const page of [guest, host])
     expect(await page.evaluate(measureCall)).toMatchObject({ connectionCount: 1 });
+
+  // As for a read that was on a server when it died, while the page's socket was on another.
+  let wasDropped = false;
+  await dashboard.route(
+    `**/${booking.entityId}/dashboard`,
+    (route) => {
+      wasDropped = true;
+      return route.abort();
+    },
+    { times: 1 },
+  );
+  await staff.call('createObligation', newDeadline(booking.entityId, 'Quarter 3'));
+  await dashboard.getByText('Quarter 3').first().waitFor();
+  expect(wasDropped).toBe(true);
+
   await dashboard.reload();
   await dashboard.getByText('Quarter 2').first().waitFor();
 });

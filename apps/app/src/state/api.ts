@@ -44,7 +44,7 @@ const baseQuery: BaseQueryFn<Call, unknown, ApiError> = async (call, { extra, di
   return error ? { error } : { data: data ?? null };
 };
 
-function tagsShown({ name, input }: Call): Tag[] {
+export function tagsShown({ name, input }: Call): Tag[] {
   const route: Route = routes[name];
   const id = entityIdIn(input.params) ?? ANY_ENTITY;
   return route.method === 'GET' ? route.shows.map((type) => ({ type, id })) : [];

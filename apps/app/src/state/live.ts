@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { onNetworkChange } from '@/platform/network';
 import { portalAddress } from '@/platform/portal-address';
 import { api, refetchEverything, tagsForEvent } from './api';
+import { useRetryOfMissedReads } from './missed-reads';
 import type { Outbox } from './outbox/outbox';
 import type { Session } from './session';
 import { reachabilityChanged } from './session-slice';
@@ -72,5 +73,6 @@ export function useLiveUpdates(): void {
   const session = useSession();
   const outbox = useOutbox();
   const dispatch = useAppDispatch();
+  useRetryOfMissedReads();
   useEffect(() => openLiveChannel(session, outbox, dispatch), [session, outbox, dispatch]);
 }
