@@ -37,3 +37,14 @@ export async function timed(work: () => Promise<unknown>): Promise<string> {
   await work();
   return `${Math.round(performance.now() - startMs).toLocaleString('en-GB')} ms`;
 }
+
+export const MUTED = { type: 'presence', isMuted: true, video: 'off' };
+
+/** Waits until a caller has been sent `message`. */
+export const nextHeard = async (caller, message) => {
+  const heard = [];
+  await eventually(async () => {
+    heard.push(...(await caller.heard()));
+    return heard;
+  }).toContainEqual(message);
+};

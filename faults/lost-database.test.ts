@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { IDEMPOTENCY_HEADER, LIVE_SIGNED_OUT } from '@portal/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { addPeople, eventually, listenOn, newDeadline, through, timed } from './clients';
+import { joinAs } from '../apps/server/src/features/calls/testing/caller';
+import { addPeople, eventually, listenOn, MUTED, newDeadline, nextHeard, through, timed } from './clients';
 import { figure, practiceSite } from './harness';
 import { linkTo } from './network-link';
 
@@ -11,6 +12,8 @@ const OUTAGE = {
   code: 'unavailable',
   message: 'The portal can’t reach its database just now. Try again in a moment.',
 };
+
+const INTRODUCTION = { type: 'peer', joinId: 'desk', makesOffers: false };
 
 async function behindLink() {
   const site = await practiceSite('postgres');
@@ -64,13 +67,16 @@ test('a connection cut in the middle of writes gives 503, and each write that is
 });
 
 test.each(['cut', 'silent'])(
-  'after a %s link, open screens catch up on what another server did',
+  'after a %s link, open screens and calls catch up on what another server did',
   async (fault) => {
-    const { site, entity, client, accountant, link, server, isBack } = await behindLink();
+    const { site, entity, client, accountant, booking, link, server, isBack } = await behindLink();
     const other = await site.serve();
     const [kept, revoked] = [await server.signIn(client.email), await server.signIn(client.email)];
     const [live, doomed] = [await listenOn(server, kept), await listenOn(server, revoked)];
     const staff = await other.signIn(accountant.email);
+    const guest = await joinAs(server, kept, booking.id, { joinId: 'phone' });
+    const host = await joinAs(other, staff, booking.id, { joinId: 'desk' });
+    await nextHeard(guest, INTRODUCTION);
 
     link.set(fault);
     const refusedIn = await timed(async () => expect(await kept.refusal('getMe')).toEqual(OUTAGE));
@@ -84,6 +90,9 @@ test.each(['cut', 'silent'])(
       eventually(() => live.events).toContainEqual({ topic: 'obligations' }),
     );
     expect(await doomed.closeCode).toBe(LIVE_SIGNED_OUT);
+    await nextHeard(guest, INTRODUCTION);
+    host.signal('phone', MUTED);
+    await nextHeard(guest, MUTED);
     await isBack();
     await staff.call('createObligation', newDeadline(entity.id, 'Summer quarter'));
     await eventually(() => live.events).toContainEqual({ topic: 'obligations', entityId: entity.id });

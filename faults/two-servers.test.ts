@@ -6,21 +6,12 @@ import { joinAs } from '../apps/server/src/features/calls/testing/caller';
 import { ADMIN_EMAIL, TEST_PASSWORD } from '../apps/server/src/testing';
 import { openSocket } from '../apps/server/src/testing/live-client';
 import { startMailbox } from '../apps/server/src/testing/mailbox';
-import { addPeople, eventually, listenOn, newDeadline, through, timed } from './clients';
+import { addPeople, eventually, listenOn, MUTED, newDeadline, nextHeard, through, timed } from './clients';
 import { emptySite, figure, practiceSite } from './harness';
 import { linkTo } from './network-link';
 
 /** As long as an offer may be, which is four times what one NOTIFY carries. */
 const OFFER = { type: 'offer', round: 1, sdp: 'a=ç '.repeat(8000) };
-const MUTED = { type: 'presence', isMuted: true, video: 'off' };
-
-const nextHeard = async (caller, message) => {
-  const heard = [];
-  await eventually(async () => {
-    heard.push(...(await caller.heard()));
-    return heard;
-  }).toContainEqual(message);
-};
 
 test('two servers act as one, and killing one leaves clients signed in, updated and in their call', async () => {
   const site = await practiceSite('postgres');
