@@ -224,6 +224,15 @@ test('the client has a signed letter, one to sign, and accounts to approve for a
   expect(copy.toString('latin1')).toContain('/ETSI.CAdES.detached');
 });
 
+test('the client has a part-done request with a returned item', async () => {
+  const demo = await startDemo({ args: ['--clients', '3'], today: '2027-01-06' });
+  const { items } = await (await demo.as('client@demo.test')).call('listMyRequests');
+
+  expect(new Set(items[0].items.map(({ state }) => state))).toEqual(
+    new Set(['missing', 'returned', 'accepted']),
+  );
+});
+
 test('the client has documents and reports with thumbnails, and ID that the co-director cannot see', async () => {
   const demo = await startDemo({ args: ['--clients', '3'] });
   const documentsOf = async (email) => {

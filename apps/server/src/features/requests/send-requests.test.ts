@@ -1,7 +1,6 @@
 import { SHIPPED_TEMPLATES } from '@portal/domain';
 import { expect, test } from 'vitest';
 import { openPortal } from '../../testing/vitest';
-import { countMissingItems } from './missing-items';
 import { addRequest, CHECKLIST } from './testing/asking';
 import { openDesk } from './testing/desk';
 
@@ -9,7 +8,7 @@ const send = (portal, obligationIds, changes = {}) =>
   portal.admin.call('sendRequests', { body: { ...CHECKLIST, obligationIds, ...changes } });
 
 test('a request is mailed with its items and a link straight to it, and the work waits for the client', async () => {
-  const { portal, request, firstMail, stage, client, entity, obligation } = await openDesk();
+  const { portal, request, firstMail, stage, client, obligation } = await openDesk();
 
   expect(request).toMatchObject({
     status: 'open',
@@ -24,7 +23,8 @@ test('a request is mailed with its items and a link straight to it, and the work
     `- Bank statements\n- Business mileage\n- Did you buy a van?\n${portal.url}/requests/${request.id}\n`,
   );
   expect(await stage()).toBe('waiting_for_client');
-  expect(await countMissingItems(portal.deps.db, entity.firmId)).toEqual(new Map([[obligation.id, 3]]));
+  const { items: work } = await portal.admin.call('listWork', { query: {} });
+  expect(work).toMatchObject([{ id: obligation.id, missingCount: 3 }]);
   expect((await client.call('listMyRequests')).items).toEqual([{ ...request, chasing: null }]);
 });
 
