@@ -56,7 +56,15 @@ test('journey: a quick question, from a deadline through the inbox and back, par
   await link(staff, 'VAT on the van').click();
   await button(staff, 'Open Van invoice.pdf').click();
   await expect(text(staff, 'Page 1 of 1')).toBeVisible();
-  await button(staff, 'Close').click();
+  await button(staff, 'Copy to documents').click();
+  await expect(text(staff, 'The copy will not be private to this thread')).toBeVisible();
+  await staff.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await expect
+    .poll(
+      async () =>
+        (await portal.as(client.email).call('listDocuments', { params: { entityId: company.id } })).items,
+    )
+    .toMatchObject([{ title: 'Van invoice', obligationIds: [vat.id] }]);
   await staff.getByRole('tab', { name: 'Internal note' }).click();
   await field(staff, 'Note for staff only').fill('Check the margin scheme.');
   await staff.keyboard.press('Enter');
@@ -68,7 +76,8 @@ test('journey: a quick question, from a deadline through the inbox and back, par
   await lookEveryWay(staff, 'staff-thread');
 
   await expect(tab(page, 'Messages')).toHaveAccessibleDescription('1 unread');
-  await page.goto('/messages');
+  await expect(link(page, 'Read 1 new message')).toBeVisible();
+  await goTo(page, 'Messages');
   await lookEveryWay(page, 'messages');
   await link(page, 'VAT on the van').click();
   await expect(text(page, /^Yes, as the invoice shows VAT/)).toBeVisible();
@@ -76,10 +85,27 @@ test('journey: a quick question, from a deadline through the inbox and back, par
   await expect(page.getByText('margin scheme')).toHaveCount(0);
   await lookEveryWay(page, 'thread');
 
+  await button(page, /^Options for your message/)
+    .first()
+    .click();
+  await button(page, /^Remove for everyone/).click();
+  await expect(text(staff, 'Message removed')).toBeVisible();
+  await expect(text(staff, 'Here is the invoice.')).toHaveCount(0);
+
   await button(staff, 'People and links').click();
   await button(staff, 'Take out Jo Example').click();
   await expect(heading(page, 'This isn’t here')).toBeVisible();
   await expect(page.getByText('VAT on the van')).toHaveCount(0);
+
+  await link(staff, 'Open Alder Ltd').click();
+  await button(staff, 'New message').click();
+  await fill(staff, { Subject: 'Payslips', Message: 'Yours is ready.' });
+  await staff.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await expect(text(staff, 'Choose at least one client to write to.')).toBeVisible();
+  await staff.getByRole('checkbox', { name: 'Jo Example' }).click();
+  await staff.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await expect(heading(staff, 'Payslips')).toBeVisible();
+  await expect(tab(page, 'Messages')).toHaveAccessibleDescription('1 unread');
 });
 
 test('a long thread opens at its end, and holds its place while earlier and newer messages arrive', async ({

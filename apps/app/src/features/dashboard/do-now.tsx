@@ -65,6 +65,19 @@ function useApprovalsToGive(): Chore[] {
     }));
 }
 
+function useMessagesToRead(): Chore[] {
+  const withEntity = useWithEntity();
+  return (useList('listThreads', { query: {} }).data ?? [])
+    .filter(({ unreadCount }) => unreadCount > 0)
+    .map(({ id, entityId, subject, unreadCount }) => ({
+      id,
+      href: `/messages/${id}`,
+      icon: 'message',
+      title: subject,
+      subtitle: withEntity(entityId, `Read ${counted(unreadCount, 'new message')}`),
+    }));
+}
+
 function useOverdueFees(entityId: string): Chore[] {
   const overduePence = useAccount(entityId)?.owed.overduePence;
   if (!overduePence) return [];
@@ -89,6 +102,7 @@ export function DoNow(props: { entityId: string; today: CalendarDate | undefined
     ...useApprovalsToGive(),
     ...useRecordsToSend(props.today ?? londonDate(new Date())),
     ...useOverdueFees(props.entityId),
+    ...useMessagesToRead(),
   ];
   if (chores.length === 0) return null;
   const toggle = (

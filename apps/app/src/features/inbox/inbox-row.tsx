@@ -1,12 +1,12 @@
 import type { InboxItem } from '@portal/contract';
 import { briefMoment, type InboxKind, londonDate, mayDismissFromInbox } from '@portal/domain';
 import type { ReactNode } from 'react';
-import { IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { TARGET, type Tone, useColours, useWidth } from '@/ui/theme';
+import { type Tone, useColours, useWidth } from '@/ui/theme';
 
 interface Kind {
   act: string;
@@ -54,11 +54,11 @@ export function InboxRow({ item, onDone }: { item: InboxItem; onDone(): void }):
         )
       }
       action={
-        mayDismissFromInbox(kind) ? (
-          <IconButton label={`Mark “${title}” as done`} icon="check" onPress={onDone} />
-        ) : (
-          <Column style={{ width: TARGET }} />
-        )
+        <Column align="flex-end" style={{ minWidth: 64 }}>
+          {mayDismissFromInbox(kind) && (
+            <Button kind="plain" label="Done" fullLabel={`Done with “${title}”`} onPress={onDone} />
+          )}
+        </Column>
       }
     />
   );

@@ -1,5 +1,5 @@
 import type { NewThread, Thread, ThreadPost } from '@portal/contract';
-import { postPreview } from '@portal/domain';
+import { fileNameFor, postPreview } from '@portal/domain';
 import { useMemo } from 'react';
 import { randomUuid } from '@/platform/random';
 import type { Entry } from '@/state/outbox/entry';
@@ -70,7 +70,8 @@ export function useSendDraft(
     return { params: { threadId, postId: id }, entry: { id, entityId, recordId: threadId, standIn } };
   }
 
-  async function queueFile({ name, mime, bytes }: ReadyFile, isNote: boolean): Promise<void> {
+  async function queueFile({ name: picked, mime, bytes }: ReadyFile, isNote: boolean): Promise<void> {
+    const name = fileNameFor(picked, mime);
     const file = { mime, sizeBytes: bytes.length };
     const { params, entry } = entryFor({ text: '', file: { ...file, name }, isNote });
     const input = { params, query: { name, as: isNote ? 'note' : 'message' } };

@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   sidebarCount: { marginLeft: 'auto' },
-  tabCount: { position: 'absolute', top: -4, left: 28 },
+  tabCount: { position: 'absolute', top: -6, left: 32 },
   tabs: { borderTopWidth: 1 },
   // Sized by its label, so that five fit across a 320 px screen.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingTop: 8, paddingBottom: 4, gap: 2 },

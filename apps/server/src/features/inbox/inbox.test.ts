@@ -7,6 +7,7 @@ import { submitId } from '../id-checks/testing/rounds';
 import { of as ofLetter, signingDesk } from '../letters/testing/signing-desk';
 import { openOffice } from '../messages/testing/open-office';
 import { postAs, startThreadAs } from '../messages/testing/threads';
+import { openDesk } from '../requests/testing/desk';
 
 const inboxOf = async (api, query = {}) =>
   (await api.call('listInbox', { query: { view: 'everyone', ...query } })).items;
@@ -58,6 +59,19 @@ test('a thread is one item, which a reply clears, but not reading it or a note',
 
   await postAs(accountant.api, thread, 'Here is the answer');
   expect(await inboxOf(accountant.api)).toEqual([]);
+});
+
+test('a request’s uploads and answers are one item, until none is left to review', async () => {
+  const { admin, request, upload, answer, accept, sendBack } = await openDesk();
+  await upload();
+  await answer(2, { type: 'yes' });
+  await accept(0);
+  expect(await inboxOf(admin)).toMatchObject([
+    { kind: 'answer', subjectId: request.id, title: 'Records for your VAT return' },
+  ]);
+
+  await sendBack(2, 'Which van?');
+  expect(await inboxOf(admin)).toEqual([]);
 });
 
 test('dismissing what was seen leaves what has come since, and another firm cannot dismiss it', async () => {

@@ -51,6 +51,7 @@ async function titlesOf({ db, keys }: Reader, ids: string[]): Promise<Map<string
     .selectFrom('documents')
     .select(['id', 'title'])
     .where('id', 'in', ids)
+    .unionAll(db.selectFrom('requests').select(['id', 'title']).where('id', 'in', ids))
     .unionAll(db.selectFrom('letters').select(['id', 'title']).where('id', 'in', ids))
     .execute();
   const tasks = await db

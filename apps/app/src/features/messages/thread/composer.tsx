@@ -114,7 +114,7 @@ export function Composer({ thread, children }: { thread: Thread; children: React
               aria-disabled={!isReady}
               onPress={send}
               ground={isReady ? 'accent' : 'mutedWash'}
-              hoverGround="accent"
+              hoverGround={isReady ? 'accent' : 'mutedWash'}
               box={styles.send}
             >
               <Icon name={isNote ? 'lock' : 'send'} colour={isReady ? 'onAccent' : 'muted'} />
