@@ -15,7 +15,7 @@ export interface ClientFile {
 
 type Source = Pick<Dependencies, 'db' | 'keys' | 'files'>;
 
-/** What clients never saw is kept apart, so that a folder can be passed on without it. */
+/** What not every contact may see is kept apart, so that a folder can be passed on without it. */
 const FIRM_ONLY = 'Firm only/';
 
 const yearOf = (instant: string | Date): string => taxYearOf(londonDate(new Date(instant)));
@@ -66,7 +66,6 @@ async function* attachmentsOf({ db, keys, files }: Source, entityId: string): As
     .selectFrom('threadPosts')
     .innerJoin('threads', 'threads.id', 'threadPosts.threadId')
     .selectAll('threadPosts')
-    .select('isInternal')
     .where('entityId', '=', entityId)
     .where('checksum', 'is not', null)
     .orderBy('sequence')
@@ -77,7 +76,7 @@ async function* attachmentsOf({ db, keys, files }: Source, entityId: string): As
     if (!file || !storageKey) continue;
     yield {
       id,
-      path: `${post.isNote || post.isInternal ? FIRM_ONLY : ''}${yearOf(post.createdAt)}/Messages/${fileNameFor(file.name, file.mime)}`,
+      path: `${FIRM_ONLY}${yearOf(post.createdAt)}/Messages/${fileNameFor(file.name, file.mime)}`,
       open: () => files.open({ storageKey, recordId: id }, checksum),
     };
   }
