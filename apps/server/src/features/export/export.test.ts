@@ -8,6 +8,7 @@ import { openPortal } from '../../testing/vitest';
 import { practice } from '../backups/testing/backups';
 import { filesUnder } from '../documents/testing/filing';
 import { postAs, postFileAs, startThreadAs } from '../messages/testing/threads';
+import { addRequest } from '../requests/testing/asking';
 import { NOT_EXPORTED, SHEETS } from './sheets';
 
 const sheetIn = (folder: string, name: string) =>
@@ -55,6 +56,37 @@ test('an export has each client’s files by tax year, and sheets that lead to t
     .map((name) => readFileSync(join(folder, name), 'utf8'))
     .join();
   for (const secret of ['argon2', portal.deps.keys.masterKeyText]) expect(text).not.toContain(secret);
+});
+
+test('tax amounts and answers to requests come out readable', async () => {
+  const { portal, folder, client, entity } = await practice();
+  const { id: obligationId } = await portal.addObligation({
+    entityId: entity.id,
+    type: 'corporation_tax',
+    action: 'pay',
+  });
+  const params = { obligationId };
+  await portal.admin.call('setTaxAmount', {
+    params,
+    body: { amountPence: 123_405, reference: null, version: 0 },
+  });
+  await portal.as(client.email).call('sayTaxPaid', { params, body: { amountPence: 123_405 } });
+  const { items } = await addRequest(portal, obligationId);
+  await portal
+    .as(client.email)
+    .call('answerRequestItem', {
+      params: { itemId: items[1].id },
+      body: { type: 'text', text: '+410 miles' },
+    });
+  expect((await portal.runCli(['export', folder])).exitCode).toBe(0);
+
+  expect(sheetIn(folder, 'Tax payments')).toMatchObject([
+    { 'Obligation ID': obligationId, 'Amount (£)': '1234.05', 'Said paid on': '2027-01-15' },
+  ]);
+  expect(sheetIn(folder, 'Request items')).toContainEqual(
+    expect.objectContaining({ Label: 'Business mileage', Text: "'+410 miles" }),
+  );
+  expect(sheetIn(folder, 'Chasing history')).not.toEqual([]);
 });
 
 test('any name makes a safe path that overwrites nothing, and a cell that is no formula', async () => {

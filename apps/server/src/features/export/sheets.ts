@@ -1,4 +1,4 @@
-import type { InvoiceDetail } from '@portal/contract';
+import type { InvoiceDetail, TaxPayment } from '@portal/contract';
 import type { Row, Schema } from '../../db/schema';
 import type { AnyRow } from '../../db/snapshot';
 import { signerRecordId } from '../letters/rows';
@@ -44,6 +44,12 @@ function signerRow({ evidence, ...row }: AnyRow): AnyRow[] {
   ];
 }
 
+function taxPaymentRow({ details, ...row }: AnyRow): AnyRow[] {
+  const { amountPence = null, reference = null, saidPaid } = parsed<TaxPayment>(details);
+  const said = { saidPaidOn: saidPaid?.on ?? null, saidPaidPence: saidPaid?.amountPence ?? null };
+  return [{ ...row, amountPence, reference, ...said }];
+}
+
 /** Spreads the named fields of a JSON column into columns of their own. */
 function spreading(column: string, fields: string[]): Sheet['shape'] {
   return ({ [column]: json, ...row }) => {
@@ -64,6 +70,12 @@ export const SHEETS: Sheet[] = [
   { name: 'Client contacts', table: 'entityClients' },
   { name: 'Former client contacts', table: 'formerClients' },
   { name: 'Deadlines', table: 'obligations' },
+  {
+    name: 'Tax payments',
+    table: 'taxPayments',
+    recordIdOf: (row) => String(row.obligationId),
+    shape: taxPaymentRow,
+  },
   { name: 'Documents', table: 'documents', pathColumn: 'file' },
   { name: 'Documents attached to deadlines', table: 'attachments' },
   { name: 'Letters', table: 'letters' },
@@ -146,5 +158,8 @@ export const NOT_EXPORTED: Record<string, (keyof Schema)[]> = {
     'unfinishedErasures',
     'inboxItems',
     'registerChecks',
+    'imports',
+    'importBatches',
+    'importedRecords',
   ],
 };
