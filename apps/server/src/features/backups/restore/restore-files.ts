@@ -1,14 +1,23 @@
 import { Readable } from 'node:stream';
-import type { Storage } from '../../../ports/storage';
+import { buffer } from 'node:stream/consumers';
+import { type Storage, StorageUnavailableError } from '../../../ports/storage';
 import { readArchive } from '../archive';
 import { aFewAtOnce, readStored } from '../stored-files';
 import type { CheckedArchive } from './check-archive';
 
 export const ASIDE_PREFIX = 'before-restore-';
 
-async function put(storage: Storage, key: string, bytes: AsyncIterable<Buffer>): Promise<void> {
-  const staged = await storage.stage(key, bytes);
-  await staged.publish().finally(staged.discard);
+/** An S3 store fails a request now and then, and one of thousands should not end a restore. */
+const ATTEMPTS = 3;
+
+async function put(storage: Storage, key: string, bytes: Buffer, attempt = 1): Promise<void> {
+  try {
+    const staged = await storage.stage(key, Readable.from([bytes]));
+    await staged.publish().finally(staged.discard);
+  } catch (error) {
+    if (!(error instanceof StorageUnavailableError) || attempt === ATTEMPTS) throw error;
+    await put(storage, key, bytes, attempt + 1);
+  }
 }
 
 async function listInUse(storage: Storage): Promise<string[]> {
@@ -31,8 +40,8 @@ export async function putFiles(archive: CheckedArchive, storage: Storage, aside:
       if (head.type !== 'file') return false;
       const there = present.has(head.key) ? await readStored(storage, head.key) : null;
       if (there?.bytes.equals(body)) return false;
-      if (there) await put(storage, `${aside}/${head.key}`, Readable.from([there.bytes]));
-      await put(storage, head.key, Readable.from([body]));
+      if (there) await put(storage, `${aside}/${head.key}`, there.bytes);
+      await put(storage, head.key, body);
       return there !== null;
     }),
   );
@@ -47,7 +56,7 @@ export async function moveOthersAside(
   const others = (await listInUse(storage)).filter((key) => !archive.fileKeys.has(key));
   return countTrue(
     aFewAtOnce(others, async (key) => {
-      await put(storage, `${aside}/${key}`, storage.read(key));
+      await put(storage, `${aside}/${key}`, await buffer(storage.read(key)));
       await storage.remove(key);
       return true;
     }),

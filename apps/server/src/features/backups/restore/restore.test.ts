@@ -1,11 +1,14 @@
 import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { whileNoServerRuns } from '../../../cluster/alone';
-import { newMasterKey } from '../../../core/master-key';
+import { newMasterKey, readMasterKey } from '../../../core/master-key';
+import { StorageUnavailableError } from '../../../ports/storage';
 import { openPortal } from '../../../testing/vitest';
 import { contentsOf, place, practice, recordsOf } from '../testing/backups';
+import { checkArchive } from './check-archive';
+import { putFiles } from './restore-files';
 
 const refusal = (text: string | RegExp) => ({ exitCode: 1, stdout: '', stderr: expect.stringMatching(text) });
 
@@ -149,4 +152,15 @@ test('no server starts during a restore, or after one that was cut short, until 
   expect(await portal.runCli(['serve', '--port', '0'])).toMatchObject(refusal('has not finished'));
   expect((await portal.runCli(['restore', file])).exitCode).toBe(0);
   expect(existsSync(mark)).toBe(false);
+});
+
+test('in a store that is not swapped whole, a different file is kept aside, and a failed write is tried again', async () => {
+  const { portal, file, keyFile, document, pathOf } = await practice();
+  await portal.runCli(['backup', file]);
+  writeFileSync(pathOf(document), 'another');
+  const { storage } = portal.deps.files;
+  vi.spyOn(storage, 'stage').mockRejectedValueOnce(new StorageUnavailableError('Try again.'));
+  expect(await putFiles(await checkArchive(file, readMasterKey(keyFile)), storage, 'aside')).toBe(1);
+  expect(readFileSync(pathOf({ storageKey: `aside/${document.storageKey}` }), 'utf8')).toBe('another');
+  expect((await portal.runCli(['verify'])).exitCode).toBe(0);
 });
