@@ -1,1 +1,1 @@
-export { auditInstallation, type BackupStatus, backupStatus } from './runs';
+export { auditInstallation, backupStatus } from './runs';

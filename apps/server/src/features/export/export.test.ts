@@ -72,12 +72,10 @@ test('tax amounts and answers to requests come out readable', async () => {
   });
   await portal.as(client.email).call('sayTaxPaid', { params, body: { amountPence: 123_405 } });
   const { items } = await addRequest(portal, obligationId);
-  await portal
-    .as(client.email)
-    .call('answerRequestItem', {
-      params: { itemId: items[1].id },
-      body: { type: 'text', text: '+410 miles' },
-    });
+  await portal.as(client.email).call('answerRequestItem', {
+    params: { itemId: items[1].id },
+    body: { type: 'text', text: '+410 miles' },
+  });
   expect((await portal.runCli(['export', folder])).exitCode).toBe(0);
 
   expect(sheetIn(folder, 'Tax payments')).toMatchObject([
