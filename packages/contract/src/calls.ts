@@ -17,7 +17,7 @@ const iceServer = z.object({
   credential: z.string().optional(),
 });
 
-const callRelay = z
+export const callRelay = z
   .object({ iceServers: z.array(iceServer), iceTransportPolicy: z.enum(['all', 'relay']) })
   .describe('An RTCConfiguration, with time-limited TURN credentials');
 export type CallRelay = z.infer<typeof callRelay>;

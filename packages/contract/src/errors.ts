@@ -20,6 +20,7 @@ export const ERROR_STATUS = {
   slot_taken: 409,
   too_large: 413,
   unsupported_file: 415,
+  update_required: 426,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

@@ -1,4 +1,6 @@
 import {
+  API_LEVEL,
+  API_LEVEL_HEADER,
   type ErrorReply,
   errorReply,
   IDEMPOTENCY_HEADER,
@@ -11,6 +13,7 @@ import {
   routes,
 } from '@portal/contract';
 import { portalAddress } from '@/platform/portal-address';
+import { noteOutOfDate } from './out-of-date';
 import { putWithProgress, type Upload } from './upload-request';
 
 export type ApiError = ErrorReply | { code: 'unreachable'; message: string; fields?: undefined };
@@ -55,8 +58,10 @@ function readReply(route: Route, status: number, text: string): Result<unknown> 
   const reply = JSON.parse(text);
   if (status < 300 && route.output) return { data: reply };
   const error = errorReply.parse(reply);
-  // Without its database the portal is as good as away: kept data shows, and the outbox waits.
-  return { error: error.code === 'unavailable' ? { code: 'unreachable', message: error.message } : error };
+  if (error.code === 'update_required') noteOutOfDate();
+  // The portal is then as good as away: kept data shows, and the outbox waits.
+  const isAway = error.code === 'unavailable' || error.code === 'update_required';
+  return { error: isAway ? { code: 'unreachable', message: error.message } : error };
 }
 
 async function exchange(
@@ -95,6 +100,7 @@ export async function send<Name extends RouteName>(
   const route: Route = routes[name];
   const url = `${address}${requestPath(route, input)}`;
   const headers = {
+    [API_LEVEL_HEADER]: String(API_LEVEL),
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
   };

@@ -58,6 +58,7 @@ import shareScreen from 'lucide-react-native/icons/screen-share';
 import stopSharing from 'lucide-react-native/icons/screen-share-off';
 import search from 'lucide-react-native/icons/search';
 import send from 'lucide-react-native/icons/send';
+import server from 'lucide-react-native/icons/server';
 import settings from 'lucide-react-native/icons/settings';
 import shield from 'lucide-react-native/icons/shield-check';
 import sign from 'lucide-react-native/icons/signature';
@@ -138,6 +139,7 @@ export const GLYPHS = {
   rotate,
   search,
   send,
+  server,
   settings,
   shareScreen,
   shield,

@@ -1,9 +1,13 @@
 import { Command } from 'commander';
+import { SECOND_MS } from '../core/clock';
 import { openDependencies } from '../core/dependencies';
 import { CommandError } from '../core/errors';
 import { isLoopback, readSettings, type Settings } from '../core/settings';
 import type { CliContext } from './context';
 import { type ListeningOptions, untilStopped, withListeningOptions } from './listening';
+
+/** Within the 30 seconds that most supervisors allow before they kill. */
+const GRACE_MS = 25 * SECOND_MS;
 
 function requireHttpsBeyondLoopback({ host, publicUrl }: Settings): void {
   if (publicUrl?.startsWith('https:')) return;
@@ -22,7 +26,10 @@ async function serve(options: ListeningOptions, context: CliContext): Promise<vo
   try {
     const { startServer } = await import('../server');
     const { expoPusher } = await import('../ports/push-expo');
-    const server = await startServer(deps, { pusher: expoPusher(deps.settings.expoAccessToken) });
+    const server = await startServer(deps, {
+      pusher: expoPusher(deps.settings.expoAccessToken),
+      graceMs: GRACE_MS,
+    });
     stdout.write(`The portal is running at ${server.url}\n`);
     if (!deps.mailer) {
       stdout.write(

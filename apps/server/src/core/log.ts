@@ -4,16 +4,42 @@ export interface Output {
   write(text: string): unknown;
 }
 
-/** Never give it a request's URL, headers or body, which hold tickets and tokens. */
+/** Name records by id. Never give it a request's URL, headers or body, which hold tickets and tokens. */
 export interface Log {
   warn(message: string): void;
   error(doing: string, error: unknown): void;
 }
 
+/** What other programs repeat back in their errors: a password in an address, a mail's recipient, a key. */
+const PRIVATE: readonly [RegExp, string][] = [
+  [/\/\/[^\s/@]{1,300}@/g, '//[credentials] '],
+  [/[^\s<>"/@]{1,64}@[\p{L}\d.-]{1,253}/gu, '[address]'],
+  [/\b(?:[sr]k_(?:live|test)|whsec)_\S+/g, '[key]'],
+];
+
+function withoutPrivate(text: string): string {
+  return PRIVATE.reduce((rest, [pattern, standIn]) => rest.replace(pattern, standIn), text);
+}
+
+function describe(error: unknown): { problem: string; stack?: string[] } {
+  if (!(error instanceof Error)) return { problem: String(error) };
+  // A parser quotes the text that it could not read.
+  const problem = error instanceof SyntaxError ? error.name : `${error.name}: ${error.message}`;
+  return { problem, stack: error.stack?.match(/(?<=^ {4}at ).*/gm) ?? undefined };
+}
+
+/** Writes one line of JSON for each event. */
 export function createLog(output: Output, clock: Clock): Log {
-  const write = (text: string): void => void output.write(`${clock.now().toISOString()} ${text}\n`);
+  function write(level: keyof Log, message: string, stack?: string[]): void {
+    output.write(
+      `${JSON.stringify({ time: clock.now(), level, message: withoutPrivate(message), stack })}\n`,
+    );
+  }
   return {
-    warn: write,
-    error: (doing, error) => write(`${doing} failed: ${error instanceof Error ? error.stack : error}`),
+    warn: (message) => write('warn', message),
+    error(doing, error) {
+      const { problem, stack } = describe(error);
+      write('error', `${doing} failed: ${problem}`, stack);
+    },
   };
 }

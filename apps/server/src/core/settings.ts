@@ -23,6 +23,8 @@ export interface Settings {
   mail: { smtpUrl: string; from: string } | null;
   expoAccessToken: string | null;
   companiesHouseUrl: string;
+  /** The firm's own build of the phone app. */
+  phoneApp: { id: string; appleTeamId?: string; androidFingerprints?: string[] } | null;
   /** The firm's TURN server. With `isAlwaysUsed`, calls never connect directly. */
   turn: { urls: string[]; secret: string; isAlwaysUsed: boolean } | null;
   requestsPerMinute: number;
@@ -84,6 +86,21 @@ const variables = z
       (url) => url.startsWith('https:') || isLoopback(new URL(url).hostname),
       'must be an https address',
     ),
+    PORTAL_APP_ID: z.string().regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'must look like uk.co.yourfirm.portal'),
+    PORTAL_APPLE_TEAM_ID: z.string().regex(/^[A-Z\d]{10}$/, 'must look like AB12CD34EF'),
+    PORTAL_ANDROID_FINGERPRINTS: z
+      .string()
+      .transform((text) => text.toUpperCase().split(/[\s,]+/))
+      .pipe(
+        z.array(
+          z
+            .string()
+            .regex(
+              /^[A-F\d]{2}(:[A-F\d]{2}){31}$/,
+              'must be SHA-256 fingerprints, such as AB:12:…, with commas between',
+            ),
+        ),
+      ),
     PORTAL_TURN_URLS: z
       .string()
       .transform((text) => text.split(/[\s,]+/).filter(Boolean))
@@ -142,6 +159,17 @@ function backupsFrom(set: z.infer<typeof variables>, dataDir: string): Settings[
   throw new CommandError(`${name} needs PORTAL_BACKUP_DIR, the folder that backups are written to.`);
 }
 
+function phoneAppFrom(set: z.infer<typeof variables>): Settings['phoneApp'] {
+  const {
+    PORTAL_APP_ID: id,
+    PORTAL_APPLE_TEAM_ID: appleTeamId,
+    PORTAL_ANDROID_FINGERPRINTS: androidFingerprints,
+  } = set;
+  if (id) return { id, appleTeamId, androidFingerprints };
+  if (!appleTeamId && !androidFingerprints) return null;
+  throw new CommandError('The phone app’s links need PORTAL_APP_ID, the id that it was built with.');
+}
+
 export function readSettings(options: SettingsOptions, env: Env): Settings {
   const given = Object.entries(env)
     .map(([name, value = '']) => [name, value.trim()] as const)
@@ -170,6 +198,7 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     mail: smtpUrl && from ? { smtpUrl, from } : null,
     expoAccessToken: set.PORTAL_EXPO_ACCESS_TOKEN ?? null,
     companiesHouseUrl: set.PORTAL_COMPANIES_HOUSE_URL ?? 'https://api.company-information.service.gov.uk',
+    phoneApp: phoneAppFrom(set),
     turn: turnFrom(set),
     requestsPerMinute: set.PORTAL_RATE_LIMIT ?? 1200,
     trustedProxies: set.PORTAL_TRUST_PROXY ?? (set.PORTAL_URL?.startsWith('https:') ? ['loopback'] : []),

@@ -1,4 +1,6 @@
 import {
+  API_LEVEL,
+  API_LEVEL_HEADER,
   IDEMPOTENCY_HEADER,
   type Route,
   type RouteName,
@@ -88,6 +90,12 @@ export function registerApi(
       // HEAD would decrypt a file, and count as opening it.
       exposeHeadRoute: !route.gives,
       async onRequest(request) {
+        if (Number(request.headers[API_LEVEL_HEADER]) < API_LEVEL) {
+          throw new ApiError(
+            'update_required',
+            'Update the app to carry on. Nothing on this device is lost.',
+          );
+        }
         if (roles !== 'public') await admit(request, route, roles);
         else if (method !== 'GET') requireOwnOrigin(deps, request);
       },

@@ -8,6 +8,7 @@ import { CommandError, messageOf } from '../core/errors';
 import type { LiveHub } from '../core/live';
 import { listeningUrl, type Settings } from '../core/settings';
 import { registerApi } from './api';
+import { finishRequestsOnClose } from './draining';
 import { replyWithError } from './error-replies';
 import type { Feature } from './feature';
 import type { Handlers } from './handler';
@@ -22,6 +23,8 @@ export interface PageOptions {
   /** Adds pages beside the web app, under the same security headers. */
   extraRoutes?: (app: FastifyInstance) => void | Promise<void>;
   webDir?: string;
+  /** How long requests in hand may take to finish once the server is closing. */
+  graceMs?: number;
 }
 
 export async function buildApp(
@@ -32,7 +35,7 @@ export async function buildApp(
     live: LiveHub;
     features: readonly Feature<object>[];
   },
-  { extraRoutes, webDir = WEB_DIR }: PageOptions,
+  { extraRoutes, webDir = WEB_DIR, graceMs }: PageOptions,
 ): Promise<FastifyInstance> {
   const { trustedProxies } = deps.settings;
   const app = Fastify({
@@ -41,9 +44,12 @@ export async function buildApp(
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     // Browsers hold spare connections open, which would otherwise keep the server from stopping.
     forceCloseConnections: true,
+    // Its ten seconds would also cut short the wait for requests when closing.
+    pluginTimeout: 0,
     frameworkErrors: (error, _request, reply) => replyWithError(deps.log, error, reply),
   });
   app.setErrorHandler((error, _request, reply) => replyWithError(deps.log, error, reply));
+  if (graceMs) finishRequestsOnClose(app, graceMs);
   acceptOnlyJson(app);
   limitBodyTime(app);
   // A phone that has gone quiet would hold up a polite goodbye.

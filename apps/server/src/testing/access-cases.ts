@@ -189,6 +189,7 @@ async function invitationToken(portal: TestPortal): Promise<string> {
 
 export const PUBLIC_CASES: { [Name in PublicName]: PublicCase<Name> } = {
   getHealth: { input: nothing },
+  getReadiness: { input: nothing },
   getOpenApi: { input: nothing },
   getPortal: { input: nothing },
   startSetUp: {

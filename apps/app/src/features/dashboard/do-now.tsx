@@ -1,4 +1,14 @@
-import { type CalendarDate, formatDate, formatPence, londonDate } from '@portal/domain';
+import {
+  type CalendarDate,
+  DUE_SOON_DAYS,
+  daysBetween,
+  formatDate,
+  formatPence,
+  leftToPayPence,
+  londonDate,
+  payingAdvice,
+  taskName,
+} from '@portal/domain';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useList } from '@/state/requests';
@@ -14,6 +24,7 @@ import { countMissing, withUnsentWork } from '../requests/unsent-work';
 import { useMyRequests } from '../requests/use-requests';
 import { counted, requestHref } from '../requests/wording';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
+import { useMyTasks } from '../tax-payments/use-tax-payment';
 
 /** Any more would push the charts off a phone's first screen. */
 const SHOWN_AT_FIRST = 2;
@@ -94,13 +105,36 @@ function useOverdueFees(entityId: string): Chore[] {
   ];
 }
 
+function useTaxToPay(): Chore[] {
+  const { tasks = [], today } = useMyTasks().data ?? {};
+  const withEntity = useWithEntity();
+  return tasks.flatMap(({ payment, ...task }) => {
+    const leftPence = payment && leftToPayPence(payment);
+    if (!today || !payment || !leftPence || daysBetween(today, task.dueDate) > DUE_SOON_DAYS) return [];
+    return {
+      id: task.id,
+      href: `/obligations/${task.id}`,
+      icon: 'money',
+      title: `${taskName(task)}: ${formatPence(leftPence)}`,
+      subtitle: withEntity(task.entityId, payingAdvice(payment.days, today)),
+      isLate: task.status === 'overdue',
+    };
+  });
+}
+
 /** What only the client can move on. Records and approvals are those of all their entities. */
-export function DoNow(props: { entityId: string; today: CalendarDate | undefined }): ReactNode {
+export function DoNow(props: {
+  entityId: string;
+  today: CalendarDate | undefined;
+  isTaxListed?: boolean;
+}): ReactNode {
   const pathname = usePathname();
   const [isAllShown, setIsAllShown] = useState(false);
+  const tax = useTaxToPay();
   const chores = [
     ...useApprovalsToGive(),
     ...useRecordsToSend(props.today ?? londonDate(new Date())),
+    ...(props.isTaxListed ? [] : tax),
     ...useOverdueFees(props.entityId),
     ...useMessagesToRead(),
   ];

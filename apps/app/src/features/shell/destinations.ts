@@ -60,6 +60,7 @@ export const STAFF_DESTINATIONS: Destinations = {
     { route: 'checklists', href: '/staff/checklists', label: 'Checklists', icon: 'checklist' },
     { route: 'import', href: '/staff/import', label: 'Import', icon: 'upload', isAdminOnly: true },
     { route: 'firm', href: '/staff/firm', label: 'Firm', icon: 'bank', isAdminOnly: true },
+    { route: 'system', href: '/staff/system', label: 'System', icon: 'server', isAdminOnly: true },
     { route: 'audit-log', href: '/staff/audit-log', label: 'Audit log', icon: 'shield', isAdminOnly: true },
     { route: 'account', href: '/staff/account', label: 'Settings', icon: 'settings' },
   ],

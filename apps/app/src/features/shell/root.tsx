@@ -4,6 +4,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 import { onNetworkChange } from '@/platform/network';
 import { prepareToStartOffline } from '@/platform/offline-start';
+import { updateApp } from '@/platform/update-app';
+import { useIsOutOfDate } from '@/state/out-of-date';
 import { createStore, useSession } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -22,6 +24,7 @@ function ResumedApp(): ReactNode {
     return onNetworkChange(session.resume);
   }, [session]);
   useEffect(prepareToStartOffline, []);
+  if (useIsOutOfDate()) return <OutOfDate />;
   return <Stack screenOptions={{ headerShown: false, animation: 'none' }} />;
 }
 
@@ -45,6 +48,21 @@ function WholeScreen({ children }: { children: ReactNode }): ReactNode {
     <Column role="main" flex={1} justify="center" style={{ backgroundColor: useColours().page }}>
       {children}
     </Column>
+  );
+}
+
+function OutOfDate(): ReactNode {
+  const how = updateApp ? 'Reload it to carry on.' : 'Update it from your app store to carry on.';
+  return (
+    <WholeScreen>
+      <EmptyState
+        icon="download"
+        title="This app needs an update"
+        message={`${how} Anything that you have not sent yet is kept.`}
+      >
+        {updateApp && <Button kind="primary" label="Reload" onPress={updateApp} />}
+      </EmptyState>
+    </WholeScreen>
   );
 }
 

@@ -8,6 +8,7 @@ import { PushOffer } from '../notifications/push-offer';
 import { MoneyToReview } from '../payments/money-to-review';
 import { MailNotice } from '../people/mail-notice';
 import { RegisterNewsToConfirm } from '../register/register-news';
+import { SystemTrouble } from '../system/system-screen';
 
 /** Whatever waits for a member of staff. Each shows only while it has something to say. */
 export function StaffPrompts(): ReactNode {
@@ -15,6 +16,7 @@ export function StaffPrompts(): ReactNode {
     <>
       <MailNotice />
       <Prompts>
+        <SystemTrouble />
         <MoneyToReview />
         <IdQueueNotice />
         <RegisterNewsToConfirm />

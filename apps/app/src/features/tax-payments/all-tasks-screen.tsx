@@ -94,7 +94,7 @@ export function AllTasksScreen(): ReactNode {
   const entityId = useCurrentEntity().data?.id;
   return (
     <Screen title="Everything due" subtitle="For all your businesses and your own tax" maxWidth={820}>
-      {entityId && <DoNow entityId={entityId} today={tasks.data?.today} />}
+      {entityId && <DoNow entityId={entityId} today={tasks.data?.today} isTaxListed />}
       <Loaded from={tasks}>{(data) => <Tasks {...data} />}</Loaded>
     </Screen>
   );

@@ -48,7 +48,7 @@ async function issueBatch(deps: Dependencies, tx: Tx, afterId: string): Promise<
     } catch (error) {
       // A refusal comes before any write. The series waits with its reason on show, and holds up no other.
       if (!(error instanceof ApiError)) throw error;
-      deps.log.warn(`Repeating invoice ${row.id} was not issued: ${error.message}`);
+      deps.log.warn(`Repeating invoice ${row.id} was not issued (${error.code}). Its page says why.`);
     }
   }
   return rows.at(-1)?.id;

@@ -1,4 +1,10 @@
 import type { operationRoutes } from '@portal/contract';
-import type { CasesFor } from '../../../testing/access-world';
+import { type CasesFor, nothing } from '../../../testing/access-world';
 
-export const operationCases: CasesFor<typeof operationRoutes> = {};
+const forAdmins = { rightful: ['admin', 'otherAdmin'], input: nothing } as const;
+
+export const operationCases: CasesFor<typeof operationRoutes> = {
+  getSystemStatus: forAdmins,
+  sendTestMail: forAdmins,
+  createRelayPass: forAdmins,
+};

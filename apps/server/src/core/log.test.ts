@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { testClock } from '../testing/clock';
+import { createLog } from './log';
+
+function linesOf(write) {
+  const lines = [];
+  write(createLog({ write: (text) => lines.push(text) }, testClock(new Date('2027-01-15T10:00:00Z'))));
+  return lines;
+}
+
+test('each event is one line of JSON, whatever its message holds', () => {
+  const [line, ...others] = linesOf((log) => log.error('Sending', new Error('first\n{"level":"info"}')));
+  expect([line.trimEnd().includes('\n'), others]).toEqual([false, []]);
+  expect(JSON.parse(line)).toMatchObject({
+    time: '2027-01-15T10:00:00.000Z',
+    level: 'error',
+    message: 'Sending failed: Error: first\n{"level":"info"}',
+    stack: expect.arrayContaining([expect.stringContaining('log.test.ts')]),
+  });
+});
+
+test.each([
+  ['550 5.1.1 <jo.o’neil+tax@example.test>: no such user', 'neil'],
+  ['could not reach postgres://portal:hunter2@localhost/portal', 'hunter2'],
+  ['Invalid API Key provided: sk_live_madeUp', 'madeUp'],
+])('what another program repeats back is left out of “%s”', (message, secret) => {
+  const lines = linesOf((log) => [log.warn(message), log.error('Asking', new Error(message))]);
+  expect(lines).toHaveLength(2);
+  expect(lines.join()).not.toContain(secret);
+});
+
+test('text that could not be parsed is not quoted', async () => {
+  const error = await new Response('Jo Example').json().catch((thrown) => thrown);
+  expect(error.message).toContain('Jo Example');
+  expect(linesOf((log) => log.error('Reading', error)).join()).not.toContain('Jo Example');
+});
