@@ -4,7 +4,7 @@ import { CommandError } from '../core/errors';
 import type { CliContext } from './context';
 import { type DataOptions, dataCommand, withPractice } from './practice';
 
-const PROGRESS_EVERY_CLIENTS = 500;
+const PROGRESS_EVERY_CLIENTS = 100;
 
 export function exportCommand(context: CliContext): Command {
   function showProgress(done: number, count: number): void {

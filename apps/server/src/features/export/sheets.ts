@@ -78,7 +78,7 @@ export const SHEETS: Sheet[] = [
   },
   { name: 'Documents', table: 'documents', pathColumn: 'file' },
   { name: 'Documents attached to deadlines', table: 'attachments' },
-  { name: 'Letters', table: 'letters' },
+  { name: 'Letters', table: 'letters', shape: (row) => [{ ...row, letterVersion: row.version ?? null }] },
   {
     name: 'Signatures',
     table: 'letterSigners',
