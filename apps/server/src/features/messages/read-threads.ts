@@ -21,8 +21,8 @@ function lastSequenceFor({ role }: Person): 'threads.lastSequence' | 'threads.la
   return isStaff(role) ? 'threads.lastSequence' : 'threads.lastSharedSequence';
 }
 
-function summaries(db: Database, person: Person) {
-  return threadsFor(db, person)
+function summaries(db: Database, person: Person, threadId?: string) {
+  return threadsFor(db, person, threadId)
     .innerJoin('entities', 'entities.id', 'threads.entityId')
     .innerJoin('threadPosts', 'threadPosts.sequence', lastSequenceFor(person))
     .innerJoin('users', 'users.id', 'threadPosts.authorId')
@@ -69,7 +69,7 @@ async function toThreads({ db, keys }: Reader, person: Person, rows: Summary[]):
 }
 
 export async function getThread(reader: Reader, person: Person, threadId: string): Promise<Thread> {
-  const rows = await summaries(reader.db, person).where('threads.id', '=', threadId).execute();
+  const rows = await summaries(reader.db, person, threadId).execute();
   const [thread] = await toThreads(reader, person, rows);
   if (!thread) throw notFound();
   return thread;
@@ -83,8 +83,12 @@ export async function listThreads(reader: Reader, person: Person, filters: Filte
   let query = summaries(db, person);
   if (entityId) query = query.where('threads.entityId', '=', entityId);
   if (obligationId) query = query.where('obligationId', '=', obligationId);
-  if (only)
-    query = query.where('threads.id', 'in', only === 'mine' ? mine : mine.where('unreadCount', '>', 0));
+  if (only === 'unread') query = query.where('threads.id', 'in', mine.where('unreadCount', '>', 0));
+  // Staff are in thousands, so this walks the latest threads and stops when the page is full.
+  if (only === 'mine')
+    query = query.where((eb) =>
+      eb.exists(mine.where('threadId', '=', eb.ref('threads.id').$castTo<string>())),
+    );
   if (cursor) query = query.where(order, '<', await sequenceAt(db, person, cursor));
   const rows = await query
     .orderBy(order, 'desc')

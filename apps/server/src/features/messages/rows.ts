@@ -17,16 +17,22 @@ export function threadIdsOf(db: Database, userId: string) {
   return db.selectFrom('threadMembers').select('threadId').where('userId', '=', userId);
 }
 
-/** The access rule. A client's membership is deleted with their link to the entity, so it proves both. */
-export function threadsFor(db: Database, { userId, firmId, role }: Person) {
-  const threads = db.selectFrom('threads');
-  return isStaff(role)
-    ? threads.where('threads.firmId', '=', firmId)
-    : threads.where('threads.id', 'in', threadIdsOf(db, userId)).where('threads.isInternal', '=', 0);
+/**
+ * The access rule, for every thread or for one. A client's membership is deleted with their link to the
+ * entity, so it proves both.
+ */
+export function threadsFor(db: Database, { userId, firmId, role }: Person, threadId?: string) {
+  const all = db.selectFrom('threads');
+  const threads = threadId ? all.where('threads.id', '=', threadId) : all;
+  if (isStaff(role)) return threads.where('threads.firmId', '=', firmId);
+  const joined = threadIdsOf(db, userId);
+  return threads
+    .where('threads.id', 'in', threadId ? joined.where('threadId', '=', threadId) : joined)
+    .where('threads.isInternal', '=', 0);
 }
 
 export function requireThread(db: Database, person: Person, threadId: string): Promise<ThreadRow> {
-  return threadsFor(db, person).selectAll().where('id', '=', threadId).executeTakeFirstOrThrow(notFound);
+  return threadsFor(db, person, threadId).selectAll().executeTakeFirstOrThrow(notFound);
 }
 
 /** For a client there are no notes. The caller checks access to the thread. */
@@ -54,10 +60,7 @@ export async function sequenceAt(db: Database, person: Person, cursor: string): 
     .select(['threadId', 'sequence'])
     .where('id', '=', cursor)
     .executeTakeFirstOrThrow(invalidCursor);
-  await threadsFor(db, person)
-    .select('id')
-    .where('id', '=', post.threadId)
-    .executeTakeFirstOrThrow(invalidCursor);
+  await threadsFor(db, person, post.threadId).select('id').executeTakeFirstOrThrow(invalidCursor);
   return post.sequence;
 }
 

@@ -122,6 +122,9 @@ test('a client’s message reaches whoever is their accountant now, or else the 
   await postAs(director.api, thread, 'Anyone there?');
   expect(await unreadOf({ api: portal.as(successor.email) })).toBe(1);
   expect(await unreadOf({ api: admin })).toBe(0);
+  const mine = async (api) => (await api.call('listThreads', { query: { only: 'mine' } })).items;
+  expect(await mine(portal.as(successor.email))).toMatchObject([{ id: thread.threadId }]);
+  expect(await mine(admin)).toEqual([]);
 
   await startThreadAs(director.api, { entityId: director.personalEntityId });
   expect(await unreadOf({ api: admin })).toBe(1);
