@@ -1,5 +1,11 @@
 import { type Entity, newEntity, type RegisterCompany } from '@portal/contract';
-import { BUSINESS_KINDS, ENTITY_KIND_NAMES, filesAtCompaniesHouse, londonDate, yearEndAfter } from '@portal/domain';
+import {
+  BUSINESS_KINDS,
+  ENTITY_KIND_NAMES,
+  filesAtCompaniesHouse,
+  londonDate,
+  yearEndAfter,
+} from '@portal/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
