@@ -16,7 +16,7 @@ test('staff find a client, add a deadline with the date picker and mark it done'
   await tap('Clients', 'link');
   await screen.findByText('Alder Ltd');
   await type('Search clients', 'birch');
-  await waitFor(() => expect(screen.queryByText('Alder Ltd')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Alder Ltd').length).toBe(0));
   await tap('Birch Ltd', 'link');
 
   await tap('Add a deadline');

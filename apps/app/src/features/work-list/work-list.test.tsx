@@ -1,5 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { portal, signIn, tap } from '@/testing/phone';
+
+const rowSays = (words) =>
+  waitFor(() =>
+    expect(screen.getByRole('link', { name: 'Jo Example' })).toHaveTextContent(words, { exact: false }),
+  );
 
 test('staff land on the work list, narrow it to 31 January, and set a stage in bulk and on one deadline', async () => {
   const alder = await portal.run('addEntity', { name: 'Alder Ltd' });
@@ -12,15 +17,16 @@ test('staff land on the work list, narrow it to 31 January, and set a stage in b
 
   await tap('Who is still outstanding for 31 January?');
   await screen.findByText('1 deadline');
-  await waitFor(() => expect(screen.queryByText('Alder Ltd')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Alder Ltd').length).toBe(0));
   await tap(/^Select Jo Example/, 'checkbox');
   await tap('Set stage');
-  await tap(/^Waiting for client$/, 'radio');
+  fireEvent.press(within(await screen.findByLabelText('New stage')).getByText('Waiting for client'));
   await tap('Change 1 deadline');
 
-  await tap(/Jo Example.*Waiting for client/, 'link');
+  await rowSays('Waiting for client');
+  await tap('Jo Example', 'link');
   await tap(/^In progress$/, 'radio');
   await screen.findByRole('radio', { name: /^In progress$/, checked: true });
   await tap('Work list');
-  expect(await screen.findByRole('link', { name: /Jo Example.*In progress/ })).toBeOnTheScreen();
+  await rowSays('In progress');
 });
