@@ -31,7 +31,11 @@ function Amount({ payment, isForStaff, obligation }: Shown): ReactNode {
     : 'Your accountant has not given the amount yet.';
   return (
     <Column>
-      {obligation.type !== 'other' && <Text size="small" colour="muted">{obligation.periodLabel}</Text>}
+      {obligation.type !== 'other' && (
+        <Text size="small" colour="muted">
+          {obligation.periodLabel}
+        </Text>
+      )}
       {shownPence === null && <Text colour="muted">{notYet}</Text>}
       {shownPence === 0 && (
         <Text size="title" strong>

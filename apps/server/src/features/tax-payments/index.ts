@@ -1,2 +1,1 @@
 export { sayTaxPaid, setTaxAmount } from './change-payment';
-export { findTaxDetails } from './details';
