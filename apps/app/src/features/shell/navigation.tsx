@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRead } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
@@ -32,30 +32,32 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
           {firmName}
         </Text>
       </Row>
-      {links.map((destination) => {
-        const { route, href, label, icon } = destination;
-        const { link, count } = waitingAt(destination);
-        const isCurrent = route === currentRoute;
-        const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
-        return (
-          <Touchable
-            key={route}
-            {...link}
-            href={href}
-            aria-current={isCurrent ? 'page' : undefined}
-            ground={isCurrent ? 'brandRaised' : undefined}
-            hoverGround="brandRaised"
-            box={styles.sidebarLink}
-          >
-            <Icon name={icon} colour={colour} />
-            <Text size="small" strong colour={colour}>
-              {label}
-            </Text>
-            <Count {...count} isOnBrand style={styles.sidebarCount} />
-          </Touchable>
-        );
-      })}
-      <Column flex={1} justify="flex-end" padding={12}>
+      <ScrollView contentContainerStyle={styles.sidebarLinks}>
+        {links.map((destination) => {
+          const { route, href, label, icon } = destination;
+          const { link, count } = waitingAt(destination);
+          const isCurrent = route === currentRoute;
+          const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
+          return (
+            <Touchable
+              key={route}
+              {...link}
+              href={href}
+              aria-current={isCurrent ? 'page' : undefined}
+              ground={isCurrent ? 'brandRaised' : undefined}
+              hoverGround="brandRaised"
+              box={styles.sidebarLink}
+            >
+              <Icon name={icon} colour={colour} />
+              <Text size="small" strong colour={colour}>
+                {label}
+              </Text>
+              <Count {...count} isOnBrand style={styles.sidebarCount} />
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      <Column padding={12}>
         <Text size="small" strong colour="onBrand" numberOfLines={1}>
           {me?.name}
         </Text>
@@ -119,6 +121,7 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
 const styles = StyleSheet.create({
   sidebar: { width: 232, padding: 12 },
   firm: { minHeight: 44, paddingHorizontal: 8, marginBottom: 20 },
+  sidebarLinks: { gap: 4 },
   sidebarLink: {
     flexDirection: 'row',
     alignItems: 'center',
