@@ -25,10 +25,10 @@ function Item(props: { request: RecordsRequest; item: ShownItem; isNext: boolean
   const { request, item } = props;
   const [file, setFile] = useState<ItemFile>();
   // The sheets outlive the buttons, so that a scan under way survives a change made elsewhere.
-  const { buttons, sheets } = useClientActions(props);
+  const { shown, buttons, sheets } = useClientActions(props);
   return (
     <>
-      <ItemCard item={item} onOpenFile={setFile}>
+      <ItemCard item={shown} onOpenFile={setFile}>
         {item.state !== 'accepted' && !isClosedRequest(request) && buttons}
       </ItemCard>
       {sheets}

@@ -1,4 +1,4 @@
-import type { RecordsRequest } from '@portal/contract';
+import type { RecordsRequest, RequestAnswer } from '@portal/contract';
 import { isItemMissing, type RequestAnswerType } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '@/state/use-action';
@@ -18,14 +18,20 @@ interface ClientActionsProps {
 
 /** The ways in which a client can deal with an item that is not yet accepted. */
 export function useClientActions({ request, item, isNext }: ClientActionsProps): {
+  /** With a tapped answer on it at once, ahead of the server's reply. */
+  shown: ShownItem;
   buttons: ReactNode;
   sheets: ReactNode;
 } {
   const { answer, takeBack } = useAnswering(request, item);
   const add = useAddDocuments();
-  const { run, isBusy } = useAction();
+  const { run } = useAction();
   const [sheet, setSheet] = useState<{ type?: RequestAnswerType }>();
-  const [tapped, setTapped] = useState<RequestAnswerType>();
+  const [tapped, setTapped] = useState<{ body: RequestAnswer; version: number }>();
+  const shown: ShownItem =
+    tapped?.version === item.version && !item.isQueued
+      ? { ...item, state: 'sent', answer: tapped.body, isQueued: true }
+      : item;
   const target = targetForItem(request, item);
   const main = isNext ? 'primary' : 'secondary';
 
@@ -36,15 +42,20 @@ export function useClientActions({ request, item, isNext }: ClientActionsProps):
   const scan = (): void => add.scan(target, item.label);
   const pick = (): void => add.pick(target);
 
-  function answerAtOnce(type: RequestAnswerType): { isBusy: boolean; onPress(): void } {
-    return {
-      isBusy: isBusy && tapped === type,
-      onPress(): void {
-        setTapped(type);
-        run(() => answer({ type, text: '' }));
-      },
-    };
+  async function sendTapped(type: RequestAnswerType): Promise<void> {
+    const body = { type, text: '' };
+    setTapped({ body, version: item.version });
+    let reply: unknown = null;
+    try {
+      reply = await answer(body);
+    } finally {
+      // Once sent, it shows until the list catches up. Queued or refused, the outbox or the toast tells of it.
+      if (!reply) setTapped(undefined);
+    }
   }
+  const answerAtOnce = (type: RequestAnswerType): { onPress(): void } => ({
+    onPress: () => run(() => sendTapped(type)),
+  });
 
   function mainButtons(): ReactNode[] {
     if (item.kind === 'answer')
@@ -85,23 +96,24 @@ export function useClientActions({ request, item, isNext }: ClientActionsProps):
 
   const done = (
     <Row wrap gap={0} style={{ marginLeft: -12, marginVertical: -8 }}>
-      {item.kind === 'document' && item.answer?.type !== 'not_applicable' && (
+      {item.kind === 'document' && shown.answer?.type !== 'not_applicable' && (
         <>
           <Button kind="plain" icon="camera" {...named('Scan more')} onPress={scan} />
           <Button kind="plain" icon="upload" {...named('Upload more')} onPress={pick} />
         </>
       )}
-      {item.answer && (
+      {shown.answer && (
         <>
           <Button kind="plain" icon="edit" {...named('Change')} onPress={() => setSheet({})} />
-          <Button kind="plain" icon="undo" {...named('Undo')} isBusy={isBusy} onPress={() => run(takeBack)} />
+          <Button kind="plain" icon="undo" {...named('Undo')} onPress={() => run(takeBack)} />
         </>
       )}
     </Row>
   );
 
   return {
-    buttons: isItemMissing(item.state) ? toDo : done,
+    shown,
+    buttons: isItemMissing(shown.state) ? toDo : done,
     sheets: (
       <>
         {add.sheet}
