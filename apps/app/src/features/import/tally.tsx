@@ -7,8 +7,8 @@ export function Tally({ counts }: { counts: ImportCounts }): ReactNode {
   const figures = {
     'New clients': counts.added,
     'New people': counts.people,
-    Updated: counts.updated,
-    Unchanged: counts.unchanged,
+    ...(counts.updated > 0 && { Updated: counts.updated }),
+    ...(counts.unchanged > 0 && { Unchanged: counts.unchanged }),
     'Left out': counts.failed,
   };
   return (

@@ -4,7 +4,6 @@ export { anonymisePerson, markDeactivated, markDeleted, markReactivated } from '
 export {
   addUninvited,
   createUser,
-  type ImportedPerson,
   removeUninvited,
   saveDetails,
   updateUser,
