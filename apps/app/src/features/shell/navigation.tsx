@@ -32,7 +32,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
           {firmName}
         </Text>
       </Row>
-      <ScrollView contentContainerStyle={styles.sidebarLinks}>
+      <ScrollView>
         {links.map((destination) => {
           const { route, href, label, icon } = destination;
           const { link, count } = waitingAt(destination);
@@ -57,7 +57,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
           );
         })}
       </ScrollView>
-      <Column padding={12}>
+      <Column padding={12} style={{ flexShrink: 0 }}>
         <Text size="small" strong colour="onBrand" numberOfLines={1}>
           {me?.name}
         </Text>
@@ -120,8 +120,7 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
 
 const styles = StyleSheet.create({
   sidebar: { width: 232, padding: 12 },
-  firm: { minHeight: 44, paddingHorizontal: 8, marginBottom: 20 },
-  sidebarLinks: { gap: 4 },
+  firm: { minHeight: 44, paddingHorizontal: 8, marginBottom: 8, flexShrink: 0 },
   sidebarLink: {
     flexDirection: 'row',
     alignItems: 'center',

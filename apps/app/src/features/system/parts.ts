@@ -2,7 +2,7 @@ import type { Gateway, SystemStatus } from '@portal/contract';
 import { formatDate, formatSize, LONDON, wallClock } from '@portal/domain';
 
 export interface Part {
-  standing: 'working' | 'unset' | 'trouble';
+  standing: 'working' | 'untested' | 'unset' | 'trouble';
   /** What to do, when there is something. */
   advice?: string;
   facts: Record<string, string | null | undefined | false>;
@@ -97,7 +97,7 @@ export function gatewayPart({ stripe, isLocal }: Gateway): Part {
 }
 
 export function relayPart({ relayUrls }: SystemStatus): Part {
-  if (relayUrls.length > 0) return { standing: 'working', facts: { Address: relayUrls.join('\n') } };
+  if (relayUrls.length > 0) return { standing: 'untested', facts: { Address: relayUrls.join('\n') } };
   const advice =
     'Without a TURN server, most calls between two networks fail. Set PORTAL_TURN_URLS on the server.';
   return { standing: 'unset', advice, facts: {} };

@@ -17,6 +17,7 @@ import { canUseRelay } from './try-relay';
 
 const STANDINGS: Record<Part['standing'], ComponentProps<typeof Badge>> = {
   working: { label: 'No known fault', tone: 'good', icon: 'done' },
+  untested: { label: 'Set up', tone: 'muted', icon: 'info' },
   unset: { label: 'Not set up', tone: 'warning', icon: 'info' },
   trouble: { label: 'Needs attention', tone: 'bad', icon: 'alert' },
 };
