@@ -22,6 +22,16 @@ test.each([
   expect(usualPaymentReference(task, REFERENCES)).toBe(reference);
 });
 
+test.each([
+  ['personal', '2234567890K'],
+  ['sole_trader', '2234567890K'],
+  ['limited_company', null],
+  ['partnership', null],
+])('self assessment under a %s entity has the reference %s', (kind, reference) => {
+  const task = { ...PAYE, rule: null, type: 'self_assessment' };
+  expect(usualPaymentReference(task, { ...REFERENCES, kind })).toBe(reference);
+});
+
 test('the advice follows the ways of paying that are still in time', () => {
   const days = payingDays(PAYE, new Set());
   expect(

@@ -2,6 +2,7 @@ import { type CalendarDate, formatDate } from './dates';
 import { payeReferenceSuffix } from './deadlines/schedules/payroll';
 import { ruleOf } from './deadlines/service-rules';
 import { type BankHolidays, directDebitDay, lastSafeDay, lastWorkingDayBy } from './deadlines/working-days';
+import type { EntityKind } from './entities';
 import type { Tidied } from './identifiers';
 import { type Pence, pence } from './money';
 import type { Task } from './tasks';
@@ -9,6 +10,7 @@ import type { Task } from './tasks';
 type Payable = Omit<Task, 'periodLabel'> & { periodEnd: CalendarDate | null };
 
 export interface TaxReferences {
+  kind: EntityKind;
   utr: string | null;
   vatNumber: string | null;
   accountsOfficeReference: string | null;
@@ -16,8 +18,10 @@ export interface TaxReferences {
 
 /** Null where the entity lacks the reference that it is made from, and where only HMRC knows it. */
 export function usualPaymentReference(task: Payable, references: TaxReferences): string | null {
-  const { utr, vatNumber, accountsOfficeReference: office } = references;
-  if (task.type === 'self_assessment') return utr && `${utr}K`;
+  const { kind, utr, vatNumber, accountsOfficeReference: office } = references;
+  // A director's or partner's tax may be listed under the business, whose UTR is not theirs.
+  const isPerson = kind === 'personal' || kind === 'sole_trader';
+  if (task.type === 'self_assessment') return isPerson && utr ? `${utr}K` : null;
   if (task.type === 'vat') return vatNumber?.slice(0, 9) ?? null;
   const rule = ruleOf(task);
   if (!office || (rule !== 'paye_payment' && rule !== 'cis_payment')) return null;

@@ -78,3 +78,10 @@ test('a late payment costs a share of the amount, where that is known', () => {
   expect(penaltyAtStakePence(of('vat_payment'), TODAY, { amountPence: 1_000_000 })).toBe(30_000);
   expect(penaltyAtStakePence(of('vat_payment'), TODAY)).toBe(0);
 });
+
+test('an instalment whose month ends at a weekend is not said to be in time on that day', () => {
+  expect(of('vat_instalment').dueDate).toBe('2027-01-31');
+  expect(whyThisDate(of('vat_instalment'), false, 'client')).toBe(
+    'An instalment must reach HMRC by the last working day of its month.',
+  );
+});

@@ -101,7 +101,8 @@ export function whyThisDate(deadline: ExplainedDeadline, isPublic: boolean, read
   if (dateSource === 'register') return 'This is the date that Companies House gives on its register.';
   const reason = REASONS[rule]({ end: periodEnd, dueDate, isPublic, isByRule: dateSource === 'rule' });
   if (dateSource === 'staff') return `${byStaff} The usual rule: ${reason}`;
-  return weekdayOf(dueDate) > 5 ? `${reason} The deadline does not move for falling on a weekend.` : reason;
+  const staysOnWeekend = weekdayOf(dueDate) > 5 && rule !== 'vat_instalment';
+  return staysOnWeekend ? `${reason} The deadline does not move for falling on a weekend.` : reason;
 }
 
 /** Who answers for a filing in law, whoever sends it. */

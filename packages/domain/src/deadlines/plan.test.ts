@@ -250,6 +250,20 @@ test('a date from staff neither moves nor hides the new period’s', () => {
   expect(vat.dates('vat_payment')).toEqual(['2027-03-07']);
 });
 
+test('a month’s amount is never shown as the quarter’s that ends on the same day', () => {
+  const acme = client({ services: ['payroll', 'vat'], vatPeriod: 'monthly' });
+  for (const rule of ['paye_payment', 'vat_payment'])
+    Object.assign(acme.open(rule)[0], { hasAmount: true, isTouched: true });
+
+  const steps = acme.edit({ payeFrequency: 'quarterly', vatPeriod: 'stagger_1' });
+  expect(steps.filter(({ change }) => change === 'keep')).toHaveLength(2);
+  expect(acme.periods('paye_payment')).toEqual(['Month to 5 Jan 2027: 2027-01-22']);
+  expect(acme.periods('vat_payment')).toEqual(['Month to 31 Dec 2026: 2027-02-07']);
+  expect(acme.periods('vat_return')).toEqual(['Quarter to 31 Dec 2026: 2027-02-07']);
+  acme.goTo('2027-01-23');
+  expect(acme.periods('paye_payment').at(-1)).toBe('Quarter to 5 Apr 2027: 2027-04-22');
+});
+
 test('recording a re-enrolment keeps its re-declaration, and dates the next from it', () => {
   const employer = client({ services: ['pension'], pensionDutiesOn: '2023-12-01' });
   employer.edit({ lastReenrolmentOn: '2027-01-01' });

@@ -148,8 +148,11 @@ function stepsForOwnRow(
   if (row.state !== 'open' || row.dueDate < today) return [];
   if (!isShown && !row.isTouched && scheduled.dueDate >= today) return [{ change: 'withdraw', row }];
   const deadline = deadlineFor(rule, scheduled, row);
-  const isInPlace = deadline.dueDate === row.dueDate && deadline.periodLabel === row.periodLabel;
-  return isInPlace ? [] : [{ change: 'move', row, deadline }];
+  // A month and a quarter can end on one day, and an amount is true only of the one that it was given for.
+  const periodLabel = row.hasAmount ? row.periodLabel : deadline.periodLabel;
+  if (deadline.dueDate !== row.dueDate || periodLabel !== row.periodLabel)
+    return [{ change: 'move', row, deadline: { ...deadline, periodLabel } }];
+  return periodLabel === deadline.periodLabel ? [] : [{ change: 'keep', row }];
 }
 
 /** The changes that bring one series up to date, and the day on which time alone will next change it. */
