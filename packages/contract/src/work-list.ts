@@ -28,7 +28,7 @@ const workItem = obligation
     stage: z.enum(WORK_STAGES),
     isApproved: z.boolean().describe('Every report that was sent for approval has been approved'),
     missingCount: count.describe('Requested items that the client has yet to send'),
-    penaltyPence: count.describe('The fixed penalty at stake. 0 where none is known'),
+    penaltyPence: count.describe('The penalty at stake. 0 where none is known'),
   });
 export type WorkItem = z.infer<typeof workItem>;
 
@@ -100,7 +100,7 @@ export const workListRoutes = {
     roles: STAFF,
     query: workFilters.extend(pageQuery),
     output: page(workItem),
-    shows: ['obligations', 'entities', 'people', 'requests', 'letters'],
+    shows: ['obligations', 'entities', 'people', 'requests', 'letters', 'taxPayments'],
   },
   summariseWork: {
     method: 'GET',

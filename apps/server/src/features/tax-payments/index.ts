@@ -1,1 +1,2 @@
 export { sayTaxPaid, setTaxAmount } from './change-payment';
+export { openTaxDetails } from './details';

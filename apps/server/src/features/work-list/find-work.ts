@@ -42,14 +42,14 @@ export function workFinder(deps: Dependencies): FindWork {
   const filedByFirmAndDay = new LRUCache<string, KeptWork>({ ttl: FILED_KEPT_MS, ttlAutopurge: true });
 
   function readOpen(firmId: string): Promise<readonly WorkRow[]> {
-    const kept = openByFirm.get(firmId) ?? new KeptWork(deps.db, firmId);
+    const kept = openByFirm.get(firmId) ?? new KeptWork(deps, firmId);
     openByFirm.set(firmId, kept);
     return kept.read();
   }
 
   function readFiled(firmId: string, today: CalendarDate): Promise<readonly WorkRow[]> {
     const key = `${firmId} ${today}`;
-    const kept = filedByFirmAndDay.get(key) ?? new KeptWork(deps.db, firmId, addMonths(today, -12));
+    const kept = filedByFirmAndDay.get(key) ?? new KeptWork(deps, firmId, addMonths(today, -12));
     filedByFirmAndDay.set(key, kept);
     return kept.read();
   }

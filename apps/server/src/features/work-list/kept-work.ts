@@ -1,8 +1,10 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
-import type { CalendarDate } from '@portal/domain';
+import { type CalendarDate, leftToPayPence, type Pence } from '@portal/domain';
 import { sql } from 'kysely';
+import type { Dependencies } from '../../core/dependencies';
 import { compileOnce } from '../../db/compile-once';
-import type { Database, Row } from '../../db/schema';
+import type { Row } from '../../db/schema';
+import { openTaxDetails } from '../tax-payments';
 
 const ENTITIES_A_QUERY = 500;
 const ENTITY_COLUMNS = ['id', 'name', 'sortName', 'accountantId', 'isPublic', 'companyNumber'] as const;
@@ -22,6 +24,7 @@ type WorkEntity = Pick<Row<'entities'>, (typeof ENTITY_COLUMNS)[number]>;
 export type WorkRow = Pick<Row<'obligations'>, (typeof COLUMNS)[number]> & {
   entity: WorkEntity;
   missingCount: number;
+  unpaidPence: Pence | null;
 };
 export type DuePosition = Pick<WorkRow, 'id' | 'dueDate'> & { entity: Pick<WorkEntity, 'sortName'> };
 
@@ -65,7 +68,7 @@ export class KeptWork {
   private readonly texts = new Map<string, string>();
 
   constructor(
-    private readonly db: Database,
+    private readonly deps: Pick<Dependencies, 'db' | 'keys'>,
     private readonly firmId: string,
     private readonly doneSince?: CalendarDate,
   ) {}
@@ -77,7 +80,7 @@ export class KeptWork {
   }
 
   private async refresh(): Promise<readonly WorkRow[]> {
-    const revisions = (await selectRevisions(this.db, this.firmId))[0]?.revisions ?? '';
+    const revisions = (await selectRevisions(this.deps.db, this.firmId))[0]?.revisions ?? '';
     if (revisions === this.revisions) return this.rows;
 
     const entries = revisions ? revisions.split(',') : [];
@@ -95,7 +98,10 @@ export class KeptWork {
   }
 
   private async load(entityIds: string[]): Promise<WorkRow[]> {
-    const { db, doneSince } = this;
+    const {
+      deps: { db, keys },
+      doneSince,
+    } = this;
     const entities = await db
       .selectFrom('entities')
       .select(ENTITY_COLUMNS)
@@ -103,7 +109,8 @@ export class KeptWork {
       .execute();
     const obligations = await db
       .selectFrom('obligations')
-      .select(COLUMNS)
+      .leftJoin('taxPayments', 'taxPayments.obligationId', 'obligations.id')
+      .select([...COLUMNS, 'sealedDetails'])
       .select((eb) =>
         eb
           .selectFrom('requests')
@@ -132,6 +139,7 @@ export class KeptWork {
         doneOn: row.doneOn,
         stage: this.shared(row.stage),
         missingCount: row.doneOn ? 0 : (row.missingCount ?? 0),
+        unpaidPence: row.doneOn ? null : leftToPayPence(openTaxDetails(keys, row.id, row.sealedDetails)),
       };
     });
   }

@@ -126,6 +126,19 @@ test('risk weighs items missing, days left and the penalty, and follows a reques
   expect((await list({ sort: 'risk' }))[2]).toMatchObject({ id: birchReturn.id, missingCount: 0 });
 });
 
+test('risk counts the penalty on tax that is left to pay', async () => {
+  const { portal, staff, alder, list, payment } = await workDesk();
+  const client = portal.as((await portal.addClient({ entityIds: [alder.id] })).email);
+  const riskiest = async () => (await list({ sort: 'risk' }))[0];
+  expect((await riskiest()).id).not.toBe(payment.id);
+
+  const amountPence = 20_000_00;
+  await staff.call('setTaxAmount', { ...of(payment), body: { amountPence, reference: null, version: 0 } });
+  expect(await riskiest()).toMatchObject({ id: payment.id, penaltyPence: 600_00 });
+  await client.call('sayTaxPaid', { ...of(payment), body: { amountPence } });
+  expect((await list({ action: 'pay' }))[0]).toMatchObject({ id: payment.id, penaltyPence: 0 });
+});
+
 test('the summary counts by week and stage, and each count ignores its own filter', async () => {
   const { staff, alderReturn, birchReturn } = await workDesk();
   await staff.call('setWorkStage', { ...of(alderReturn), body: { stage: 'in_progress' } });

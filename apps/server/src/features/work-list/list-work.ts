@@ -31,7 +31,7 @@ export async function toWorkItems(
   if (rows.length === 0) return [];
   const [staffNames, approvals] = await Promise.all([loadStaffNames(db, rows), loadApprovals(db, rows)]);
   return rows.map((row) => {
-    const { entity, ...obligation } = row;
+    const { entity, unpaidPence: _, ...obligation } = row;
     return {
       ...obligation,
       status: statusOn(today, { status: row.doneOn ? 'done' : 'pending', dueDate: row.dueDate }),

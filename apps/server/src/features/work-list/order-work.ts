@@ -8,7 +8,11 @@ export type Score = (row: WorkRow) => number;
 type Position = DuePosition & { score: number };
 
 export function penaltyOf(row: WorkRow, today: CalendarDate): number {
-  return row.doneOn ? 0 : penaltyAtStakePence(row, today, { isPublic: row.entity.isPublic === 1 });
+  if (row.doneOn) return 0;
+  return penaltyAtStakePence(row, today, {
+    isPublic: row.entity.isPublic === 1,
+    amountPence: row.unpaidPence,
+  });
 }
 
 /** Rows come in order of due date, and thousands share one, so each day's figures are worked out once. */
@@ -22,6 +26,9 @@ export function riskScorer(today: CalendarDate): Score {
       daysLeft = daysBetween(today, row.dueDate);
       known = [];
     }
+    const { missingCount } = row;
+    if (row.unpaidPence)
+      return workRiskScore({ daysLeft, penaltyPence: penaltyOf(row, today), missingCount });
     let entry = known.find(
       ({ like }) =>
         like.rule === row.rule &&
@@ -33,7 +40,7 @@ export function riskScorer(today: CalendarDate): Score {
       entry = { like: row, penaltyPence: penaltyOf(row, today) };
       known.push(entry);
     }
-    return workRiskScore({ daysLeft, penaltyPence: entry.penaltyPence, missingCount: row.missingCount });
+    return workRiskScore({ daysLeft, penaltyPence: entry.penaltyPence, missingCount });
   };
 }
 
