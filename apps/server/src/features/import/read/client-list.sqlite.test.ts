@@ -189,6 +189,8 @@ describe('a list as people save it reads like a clean one', () => {
 describe('what is ambiguous or wrong names its row and cause, and blocks no other', () => {
   test.each([
     ['31/03/2026', 'Mar-26', 'Year end is “Mar-26”'],
+    ['31/03/2026', '01/03/2026', 'Year end is “01/03/2026”. That may stand for the whole month.'],
+    ['31/03/2026', '31.1', 'Year end is “31.1”'],
     ['31/03/2026', '31/04', 'Year end is “31/04”'],
     ['Feb/May/Aug/Nov', 'Jan/Feb', 'VAT quarters is “Jan/Feb”'],
     ['09990001', '9.99E+06', 'Company number is “9.99E+06”'],
@@ -198,6 +200,11 @@ describe('what is ambiguous or wrong names its row and cause, and blocks no othe
       { line: 2, client: null, problems: [expect.stringContaining(message)] },
       { line: 3, client: {}, problems: [] },
     ]);
+  });
+
+  test.each(['1st March', '1 March', '01-Mar'])('a year that does end on %s loads', async (text) => {
+    const [row] = (await readList(CLEAN.replace('31/03/2026', text))).rows;
+    expect(row.client.facts.yearEnd).toBe('2000-03-01');
   });
 
   test('a mistyped reference or address is left out, and the client still loads', async () => {

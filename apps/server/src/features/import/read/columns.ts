@@ -37,7 +37,7 @@ const ALIASES: Partial<Record<ImportField, string>> = {
   yearEndMonth: 'Fiscal year end month',
   services: 'Service, Services provided',
   vatPeriod:
-    'VAT stagger, VAT quarter, VAT quarter end, VAT period, VAT periods, VAT period end, VAT frequency',
+    'VAT stagger, VAT quarter, VAT quarter end, VAT qtr, VAT qtr end, VAT period, VAT periods, VAT period end, VAT frequency',
   payeReference: 'PAYE employers reference, Employer PAYE reference, PAYE ref',
   accountsOfficeReference: 'PAYE accounts office reference, Accounts office ref',
   payday: 'Pay date',

@@ -3,6 +3,8 @@ import type { Cells } from './cells';
 import { type DateOrder, monthNumber, parseWrittenDate } from './written-dates';
 
 const HINT = 'Write a day and a month, such as 31 March.';
+const WHOLE_MONTH_HINT =
+  'That may stand for the whole month. Write the day and month in words, such as 31st March or 1st March.';
 
 /** Only the day and month count, so the year is any leap year. With no day, it is the month's last. */
 function dayOfYear(month: number, day?: number): CalendarDate | null {
@@ -22,6 +24,8 @@ export function parseYearEnd(text: string, order: DateOrder): CalendarDate | nul
   if (name && after?.length !== 2 && after?.length !== 1) return dayOfYear(monthNumber(name));
   // Excel writes March 2026 as "Mar-26", which is no 26 March.
   if (name && Number(after) > 12 && Number(after) < 30 && !/^feb\w* 2[89]$/i.test(text)) return null;
+  // As a number, 31.10 loses its zero.
+  if (/^\d\d?\.1$/.test(text)) return null;
   const [, first, second] = /^(\d\d?)[-/. ](\d\d?)$/.exec(text) ?? [];
   const plainOrder = Number(first) > 12 ? 'day first' : Number(second) > 12 ? 'month first' : order;
   // 03/26 may likewise be a month and a year.
@@ -30,6 +34,9 @@ export function parseYearEnd(text: string, order: DateOrder): CalendarDate | nul
 }
 
 export function readYearEnd(cells: Cells, field: 'yearEnd' | 'vatYearEnd'): CalendarDate | null {
+  // Excel stores "Mar 2026" as the first of the month, and still shows no day.
+  const isFirstOfMonth = parseWrittenDate(cells.text(field), cells.order, '2099-12-31')?.endsWith('-01');
+  if (isFirstOfMonth && field === 'yearEnd') return cells.fault(field, WHOLE_MONTH_HINT);
   return cells.read(field, (text) => parseYearEnd(text, cells.order), HINT);
 }
 
