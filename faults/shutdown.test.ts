@@ -40,3 +40,16 @@ test('asked to stop, the server says that it is not ready, finishes the upload i
   const kept = await through(restarted, session).call('getContent', { params });
   expect(Buffer.from(kept)).toEqual(bytes);
 });
+
+test('a second signal of either kind ends it without waiting', async () => {
+  const server = await (await practiceSite('sqlite')).serve();
+  const stalled = request(`${server.url}/api/sessions`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', 'content-length': 100, expect: '100-continue' },
+  }).on('error', () => {});
+  await once(stalled, 'continue');
+
+  process.kill(server.pid, 'SIGINT');
+  await eventually(async () => (await fetch(`${server.url}/api/ready`)).status).toBe(503);
+  expect((await server.stop()).exitCode).toBeNull();
+});

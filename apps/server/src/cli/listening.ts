@@ -29,7 +29,11 @@ export function withListeningOptions(command: Command, defaultDataDir: string): 
 export function untilStopped(context: CliContext): Promise<void> {
   if (context.untilStopped) return context.untilStopped();
   return new Promise((resolve) => {
-    process.once('SIGINT', () => resolve());
-    process.once('SIGTERM', () => resolve());
+    // With no listener left, a second signal of either kind ends the process at once.
+    function stop(): void {
+      process.off('SIGINT', stop).off('SIGTERM', stop);
+      resolve();
+    }
+    process.on('SIGINT', stop).on('SIGTERM', stop);
   });
 }
