@@ -58,6 +58,16 @@ test('an export has each client’s files by tax year, and sheets that lead to t
   for (const secret of ['argon2', portal.deps.keys.masterKeyText]) expect(text).not.toContain(secret);
 });
 
+test('a deadline that was deleted does not read as open', async () => {
+  const { portal, folder, entity } = await practice();
+  const { id: obligationId } = await portal.addObligation({ entityId: entity.id, type: 'other' });
+  await portal.admin.call('deleteObligation', { params: { obligationId } });
+  await portal.runCli(['export', folder]);
+  const rows = sheetIn(folder, 'Deadlines');
+  expect(rows.filter(({ Status }) => Status === 'deleted')).toMatchObject([{ ID: obligationId, Stage: '' }]);
+  expect(rows).toContainEqual(expect.objectContaining({ Status: 'pending', Stage: 'not_started' }));
+});
+
 test('tax amounts and answers to requests come out readable', async () => {
   const { portal, folder, client, entity } = await practice();
   const { id: obligationId } = await portal.addObligation({

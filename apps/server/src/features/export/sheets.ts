@@ -50,6 +50,12 @@ function taxPaymentRow({ details, ...row }: AnyRow): AnyRow[] {
   return [{ ...row, amountPence, reference, ...said }];
 }
 
+/** A deadline that was deleted or done keeps its last status and stage in the table, and would read as open. */
+function deadlineRow(row: AnyRow): AnyRow[] {
+  if (row.deletedAt) return [{ ...row, status: 'deleted', stage: null }];
+  return [row.doneOn ? { ...row, stage: null } : row];
+}
+
 /** Spreads the named fields of a JSON column into columns of their own. */
 function spreading(column: string, fields: string[]): Sheet['shape'] {
   return ({ [column]: json, ...row }) => {
@@ -69,7 +75,7 @@ export const SHEETS: Sheet[] = [
   },
   { name: 'Client contacts', table: 'entityClients' },
   { name: 'Former client contacts', table: 'formerClients' },
-  { name: 'Deadlines', table: 'obligations' },
+  { name: 'Deadlines', table: 'obligations', shape: deadlineRow },
   {
     name: 'Tax payments',
     table: 'taxPayments',
