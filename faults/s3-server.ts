@@ -3,8 +3,9 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { S3 } from '@aws-sdk/client-s3';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFailed, onTestFinished, vi } from 'vitest';
 import type { Env } from '../apps/server/src/core/settings';
 import { freePort } from '../apps/server/src/testing/free-port';
 import { temporaryFolder } from '../apps/server/src/testing/vitest';
@@ -46,8 +47,10 @@ export async function startS3(): Promise<{ env: Env; keys(): Promise<string[]> }
   const weed = spawn(WEED as string, ['-logtostderr', 'server', ...args], {
     cwd: folder,
     env: {},
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
+  const log = text(weed.stderr);
+  onTestFailed(async () => void process.stderr.write(`SeaweedFS’s log ends:\n${(await log).slice(-8000)}`));
   const ended = once(weed, 'close');
   onTestFinished(async () => {
     weed.kill('SIGKILL');

@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { type FileHandle, mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
+import { setTimeout as pause } from 'node:timers/promises';
 import { type _Object, NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { MINUTE_MS, SECOND_MS } from '../core/clock';
 import { messageOf } from '../core/errors';
@@ -9,16 +11,23 @@ import { ABANDONED_AFTER_MS, MissingFileError, type Storage, StorageUnavailableE
 
 const FILES = 'files/';
 const INCOMING = 'incoming/';
+/** A store fails a request now and then. The SDK tries the others again, but cannot rewind an upload. */
+const UPLOAD_RETRY_DELAYS_MS = [100, 1000];
+const CHUNK_BYTES = 256 * 1024;
 
 /** Copying and deleting can happen inside a transaction, which every other write is waiting for. */
 const briefly = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(10 * SECOND_MS) });
 
 function connect({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings): S3 {
+  // The SDK's own notices would be the only lines of the log that are not JSON.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+  const logger = { debug() {}, info() {}, warn() {}, error() {} };
   const agent = { maxSockets: Number.POSITIVE_INFINITY };
   return new S3({
     // With these four given, the SDK asks neither the machine nor a metadata address who or where it is.
     credentials: { accessKeyId, secretAccessKey },
     region,
+    logger,
     defaultsMode: 'standard',
     ignoreConfiguredEndpointUrls: true,
     ...(endpoint && { endpoint, forcePathStyle: true }),
@@ -44,6 +53,14 @@ async function openScratchFile(folder: string): Promise<FileHandle> {
   const handle = await open(path, 'wx+', 0o600);
   await rm(path, { force: true });
   return handle;
+}
+
+/** The handle's own stream would close it, and it may have to be read again. */
+async function* chunksOf(handle: FileHandle, length: number): AsyncIterable<Buffer> {
+  for (let position = 0; position < length; position += CHUNK_BYTES) {
+    const { buffer, bytesRead } = await handle.read({ buffer: Buffer.allocUnsafe(CHUNK_BYTES), position });
+    yield buffer.subarray(0, bytesRead);
+  }
 }
 
 /** Keeps each file at `files/KEY` in a bucket. It is sent to `incoming/` and then copied, within the store. */
@@ -81,11 +98,17 @@ export function s3Storage(settings: S3Settings, dataDir: string): Storage {
         await scratch.appendFile(chunk);
       }
       const facts = { ContentLength: (await scratch.stat()).size, ContentMD5: md5.digest('base64') };
-      const Body = scratch.createReadStream({ start: 0 });
-      await s3
-        .putObject({ Bucket, Key, Body, ...facts })
-        .catch(fail)
-        .finally(() => Body.destroy());
+      async function send([delayMs, ...later]: number[]): Promise<void> {
+        const Body = Readable.from(chunksOf(scratch, facts.ContentLength), { objectMode: false });
+        try {
+          await s3.putObject({ Bucket, Key, Body, ...facts }).finally(() => Body.destroy());
+        } catch (error) {
+          if (delayMs === undefined) fail(error);
+          await pause(delayMs);
+          await send(later);
+        }
+      }
+      await send(UPLOAD_RETRY_DELAYS_MS);
     } finally {
       await scratch.close();
     }

@@ -1,23 +1,15 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { type Storage, StorageUnavailableError } from '../../../ports/storage';
+import type { Storage } from '../../../ports/storage';
 import { readArchive } from '../archive';
 import { aFewAtOnce, readStored } from '../stored-files';
 import type { CheckedArchive } from './check-archive';
 
 export const ASIDE_PREFIX = 'before-restore-';
 
-/** An S3 store fails a request now and then, and one of thousands should not end a restore. */
-const ATTEMPTS = 3;
-
-async function put(storage: Storage, key: string, bytes: Buffer, attempt = 1): Promise<void> {
-  try {
-    const staged = await storage.stage(key, Readable.from([bytes]));
-    await staged.publish().finally(staged.discard);
-  } catch (error) {
-    if (!(error instanceof StorageUnavailableError) || attempt === ATTEMPTS) throw error;
-    await put(storage, key, bytes, attempt + 1);
-  }
+async function put(storage: Storage, key: string, bytes: Buffer): Promise<void> {
+  const staged = await storage.stage(key, Readable.from([bytes]));
+  await staged.publish().finally(staged.discard);
 }
 
 async function listInUse(storage: Storage): Promise<string[]> {
