@@ -152,14 +152,18 @@ test.skipIf(!WEED)('a backup moves files from a disk into a bucket, and out agai
   expect(await disk.run(['backup', first])).toMatchObject(SUCCESS);
 
   const s3 = await startS3();
-  // The SDK warns of Node 20's age.
-  const bucket = await emptySite('postgres', { ...s3.env, NODE_NO_WARNINGS: '1' });
+  const bucket = await emptySite('postgres', s3.env);
   expect(await bucket.run(['restore', first, ...keyOf(disk)])).toMatchObject(SUCCESS);
   const later = await addClientWithDocuments(bucket, 1);
   expect(await bucket.run(['backup', second])).toMatchObject(SUCCESS);
   const back = await emptySite('sqlite');
   expect(await back.run(['restore', second, ...keyOf(bucket)])).toMatchObject(SUCCESS);
   await expectDocuments(back, later.email, later.documents);
+
+  // A trial restore that was left the bucket's settings must take nothing from the portal that uses it.
+  const trial = await emptySite('sqlite', s3.env);
+  expect(await trial.run(['restore', first, ...keyOf(disk)])).toMatchObject(SUCCESS);
+  expect(await bucket.run(['verify'])).toMatchObject(SUCCESS);
 
   expect((await bucket.run(['restore', first])).stdout).toContain('in the bucket');
   const [laterId] = later.documents.keys();

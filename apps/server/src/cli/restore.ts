@@ -12,11 +12,20 @@ export function restoreCommand({ clock, env, stdout, stderr }: CliContext): Comm
       const { restoreBackup } = await import('../features/backups/restore/restore');
       const { describeLostFiles } = await import('../features/backups/run-backup');
       const settings = readSettings(options, env);
-      const { archive, setAside } = await restoreBackup(file, settings, options.keyFile, { clock, stderr });
+      const restored = await restoreBackup(file, settings, options.keyFile, { clock, stderr });
+      const { archive, setAside } = restored;
       const { rowCount, fileCount, madeAt, lostFiles } = archive;
       stdout.write(
         `Restored ${counted(rowCount, 'row')} and ${counted(fileCount, 'file')}, as they stood at ${madeAt}.\n`,
       );
+      if (options.keyFile) {
+        const place = settings.masterKey ? 'PORTAL_KEY' : settings.keyFile;
+        stdout.write(
+          restored.isUnderAnotherKey
+            ? `The data is now under the key in ${place}, not the one that you gave. New backups need that key, so keep a copy.\n`
+            : `The key that you gave is the master key, and is in ${place}.\n`,
+        );
+      }
       if (setAside.length > 0) {
         stdout.write(`What was there is now in ${setAside.join(' and ')}. Delete it once you are sure.\n`);
       }

@@ -93,6 +93,8 @@ test('a backup never overwrites, never goes in the data folder, and leaves nothi
   expect(await portal.runCli(['backup', join(portal.dataDir, 'x')])).toMatchObject(
     refusal('outside the data folder'),
   );
+  for (const path of [folder, join(folder, 'new/')])
+    expect(await portal.runCli(['backup', path])).toMatchObject(refusal('is a folder'));
   expect(await portal.runCli(['backup', join(file, 'x')])).toMatchObject(refusal('The backup failed'));
 
   vi.spyOn(portal.deps.files.storage, 'read').mockImplementation(() => {

@@ -26,7 +26,7 @@ async function wrapUnder(
   await replaceSecretFile(file, rewrap('database', (await readFile(file, 'utf8')).trim()));
 }
 
-async function keepOldKey(keyFile: string, old: MasterKey, now: Date): Promise<string> {
+export async function keepOldKey(keyFile: string, old: MasterKey, now: Date): Promise<string> {
   const name = `${keyFile}.until-${nameStamp(now)}`;
   let file = name;
   for (let number = 2; existsSync(file); number += 1) file = `${name}-${number}`;

@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { dirname, join } from 'node:path';
 import { counted } from '../../core/counted';
 import type { Dependencies } from '../../core/dependencies';
 import { syncFolder } from '../../core/durable-files';
@@ -64,6 +64,9 @@ export function runBackup(deps: Dependencies, runId: string, options: RunOptions
 
 export async function backUpTo(deps: Dependencies, path: string): Promise<WrittenBackup> {
   const file = outsideData(deps.settings.dataDir, 'A backup', path);
+  if (path.endsWith('/') || statSync(file, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new CommandError(`${path} is a folder. Name a file in it, such as ${join(path, 'monday.backup')}.`);
+  }
   if (existsSync(file)) throw new CommandError(`${file} already exists. Give the backup a new name.`);
   return runBackup(deps, await transact(deps, null, (tx) => startRun(tx, false)), { file });
 }

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { whileNoServerRuns } from '../../../cluster/alone';
-import { nameStamp, replaceSecretFile, syncFolder } from '../../../core/durable-files';
+import { nameStamp, syncFolder } from '../../../core/durable-files';
 import { asCommandError, CommandError } from '../../../core/errors';
 import { createLog } from '../../../core/log';
 import { loadMasterKey, type MasterKey, readMasterKey } from '../../../core/master-key';
@@ -13,6 +13,7 @@ import type { Database } from '../../../db/schema';
 import { openStorage } from '../../../ports/open-storage';
 import { type CheckedArchive, checkArchive } from './check-archive';
 import { ASIDE_PREFIX, moveOthersAside, putFiles } from './restore-files';
+import { installKey, keyToRestoreUnder } from './restore-key';
 import { type RestoreContext, stageDatabase } from './stage-database';
 
 /** The folder, and on PostgreSQL the schema, in which the restored data is built. */
@@ -24,6 +25,8 @@ export interface Restored {
   archive: CheckedArchive;
   /** Where what was there before has gone, in words. */
   setAside: string[];
+  /** Whether the data is now under a key other than the archive's. */
+  isUnderAnotherKey: boolean;
 }
 
 /** The folder itself stays put, since it is often a mount. Resolves to how many things were moved. */
@@ -73,9 +76,7 @@ async function replaceData(
     const aside = await asideName(dataDir, postgres, context.clock.now());
     const storage = await openStorage(staged);
     const replacedCount = await putFiles(archive, storage, aside);
-    if (!settings.masterKey && !existsSync(settings.keyFile)) {
-      await replaceSecretFile(settings.keyFile, master.text);
-    }
+    await installKey(settings, master, context.clock.now());
 
     const setAside: string[] = [];
     await writeFile(restoreMarkFile(settings), '', { flush: true });
@@ -83,9 +84,9 @@ async function replaceData(
     if (await moveData(dataDir, join(dataDir, aside))) setAside.push(`the folder ${join(dataDir, aside)}`);
     if (postgres && (await swapSchemas(postgres, STAGING, aside))) setAside.push(`the schema "${aside}"`);
     await moveData(staged.dataDir, dataDir);
-    if (s3 && replacedCount + (await moveOthersAside(archive, storage, aside)) > 0) {
-      setAside.push(`${aside}/ in the bucket`);
-    }
+    // With no database replaced, the bucket's other files may be those of a portal that runs elsewhere.
+    const movedCount = s3 && setAside.length > 0 ? await moveOthersAside(archive, storage, aside) : 0;
+    if (replacedCount + movedCount > 0) setAside.push(`${aside}/ in the bucket`);
     await rm(restoreMarkFile(settings));
     await syncFolder(dataDir);
     return setAside;
@@ -103,7 +104,6 @@ function refuseSharedFolder(settings: Settings): void {
   );
 }
 
-/** The data ends up under the portal's own master key. Where it has none yet, it takes the archive's. */
 export async function restoreBackup(
   file: string,
   settings: Settings,
@@ -111,14 +111,15 @@ export async function restoreBackup(
   context: RestoreContext,
 ): Promise<Restored> {
   const archiveKey = archiveKeyFile ? readMasterKey(archiveKeyFile) : loadMasterKey(settings, true);
-  const hasOwnKey = settings.masterKey !== null || existsSync(settings.keyFile);
-  const master = hasOwnKey ? loadMasterKey(settings, true) : archiveKey;
   refuseSharedFolder(settings);
   const archive = await checkArchive(file, archiveKey);
   try {
     await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
-    const setAside = await whileNoServerRuns(settings, () => replaceData(archive, settings, master, context));
-    return { archive, setAside };
+    return await whileNoServerRuns(settings, async () => {
+      const master = await keyToRestoreUnder(settings, archiveKey, createLog(context.stderr, context.clock));
+      const setAside = await replaceData(archive, settings, master, context);
+      return { archive, setAside, isUnderAnotherKey: master.text !== archiveKey.text };
+    });
   } catch (error) {
     throw asCommandError(error, 'The restore failed');
   }
