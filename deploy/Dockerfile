@@ -3,6 +3,8 @@
 FROM debian:bookworm-slim AS relay
 RUN apt-get update && apt-get install -y --no-install-recommends coturn && rm -rf /var/lib/apt/lists/*
 COPY deploy/turnserver.conf /etc/turnserver.conf
+# A container has no syslog.
+RUN sed -i 's/^syslog$/log-file=stdout/' /etc/turnserver.conf
 # Through a file, since any user of the host can read a command line.
 CMD umask 077 \
   && printf 'realm=%s\nstatic-auth-secret=%s\n' "$PORTAL_HOST" "$PORTAL_TURN_SECRET" \

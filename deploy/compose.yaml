@@ -5,6 +5,8 @@ services:
   portal:
     build: { context: .., dockerfile: deploy/Dockerfile, target: portal }
     restart: unless-stopped
+    # As process 1, Node would ignore a signal that it has no listener for, such as Ctrl-C during a restore.
+    init: true
     stop_grace_period: 40s
     depends_on:
       database: { condition: service_healthy }
