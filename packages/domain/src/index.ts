@@ -1,6 +1,7 @@
 export * from './accent';
 export * from './audit-wording';
 export * from './bookings';
+export * from './counted';
 export * from './dates';
 export { canMakeUpAccounts, yearEndAfter } from './deadlines/accounts';
 export { usualConfirmationDate } from './deadlines/confirmation';

@@ -1,5 +1,5 @@
+import { counted } from '@portal/domain';
 import type { Command } from 'commander';
-import { counted } from '../core/counted';
 import { CommandError } from '../core/errors';
 import type { CliContext } from './context';
 import { type DataOptions, dataCommand, withPractice } from './practice';

@@ -1,5 +1,5 @@
+import { counted } from '@portal/domain';
 import type { Command } from 'commander';
-import { counted } from '../core/counted';
 import { readSettings } from '../core/settings';
 import type { CliContext } from './context';
 import { type DataOptions, dataCommand } from './practice';

@@ -1,5 +1,5 @@
+import { counted } from '@portal/domain';
 import type { Command } from 'commander';
-import { counted } from '../core/counted';
 import type { Dependencies } from '../core/dependencies';
 import { asCommandError, CommandError } from '../core/errors';
 import type { CliContext } from './context';

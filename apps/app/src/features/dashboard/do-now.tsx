@@ -1,5 +1,6 @@
 import {
   type CalendarDate,
+  counted,
   DUE_SOON_DAYS,
   daysBetween,
   formatDate,
@@ -22,7 +23,7 @@ import { useAccount } from '../invoices/use-invoices';
 import { letterPath } from '../letters/wording';
 import { countMissing, withUnsentWork } from '../requests/unsent-work';
 import { useMyRequests } from '../requests/use-requests';
-import { counted, requestHref } from '../requests/wording';
+import { requestHref } from '../requests/wording';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useMyTasks } from '../tax-payments/use-tax-payment';
 

@@ -1,3 +1,4 @@
+import { counted } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useList } from '@/state/requests';
 import { Divided, Divider } from '@/ui/layout';
@@ -6,7 +7,6 @@ import { Select } from '@/ui/select';
 import { SwitchRow } from '@/ui/switch-row';
 import { MatchRow } from './column-choices';
 import type { Choices, Draft } from './use-draft';
-import { counted } from './words';
 
 export function AccountantChoices({
   draft,

@@ -1,5 +1,5 @@
 import type { ImportRow } from '@portal/contract';
-import { ENTITY_KIND_NAMES } from '@portal/domain';
+import { counted, ENTITY_KIND_NAMES } from '@portal/domain';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '@/state/use-action';
@@ -13,7 +13,6 @@ import { ColumnChoices } from './column-choices';
 import { type ListedRow, RowList } from './row-list';
 import { Tally } from './tally';
 import type { Draft, useDraft } from './use-draft';
-import { counted } from './words';
 
 type View = 'failed' | 'toCheck' | 'ready' | 'columns' | 'accountants';
 type Props = Omit<ReturnType<typeof useDraft>, 'draft' | 'open'> & { draft: Draft };

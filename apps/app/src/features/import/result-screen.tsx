@@ -1,4 +1,5 @@
 import type { ImportDetails } from '@portal/contract';
+import { counted } from '@portal/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
@@ -17,7 +18,6 @@ import { londonMoment } from '../letters/wording';
 import { InviteEveryone } from '../people/invite-everyone';
 import { RowList } from './row-list';
 import { Tally } from './tally';
-import { counted } from './words';
 
 const MOST_KEPT_SHOWN = 100;
 

@@ -1,9 +1,5 @@
 import type { ImportCounts } from '@portal/contract';
 
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
-}
-
 export function describeCounts({ added, updated, unchanged, failed }: ImportCounts): string {
   return Object.entries({ added, updated, unchanged, 'left out': failed })
     .filter(([, count]) => count > 0)

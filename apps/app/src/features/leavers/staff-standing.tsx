@@ -1,5 +1,5 @@
 import { deactivation, type Person, type StaffHandover } from '@portal/contract';
-import { formatDate, londonDate } from '@portal/domain';
+import { counted, formatDate, londonDate } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useWrite } from '@/state/requests';
@@ -12,10 +12,6 @@ import { Notice } from '@/ui/notice';
 import { SelectButton } from '@/ui/select';
 import { Text } from '@/ui/text';
 import { PersonPicker } from '../people/pickers';
-
-function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function describeHandover({ entityCount, movedCount, cancelledCount }: StaffHandover): string {
   const handed = `Deactivated. ${counted(entityCount, 'client')} and ${counted(movedCount, 'consultation')} handed over`;

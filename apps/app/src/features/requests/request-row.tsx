@@ -1,5 +1,5 @@
 import type { RecordsRequest } from '@portal/contract';
-import { formatDate, isStaff } from '@portal/domain';
+import { counted, formatDate, isStaff } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
@@ -9,7 +9,7 @@ import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { countMissing, useShownItems } from './unsent-work';
 import { isClosedRequest } from './use-requests';
-import { counted, requestHref } from './wording';
+import { requestHref } from './wording';
 
 function Standing({ request }: { request: RecordsRequest }): ReactNode {
   const isForStaff = isStaff(useIdentity().role);

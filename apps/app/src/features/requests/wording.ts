@@ -1,10 +1,6 @@
 import type { RequestAnswer } from '@portal/contract';
 import { isStaff, REQUEST_ANSWER_NAMES, type Role } from '@portal/domain';
 
-export function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export function answerInWords({ type, text }: RequestAnswer): string {
   if (type === 'text') return text;
   return text ? `${REQUEST_ANSWER_NAMES[type]}. ${text}` : REQUEST_ANSWER_NAMES[type];

@@ -1,5 +1,5 @@
 import { calendarDate, id, MAX_WORK_CHANGES, type WorkChange, type WorkOutcome } from '@portal/contract';
-import { OPEN_STAGES } from '@portal/domain';
+import { counted, OPEN_STAGES } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useWrite } from '@/state/requests';
@@ -8,7 +8,6 @@ import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useForm } from '@/ui/form/use-form';
 import { Text } from '@/ui/text';
-import { counted } from '../requests/wording';
 import { useStaffOptions } from './use-staff-options';
 import { STAGE_OPTIONS } from './wording';
 

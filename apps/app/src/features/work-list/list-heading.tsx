@@ -1,10 +1,10 @@
 import type { WorkFilters, WorkSummary } from '@portal/contract';
+import { counted } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColours, useWidth } from '@/ui/theme';
-import { counted } from '../requests/wording';
 import { TickBox } from './tick-box';
 import type { Selection } from './use-selection';
 import type { ChangeFilters } from './use-work-filters';

@@ -1,4 +1,5 @@
 import type { WorkOutcome } from '@portal/contract';
+import { counted } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useIsAdmin } from '@/state/store';
@@ -9,7 +10,6 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useColours, useWidth } from '@/ui/theme';
 import { SendRequest } from '../requests/send/send-request';
-import { counted } from '../requests/wording';
 import { AssignSheet, MoveSheet, StageSheet, StatusSheet } from './bulk-sheets';
 import type { Selection } from './use-selection';
 

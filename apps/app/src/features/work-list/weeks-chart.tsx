@@ -1,12 +1,11 @@
 import type { WorkFilters, WorkSummary } from '@portal/contract';
-import { addDays, formatDate, OPEN_STAGES, WORK_STAGE_NAMES } from '@portal/domain';
+import { addDays, counted, formatDate, OPEN_STAGES, WORK_STAGE_NAMES } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, useColours, useWidth } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { counted } from '../requests/wording';
 import type { ChangeFilters } from './use-work-filters';
 import { STAGE_LOOKS } from './wording';
 

@@ -1,6 +1,7 @@
 import type { WorkItem } from '@portal/contract';
 import {
   type CalendarDate,
+  counted,
   formatDate,
   formatPence,
   pence,
@@ -16,7 +17,6 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { TARGET, useColours, useWidth } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { counted } from '../requests/wording';
 import { TickBox } from './tick-box';
 import type { Selection } from './use-selection';
 import { STAGE_LOOKS } from './wording';

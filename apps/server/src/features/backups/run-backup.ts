@@ -1,7 +1,7 @@
 import { existsSync, statSync } from 'node:fs';
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { counted } from '../../core/counted';
+import { counted } from '@portal/domain';
 import type { Dependencies } from '../../core/dependencies';
 import { syncFolder } from '../../core/durable-files';
 import { asCommandError, CommandError } from '../../core/errors';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import type { CalendarDate } from '@portal/domain';
+import { type CalendarDate, counted } from '@portal/domain';
 import { type Clock, todayAt } from '../../core/clock';
 import { openDependencies } from '../../core/dependencies';
 import { ApiError, CommandError, messageOf } from '../../core/errors';
@@ -16,7 +16,7 @@ import { loadAtOnce } from './load-at-once';
 import { type ClientList, readClientList } from './read/client-list';
 import { KNOWN_HEADING_KEYS, mappingProblem, suggestMapping } from './read/columns';
 import { checkFileSize, SheetReader } from './sheet/sheet-reader';
-import { accountantsNotice, counted, summarise } from './summary';
+import { accountantsNotice, summarise } from './summary';
 
 export interface ImportOptions {
   data: string;

@@ -1,10 +1,7 @@
 import type { ImportCounts, ImportPreview, ImportRow } from '@portal/contract';
+import { counted } from '@portal/domain';
 
 const MAX_ROWS_TO_CHECK = 15;
-
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
-}
 
 function describe({ line, entity, problems }: ImportRow): string {
   return `  Line ${line}, ${entity.name.slice(0, 60) || 'no name'}: ${problems.join(' ')}`;

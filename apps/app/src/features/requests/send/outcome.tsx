@@ -1,10 +1,9 @@
 import type { RequestsSent } from '@portal/contract';
-import { MAX_REQUEST_ITEMS } from '@portal/domain';
+import { counted, MAX_REQUEST_ITEMS } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
-import { counted } from '../wording';
 
 type Reason = RequestsSent['skipped'][number]['reason'];
 

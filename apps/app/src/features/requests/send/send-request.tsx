@@ -1,5 +1,5 @@
 import { newRequests, type Obligation, type RequestsSent, type RequestTemplate } from '@portal/contract';
-import { MAX_REQUESTS_AT_ONCE } from '@portal/domain';
+import { counted, MAX_REQUESTS_AT_ONCE } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useToast } from '@/state/use-action';
@@ -12,7 +12,6 @@ import { Notice } from '@/ui/notice';
 import { Select } from '@/ui/select';
 import { Confirm, Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
-import { counted } from '../wording';
 import { BLANK_ITEM, ItemsEditor } from './items-editor';
 import { Outcome, sentInWords } from './outcome';
 

@@ -1,5 +1,5 @@
 import type { RequestTemplate } from '@portal/contract';
-import { OBLIGATION_WORDING } from '@portal/domain';
+import { counted, OBLIGATION_WORDING } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '@/state/requests';
 import { Button } from '@/ui/button';
@@ -9,7 +9,6 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Loaded } from '@/ui/states';
-import { counted } from '../wording';
 import { ChasingWordingSection } from './chasing-wording';
 import { TemplateSheet } from './template-sheet';
 

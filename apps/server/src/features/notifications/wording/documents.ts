@@ -1,5 +1,5 @@
-import { CATEGORY_NAMES } from '@portal/domain';
-import { counted, findVisible, forWhom, type Reading, type Worded } from './wording';
+import { CATEGORY_NAMES, counted } from '@portal/domain';
+import { findVisible, forWhom, type Reading, type Worded } from './wording';
 
 const LISTED = 10;
 

@@ -1,7 +1,15 @@
-import { type CalendarDate, formatDate, formatPence, pence, taskName, timeLeft } from '@portal/domain';
+import {
+  type CalendarDate,
+  counted,
+  formatDate,
+  formatPence,
+  pence,
+  taskName,
+  timeLeft,
+} from '@portal/domain';
 import { visibleTo } from '../../../core/access';
 import { listWanted, toChase, wordChasing } from './requests';
-import { counted, forWhom, type NamedEntity, type Reading, type Worded, type Wording } from './wording';
+import { forWhom, type NamedEntity, type Reading, type Worded, type Wording } from './wording';
 
 interface Due extends Omit<NamedEntity, 'id'> {
   title: string;

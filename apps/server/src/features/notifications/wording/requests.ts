@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   chasingToneOn,
+  counted,
   fillChasingFields,
   formatDate,
   isChasingPaused,
@@ -8,7 +9,7 @@ import {
 } from '@portal/domain';
 import { chasingDatesOf, itemsOf, type RequestRow, stillWanting, visibleRequests } from '../../requests/rows';
 import { readChasingWording } from '../../requests/wording';
-import { counted, forWhom, type Reading, type Worded, type WordedItem, type Wording } from './wording';
+import { forWhom, type Reading, type Worded, type WordedItem, type Wording } from './wording';
 
 /** A request as it stands at the moment of sending. */
 export interface Wanted {

@@ -1,6 +1,6 @@
-import { formatDate, taskName } from '@portal/domain';
+import { counted, formatDate, taskName } from '@portal/domain';
 import { openObligations } from '../../obligations';
-import { counted, findVisible, forWhom, type Reading, type Worded } from './wording';
+import { findVisible, forWhom, type Reading, type Worded } from './wording';
 
 /** The figures stay in the portal. */
 export async function wordTaxAmounts(reading: Reading, news: { entityId: string; ids: string[] }): Worded {

@@ -1,5 +1,5 @@
-import { isStaff } from '@portal/domain';
-import { counted, findVisible, forWhom, type Reading, type Worded } from './wording';
+import { counted, isStaff } from '@portal/domain';
+import { findVisible, forWhom, type Reading, type Worded } from './wording';
 
 /** Says only that something is unread. The words, the subject and the writer stay in the portal. */
 export async function wordThreads(reading: Reading, news: { entityId: string; ids: string[] }): Worded {
