@@ -46,10 +46,10 @@ function Tasks({ tasks, today }: OutputOf<'listMyTasks'>): ReactNode {
           .filter(Boolean)
           .join(' · ')}
         leading={<DueLeaf obligation={leftPence === 0 ? { ...task, status: 'done' } : task} today={today} />}
-        trailing={leftPence ? <Money amount={leftPence} strong /> : undefined}
       >
-        <Row style={{ marginTop: 4 }}>
+        <Row justify="space-between" wrap style={{ marginTop: 4 }}>
           <Standing task={task} today={today} />
+          {leftPence ? <Money amount={leftPence} strong /> : null}
         </Row>
       </ListRow>
     );

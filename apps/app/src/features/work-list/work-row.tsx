@@ -47,7 +47,8 @@ function missing({ missingCount }: WorkItem): string {
 }
 
 function penalty({ penaltyPence }: WorkItem): string {
-  return penaltyPence > 0 ? `${formatPence(pence(penaltyPence)).replace(/\.00$/, '')} at stake` : '';
+  const pounds = Math.round(penaltyPence / 100);
+  return pounds > 0 ? `${formatPence(pence(pounds * 100)).replace(/\.00$/, '')} at stake` : '';
 }
 
 function Caption(props: { children: string; colour?: 'bad' | 'warning' }): ReactNode {
