@@ -1,12 +1,12 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { backupStatus } from '../apps/server/src/features/backups';
 import { contentsOf } from '../apps/server/src/features/backups/testing/backups';
-import { ADMIN_EMAIL, type ApiClient, samplePdf } from '../apps/server/src/testing';
+import { ADMIN_EMAIL, type ApiClient } from '../apps/server/src/testing';
 import { temporaryFolder } from '../apps/server/src/testing/vitest';
-import { eventually, newDeadline, timed } from './clients';
+import { eventually, newDeadline, newPdf, timed } from './clients';
 import { ENGINES, emptySite, figure, practiceSite, type Site } from './harness';
 import { startS3, WEED } from './s3-server';
 
@@ -14,8 +14,6 @@ const SUCCESS = { exitCode: 0, stderr: '' };
 const STARTING_DOCUMENTS = 60;
 
 const of = (documentId: string) => ({ params: { documentId } });
-const newPdf = () =>
-  Buffer.concat([samplePdf(), Buffer.from(`\n%${randomBytes(100_000).toString('hex')}\n`)]);
 const keyOf = (site: Site) => ['--key-file', `${site.dataDir}.key`];
 
 async function addClientWithDocuments(site: Site, count: number) {

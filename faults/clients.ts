@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import type { LiveEvent } from '@portal/contract';
 import { expect, onTestFinished } from 'vitest';
 import { addConsultation } from '../apps/server/src/features/calls/testing/caller';
 import { type ApiClient, apiClient } from '../apps/server/src/testing/api-client';
 import { openSocket } from '../apps/server/src/testing/live-client';
+import { samplePdf } from '../apps/server/src/testing/sample-pdf';
 import type { ServerProcess, Site } from './harness';
 
 export const eventually = <Value>(look: () => Value | Promise<Value>) =>
@@ -30,6 +32,10 @@ export const newDeadline = (entityId: string, periodLabel = 'Spring quarter') =>
   params: { entityId },
   body: { type: 'other', periodLabel, dueDate: new Date().toISOString().slice(0, 10) },
 });
+
+/** Unlike any other. */
+export const newPdf = (sizeBytes = 200_000) =>
+  Buffer.concat([samplePdf(), Buffer.from(`\n%${randomBytes(sizeBytes / 2).toString('hex')}\n`)]);
 
 /** Resolves to how long `work` took, in words. */
 export async function timed(work: () => Promise<unknown>): Promise<string> {

@@ -27,6 +27,8 @@ export interface ProcessOptions {
   env?: Env;
   /** Flags for Node itself, such as a memory cap. */
   nodeFlags?: string[];
+  /** An open file that takes its log, in place of `output.stderr`. */
+  logFd?: number;
 }
 
 export interface PortalProcess {
@@ -65,11 +67,14 @@ export interface Site {
 }
 
 /** A child gets no settings from the shell, so a test can never reach a real practice's database. */
-function startProcess(args: string[], { env, nodeFlags = [] }: ProcessOptions): PortalProcess {
-  const child = spawn(process.execPath, [...nodeFlags, PORTAL, ...args], { env: { ...env } });
+function startProcess(args: string[], { env, nodeFlags = [], logFd }: ProcessOptions): PortalProcess {
+  const child = spawn(process.execPath, [...nodeFlags, PORTAL, ...args], {
+    env: { ...env },
+    stdio: ['pipe', 'pipe', logFd ?? 'pipe'],
+  });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {
-    child[name].setEncoding('utf8').on('data', (text: string) => (output[name] += text));
+    child[name]?.setEncoding('utf8').on('data', (text: string) => (output[name] += text));
   }
   const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
   function end(signal: NodeJS.Signals): Promise<Ending> {
@@ -89,7 +94,7 @@ function startProcess(args: string[], { env, nodeFlags = [] }: ProcessOptions): 
           if (match) resolve(match[0]);
         }
         look();
-        child.stdout.on('data', look);
+        child.stdout?.on('data', look);
         void ended.then(() => reject(new Error(`portal ${args[0]} ended early: ${output.stderr}`)));
       }),
     kill: () => end('SIGKILL'),
@@ -137,13 +142,18 @@ export async function emptySite(engine: Engine, settings: Env = {}): Promise<Sit
   };
 }
 
-/** A site with a firm, whose admin is at ADMIN_EMAIL. */
-export async function practiceSite(engine: Engine, settings: Env = {}): Promise<Site> {
-  const site = await emptySite(engine, settings);
-  await site.open(async (make) => {
+/** Its admin is at ADMIN_EMAIL. */
+export function addFirm(site: Site): Promise<void> {
+  return site.open(async (make) => {
     await make.addFirm(FIRM_NAME);
     await make.addStaff({ role: 'admin', name: 'Test Admin', email: ADMIN_EMAIL });
   });
+}
+
+/** A site with a firm. */
+export async function practiceSite(engine: Engine, settings: Env = {}): Promise<Site> {
+  const site = await emptySite(engine, settings);
+  await addFirm(site);
   return site;
 }
 

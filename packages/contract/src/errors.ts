@@ -27,6 +27,7 @@ export const ERROR_STATUS = {
   gateway_unavailable: 503,
   mail_unavailable: 503,
   register_unavailable: 503,
+  disk_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

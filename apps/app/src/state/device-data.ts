@@ -7,7 +7,7 @@ import { deviceCache } from './device-cache';
 import { isUpload, laneOf } from './outbox/entry';
 import { entryStore } from './outbox/entry-store';
 import { type Outbox, openOutbox } from './outbox/outbox';
-import { entriesChanged, progressChanged } from './outbox/slice';
+import { entriesChanged, progressChanged, serverFullnessChanged } from './outbox/slice';
 import type { AppState } from './reducer';
 import { savedRepliesLoaded } from './saved-slice';
 import type { Session } from './session';
@@ -42,7 +42,8 @@ export function openDeviceData(userId: string, store: Store<AppState>, session: 
     onProgress: (progress) => dispatch(progressChanged(progress)),
     async onOutcome(entry, { error }) {
       dispatch(reachabilityChanged(error?.code !== 'unreachable'));
-      if (error?.code === 'unreachable') askOnceToKeep();
+      dispatch(serverFullnessChanged(error?.code === 'disk_full'));
+      if (error?.code === 'unreachable' || error?.code === 'disk_full') askOnceToKeep();
       if (error && error.code !== 'stale') return;
       dispatch(api.util.invalidateTags(tagsChanged(isUpload(entry) ? 'uploadContent' : entry.name)));
       // An upload or a message keeps its row until the list has the record to put in its place.

@@ -1,4 +1,5 @@
-import type { Clock } from './clock';
+import { type Clock, MINUTE_MS } from './clock';
+import { isDiskFull } from './disk-full';
 
 export interface Output {
   write(text: string): unknown;
@@ -30,6 +31,7 @@ function describe(error: unknown): { problem: string; stack?: string[] } {
 
 /** Writes one line of JSON for each event. */
 export function createLog(output: Output, clock: Clock): Log {
+  let diskFullSaidAtMs = Number.NEGATIVE_INFINITY;
   function write(level: keyof Log, message: string, stack?: string[]): void {
     output.write(
       `${JSON.stringify({ time: clock.now(), level, message: withoutPrivate(message), stack })}\n`,
@@ -39,7 +41,11 @@ export function createLog(output: Output, clock: Clock): Log {
     warn: (message) => write('warn', message),
     error(doing, error) {
       const { problem, stack } = describe(error);
-      write('error', `${doing} failed: ${problem}`, stack);
+      if (!isDiskFull(error)) return write('error', `${doing} failed: ${problem}`, stack);
+      // Every task and write would say so, each second, perhaps onto that very disk.
+      if (clock.now().getTime() - diskFullSaidAtMs < MINUTE_MS) return;
+      diskFullSaidAtMs = clock.now().getTime();
+      write('error', `The disk is full. ${doing} failed: ${problem}`);
     },
   };
 }

@@ -23,6 +23,7 @@ export interface Settings {
   mail: { smtpUrl: string; from: string } | null;
   expoAccessToken: string | null;
   companiesHouseUrl: string;
+  stripeUrl: string;
   /** The firm's own build of the phone app. */
   phoneApp: { id: string; appleTeamId?: string; androidFingerprints?: string[] } | null;
   /** The firm's TURN server. With `isAlwaysUsed`, calls never connect directly. */
@@ -46,6 +47,11 @@ const origin = z
   .url({ protocol: /^https?$/, error: ORIGIN_HINT, abort: true })
   .refine((url) => new URL(url).href === `${new URL(url).origin}/`, ORIGIN_HINT)
   .transform((url) => new URL(url).origin);
+/** It is sent one of the firm's keys. */
+const serviceOrigin = origin.refine(
+  (url) => url.startsWith('https:') || isLoopback(new URL(url).hostname),
+  'must be an https address',
+);
 const RATE_HINT = 'must be a whole number of requests a minute, 1 or more';
 const COUNT_HINT = 'must be a whole number, 1 or more';
 const proxy = z.union(
@@ -82,10 +88,8 @@ const variables = z
     }),
     PORTAL_MAIL_FROM: z.email('must be one e-mail address, such as portal@example.com'),
     PORTAL_EXPO_ACCESS_TOKEN: z.string(),
-    PORTAL_COMPANIES_HOUSE_URL: origin.refine(
-      (url) => url.startsWith('https:') || isLoopback(new URL(url).hostname),
-      'must be an https address',
-    ),
+    PORTAL_COMPANIES_HOUSE_URL: serviceOrigin,
+    PORTAL_STRIPE_URL: serviceOrigin,
     PORTAL_APP_ID: z.string().regex(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'must look like uk.co.yourfirm.portal'),
     PORTAL_APPLE_TEAM_ID: z.string().regex(/^[A-Z\d]{10}$/, 'must look like AB12CD34EF'),
     PORTAL_ANDROID_FINGERPRINTS: z
@@ -198,6 +202,7 @@ export function readSettings(options: SettingsOptions, env: Env): Settings {
     mail: smtpUrl && from ? { smtpUrl, from } : null,
     expoAccessToken: set.PORTAL_EXPO_ACCESS_TOKEN ?? null,
     companiesHouseUrl: set.PORTAL_COMPANIES_HOUSE_URL ?? 'https://api.company-information.service.gov.uk',
+    stripeUrl: set.PORTAL_STRIPE_URL ?? 'https://api.stripe.com',
     phoneApp: phoneAppFrom(set),
     turn: turnFrom(set),
     requestsPerMinute: set.PORTAL_RATE_LIMIT ?? 1200,

@@ -11,17 +11,30 @@ import {
 import { LRUCache } from 'lru-cache';
 import type { Database } from './schema';
 
+interface OpenDatabase extends SqliteDatabase {
+  isInTransaction(): boolean;
+}
+
 /** Takes the write lock at the start, so a transaction waits for another process instead of failing midway. */
 class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly database: OpenDatabase) {
+    super({ database });
+  }
+
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
+
+  /** SQLite rolls back by itself when the disk is full. A second rollback would fail, and hide that cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.database.isInTransaction()) await super.rollbackTransaction(connection);
+  }
 }
 
-function dialectFor(database: SqliteDatabase): SqliteDialect {
+function dialectFor(database: OpenDatabase): SqliteDialect {
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
-      return new ImmediateDriver({ database });
+      return new ImmediateDriver(database);
     }
   })({ database });
 }
@@ -50,6 +63,10 @@ export function openSqlite(file: string, key: Buffer): Database {
     memoMethod: (text) => sqlite.prepare(text),
   });
   return new Kysely({
-    dialect: dialectFor({ prepare: (text) => statements.memo(text), close: () => sqlite.close() }),
+    dialect: dialectFor({
+      prepare: (text) => statements.memo(text),
+      close: () => sqlite.close(),
+      isInTransaction: () => sqlite.inTransaction,
+    }),
   });
 }

@@ -1,5 +1,6 @@
 import { ERROR_STATUS, type ErrorReply } from '@portal/contract';
 import type { FastifyReply } from 'fastify';
+import { isDiskFull } from '../core/disk-full';
 import { ApiError, notFound } from '../core/errors';
 import type { Log } from '../core/log';
 import { RateLimitError } from '../core/rate-limit';
@@ -15,6 +16,12 @@ function refusalFor(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   if (error instanceof DatabaseUnavailableError) return outageOf('database');
   if (error instanceof StorageUnavailableError) return outageOf('file store');
+  if (isDiskFull(error)) {
+    return new ApiError(
+      'disk_full',
+      'The portal’s disk is full, so it can’t save anything just now. Try again once your firm has made room.',
+    );
+  }
   const { statusCode = 500, code = '' } = error as { statusCode?: number; code?: string };
   if (statusCode >= 500) return undefined;
   if (statusCode === 413) return new ApiError('too_large', 'That is too much to send at once.');
@@ -24,7 +31,8 @@ function refusalFor(error: unknown): ApiError | undefined {
 
 export function replyWithError(log: Log, error: unknown, reply: FastifyReply): FastifyReply {
   const refusal = refusalFor(error);
-  if (!refusal) log.error(`${reply.request.method} ${reply.request.routeOptions.url}`, error);
+  if (!refusal || isDiskFull(error))
+    log.error(`${reply.request.method} ${reply.request.routeOptions.url}`, error);
   if (error instanceof StorageUnavailableError) log.warn(error.message);
   if (error instanceof RateLimitError) reply.header('retry-after', error.retryAfterSeconds);
 

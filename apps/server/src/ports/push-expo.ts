@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { PUSH_CHANNEL_ID } from '@portal/contract';
 import type { Expo, ExpoPushErrorReceipt } from 'expo-server-sdk';
+import { messageOf } from '../core/errors';
 import type { Pusher, PushRefusal } from './push';
 
 const TIMEOUT_MS = 20_000;
@@ -18,6 +19,12 @@ async function timeOut(): Promise<never> {
   throw new Error('Expo’s push service did not answer');
 }
 
+/** A network error says only “fetch failed”, and keeps the reason in its cause. */
+function nameCause(error: unknown): never {
+  if (!(error instanceof TypeError && error.cause)) throw error;
+  throw new Error(`Expo’s push service could not be reached: ${messageOf(error.cause)}`);
+}
+
 /** Loads the SDK on first use. */
 export function expoPusher(accessToken: string | null): Pusher {
   let client: Promise<Expo> | undefined;
@@ -26,7 +33,7 @@ export function expoPusher(accessToken: string | null): Pusher {
     client ??= import('expo-server-sdk').then(
       (sdk) => new sdk.Expo({ accessToken: accessToken ?? undefined }),
     );
-    return Promise.race([client.then(request), timeOut()]);
+    return Promise.race([client.then(request).catch(nameCause), timeOut()]);
   }
 
   return {

@@ -4,9 +4,6 @@ import { type Clock, SECOND_MS } from '../core/clock';
 import { BadSignatureError, type CheckoutRequest, type PaymentProvider } from './payments';
 import { fromStripeEvent } from './stripe-events';
 
-/** Where Stripe's API is, when it is not the real one. */
-export type StripeAddress = Pick<Stripe.StripeConfig, 'host' | 'port' | 'protocol'>;
-
 export interface StripeProvider extends PaymentProvider {
   isLive: boolean;
   account(): Promise<{ id: string; name: string | null }>;
@@ -57,9 +54,13 @@ export function stripeRefusal(error: unknown): string | null {
   return error instanceof errors.StripeInvalidRequestError ? `Stripe says: ${error.message}` : null;
 }
 
-export function stripeProvider(keys: StripeKeys, clock: Clock, address: StripeAddress = {}): StripeProvider {
+export function stripeProvider(keys: StripeKeys, clock: Clock, apiUrl: string): StripeProvider {
+  const { protocol, hostname, port } = new URL(apiUrl);
+  const isPlain = protocol === 'http:';
   const stripe = new Stripe(keys.secretKey, {
-    ...address,
+    protocol: isPlain ? 'http' : 'https',
+    host: hostname,
+    port: port || (isPlain ? 80 : 443),
     timeout: TIMEOUT_MS,
     maxNetworkRetries: 0,
     telemetry: false,

@@ -14,9 +14,11 @@ import { UnsentRow } from './unsent-row';
 const RETRY_EVERY_MS = 15_000;
 
 /** Uploads and messages under way have rows of their own, so online only a refusal or a delayed change needs a word. */
-function unsentWords(entries: readonly Entry[], isReachable: boolean): string | null {
+function unsentWords(entries: readonly Entry[], isReachable: boolean, isServerFull: boolean): string | null {
   const failed = entries.filter((entry) => entry.refusal).length;
   if (failed > 0) return `${failed} could not be sent.`;
+  if (isServerFull && entries.length > 0)
+    return `Your firm’s server is out of space. ${entries.length} waiting to be sent.`;
   const waiting = entries.filter((entry) => !isReachable || laneOf(entry) === 'changes').length;
   return waiting > 0 ? `${waiting} waiting to be sent.` : null;
 }
@@ -25,11 +27,12 @@ function unsentWords(entries: readonly Entry[], isReachable: boolean): string | 
 export function OfflineBanner(): ReactNode {
   const isReachable = useAppSelector((state) => state.session.isReachable);
   const entries = useAppSelector((state) => state.outbox.entries);
+  const isServerFull = useAppSelector((state) => state.outbox.isServerFull);
   const [isOpen, setIsOpen] = useState(false);
   const outbox = useOutbox();
   const dispatch = useAppDispatch();
   const colours = useColours();
-  const unsent = unsentWords(entries, isReachable);
+  const unsent = unsentWords(entries, isReachable, isServerFull);
   const tone = entries.some((entry) => entry.refusal) ? 'bad' : 'warning';
 
   useEffect(() => {
@@ -68,7 +71,7 @@ export function OfflineBanner(): ReactNode {
               onPress={() => setIsOpen(true)}
             />
           )}
-          {!isReachable && <Button kind="plain" label="Retry" onPress={retry} />}
+          {(!isReachable || isServerFull) && <Button kind="plain" label="Retry" onPress={retry} />}
         </Row>
       )}
       {isOpen && (
@@ -76,7 +79,7 @@ export function OfflineBanner(): ReactNode {
           <Divided items={entries}>{(entry) => <UnsentRow entry={entry} />}</Divided>
           <SectionNote>
             {entries.length > 0
-              ? 'These are safe on this device. Queued ones are sent by themselves when the app can reach the portal.'
+              ? 'These are safe on this device. Queued ones are sent by themselves when the portal can take them.'
               : 'Nothing is waiting now.'}
           </SectionNote>
         </Sheet>

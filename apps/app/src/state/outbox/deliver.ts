@@ -11,7 +11,9 @@ const FILE_LOST: ApiError = {
 
 /** Whether sending the same thing later could succeed with no help from anyone. */
 export function isPassing(error: ApiError): boolean {
-  return ['unreachable', 'rate_limited', 'not_signed_in', 'two_factor_required'].includes(error.code);
+  return ['unreachable', 'disk_full', 'rate_limited', 'not_signed_in', 'two_factor_required'].includes(
+    error.code,
+  );
 }
 
 export async function deliverChange(session: Session, { name, input, id }: Entry): Promise<Result<unknown>> {

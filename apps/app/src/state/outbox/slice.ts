@@ -7,7 +7,7 @@ export interface Progress {
   percent: number;
 }
 
-const EMPTY = { entries: [] as Entry[], progress: null as Progress | null };
+const EMPTY = { entries: [] as Entry[], progress: null as Progress | null, isServerFull: false };
 
 /** What the screens see of the outbox. The device's store holds the real one. */
 export const outboxSlice = createSlice({
@@ -16,12 +16,16 @@ export const outboxSlice = createSlice({
   reducers: {
     entriesChanged: (state, { payload }: PayloadAction<Entry[]>) => {
       state.entries = payload;
+      if (payload.length === 0) state.isServerFull = false;
     },
     progressChanged: (state, { payload }: PayloadAction<Progress | null>) => {
       state.progress = payload;
+    },
+    serverFullnessChanged: (state, { payload }: PayloadAction<boolean>) => {
+      state.isServerFull = payload;
     },
   },
   extraReducers: (builder) => builder.addCase(identityChanged, () => EMPTY),
 });
 
-export const { entriesChanged, progressChanged } = outboxSlice.actions;
+export const { entriesChanged, progressChanged, serverFullnessChanged } = outboxSlice.actions;

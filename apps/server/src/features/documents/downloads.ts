@@ -3,6 +3,7 @@ import type { DocumentFilters } from '@portal/contract';
 import { fileNameFor, isIdentityCategory, isStaff } from '@portal/domain';
 import { requireEntity } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
+import { unlessDiskFull } from '../../core/disk-full';
 import { ApiError, notFound } from '../../core/errors';
 import { clearFromInbox } from '../../core/inbox';
 import { type Tx, transact } from '../../core/transaction';
@@ -38,7 +39,9 @@ export async function downloadContent(deps: Dependencies, person: Person, id: st
   const row = await requireDocument(deps.db, person, id);
   if (!row.mime) throw notFound();
   if (isStaff(person.role) && (!row.isOpenedByStaff || isIdentityCategory(row.category))) {
-    await transact(deps, person.userId, (tx) => recordOpening(tx, person, id));
+    const recorded = transact(deps, person.userId, (tx) => recordOpening(tx, person, id));
+    // ID is never shown without its audit row. Anything else only stays marked as new.
+    await (isIdentityCategory(row.category) ? recorded : recorded.catch(unlessDiskFull));
   }
   return {
     mime: row.mime,

@@ -1,6 +1,7 @@
 import { MAX_FILE_BYTES } from '@portal/domain';
 import pLimit from 'p-limit';
 import type { Dependencies } from '../../core/dependencies';
+import { isDiskFull } from '../../core/disk-full';
 import { messageOf } from '../../core/errors';
 import type { SealedFile } from '../../core/files';
 import { type Tx, transact } from '../../core/transaction';
@@ -98,7 +99,7 @@ export class Thumbnails {
     await updateRow(deps, row, { thumbnailAttempts: row.thumbnailAttempts + 1 });
 
     const outcome = await this.#stage(row).catch(async (error: unknown) => {
-      if (error instanceof StorageUnavailableError) {
+      if (error instanceof StorageUnavailableError || isDiskFull(error)) {
         // That is no fault of the file's, so it does not count as an attempt.
         await updateRow(deps, row, { thumbnailAttempts: row.thumbnailAttempts });
         throw error;

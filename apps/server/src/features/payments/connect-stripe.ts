@@ -95,7 +95,7 @@ export async function connectStripe(
 ): Promise<void> {
   const { deps } = payments;
   const { stripeProvider, stripeRefusal } = await import('../../ports/stripe');
-  const stripe = stripeProvider(keys, deps.clock, payments.stripeAddress);
+  const stripe = stripeProvider(keys, deps.clock, payments.stripeUrl ?? deps.settings.stripeUrl);
   requireRightMode(payments, stripe.isLive);
 
   const [account, trial] = await Promise.all([

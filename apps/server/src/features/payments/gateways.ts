@@ -1,7 +1,6 @@
 import type { Dependencies } from '../../core/dependencies';
 import type { Database } from '../../db/schema';
 import type { PaymentProvider } from '../../ports/payments';
-import type { StripeAddress } from '../../ports/stripe';
 
 export const LOCAL_GATEWAY_ID = 'local';
 
@@ -9,7 +8,8 @@ export const LOCAL_GATEWAY_ID = 'local';
 export interface PaymentOptions {
   /** Marks the data as made up. It takes every payment, unless Stripe is connected with test keys. */
   local?: PaymentProvider;
-  stripeAddress?: StripeAddress;
+  /** In place of the setting. */
+  stripeUrl?: string;
 }
 
 export interface PaymentDependencies extends PaymentOptions {
@@ -39,7 +39,7 @@ export async function gatewayIds({ deps, local }: PaymentDependencies): Promise<
 }
 
 export async function providerOf(payments: PaymentDependencies, gatewayId: string): Promise<PaymentProvider> {
-  const { deps, local, stripeAddress } = payments;
+  const { deps, local, stripeUrl = deps.settings.stripeUrl } = payments;
   if (local && gatewayId === LOCAL_GATEWAY_ID) return local;
   const account = await deps.db
     .selectFrom('stripeAccounts')
@@ -48,9 +48,5 @@ export async function providerOf(payments: PaymentDependencies, gatewayId: strin
     .executeTakeFirst();
   if (!account?.sealedKeys) throw new Error('Its keys have been removed.');
   const { stripeProvider } = await import('../../ports/stripe');
-  return stripeProvider(
-    JSON.parse(deps.keys.unseal(gatewayId, account.sealedKeys)),
-    deps.clock,
-    stripeAddress,
-  );
+  return stripeProvider(JSON.parse(deps.keys.unseal(gatewayId, account.sealedKeys)), deps.clock, stripeUrl);
 }

@@ -5,6 +5,7 @@ import { audit } from '../../core/audit';
 import { randomToken } from '../../core/cipher';
 import { MINUTE_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
+import { isDiskFull } from '../../core/disk-full';
 import { ApiError } from '../../core/errors';
 import type { Keys } from '../../core/keys';
 import { type Tx, transact } from '../../core/transaction';
@@ -103,6 +104,8 @@ export async function rotateSession(
   requestId: string | undefined,
   deviceName: string | null,
 ): Promise<Session | null> {
+  /** On a full disk the token is left as it stands, so that people who are signed in can go on reading. */
+  let unrotated: Session | undefined;
   return transact(deps, null, async (tx) => {
     const session = await tx.db
       .selectFrom('sessions')
@@ -121,11 +124,16 @@ export async function rotateSession(
       await shutOutDevices(tx, deps, user, { sessionId: session.id }, 'session.reused');
       return null;
     }
+    const successor = successorOf(tx.keys, token);
+    unrotated = { id: session.id, user, refreshToken: rotation.tokenHash ? token : successor };
     await tx.db
       .updateTable('sessions')
       .set({ ...rotation, deviceName: session.deviceName ?? deviceName })
       .where('id', '=', session.id)
       .execute();
-    return { id: session.id, user, refreshToken: successorOf(tx.keys, token) };
+    return { id: session.id, user, refreshToken: successor };
+  }).catch((error: unknown) => {
+    if (unrotated && isDiskFull(error)) return unrotated;
+    throw error;
   });
 }

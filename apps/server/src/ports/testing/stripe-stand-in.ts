@@ -81,7 +81,9 @@ export async function startStripeStandIn(ledger: Ledger, clock: Clock, faults: F
   }
 
   async function answer(request: IncomingMessage): Promise<Answer | null> {
-    const body = await text(request);
+    // A portal that is killed leaves its request unfinished.
+    const body = await text(request).catch(() => null);
+    if (body === null) return null;
     if (faults.isDown) return refusal(503, 'Try again later.', { type: 'api_error' });
     const secretKey = String(request.headers.authorization).replace('Bearer ', '');
     const accountId = accounts.get(secretKey);
@@ -119,7 +121,7 @@ export async function startStripeStandIn(ledger: Ledger, clock: Clock, faults: F
   const origin = `http://127.0.0.1:${port}`;
 
   return {
-    address: { protocol: 'http', host: '127.0.0.1', port } as const,
+    url: origin,
     accounts,
     forms,
     sign(event: object, secret = STRIPE_KEYS.webhookSecret): SignedWebhook {

@@ -41,7 +41,7 @@ export async function startTestGateway(kind: GatewayKind, clock: Clock, portalUr
   const deliveries: Promise<unknown>[] = [];
 
   const options: PaymentOptions = {
-    stripeAddress: stripe.address,
+    stripeUrl: stripe.url,
     local: kind === 'local' ? withFaults(local, ledger, faults) : undefined,
   };
 
