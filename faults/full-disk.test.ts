@@ -208,7 +208,6 @@ test('in Chromium, an upload waits in the outbox through a reload, and goes by i
   await page.reload();
   await banner.waitFor();
   expect(await banner.textContent()).not.toContain('Offline');
-  await page.screenshot({ path: '/tmp/crashes-banner.png' });
 
   disk.makeRoom();
   const time = await timed(() => page.getByRole('link', { name: /Lease.*Uploaded/ }).waitFor());

@@ -11,9 +11,9 @@ const READY_COUNT = 8;
 const AT_ONCE = 2;
 const SOUND = { exitCode: 0, stderr: '' };
 
-/** Sends every kind of work, and kills the server just after it acknowledges one of a kind chosen at random. */
-async function workUntilKilled(server, lanes, random) {
-  const [trigger, delayMs] = [random.pick(lanes), random.chance(0.5) ? 0 : random.between(1, 30)];
+/** Sends every kind of work, and kills the server at, or just after, the first acknowledgement of `trigger`. */
+async function workUntilKilled(server, lanes, trigger, random) {
+  const delayMs = random.chance(0.5) ? 0 : random.between(1, 100);
   let isKilled = false;
   let pullTrigger: () => void;
   const triggered = new Promise<void>((resolve) => (pullTrigger = resolve));
@@ -81,7 +81,7 @@ test.each([
     const random = seededRandom(`${SEED} ${engine}`);
     const practice = await payingSite(await practiceSite(engine));
     const { site, gateway } = practice;
-    const { client, works, signedIds } = await clientWork(practice, random);
+    const { client, works, signedIds } = await clientWork(practice, seededRandom(`${SEED} sizes`));
     const lanes = works.map((work) => ({
       ...work,
       ready: [],
@@ -94,7 +94,7 @@ test.each([
 
     await site.open((make, deps) => topUp(lanes, { ...make, deps }));
     for (let round = 1; round <= roundCount; round++) {
-      await workUntilKilled(practice.server, lanes, random);
+      await workUntilKilled(practice.server, lanes, lanes[round % lanes.length], random);
 
       // Otherwise the new server would fetch a lost payment from the gateway before it was missed.
       gateway.faults.isDown = true;

@@ -34,3 +34,18 @@ test('text that could not be parsed is not quoted', async () => {
   expect(error.message).toContain('Jo Example');
   expect(linesOf((log) => log.error('Reading', error)).join()).not.toContain('Jo Example');
 });
+
+test('a full disk is logged once a minute, however many things it stops', () => {
+  const lines = [];
+  const clock = testClock(new Date('2027-01-15T10:00:00Z'));
+  const log = createLog({ write: (text) => lines.push(JSON.parse(text).message) }, clock);
+  const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  for (const doing of ['First', 'Second', 'Third']) {
+    log.error(doing, full);
+    clock.advance(30_000);
+  }
+  expect(lines).toEqual([
+    'The disk is full. First failed: Error: no space left on device',
+    'The disk is full. Third failed: Error: no space left on device',
+  ]);
+});
