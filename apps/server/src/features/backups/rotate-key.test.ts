@@ -1,6 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { nameStamp } from '../../core/durable-files';
 import { place, practice } from './testing/backups';
 
 const refusal = (text: string) => ({ exitCode: 1, stderr: expect.stringContaining(text) });
@@ -51,4 +52,13 @@ test('a key given by PORTAL_KEY is rotated into a file that must be new', async 
   expect(await portal.runCli(['verify'])).toMatchObject(refusal('wrong one'));
   const env = { DATABASE_URL: portal.deps.settings.databaseUrl ?? '', PORTAL_KEY_FILE: join(folder, 'new') };
   expect((await (await place(env)).run(['verify'], {}, portal.dataDir)).exitCode).toBe(0);
+});
+
+test('where the key’s folder cannot be written, it says how to go on', async () => {
+  const { portal, keyFile } = await practice();
+  await portal.stop();
+  // Permissions would not stop root.
+  mkdirSync(`${keyFile}.until-${nameStamp(portal.deps.clock.now())}.new`);
+  expect(await portal.runCli(['rotate-key'])).toMatchObject(refusal('--new-key-file'));
+  expect((await portal.runCli(['verify'])).exitCode).toBe(0);
 });

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile, realpath } from 'node:fs/promises';
 import type { Dependencies } from '../../core/dependencies';
 import { nameStamp, replaceSecretFile } from '../../core/durable-files';
-import { CommandError } from '../../core/errors';
+import { CommandError, messageOf } from '../../core/errors';
 import { rewrapKeys } from '../../core/keys';
 import { loadMasterKey, type MasterKey, newMasterKey } from '../../core/master-key';
 import { outsideData } from '../../core/settings';
@@ -56,7 +56,13 @@ export async function rotateKey(
     ? outsideData(settings.dataDir, 'The new key', newKeyPath)
     : await realpath(settings.keyFile);
   const [old, next] = [loadMasterKey(settings, true), newMasterKey()];
-  const oldKeyFile = newKeyPath ? null : await keepOldKey(keyFile, old, clock.now());
+  const oldKeyFile = newKeyPath
+    ? null
+    : await keepOldKey(keyFile, old, clock.now()).catch((error: unknown) => {
+        throw new CommandError(
+          `Could not write beside ${keyFile}, so nothing was changed. Name a file for the new key with --new-key-file. (${messageOf(error)})`,
+        );
+      });
 
   await wrapUnder(deps, old, [old, next]);
   await replaceSecretFile(keyFile, next.text);
