@@ -20,7 +20,7 @@ test('journey: a quick question, from a deadline through the inbox and back, par
   const company = await portal.addEntity({ name: 'Alder Ltd', accountantId: accountant.id });
   const client = await portal.addClient({ name: 'Jo Example', entityIds: [company.id] });
   await portal.addClient({ name: 'Cory Codirector', entityIds: [company.id] });
-  const vat = await portal.addObligation({ entityId: company.id });
+  const vat = await portal.addObligation({ entityId: company.id, periodLabel: '2024-25' });
   const staff = await anotherBrowser();
   await signIn(staff, accountant.email, { path: '/staff/inbox' });
   await expect(heading(staff, 'Nothing is waiting')).toBeVisible();
@@ -64,7 +64,7 @@ test('journey: a quick question, from a deadline through the inbox and back, par
       async () =>
         (await portal.as(client.email).call('listDocuments', { params: { entityId: company.id } })).items,
     )
-    .toMatchObject([{ title: 'Van invoice', obligationIds: [vat.id] }]);
+    .toMatchObject([{ title: 'Van invoice', taxYear: '2024-25', obligationIds: [vat.id] }]);
   await staff.getByRole('tab', { name: 'Internal note' }).click();
   await field(staff, 'Note for staff only').fill('Check the margin scheme.');
   await staff.keyboard.press('Enter');

@@ -3,6 +3,7 @@ import { isStaff } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useState } from 'react';
 import { saveFile } from '@/platform/save-file';
+import { useRead } from '@/state/requests';
 import { useIdentity } from '@/state/store';
 import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
@@ -10,7 +11,7 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Loaded } from '@/ui/states';
 import { FullSheet } from '../../capture/full-sheet';
-import { targetForEntity } from '../../documents/target';
+import { targetForEntity, targetForObligation } from '../../documents/target';
 import { UploadForm } from '../../documents/upload-form';
 import { useBytes } from '../../documents/use-content';
 import { FileViewer } from '../../viewer/file-viewer';
@@ -29,12 +30,12 @@ export function FileSheet({ thread, postId, file: { name, mime }, onClose }: Fil
   const [isFiling, setIsFiling] = useState(false);
   const { run, isBusy } = useAction();
   const bytes = content.data;
+  const { entityId, obligationId } = thread;
+  const deadline = useRead('getObligation', mayFile && obligationId ? { params: { obligationId } } : null);
+  const isPlaceKnown = !obligationId || Boolean(deadline.data ?? deadline.error);
 
-  if (isFiling && bytes) {
-    const target = {
-      ...targetForEntity(thread.entityId, 'other'),
-      obligationId: thread.obligationId ?? undefined,
-    };
+  if (isFiling && bytes && isPlaceKnown) {
+    const target = deadline.data ? targetForObligation(deadline.data) : targetForEntity(entityId, 'other');
     return (
       <UploadForm target={target} files={[{ name, mime, bytes }]} onClose={onClose}>
         <Notice tone="warning" title="The copy will not be private to this thread">
