@@ -8,6 +8,9 @@ type EventRow = Row<'chasingEvents'>;
 export type ChasingEntry = Pick<EventRow, 'obligationId' | 'type' | 'personId'> &
   Partial<Pick<EventRow, 'documentId' | 'messageId' | 'channel' | 'problem'>> & { details: string[] };
 
+/** Starts the line of details that holds an e-mail's address. */
+export const ADDRESS_LINE = 'To: ';
+
 const selectLastSequence = compileOnce((db) =>
   db.selectFrom('chasingEvents').select((eb) => eb.fn.max('sequence').as('last')),
 );
@@ -34,4 +37,22 @@ export async function logChasing(tx: Tx, entries: readonly ChasingEntry[]): Prom
     return { ...entry, id, sequence: last + 1 + index, at: tx.now.toISOString(), sealedDetails };
   });
   await tx.db.insertInto('chasingEvents').values(rows).execute();
+}
+
+/** For a person who is made anonymous. That they were written to stays, and where does not. */
+export async function forgetChasedAddress({ db, keys }: Tx, personId: string): Promise<void> {
+  const mails = await db
+    .selectFrom('chasingEvents')
+    .select(['id', 'sealedDetails'])
+    .where((eb) => eb.and({ personId, channel: 'email' }))
+    .execute();
+  for (const { id, sealedDetails } of mails) {
+    const lines: string[] = JSON.parse(keys.unseal(id, sealedDetails));
+    const kept = JSON.stringify(lines.filter((line) => !line.startsWith(ADDRESS_LINE)));
+    await db
+      .updateTable('chasingEvents')
+      .set({ sealedDetails: keys.seal('checklists', id, kept) })
+      .where('id', '=', id)
+      .execute();
+  }
 }

@@ -1,5 +1,6 @@
 import { AML_RETENTION_YEARS, addMonths, formatDate, retentionEndsOn } from '@portal/domain';
 import { requirePerson } from '../../core/access';
+import { forgetChasedAddress } from '../../core/chasing-log';
 import { ApiError } from '../../core/errors';
 import type { NightlyTask } from '../../core/jobs';
 import { type Tx, transact } from '../../core/transaction';
@@ -40,14 +41,13 @@ async function mustKeepId({ db, today }: Tx, userId: string): Promise<boolean> {
   return unlinking !== undefined;
 }
 
-/** A business that they left long ago may still hold what they signed, uploaded or were chased for. */
+/** A business that they left long ago may still hold what they signed or uploaded. */
 async function isNamedInRecords(db: Database, userId: string): Promise<boolean> {
   const found = await db
     .selectFrom('letterSigners')
     .select('userId')
     .where('userId', '=', userId)
     .unionAll(db.selectFrom('documents').select('ownerId as userId').where('ownerId', '=', userId))
-    .unionAll(db.selectFrom('chasingEvents').select('personId as userId').where('personId', '=', userId))
     .limit(1)
     .executeTakeFirst();
   return found !== undefined;
@@ -70,7 +70,10 @@ async function finishErasure(tx: Tx, entity: EntityRow): Promise<void> {
   if (owner && (await isNamedInRecords(tx.db, owner.id))) return;
   await anonymiseInvoices(tx, id);
   await anonymiseEntity(tx, entity);
-  if (owner) await anonymisePerson(tx, owner);
+  if (owner) {
+    await anonymisePerson(tx, owner);
+    await forgetChasedAddress(tx, owner.id);
+  }
   await tx.db.deleteFrom('unfinishedErasures').where('entityId', '=', id).execute();
 }
 

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { type NotificationChannel, notificationKindsFor } from '@portal/domain';
 import { mutedKinds, reachablePeople } from '../../core/audience';
-import type { ChasingEntry } from '../../core/chasing-log';
+import { ADDRESS_LINE, type ChasingEntry } from '../../core/chasing-log';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { messageOf } from '../../core/errors';
@@ -37,7 +37,7 @@ function chasingEntries({ message, reader, wording }: Addressed): ChasingEntry[]
     const words = items.length > 1 ? [] : [channel === 'email' ? `Subject: ${subject}` : `Text: ${push}`];
     const details =
       channel === 'email'
-        ? [`To: ${reader.email}`, ...words, ...points.map((point) => `Named: ${point}`)]
+        ? [ADDRESS_LINE + reader.email, ...words, ...points.map((point) => `Named: ${point}`)]
         : words;
     return { obligationId, type, personId, channel, details };
   });
