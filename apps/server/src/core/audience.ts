@@ -2,7 +2,10 @@ import type { NotificationChannel, NotificationKind } from '@portal/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database, Schema } from '../db/schema';
 
-/** Those who may be written to: they have joined or hold an invitation that still works, and have not left. */
+/**
+ * Those who may be written to: they have not left, and have joined or hold an invitation that still works.
+ * An invitation lasts a week, so someone who was told of a request counts for as long as it lacks anything.
+ */
 export function reachablePeople(db: Database, now: Date): SelectQueryBuilder<Schema, 'users', object> {
   return db
     .selectFrom('users')
@@ -15,7 +18,19 @@ export function reachablePeople(db: Database, now: Date): SelectQueryBuilder<Sch
         .whereRef('oneTimeLinks.email', '=', 'users.email')
         .where('purpose', '=', 'invitation')
         .where('expiresAt', '>', now.toISOString());
-      return eb.or([eb.exists(joined), eb.exists(invited)]);
+      const chased = eb
+        .selectFrom('chasingEvents')
+        .innerJoin('requests', 'requests.obligationId', 'chasingEvents.obligationId')
+        .innerJoin('obligations', 'obligations.id', 'requests.obligationId')
+        .select('requests.id')
+        .whereRef('chasingEvents.personId', '=', 'users.id')
+        .where('chasingEvents.type', '=', 'request_notice')
+        .where('chasingEvents.problem', 'is', null)
+        .where('requests.missingCount', '>', 0)
+        .where('requests.withdrawnAt', 'is', null)
+        .where('obligations.doneOn', 'is', null)
+        .where('obligations.deletedAt', 'is', null);
+      return eb.or([eb.exists(joined), eb.exists(invited), eb.exists(chased)]);
     });
 }
 
