@@ -54,7 +54,7 @@ export const chasingRoutes = {
     output: recordsRequest,
     errors: ['conflict'],
     changes: ['requests'],
-    offline: 'blocked',
+    offline: 'queued',
   },
   nudgeRequest: {
     method: 'POST',

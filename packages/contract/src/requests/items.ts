@@ -18,6 +18,13 @@ export const requestItemReturn = z.object({
 });
 
 const params = z.object({ itemId: id });
+const query = z.object({
+  seenVersion: z.coerce
+    .number<number>()
+    .int()
+    .optional()
+    .describe('The item’s `version` as you saw it. Someone else’s later answer is then never replaced'),
+});
 const CHANGES = ['requests', 'obligations'] as const;
 
 /** A file is sent to an item by `createDocument`, with `requestItemId`. */
@@ -28,9 +35,10 @@ export const requestItemRoutes = {
     summary: 'Answer an item or mark it not applicable, until it is accepted. Staff answer for the client',
     roles: EVERYONE,
     params,
+    query,
     body: requestAnswer,
     output: recordsRequest,
-    errors: ['conflict'],
+    errors: ['stale', 'conflict'],
     changes: CHANGES,
     offline: 'queued',
   },
@@ -40,7 +48,8 @@ export const requestItemRoutes = {
     summary: 'Take back an answer that has not been accepted',
     roles: EVERYONE,
     params,
-    errors: ['conflict'],
+    query,
+    errors: ['stale', 'conflict'],
     changes: CHANGES,
     offline: 'queued',
   },
@@ -56,7 +65,7 @@ export const requestItemRoutes = {
     output: recordsRequest,
     errors: ['stale', 'conflict'],
     changes: [...CHANGES, 'documents'],
-    offline: 'blocked',
+    offline: 'queued',
   },
   returnRequestItem: {
     method: 'POST',
@@ -68,6 +77,6 @@ export const requestItemRoutes = {
     output: recordsRequest,
     errors: ['stale', 'conflict'],
     changes: CHANGES,
-    offline: 'blocked',
+    offline: 'queued',
   },
 } as const satisfies Record<string, Route>;

@@ -1,6 +1,7 @@
 import { fileNameFor, formatSize } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { saveFile } from '@/platform/save-file';
+import { readBehind } from '@/state/outbox/deliver';
 import type { Entry } from '@/state/outbox/entry';
 import { useAppSelector, useOutbox } from '@/state/store';
 import { useAction } from '@/state/use-action';
@@ -17,6 +18,9 @@ function Refusal({ entry, message }: { entry: Entry; message: string }): ReactNo
   const outbox = useOutbox();
   const { run, isBusy } = useAction();
   const isStale = entry.refusal?.code === 'stale';
+  const canGoOnTop = isStale && readBehind(entry) !== undefined;
+  const { text, reason } = (entry.input.body ?? {}) as { text?: string; reason?: string };
+  const words = text || reason;
 
   async function saveCopy(): Promise<void> {
     const bytes = await outbox.fileOf(entry.id);
@@ -27,15 +31,23 @@ function Refusal({ entry, message }: { entry: Entry; message: string }): ReactNo
   return (
     <>
       <Text size="small" colour="bad" role="alert">
-        {isStale ? 'Someone else changed this before your change arrived.' : message}
+        {canGoOnTop ? 'Someone else changed this before your change arrived.' : message}
+        {isStale && !canGoOnTop && ' Discard this to go on.'}
       </Text>
+      {Boolean(words) && (
+        <Text size="small" selectable>
+          You wrote: {words}
+        </Text>
+      )}
       <Row wrap gap={8}>
-        <Button
-          icon="retry"
-          label={isStale ? 'Apply mine anyway' : 'Retry'}
-          isBusy={isBusy}
-          onPress={() => run(() => outbox.retry(entry))}
-        />
+        {(canGoOnTop || !isStale) && (
+          <Button
+            icon="retry"
+            label={isStale ? 'Apply mine anyway' : 'Retry'}
+            isBusy={isBusy}
+            onPress={() => run(() => outbox.retry(entry))}
+          />
+        )}
         {entry.file && <Button kind="plain" label="Save a copy" onPress={() => run(saveCopy)} />}
       </Row>
     </>

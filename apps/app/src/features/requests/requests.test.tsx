@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Modal } from 'react-native';
 import { camera, photo } from '@/testing/capture-stand-ins';
 import { cacheHolds, goOffline, goOnline, portal, restartApp, signIn, tap, type } from '@/testing/phone';
@@ -65,4 +66,40 @@ test('a checklist never opened before is finished offline, outlasts a restart, a
     { state: 'sent', answer: { type: 'text', text: '£4,200 at cost' } },
     { state: 'sent', answer: { type: 'no' } },
   ]);
+});
+
+test('staff accept and return offline, and an answer that changed meanwhile is not accepted unseen', async () => {
+  const company = await portal.run('addEntity');
+  const task = await portal.run('addObligation', { entityId: company.id });
+  const staff = await portal.run('addStaff');
+  const items = ['Stock', 'Debtors', 'Mileage'].map((label) => ({ kind: 'answer', label }));
+  const body = { title: 'Quarterly records', items, obligationIds: [task.id] };
+  const { sent } = await portal.run('callAsAdmin', 'sendRequests', { body });
+  const params = { requestId: sent[0].requestId };
+  const onServer = async () => (await portal.run('callAsAdmin', 'getRequest', { params })).items;
+  const answer = ({ id }, text) =>
+    portal.run('callAsAdmin', 'answerRequestItem', { params: { itemId: id }, body: { type: 'text', text } });
+  const asked = await onServer();
+  for (const item of asked) await answer(item, '100');
+  await signIn(staff.email);
+  await screen.findByRole('header', { name: 'Work list' });
+  act(() => router.push(`/staff/requests/${params.requestId}`));
+  await screen.findByRole('button', { name: 'Accept: Stock' });
+
+  goOffline();
+  await tap('Accept: Stock');
+  await tap('Accept: Mileage');
+  await tap('Return: Debtors');
+  await type('Reason', 'Too round');
+  await tap('Return to client');
+  await waitFor(() => expect(screen.getAllByText('Queued')).toHaveLength(3));
+  expect(screen.queryByRole('button', { name: 'Accept: Stock' })).toBeNull();
+  await answer(asked[2], '900');
+
+  goOnline();
+  await screen.findByText(/“Mileage” has changed since you saw it/);
+  await waitFor(async () =>
+    expect((await onServer()).map(({ state }) => state)).toEqual(['accepted', 'returned', 'sent']),
+  );
+  expect(screen.queryByText('Apply mine anyway')).toBeNull();
 });

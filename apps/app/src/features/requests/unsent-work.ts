@@ -1,4 +1,4 @@
-import type { RecordsRequest, RequestAnswer, RequestItem } from '@portal/contract';
+import type { InputOf, RecordsRequest, RequestAnswer, RequestItem } from '@portal/contract';
 import { isItemMissing } from '@portal/domain';
 import { type Entry, isUpload } from '@/state/outbox/entry';
 import { useAppSelector } from '@/state/store';
@@ -7,22 +7,28 @@ import { useAppSelector } from '@/state/store';
 export interface ShownItem extends Omit<RequestItem, 'answer'> {
   /** One that is still on this device has no `by`. */
   answer: (RequestAnswer & { by?: RequestItem['sentBy'] }) | null;
-  /** Uploads on their way, and anything that the server refused. */
+  /** Uploads and verdicts on their way, and anything that the server refused. */
   unsent: Entry[];
   isQueued: boolean;
 }
 
-function itemIdOf(entry: Entry): string | undefined {
-  if (isUpload(entry)) return entry.input.body.requestItemId;
-  return (entry.input.params as { itemId?: string } | undefined)?.itemId;
+function isFor(entry: Entry, itemId: string): boolean {
+  if (isUpload(entry)) return entry.input.body.requestItemId === itemId;
+  if (entry.name === 'acceptRequestItems')
+    return (entry.input as InputOf<'acceptRequestItems'>).body.items.some(({ id }) => id === itemId);
+  return (entry.input.params as { itemId?: string } | undefined)?.itemId === itemId;
+}
+
+export function isVerdict({ name }: Entry): boolean {
+  return name === 'acceptRequestItems' || name === 'returnRequestItem';
 }
 
 export function withUnsentWork(item: RequestItem, entries: readonly Entry[]): ShownItem {
   const own = entries.filter(
-    (entry) => itemIdOf(entry) === item.id && !item.documents.some(({ id }) => id === entry.id),
+    (entry) => isFor(entry, item.id) && !item.documents.some(({ id }) => id === entry.id),
   );
-  const unsent = own.filter((entry) => entry.refusal || isUpload(entry));
-  const waiting = own.filter(({ refusal }) => !refusal);
+  const unsent = own.filter((entry) => entry.refusal || isUpload(entry) || isVerdict(entry));
+  const waiting = own.filter((entry) => !entry.refusal && !isVerdict(entry));
   if (waiting.length === 0 || item.state === 'accepted') return { ...item, unsent, isQueued: false };
 
   const lastChange = waiting.filter((entry) => !isUpload(entry)).at(-1);

@@ -50,9 +50,13 @@ export async function deliverFile(
   return session.call(name, input as InputOf<RouteName>, { upload: { ...upload, bytes } });
 }
 
-/** The record that an edit is for, as it now stands. It is read from the path that the edit goes to. */
-export function fetchEdited(session: Session, { name, input }: Entry): Promise<Result<unknown>> {
+/** A record is read from the path that its edits go to. A write with no such read is not an edit. */
+export function readBehind({ name }: Entry): RouteName | undefined {
   const isItsRead = (other: Route): boolean => other.method === 'GET' && other.path === routes[name].path;
-  const [readName] = Object.entries(routes).find(([, route]) => isItsRead(route)) ?? [];
-  return session.call(readName as RouteName, { params: input.params } as InputOf<RouteName>);
+  return Object.entries(routes).find(([, route]) => isItsRead(route))?.[0] as RouteName | undefined;
+}
+
+/** The record that an edit is for, as it now stands. */
+export function fetchEdited(session: Session, entry: Entry): Promise<Result<unknown>> {
+  return session.call(readBehind(entry) as RouteName, { params: entry.input.params } as InputOf<RouteName>);
 }

@@ -22,6 +22,7 @@ const RECORD_PARAMS = [
   'documentId',
   'postId',
   'itemId',
+  'requestId',
   'obligationId',
   'invoiceId',
   'repeatingInvoiceId',

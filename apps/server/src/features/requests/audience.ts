@@ -1,5 +1,5 @@
 import { reachablePeople } from '../../core/audience';
-import type { Database } from '../../db/schema';
+import type { Tx } from '../../core/transaction';
 
 export interface ChaseableClient {
   entityId: string;
@@ -7,11 +7,16 @@ export interface ChaseableClient {
   name: string;
 }
 
+/** Whether the portal has a mail server. */
+export interface Mailing {
+  hasMail: boolean;
+}
+
 /** These entities' clients who would hear of a request: by e-mail, or else on a phone. */
 export function chaseableClients(
-  db: Database,
-  now: Date,
+  { db, now }: Pick<Tx, 'db' | 'now'>,
   entityIds: readonly string[],
+  { hasMail }: Mailing,
 ): Promise<ChaseableClient[]> {
   return reachablePeople(db, now)
     .innerJoin('entityClients', 'entityClients.userId', 'users.id')
@@ -28,7 +33,7 @@ export function chaseableClients(
         .select('tokenHash')
         .whereRef('pushDevices.userId', '=', 'users.id');
       const isOn = (channel: 'email' | 'push') => eb.not(eb.exists(mutes.where('channel', '=', channel)));
-      return eb.or([isOn('email'), eb.and([isOn('push'), eb.exists(phones)])]);
+      return eb.or([...(hasMail ? [isOn('email')] : []), eb.and([isOn('push'), eb.exists(phones)])]);
     })
     .orderBy('users.name')
     .execute();

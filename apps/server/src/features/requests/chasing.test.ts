@@ -1,7 +1,7 @@
 import { USUAL_CHASING_WORDING } from '@portal/domain';
 import { expect, test } from 'vitest';
 import { addPhone, recordingPusher } from '../notifications/testing/phones';
-import { addRequest } from './testing/asking';
+import { addRequest, CHECKLIST } from './testing/asking';
 import { openDesk } from './testing/desk';
 
 const WHAT = 'Records for your VAT return for Example Widgets Ltd';
@@ -159,4 +159,33 @@ test('the firm’s own wording is used, and a field that cannot be filled is ref
   expect(mail.subject).toBe('By 2 Mar, please');
   expect(mail.text).toContain('It costs $& <b>nothing</b>.\n\nIt is due on 16 Mar.');
   expect(mail.html).not.toContain('<b>');
+});
+
+test('with no mail server, staff are told that only a phone can be reached', async () => {
+  const { portal, admin, params, person, read } = await openDesk({ mail: false, pusher: recordingPusher() });
+  const { id } = await portal.addObligation({ entityId: person.personalEntityId });
+  const { unreachable } = await admin.call('sendRequests', { body: { ...CHECKLIST, obligationIds: [id] } });
+  expect(unreachable).toMatchObject([{ obligationId: id }]);
+  expect((await read()).chasing.isReachable).toBe(false);
+  await expect(admin.call('nudgeRequest', { params })).rejects.toThrow('no mail server');
+
+  await addPhone(portal, person);
+  expect((await admin.call('nudgeRequest', { params })).people).toMatchObject([{ name: 'Dee Rector' }]);
+});
+
+test('someone who never joins is still chased after their invitation has lapsed, until nothing is wanted', async () => {
+  const { portal, admin, mailAt } = await openDesk();
+  const person = await portal.addClient({ hasJoined: false });
+  const entityId = person.personalEntityId;
+  await admin.call('renewInvitation', { params: { userId: person.id } });
+  const task = await portal.addObligation({ entityId, dueDate: '2027-03-16' });
+  const params = { requestId: (await addRequest(portal, task.id)).id };
+  await mailAt('2027-01-15T10:01Z');
+
+  const chased = toClient(await mailAt('2027-02-16T09:00Z'), person);
+  expect(subjects(chased)).toEqual(['Still needed by 2 Mar: Records for your VAT return']);
+  expect((await admin.call('getRequest', { params })).chasing.isReachable).toBe(true);
+
+  await admin.call('withdrawRequest', { params });
+  expect(toClient(await mailAt('2027-03-15T09:00Z'), person)).toEqual([]);
 });

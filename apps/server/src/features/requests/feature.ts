@@ -10,7 +10,7 @@ import { downloadProof } from './proof/download-proof';
 import { chasingHistory, requireChasedObligation } from './proof/history';
 import { type Reader, requestReply } from './replies';
 import { acceptItems, returnItem } from './review-items';
-import { type Person, type RequestRow, requireItem, requireRequest } from './rows';
+import { type Person, requireItem, requireRequest } from './rows';
 import { sendRequests } from './send-requests';
 import { changeChasing, nudge } from './steer-chasing';
 import { createTemplate, deleteTemplate, listTemplates, updateTemplate } from './templates';
@@ -18,18 +18,11 @@ import { readChasingWording, saveChasingWording } from './wording';
 
 export function requestFeature(deps: Dependencies): Feature<typeof requestRoutes> {
   const sealer = new Sealer(deps);
-  const reader = (): Reader => ({ db: deps.db, keys: deps.keys, now: deps.clock.now() });
+  const hasMail = Boolean(deps.mailer);
+  const reader = (): Reader => ({ db: deps.db, keys: deps.keys, now: deps.clock.now(), hasMail });
 
-  function change(
-    caller: Person,
-    id: string,
-    work: (tx: Tx, request: RequestRow) => Promise<void>,
-  ): Promise<RecordsRequest> {
-    return transact(deps, caller.userId, async (tx) => {
-      await work(tx, await requireRequest(tx.db, caller, id));
-      return requestReply(tx, caller, id);
-    });
-  }
+  const replyIn = (tx: Tx, caller: Person, id: string): Promise<RecordsRequest> =>
+    requestReply({ ...tx, hasMail }, caller, id);
 
   return {
     close: () => sealer.close(),
@@ -64,31 +57,34 @@ export function requestFeature(deps: Dependencies): Feature<typeof requestRoutes
           withdrawRequest(tx, caller, await requireRequest(tx.db, caller, params.requestId)),
         ),
 
-      async answerRequestItem({ tx, caller, params, body }) {
+      async answerRequestItem({ tx, caller, params, query, body }) {
         const placed = await requireItem(tx.db, caller, params.itemId);
-        await answerItem(tx, caller, placed, body);
-        return requestReply(tx, caller, placed.request.id);
+        await answerItem(tx, caller, placed, body, query.seenVersion);
+        return replyIn(tx, caller, placed.request.id);
       },
 
-      clearRequestAnswer: async ({ tx, caller, params }) =>
-        clearAnswer(tx, caller, await requireItem(tx.db, caller, params.itemId)),
+      clearRequestAnswer: async ({ tx, caller, params, query }) =>
+        clearAnswer(tx, caller, await requireItem(tx.db, caller, params.itemId), query.seenVersion),
 
-      acceptRequestItems: ({ caller, params, body }) =>
-        change(caller, params.requestId, (tx, request) => acceptItems(tx, caller, request, body.items)),
+      async acceptRequestItems({ tx, caller, params: { requestId }, body }) {
+        await acceptItems(tx, caller, await requireRequest(tx.db, caller, requestId), body.items);
+        return replyIn(tx, caller, requestId);
+      },
 
-      returnRequestItem: ({ caller, params, body }) =>
-        transact(deps, caller.userId, async (tx) => {
-          const placed = await requireItem(tx.db, caller, params.itemId);
-          await returnItem(tx, caller, placed, body);
-          return requestReply(tx, caller, placed.request.id);
-        }),
+      async returnRequestItem({ tx, caller, params, body }) {
+        const placed = await requireItem(tx.db, caller, params.itemId);
+        await returnItem(tx, caller, placed, body);
+        return replyIn(tx, caller, placed.request.id);
+      },
 
-      changeChasing: ({ caller, params, body }) =>
-        change(caller, params.requestId, (tx, request) => changeChasing(tx, caller, request, body)),
+      async changeChasing({ tx, caller, params: { requestId }, body }) {
+        await changeChasing(tx, caller, await requireRequest(tx.db, caller, requestId), body);
+        return replyIn(tx, caller, requestId);
+      },
 
       nudgeRequest: ({ caller, params }) =>
         transact(deps, caller.userId, async (tx) =>
-          nudge(tx, caller, await requireRequest(tx.db, caller, params.requestId)),
+          nudge(tx, caller, await requireRequest(tx.db, caller, params.requestId), { hasMail }),
         ),
 
       getChasingWording: ({ caller }) => readChasingWording(deps.db, caller.firmId),

@@ -151,7 +151,7 @@ test('staff cannot accept what changed after they looked, and a client cannot ch
   await answer(2, { type: 'yes', text: 'In March' });
   await expect(
     admin.call('acceptRequestItems', { params, body: { items: [{ id, version }] } }),
-  ).rejects.toThrow('has just changed');
+  ).rejects.toThrow('has changed since you saw it');
   await expect(sendBack(1, 'No')).rejects.toThrow('has not sent this');
 
   const document = await upload();
@@ -229,4 +229,45 @@ test('deleting a client’s records takes their requests and the record of chasi
     portal.deps.db,
   );
   expect([...requests, ...requestItems, ...requestUploads, ...chasingEvents, ...inboxItems]).toEqual([]);
+});
+
+test('a change that waited offline replaces its writer’s own answer, and nobody else’s', async () => {
+  const { admin, client, request, answer, read } = await openDesk();
+  const late = (seenVersion) => ({ params: { itemId: request.items[2].id }, query: { seenVersion } });
+  await client.call('answerRequestItem', { ...late(1), body: { type: 'yes' } });
+  await client.call('answerRequestItem', { ...late(1), body: { type: 'no' } });
+  const { version } = (await answer(2, { type: 'yes', text: 'By phone: in March' }, admin)).items[2];
+
+  const stale = { code: 'stale' };
+  expect(
+    await client.refusal('answerRequestItem', { ...late(version - 1), body: { type: 'no' } }),
+  ).toMatchObject(stale);
+  expect(await client.refusal('clearRequestAnswer', late(version - 1))).toMatchObject(stale);
+  expect((await read()).items[2].answer).toMatchObject({ type: 'yes', text: 'By phone: in March' });
+
+  await client.call('answerRequestItem', { ...late(version), body: { type: 'no' } });
+  expect((await read()).items[2].answer).toMatchObject({ type: 'no' });
+});
+
+test('an acceptance that arrives after the request is withdrawn changes nothing', async () => {
+  const { admin, params, answer, accept, states } = await openDesk();
+  await answer(2, { type: 'no' });
+  await admin.call('withdrawRequest', { params });
+
+  await expect(accept(2)).rejects.toThrow('has been withdrawn');
+  expect((await states())[2]).toBe('sent');
+});
+
+test('a former director who is made anonymous leaves no name or address in the company’s record of chasing', async () => {
+  const { portal, admin, person, entity, history, mailAt } = await openDesk();
+  const told = async () => JSON.stringify(await history());
+  expect(await told()).toContain(person.email);
+  await admin.call('unlinkClient', { params: { entityId: entity.id, userId: person.id } });
+  await endLongAgo(portal, person.personalEntityId);
+  await admin.call('eraseRecords', { params: { entityId: person.personalEntityId } });
+  await mailAt('2032-01-17T10:00Z');
+
+  expect(await told()).toContain('Named: Bank statements');
+  expect(await told()).not.toContain(person.email);
+  expect(await told()).not.toContain(person.name);
 });

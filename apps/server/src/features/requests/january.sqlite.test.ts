@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate, londonDate, SHIPPED_TEMPLATES } from '@portal/domain';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { transact } from '../../core/transaction';
 import { seededRandom } from '../../demo/random';
@@ -14,6 +15,8 @@ const REQUEST_ITEMS = /((?:^- .*\n)+)\S+\/requests\/(\S+)$/gm;
 
 test('check 2: 600 clients through January, and nobody gets two reminders in a day, or one for an item already sent', async () => {
   const portal = await openPortal({ now: new Date('2027-01-01T10:00Z') });
+  // Most of the time would otherwise go on flushing thousands of commits to disk, which is not what this tests.
+  await sql`pragma synchronous = off`.execute(portal.deps.db);
   const random = seededRandom('january');
   const { id: userId, firmId } = await portal.admin.call('getMe');
   const staff = { userId, firmId, role: 'admin' };
@@ -71,7 +74,9 @@ test('check 2: 600 clients through January, and nobody gets two reminders in a d
 
   async function nudgeSome() {
     for (const { id } of some(8, ({ missing }) => missing.size > 0)) {
-      await write(staff, async (tx) => nudge(tx, staff, await requireRequest(tx.db, staff, id)));
+      await write(staff, async (tx) =>
+        nudge(tx, staff, await requireRequest(tx.db, staff, id), { hasMail: true }),
+      );
     }
   }
   async function sendSome() {

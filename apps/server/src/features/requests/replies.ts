@@ -5,10 +5,10 @@ import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import { toDocuments } from '../documents';
 import { answerOf } from './answer-item';
-import { chaseableClients } from './audience';
+import { chaseableClients, type Mailing } from './audience';
 import { chasingDatesOf, itemsOf, type Person, type RequestRow, requireRequest, statusOf } from './rows';
 
-export type Reader = Pick<Tx, 'db' | 'keys' | 'now'>;
+export type Reader = Pick<Tx, 'db' | 'keys' | 'now'> & Mailing;
 
 async function documentsByItem(
   db: Database,
@@ -34,15 +34,15 @@ async function documentsByItem(
 }
 
 async function chasingReader(
-  { db, now }: Reader,
+  { db, now, hasMail }: Reader,
   { firmId }: Person,
   requests: readonly RequestRow[],
 ): Promise<(request: RequestRow) => RecordsRequest['chasing']> {
   const today = todayAt(now);
   const clients = await chaseableClients(
-    db,
-    now,
+    { db, now },
     requests.map(({ entityId }) => entityId),
+    { hasMail },
   );
   const reminders = await db
     .selectFrom('chasingEvents')

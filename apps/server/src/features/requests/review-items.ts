@@ -16,7 +16,7 @@ import {
 
 function requireAsSeen(item: ItemRow, version: number): void {
   if (item.version === version) return;
-  throw new ApiError('stale', `“${item.label}” has just changed. Look at it again first.`);
+  throw new ApiError('stale', `“${item.label}” has changed since you saw it. Look at it again first.`);
 }
 
 /** The firm is relying on them from now on, so the client can no longer take them back. */
@@ -47,6 +47,7 @@ export async function acceptItems(
     accepted.add(item);
   }
   if (accepted.size === 0) return;
+  requireLive(request);
 
   for (const item of accepted) await updateItem(tx, item, { state: 'accepted', sealedReason: null });
   await keepUploads(

@@ -19,7 +19,7 @@ import { type News, notifyEach } from '../../core/notify';
 import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { setStage } from '../work-list';
-import { chaseableClients } from './audience';
+import { chaseableClients, type Mailing } from './audience';
 import { type Person, updateRequest } from './rows';
 
 /** With the longest checklist, a batch's items stay within what one SQL statement may hold. */
@@ -194,9 +194,9 @@ async function record(tx: Tx, { userId, firmId }: Person, askings: Asking[], tit
 }
 
 /** Gives those of which nobody can be told. */
-async function tellClients(tx: Tx, firmId: string, askings: Asking[]): Promise<Asking[]> {
+async function tellClients(tx: Tx, firmId: string, askings: Asking[], mailing: Mailing): Promise<Asking[]> {
   const entityIds = askings.map(({ target }) => target.entityId);
-  const clients = await chaseableClients(tx.db, tx.now, entityIds);
+  const clients = await chaseableClients(tx, entityIds, mailing);
   const newsFor = new Map<string, Extract<News, { type: 'requests' }>>();
   for (const { userId, entityId } of clients) {
     const ids = askings
@@ -224,13 +224,14 @@ export async function sendBatch(
   tx: Tx,
   sender: Person,
   { obligationIds, ...checklist }: NewRequests,
+  mailing: Mailing,
 ): Promise<RequestsSent> {
   const targets = await loadTargets(tx.db, sender.firmId, obligationIds);
   const { askings, skipped } = await plan(tx, targets, checklist);
   if (askings.length === 0) return { sent: [], skipped, unreachable: [] };
   await store(tx, sender, askings, checklist);
   await record(tx, sender, askings, checklist.title);
-  const untold = await tellClients(tx, sender.firmId, askings);
+  const untold = await tellClients(tx, sender.firmId, askings, mailing);
   return {
     sent: askings.map(({ target, requestId }) => ({ obligationId: target.id, requestId })),
     skipped,
@@ -255,11 +256,14 @@ export async function sendRequests(
       'One of these deadlines no longer exists, so nothing was sent. Pick them again.',
     );
   }
+  const hasMail = Boolean(deps.mailer);
   const results: RequestsSent[] = [];
   while (ids.length > 0) {
     const obligationIds = ids.splice(0, BATCH);
     results.push(
-      await transact(deps, sender.userId, (tx) => sendBatch(tx, sender, { ...body, obligationIds })),
+      await transact(deps, sender.userId, (tx) =>
+        sendBatch(tx, sender, { ...body, obligationIds }, { hasMail }),
+      ),
     );
     await yieldToRequests();
   }

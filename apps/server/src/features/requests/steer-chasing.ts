@@ -3,7 +3,7 @@ import { type CalendarDate, formatDate, isChasingPaused } from '@portal/domain';
 import { ApiError, fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import { remindNow } from '../notifications/reminders';
-import { chaseableClients } from './audience';
+import { chaseableClients, type Mailing } from './audience';
 import { chasingDatesOf, type Person, type RequestRow, recordDeed, requireLive, updateRequest } from './rows';
 
 type Changes = ParsedInput<Routes['changeChasing']>['body'];
@@ -55,19 +55,24 @@ export async function changeChasing(
   if (isPaused === false) await resume(tx, staff, request);
 }
 
-export async function nudge(tx: Tx, staff: Person, request: RequestRow): Promise<OutputOf<'nudgeRequest'>> {
+export async function nudge(
+  tx: Tx,
+  staff: Person,
+  request: RequestRow,
+  mailing: Mailing,
+): Promise<OutputOf<'nudgeRequest'>> {
   requireLive(request);
   if (request.missingCount === 0)
     throw new ApiError('conflict', 'Nothing is missing, so there is nothing to chase.');
   if (isChasingPaused(tx.today, chasingDatesOf(request))) {
     throw new ApiError('conflict', 'Chasing is paused. Resume it first.');
   }
-  const clients = await chaseableClients(tx.db, tx.now, [request.entityId]);
+  const clients = await chaseableClients(tx, [request.entityId], mailing);
   if (clients.length === 0) {
-    throw new ApiError(
-      'conflict',
-      `Nobody at ${request.entityName} can be written to. They need a new invitation, or have turned these messages off.`,
-    );
+    const why = mailing.hasMail
+      ? 'They need a new invitation, or have turned these messages off.'
+      : 'The portal has no mail server set.';
+    throw new ApiError('conflict', `Nobody at ${request.entityName} can be written to. ${why}`);
   }
   const goesOn = await remindNow(
     tx,

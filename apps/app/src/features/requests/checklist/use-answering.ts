@@ -12,12 +12,13 @@ export function useAnswering({ entityId }: RecordsRequest, item: ShownItem): Ans
   const answer = useChange('answerRequestItem');
   const clear = useChange('clearRequestAnswer');
   const params = { itemId: item.id };
+  const query = { seenVersion: item.version };
   return {
     answer: (body) =>
-      answer({ params, body }, { entityId, label: `Answer: ${item.label}`, done: 'Answer sent' }),
+      answer({ params, query, body }, { entityId, label: `Answer: ${item.label}`, done: 'Answer sent' }),
     takeBack: () =>
       clear(
-        { params },
+        { params, query },
         { entityId, label: `Take back the answer: ${item.label}`, done: 'Answer taken back' },
       ),
   };

@@ -10,6 +10,7 @@ import { Facts, Section } from '@/ui/section';
 import { londonMoment } from '../../letters/wording';
 import { useToday } from '../use-requests';
 import { PauseSheet, WantedBySheet } from './chasing-sheets';
+import { useChasingChange } from './use-chasing-change';
 
 type Chasing = NonNullable<RecordsRequest['chasing']>;
 
@@ -24,7 +25,7 @@ function nudged({ people }: OutputOf<'nudgeRequest'>, today: CalendarDate): stri
   return people
     .map(({ name, goesOn }) =>
       goesOn > today
-        ? `${name} gets one reminder a day, so this goes on ${formatDate(goesOn, today)}.`
+        ? `${name} gets this on ${formatDate(goesOn, today)}, as reminders go once a day and never at night.`
         : `A reminder is on its way to ${name}.`,
     )
     .join(' ');
@@ -32,7 +33,7 @@ function nudged({ people }: OutputOf<'nudgeRequest'>, today: CalendarDate): stri
 
 export function ChasingSection({ request }: { request: RecordsRequest }): ReactNode {
   const nudge = useWrite('nudgeRequest');
-  const change = useWrite('changeChasing');
+  const change = useChasingChange(request);
   const nudging = useAction();
   const resuming = useAction();
   const toast = useToast();
@@ -60,7 +61,8 @@ export function ChasingSection({ request }: { request: RecordsRequest }): ReactN
         <Column padding={16} gap={12}>
           {!chasing.isReachable && (
             <Notice tone="warning" title="Nobody is being told">
-              Its clients need an invitation from People, or have turned these messages off.
+              Its clients need an invitation from People or have turned these messages off, or the portal has
+              no mail server.
             </Notice>
           )}
           <Row wrap gap={8}>
@@ -69,7 +71,7 @@ export function ChasingSection({ request }: { request: RecordsRequest }): ReactN
                 icon="repeat"
                 label="Resume"
                 isBusy={resuming.isBusy}
-                onPress={() => resuming.run(() => change({ params, body: { isPaused: false } }))}
+                onPress={() => resuming.run(() => change({ isPaused: false }))}
               />
             ) : (
               <>

@@ -2,10 +2,10 @@ import { calendarDate, type RecordsRequest } from '@portal/contract';
 import { formatDate } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useWrite } from '@/state/requests';
 import { DateField } from '@/ui/form/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useForm } from '@/ui/form/use-form';
+import { useChasingChange } from './use-chasing-change';
 
 interface ChasingSheetProps {
   request: RecordsRequest;
@@ -16,12 +16,11 @@ const pause = z.object({ resumesOn: calendarDate.nullable() });
 const newDate = z.object({ wantedBy: calendarDate });
 
 export function PauseSheet({ request, onClose }: ChasingSheetProps): ReactNode {
-  const change = useWrite('changeChasing');
+  const change = useChasingChange(request);
   const form = useForm({
     schema: pause,
     defaults: { resumesOn: null },
-    onSubmit: ({ resumesOn }) =>
-      change({ params: { requestId: request.id }, body: { isPaused: true, resumesOn } }).then(onClose),
+    onSubmit: ({ resumesOn }) => change({ isPaused: true, resumesOn }).then(onClose),
   });
   return (
     <FormSheet title="Pause chasing" form={form} submitLabel="Pause chasing" onClose={onClose}>
@@ -37,11 +36,11 @@ export function PauseSheet({ request, onClose }: ChasingSheetProps): ReactNode {
 }
 
 export function WantedBySheet({ request, onClose }: ChasingSheetProps): ReactNode {
-  const change = useWrite('changeChasing');
+  const change = useChasingChange(request);
   const form = useForm({
     schema: newDate,
     defaults: { wantedBy: request.wantedBy },
-    onSubmit: (body) => change({ params: { requestId: request.id }, body }).then(onClose),
+    onSubmit: (body) => change(body).then(onClose),
   });
   return (
     <FormSheet title="Change the date" form={form} submitLabel="Save" onClose={onClose}>

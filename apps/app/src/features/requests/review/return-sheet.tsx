@@ -1,7 +1,6 @@
 import { requestItemReturn } from '@portal/contract';
 import type { ReactNode } from 'react';
-import { useWrite } from '@/state/requests';
-import { useToast } from '@/state/use-action';
+import { useChange } from '@/state/outbox/use-change';
 import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { TextField } from '@/ui/form/text-field';
@@ -16,16 +15,23 @@ const USUAL_REASONS = {
   'Wrong period': 'This is for a different period. Please check the dates.',
 };
 
-export function ReturnSheet({ item, onClose }: { item: ShownItem; onClose(): void }): ReactNode {
-  const returnItem = useWrite('returnRequestItem');
+interface ReturnSheetProps {
+  entityId: string;
+  item: ShownItem;
+  onClose(): void;
+}
+
+export function ReturnSheet({ entityId, item, onClose }: ReturnSheetProps): ReactNode {
+  const returnItem = useChange('returnRequestItem');
   const withVersion = useEditVersion(item.version);
-  const toast = useToast();
+  const wording = { entityId, label: `Return: ${item.label}`, done: 'Returned to the client' };
   const form = useForm({
     schema: requestItemReturn,
     defaults: { reason: '' },
     async onSubmit({ reason }) {
-      await withVersion((version) => returnItem({ params: { itemId: item.id }, body: { reason, version } }));
-      toast('Returned to the client');
+      await withVersion((version) =>
+        returnItem({ params: { itemId: item.id }, body: { reason, version } }, wording),
+      );
       onClose();
     },
   });

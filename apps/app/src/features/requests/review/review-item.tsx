@@ -10,7 +10,7 @@ import type { ItemFile } from '../checklist/file-row';
 import { FileSheet } from '../checklist/file-sheet';
 import { ItemCard } from '../checklist/item-card';
 import { targetForItem } from '../checklist/use-answering';
-import type { ShownItem } from '../unsent-work';
+import { isVerdict, type ShownItem } from '../unsent-work';
 import { isClosedRequest } from '../use-requests';
 import { ReturnSheet } from './return-sheet';
 import { useAccept } from './use-accept';
@@ -21,7 +21,7 @@ export function ReviewItem({ request, item }: { request: RecordsRequest; item: S
   const add = useAddDocuments();
   const [sheet, setSheet] = useState<'answer' | 'return' | ItemFile>();
   const close = (): void => setSheet(undefined);
-  const isOpen = !isClosedRequest(request);
+  const isOpen = !isClosedRequest(request) && !item.unsent.some(isVerdict);
   const isToReview = isOpen && item.state === 'sent' && !item.isQueued;
 
   const named = (label: string): { label: string; fullLabel: string } => ({
@@ -73,7 +73,7 @@ export function ReviewItem({ request, item }: { request: RecordsRequest; item: S
       </ItemCard>
       {add.sheet}
       {sheet === 'answer' && <AnswerSheet request={request} item={item} onClose={close} />}
-      {sheet === 'return' && <ReturnSheet item={item} onClose={close} />}
+      {sheet === 'return' && <ReturnSheet entityId={request.entityId} item={item} onClose={close} />}
       {typeof sheet === 'object' && (
         <FileSheet
           file={sheet}

@@ -34,8 +34,9 @@ export function Outcome({ outcome, onClose }: { outcome: RequestsSent; onClose()
   return (
     <Sheet title={sentInWords(outcome)} onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>
       {unreachable.length > 0 && (
-        <Notice tone="warning" icon="mail" title="Nobody can be told until you invite a client for">
-          {names(unreachable)}
+        <Notice tone="warning" icon="mail" title="Nobody could be told for">
+          {names(unreachable)}. Their clients need an invitation or have turned these messages off, or the
+          portal has no mail server.
         </Notice>
       )}
       {reasons.map((reason) => (

@@ -21,7 +21,9 @@ async function newRequest({ portal, entity }: World) {
 
 async function answeredItem(world: World) {
   const params = { itemId: (await newRequest(world)).itemId };
-  await world.portal.as(world.linked.email).call('answerRequestItem', { params, body: NOT_APPLICABLE });
+  await world.portal
+    .as(world.linked.email)
+    .call('answerRequestItem', { params, query: {}, body: NOT_APPLICABLE });
   return { params };
 }
 
@@ -69,9 +71,16 @@ export const requestCases: CasesFor<typeof requestRoutes> = {
   withdrawRequest: { rightful: OWN_STAFF, input: ofRequest },
   answerRequestItem: {
     rightful: ENTITY_VIEWERS,
-    input: async (world) => ({ params: { itemId: (await newRequest(world)).itemId }, body: NOT_APPLICABLE }),
+    input: async (world) => ({
+      params: { itemId: (await newRequest(world)).itemId },
+      query: {},
+      body: NOT_APPLICABLE,
+    }),
   },
-  clearRequestAnswer: { rightful: ENTITY_VIEWERS, input: answeredItem },
+  clearRequestAnswer: {
+    rightful: ENTITY_VIEWERS,
+    input: async (world) => ({ ...(await answeredItem(world)), query: {} }),
+  },
   acceptRequestItems: {
     rightful: OWN_STAFF,
     async input(world) {

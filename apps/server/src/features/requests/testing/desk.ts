@@ -37,7 +37,7 @@ export async function openDesk(options: TestPortalOptions = {}) {
       index: number,
       body: { type: 'text' | 'yes' | 'no' | 'not_applicable'; text?: string },
       api = client,
-    ) => api.call('answerRequestItem', { params: { itemId: idOf(index) }, body }),
+    ) => api.call('answerRequestItem', { params: { itemId: idOf(index) }, query: {}, body }),
     async accept(...indexes: number[]) {
       const items = (await read()).items.filter((_, index) => indexes.includes(index));
       return admin.call('acceptRequestItems', {
