@@ -9,3 +9,6 @@ export function answerInWords({ type, text }: RequestAnswer): string {
 export function requestHref(role: Role, requestId: string): string {
   return `${isStaff(role) ? '/staff' : ''}/requests/${requestId}`;
 }
+
+export const WHY_UNREACHABLE =
+  'The clients need an invitation from People or have turned these messages off, or the portal has no mail server.';

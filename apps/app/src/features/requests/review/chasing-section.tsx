@@ -9,6 +9,7 @@ import { Notice } from '@/ui/notice';
 import { Facts, Section } from '@/ui/section';
 import { londonMoment } from '../../letters/wording';
 import { useToday } from '../use-requests';
+import { WHY_UNREACHABLE } from '../wording';
 import { PauseSheet, WantedBySheet } from './chasing-sheets';
 import { useChasingChange } from './use-chasing-change';
 
@@ -61,8 +62,7 @@ export function ChasingSection({ request }: { request: RecordsRequest }): ReactN
         <Column padding={16} gap={12}>
           {!chasing.isReachable && (
             <Notice tone="warning" title="Nobody is being told">
-              Its clients need an invitation from People or have turned these messages off, or the portal has
-              no mail server.
+              {WHY_UNREACHABLE}
             </Notice>
           )}
           <Row wrap gap={8}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
+import { WHY_UNREACHABLE } from '../wording';
 
 type Reason = RequestsSent['skipped'][number]['reason'];
 
@@ -35,8 +36,7 @@ export function Outcome({ outcome, onClose }: { outcome: RequestsSent; onClose()
     <Sheet title={sentInWords(outcome)} onClose={onClose} footer={<Button label="OK" onPress={onClose} />}>
       {unreachable.length > 0 && (
         <Notice tone="warning" icon="mail" title="Nobody could be told for">
-          {names(unreachable)}. Their clients need an invitation or have turned these messages off, or the
-          portal has no mail server.
+          {`${names(unreachable)}. ${WHY_UNREACHABLE}`}
         </Notice>
       )}
       {reasons.map((reason) => (
