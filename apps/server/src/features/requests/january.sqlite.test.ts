@@ -20,7 +20,6 @@ test('check 2: 600 clients through January, and nobody gets two reminders in a d
   const random = seededRandom('january');
   const { id: userId, firmId } = await portal.admin.call('getMe');
   const staff = { userId, firmId, role: 'admin' };
-  const write = (actor, work) => transact(portal.deps, actor.userId, work);
 
   // Every tenth also has a company, whose deadline is reminded of on days of its own.
   const owners = new Map();
@@ -72,36 +71,25 @@ test('check 2: 600 clients through January, and nobody gets two reminders in a d
   const silent = all.slice(0, 20);
   const some = (count, test) => new Set(Array.from({ length: count }, () => random.pick(all)).filter(test));
 
-  async function nudgeSome() {
+  async function nudgeSome(tx) {
     for (const { id } of some(8, ({ missing }) => missing.size > 0)) {
-      await write(staff, async (tx) =>
-        nudge(tx, staff, await requireRequest(tx.db, staff, id), { hasMail: true }),
-      );
+      await nudge(tx, staff, await requireRequest(tx.db, staff, id), { hasMail: true });
     }
   }
-  async function sendSome() {
+  async function sendSome(tx) {
     for (const { person, missing } of some(45, (request) => !silent.includes(request))) {
-      await write(person, async (tx) => {
-        for (const item of [...missing].slice(0, random.pick([1, 2, 4, 4]))) {
-          await answerItem(tx, person, await requireItem(tx.db, person, item.id), {
-            type: 'not_applicable',
-            text: '',
-          });
-          missing.delete(item);
-        }
-      });
+      for (const item of [...missing].slice(0, random.pick([1, 2, 4, 4]))) {
+        const answer = { type: 'not_applicable', text: '' };
+        await answerItem(tx, person, await requireItem(tx.db, person, item.id), answer);
+        missing.delete(item);
+      }
     }
   }
-  async function returnSome() {
-    for (const {
-      items: [item],
-      missing,
-    } of some(4, ({ items, missing }) => !missing.has(items[0]))) {
-      await write(staff, async (tx) => {
-        const placed = await requireItem(tx.db, staff, item.id);
-        await returnItem(tx, staff, placed, { reason: 'It does apply.', version: placed.item.version });
-        missing.add(item);
-      });
+  async function returnSome(tx) {
+    for (const { items, missing } of some(4, ({ items, missing }) => !missing.has(items[0]))) {
+      const placed = await requireItem(tx.db, staff, items[0].id);
+      await returnItem(tx, staff, placed, { reason: 'It does apply.', version: placed.item.version });
+      missing.add(items[0]);
     }
   }
 
@@ -116,7 +104,7 @@ test('check 2: 600 clients through January, and nobody gets two reminders in a d
       ['22:00', sendSome],
     ]) {
       await at(day, time);
-      await act();
+      await transact(portal.deps, null, act);
       await portal.catchUp();
     }
   }
