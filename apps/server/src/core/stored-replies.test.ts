@@ -20,11 +20,13 @@ test('every queued write, sent again with its key, gets its first reply and chan
   expect(names).toEqual(expect.arrayContaining(['createObligation', 'updateEntity', 'removeDocument']));
 
   for (const name of names) {
-    const input = await GUARDED_CASES[name].input(world, 'admin');
-    const first = await keyed(portal.admin, name).call(name, input);
+    const actor = routes[name].roles.includes('admin') ? 'admin' : 'linkedClient';
+    const api = keyed(actor === 'admin' ? portal.admin : portal.as(world.linked.email), name);
+    const input = await GUARDED_CASES[name].input(world, actor);
+    const first = await api.call(name, input);
     await portal.catchUp();
     const before = await dumpTables(portal.deps.db);
-    expect(await keyed(portal.admin, name).call(name, input), name).toEqual(first);
+    expect(await api.call(name, input), name).toEqual(first);
     expect(await dumpTables(portal.deps.db), name).toEqual(before);
   }
 });
