@@ -18,6 +18,8 @@ services:
       PORTAL_TURN_URLS: turn:${PORTAL_HOST}:3478,turn:${PORTAL_HOST}:3478?transport=tcp
     volumes: [files:/srv/data, key:/srv/key, backups:/srv/backups]
     networks: [front, back]
+    # Unlike the default, this driver deletes old logs.
+    logging: { driver: local }
     read_only: true
     tmpfs: [/tmp]
     cap_drop: [ALL]

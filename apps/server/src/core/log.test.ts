@@ -23,6 +23,10 @@ test.each([
   ['550 5.1.1 <jo.o’neil+tax@example.test>: no such user', 'neil'],
   ['could not reach postgres://portal:hunter2@localhost/portal', 'hunter2'],
   ['Invalid API Key provided: sk_live_madeUp', 'madeUp'],
+  ['"ExponentPushToken[madeUp]" is not a valid push token', 'madeUp'],
+  ['554 blocked link https://portal.test/sign-in/link?next=/a#madeUp in body', 'madeUp'],
+  [`Unexpected token 'J', "Jo Example" is not valid JSON`, 'Jo Example'],
+  ['550 no such user\n    at jo@example.test', 'jo@'],
 ])('what another program repeats back is left out of “%s”', (message, secret) => {
   const lines = linesOf((log) => [log.warn(message), log.error('Asking', new Error(message))]);
   expect(lines).toHaveLength(2);

@@ -10,7 +10,7 @@ import {
 } from '@portal/contract';
 import type { Role } from '@portal/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { type Caller, findSession } from '../core/access';
+import { type Caller, findCaller, findSession } from '../core/access';
 import type { AccessTokens } from '../core/access-tokens';
 import { MINUTE_MS } from '../core/clock';
 import type { Dependencies } from '../core/dependencies';
@@ -30,7 +30,6 @@ declare module 'fastify' {
   }
 }
 
-const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 const BEARER = /^bearer /i;
 
 /** Serves every route of the contract. Refusals come in a fixed order: session, role, input, ownership. */
@@ -50,6 +49,7 @@ export function registerApi(
     const sessionId = BEARER.test(authorization) && (await accessTokens.sessionIdOf(authorization.slice(7)));
     const caller = sessionId && (await findSession(deps.db, sessionId));
     if (!caller) throw notSignedIn();
+    request.caller = caller;
     if (caller.mustEnrol && !route.isOpenBeforeEnrolment) {
       throw new ApiError(
         'two_factor_required',
@@ -59,7 +59,6 @@ export function registerApi(
     if (!roles.includes(caller.role))
       throw new ApiError('forbidden', 'Your account is not allowed to do this.');
     userRequests.take(caller.userId);
-    request.caller = caller;
   }
 
   /** Resolves to the reply as JSON. Transactions run one at a time, so a concurrent repeat finds the first. */
@@ -106,7 +105,7 @@ export function registerApi(
         const result = await (isQueued
           ? writeQueued(name, route, request, input, (tx) => handle({ ...context, tx }))
           : handle(context));
-        reply.headers(API_HEADERS);
+        reply.header('cache-control', 'no-store');
         if (route.gives) return sendDownload(deps.log, reply, result as Download);
         if (!route.output) return reply.code(204).send();
         reply.type('application/json; charset=utf-8');
@@ -120,7 +119,9 @@ export function registerApi(
   const named = Object.entries<Route>(routes);
   for (const [name, route] of named) if (!route.takes) register(app, name, route);
   app.register(async (uploads) => {
-    acceptRawBodies(uploads);
+    acceptRawBodies(uploads, async ({ caller }) => {
+      if (caller && !(await findCaller(deps.db, caller.sessionId))) throw notSignedIn();
+    });
     for (const [name, route] of named) if (route.takes) register(uploads, name, route);
   });
 }

@@ -15,7 +15,9 @@ import type { Handlers } from './handler';
 import { acceptOnlyJson } from './input';
 import { registerLiveSocket } from './live-socket';
 import { limitBodyTime, SLOWEST_UPLOAD_MS } from './raw-body';
-import { registerPageHeaders, registerWebApp, WEB_DIR } from './web-app';
+import { RefusalLog } from './refusal-log';
+import { registerPageHeaders, registerReplyHeaders } from './security-headers';
+import { registerWebApp, stylesOfApp, WEB_DIR } from './web-app';
 
 const MAX_BODY_BYTES = 64 * 1024;
 
@@ -48,7 +50,13 @@ export async function buildApp(
     pluginTimeout: 0,
     frameworkErrors: (error, _request, reply) => replyWithError(deps.log, error, reply),
   });
-  app.setErrorHandler((error, _request, reply) => replyWithError(deps.log, error, reply));
+  const refusals = new RefusalLog(deps);
+  app.decorateRequest('claimedUserId', undefined);
+  app.setErrorHandler((error, request, reply) => {
+    refusals.record(request, error);
+    return replyWithError(deps.log, error, reply);
+  });
+  registerReplyHeaders(app, deps);
   if (graceMs) finishRequestsOnClose(app, graceMs);
   acceptOnlyJson(app);
   limitBodyTime(app);
@@ -64,7 +72,7 @@ export async function buildApp(
   registerLiveSocket(app, deps, parts.live);
   for (const { endpoints } of parts.features) await app.register(async (scope) => endpoints?.(scope));
   await app.register(async (pages) => {
-    await registerPageHeaders(pages, deps);
+    await registerPageHeaders(pages, deps, stylesOfApp(webDir));
     await extraRoutes?.(pages);
     for (const feature of parts.features) await pages.register(async (scope) => feature.pages?.(scope));
     await registerWebApp(pages, webDir);

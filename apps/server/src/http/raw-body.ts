@@ -5,6 +5,12 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { HOUR_MS, MINUTE_MS } from '../core/clock';
 import { ApiError } from '../core/errors';
 
+declare module 'fastify' {
+  interface FastifyInstance {
+    afterRawBody(request: FastifyRequest): Promise<void>;
+  }
+}
+
 /** Node has one limit for every request, so it has to suit 20 MB at 3 kB a second. */
 export const SLOWEST_UPLOAD_MS = 2 * HOUR_MS;
 
@@ -25,8 +31,9 @@ export function limitBodyTime(app: FastifyInstance): void {
   });
 }
 
-/** Lets the routes of `app` take any body unread, whatever its Content-Type says. */
-export function acceptRawBodies(app: FastifyInstance): void {
+/** Lets the routes of `app` take any body unread, whatever its Content-Type says. `afterRawBody` may still refuse it. */
+export function acceptRawBodies(app: FastifyInstance, afterRawBody: FastifyInstance['afterRawBody']): void {
+  app.decorate('afterRawBody', afterRawBody);
   app.addHook('onRequest', (request, _reply, done) => {
     request.raw.headers['content-type'] = 'application/octet-stream';
     done();
@@ -51,7 +58,8 @@ function earlyReply({ raw }: FastifyRequest, reply: FastifyReply, text: string):
 }
 
 /** The body as it arrives. Giving up on it leaves the connection open for the refusal. */
-export async function* rawBody({ raw }: FastifyRequest): AsyncIterable<Buffer> {
+export async function* rawBody(request: FastifyRequest): AsyncIterable<Buffer> {
+  const { raw } = request;
   try {
     for await (const chunk of raw.iterator({ destroyOnReturn: false })) {
       timers.get(raw)?.refresh();
@@ -61,4 +69,6 @@ export async function* rawBody({ raw }: FastifyRequest): AsyncIterable<Buffer> {
     if (raw.complete) throw error;
     throw new ApiError('invalid_input', 'The upload was cut short. Please try again.');
   }
+  // It may have taken hours, in which its sender can have been signed out.
+  await request.server.afterRawBody(request);
 }

@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import type { Dependencies } from '../core/dependencies';
 import { notFound } from '../core/errors';
 
 /** `dist/web`, whether this module runs from its source or from the bundle in `dist`. */
@@ -18,34 +16,10 @@ const HASHED_PATH = /^\/(_expo|assets)\//;
 const FILE_PATH = /^\/(_expo\/|assets\/|sw\.js|manifest\.webmanifest)/;
 const API_PATH = /^\/api(\/|\?|$)/;
 
-export async function registerPageHeaders(app: FastifyInstance, deps: Dependencies): Promise<void> {
-  const isHttps = deps.url.startsWith('https:');
-  await app.register(helmet, {
-    strictTransportSecurity: isHttps && { includeSubDomains: false },
-    xFrameOptions: { action: 'deny' },
-    // Under no-referrer a browser may send “Origin: null” to the portal itself.
-    referrerPolicy: { policy: 'same-origin' },
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        // The PDF viewer and the HEIC converter compile WebAssembly, and run in workers.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        workerSrc: ["'self'", 'blob:'],
-        manifestSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        // A PDF carries its own fonts.
-        fontSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'blob:', 'data:', () => deps.url.replace(/^http/, 'ws')],
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-        ...(isHttps && { upgradeInsecureRequests: [] }),
-      },
-    },
-  });
+/** The text of each `<style>` in the built app's page. */
+export function stylesOfApp(webDir: string): string[] {
+  const page = join(webDir, 'index.html');
+  return (existsSync(page) && readFileSync(page, 'utf8').match(/(?<=<style>).*?(?=<\/style>)/gs)) || [];
 }
 
 /** Serves the exported app. Any address that is not a file or the API is one of its screens. */

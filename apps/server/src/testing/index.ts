@@ -46,8 +46,10 @@ export interface TestPortal extends Factories {
   mailbox: Mailbox;
   gateway: TestGateway;
   register: RegisterStandIn;
-  /** What the server has logged. */
+  /** The warnings and errors that the server has logged. */
   logged: string[];
+  /** The lines that it has logged for refused requests. */
+  refusals: string[];
   /** The oldest unread mail to an address, waiting for one if need be. */
   nextMail(to: string): Promise<ReceivedMail>;
   /** Runs `portal ARGS --data DIR` on this portal's clock. */
@@ -81,6 +83,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     },
   };
   const logged: string[] = [];
+  const refusals: string[] = [];
   const env = {
     // The clock stands still, so a minute's allowance has to last the whole test.
     PORTAL_RATE_LIMIT: '1000000',
@@ -90,7 +93,9 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
   };
 
   function open(port: number): Promise<Dependencies> {
-    const stderr = { write: (text: string) => logged.push(text) };
+    const stderr = {
+      write: (text: string) => (JSON.parse(text).level === 'refusal' ? refusals : logged).push(text),
+    };
     return openDependencies(readSettings({ data: dataDir, port }, env), { kind: 'practice', clock, stderr });
   }
 
@@ -136,6 +141,7 @@ export async function startTestPortal(options: TestPortalOptions = {}): Promise<
     gateway,
     register,
     logged,
+    refusals,
     anonymous,
     get setUpLink() {
       return server?.setUpLink ?? '';

@@ -54,7 +54,7 @@ export function ConfirmEmailSheet({ onClose }: { onClose(): void }): ReactNode {
       }
       onClose={onClose}
     >
-      <Text>{`We have sent a code to ${address}. It works for 30 minutes.`}</Text>
+      <Text>{`We have sent a code to ${address}. It works for 10 minutes.`}</Text>
       <TextField form={form} name="code" label="Code" kind="code" hint="It looks like ABCD-2345." autoFocus />
     </FormSheet>
   );

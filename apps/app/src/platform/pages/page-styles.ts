@@ -4,7 +4,7 @@ import { GUTTER } from './types';
  * PDF.js sizes its layers through these variables and class names. Its own sheet is 265 kB, mostly for
  * editing tools, and restyles the whole page. Paper is white in both themes.
  */
-export const PAGE_STYLES = `
+const PAGE_STYLES = `
 .file-frame {
   position: absolute; inset: 0; overflow: auto; display: grid; outline-offset: -2px;
   touch-action: pan-x pan-y; overscroll-behavior: contain;
@@ -46,3 +46,13 @@ export const PAGE_STYLES = `
 .file-frame .selecting .endOfContent { top: 0; }
 #hiddenCopyElement, .hiddenCanvasElement { display: none; }
 `;
+
+/** The content security policy refuses a `<style>` with text. Returns what takes the styles away again. */
+export function adoptPageStyles(): () => void {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(PAGE_STYLES);
+  document.adoptedStyleSheets = [...document.adoptedStyleSheets, sheet];
+  return () => {
+    document.adoptedStyleSheets = document.adoptedStyleSheets.filter((other) => other !== sheet);
+  };
+}

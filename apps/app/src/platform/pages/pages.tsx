@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { PAGE_STYLES } from './page-styles';
+import { type ReactNode, useEffect, useEffectEvent, useInsertionEffect, useRef } from 'react';
+import { adoptPageStyles } from './page-styles';
 import { watchPinch } from './pinch';
 import { CannotShow, type Resize, type Stage, type ViewProps, ZOOM } from './types';
 
@@ -14,6 +14,7 @@ export function Pages(props: PagesProps): ReactNode {
   // A pinch runs ahead of the `zoom` prop, which catches up when the fingers lift.
   const zoom = useRef(props.zoom);
   const latest = useEffectEvent(() => props);
+  useInsertionEffect(adoptPageStyles, []);
 
   useEffect(() => {
     const frame = frameRef.current as HTMLDivElement;
@@ -73,21 +74,18 @@ export function Pages(props: PagesProps): ReactNode {
 
   const className = props.mime === 'application/pdf' ? 'file-frame of-pages' : 'file-frame';
   return (
-    <>
-      <style>{PAGE_STYLES}</style>
-      {/* biome-ignore lint/a11y/noNoninteractiveTabindex: the arrow keys scroll it only when it has focus. */}
-      <div ref={frameRef} role="document" aria-label={props.title} tabIndex={0} className={className}>
-        <div />
-        {props.onEnd && (
-          <input
-            type="button"
-            value="End of the document"
-            className="end-marker"
-            onFocus={goToEnd}
-            onClick={goToEnd}
-          />
-        )}
-      </div>
-    </>
+    // biome-ignore lint/a11y/noNoninteractiveTabindex: the arrow keys scroll it only when it has focus.
+    <div ref={frameRef} role="document" aria-label={props.title} tabIndex={0} className={className}>
+      <div />
+      {props.onEnd && (
+        <input
+          type="button"
+          value="End of the document"
+          className="end-marker"
+          onFocus={goToEnd}
+          onClick={goToEnd}
+        />
+      )}
+    </div>
   );
 }

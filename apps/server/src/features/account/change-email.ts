@@ -9,7 +9,7 @@ import type { Database, Row } from '../../db/schema';
 import { saveDetails } from '../people';
 import { cancelLinks, envelopeFor, inFours, randomCode, secretHash, tellOfChange } from '../sign-in';
 
-const CODE_LIFE_MS = 30 * MINUTE_MS;
+const CODE_LIFE_MS = 10 * MINUTE_MS;
 
 export function findEmailChange(
   db: Database,
@@ -57,7 +57,7 @@ export async function requestEmailChange(
   const letter = {
     ...envelope,
     subject: `Confirm your new address for ${envelope.firmName}`,
-    opening: ['You asked to use this address for the client portal. The code works once, for 30 minutes.'],
+    opening: ['You asked to use this address for the client portal. The code works once, for 10 minutes.'],
     code: { introduction: 'Type this code in Settings:', value: inFours(code) },
     closing: 'Never share the code, even with us. If you did not ask for this, you can ignore it.',
   };

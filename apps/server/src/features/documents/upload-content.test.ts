@@ -162,6 +162,17 @@ test('access that ends during an upload ends the upload', async () => {
   expect([storedFiles(), partialFiles()]).toEqual([[], []]);
 });
 
+test('an upload whose sender is signed out meanwhile is refused', async () => {
+  const { portal, person, start, openUpload, partialFiles, storedFiles } = await filing();
+  const { sending, answer } = await openUpload(await start());
+  sending.write(samplePdf());
+  await vi.waitFor(() => expect(partialFiles()).toHaveLength(1), SOON);
+  await portal.deps.db.deleteFrom('sessions').where('userId', '=', person.id).execute();
+  sending.end();
+  expect(await answer).toMatchObject({ status: 401 });
+  expect([storedFiles(), partialFiles()]).toEqual([[], []]);
+});
+
 test('what a crash left is swept at start, and a document with no content after 30 days', async () => {
   const { portal, client, start, upload, list, pathOf, storedFiles, partialFiles } = await filing();
   const kept = await upload();

@@ -36,7 +36,7 @@ function backToAppPage(resultPath: string): PlainPage {
     <p class="muted">It will show you how your payment stands.</p>
     <a class="button" href="${APP_ORIGIN}${resultPath}">Return to the app</a>
   </div>
-  <a href="${resultPath}" style="justify-self: center">Or carry on in this browser</a>`;
+  <a href="${resultPath}" class="centred">Or carry on in this browser</a>`;
   return { title: 'Back to the app', content };
 }
 

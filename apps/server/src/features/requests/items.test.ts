@@ -119,6 +119,28 @@ test('naming someone else’s item files the upload as described, and touches no
   expect(await read()).toEqual(before);
 });
 
+test('a file that is private, or described again as private, never shows in the request', async () => {
+  const { admin, client, person, request, read } = await openDesk();
+  const before = await read();
+  const details = { entityId: request.entityId, title: 'Private', category: 'other', taxYear: '2025-26' };
+  const forItem = { ...details, requestItemId: request.items[0].id };
+  const ways = [
+    [client, [forItem, { ...details, entityId: person.personalEntityId }]],
+    [admin, [forItem, { ...details, isFirmOnly: true }]],
+    [admin, [{ ...forItem, isFirmOnly: true }]],
+  ];
+  for (const [api, bodies] of ways) {
+    const params = { documentId: randomUUID() };
+    for (const body of bodies) await api.call('createDocument', { params, body });
+    const { entityId, isFirmOnly = false } = bodies.at(-1);
+    expect(await api.call('uploadContent', { params, body: samplePdf() })).toMatchObject({
+      entityId,
+      isFirmOnly,
+    });
+    expect(await read()).toEqual(before);
+  }
+});
+
 test('an item is wanted again when its only file is removed, refiled or hidden, or its answer is taken back', async () => {
   const { admin, client, person, request, upload, answer, states, read, sendBack } = await openDesk();
   const ways = [

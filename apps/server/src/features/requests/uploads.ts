@@ -35,8 +35,14 @@ export async function describeUpload(
   id: string,
   { requestItemId, ...details }: NewDocument,
 ): Promise<DocumentRow> {
-  const placed = requestItemId ? await findItem(tx.db, sender, requestItemId) : undefined;
-  if (!placed) return describeDocument(tx, sender, id, details);
+  const isForItem = requestItemId && !details.isFirmOnly;
+  const placed = isForItem ? await findItem(tx.db, sender, requestItemId) : undefined;
+  if (!placed) {
+    const unplaced = await describeDocument(tx, sender, id, details);
+    // An earlier description may have named an item, whose readers have no right to this.
+    if (unplaced.state === 'queued') await unlink(tx, id);
+    return unplaced;
+  }
   const { entityId, taxYear, obligationId } = placed.request;
   const filing = { title: details.title, category: placed.item.category, entityId, taxYear, obligationId };
   const row = await describeDocument(tx, sender, id, filing);

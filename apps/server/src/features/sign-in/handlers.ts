@@ -44,6 +44,7 @@ export function signInHandlers(
   return {
     async signIn(exchange) {
       const { email, password } = exchange.body;
+      exchange.request.claimedUserId = (await findUserByEmail(deps.db, email))?.id;
       const passwordHash = await passwordGuesses.guess(exchange, email, () =>
         tryPassword(deps, email, password),
       );

@@ -40,7 +40,7 @@ export function passwordResetLetter(envelope: Envelope, user: User, link: string
     subject: `Reset your password for ${envelope.firmName}`,
     opening: [
       `Hello ${user.name},`,
-      'Use this link to choose a new password. It works once, for 30 minutes.',
+      'Use this link to choose a new password. It works once, for 10 minutes.',
     ],
     button: { label: 'Choose a new password', link },
     closing: `${NOT_YOU} Your password stays as it is.`,

@@ -171,6 +171,14 @@ test('a reset replaces the password, and ends every other session and link', asy
   expect(await portal.anonymous.call('signIn', { body: { email, password } })).toHaveProperty('user');
 });
 
+test('a reset link, which signs its holder in, lasts 10 minutes', async () => {
+  const portal = await openPortal();
+  await portal.anonymous.call('requestPasswordReset', { body: { email } });
+  const { token } = await portal.nextMail(email);
+  portal.clock.advance(10 * MINUTE_MS);
+  expect(await codeOf(portal, 'resetPassword', { token, password })).toBe('link_expired');
+});
+
 test('a reset for an unknown address gets the usual reply, and a mail with no link', async () => {
   const portal = await openPortal();
   expect((await portal.anonymous.send('requestPasswordReset', { body: { email: jo.email } })).status).toBe(

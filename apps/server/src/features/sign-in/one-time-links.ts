@@ -16,7 +16,7 @@ export const LINK_LIFE_MS: Record<LinkPurpose, number> = {
   setUp: DAY_MS,
   invitation: 7 * DAY_MS,
   signIn: 10 * MINUTE_MS,
-  passwordReset: 30 * MINUTE_MS,
+  passwordReset: 10 * MINUTE_MS,
   proof: 10 * MINUTE_MS,
 };
 

@@ -100,6 +100,7 @@ export class Proofs {
   async #requireSecondFactor(tx: Tx, user: User, offer: Offer): Promise<void> {
     const factor = await findSecondFactor(tx.db, user.id);
     if (!factor) return;
+    offer.request.claimedUserId = user.id;
     const code = offer.body.secondFactor;
     if (!code) {
       throw fieldError('secondFactor', 'Enter the code from your authenticator app.', 'second_factor_needed');

@@ -36,6 +36,7 @@ function redeem({ deps, arrival }: LinkAttempt, link: Link): Promise<Session> {
 /** Any of the address's live codes will do, since people mix up two e-mails that arrive together. */
 export async function signInWithCode(attempt: LinkAttempt, email: string, code: string): Promise<Session> {
   const { deps, exchange, codeGuesses } = attempt;
+  exchange.request.claimedUserId = (await findUserByEmail(deps.db, email))?.id;
   const codeHash = secretHash(deps.keys, code);
   const link = await codeGuesses.guess(exchange, email, async () => {
     const links = await liveLinks(deps, deps.clock.now(), 'signIn', { email });

@@ -13,6 +13,7 @@ const TEST_CARDS = {
 };
 
 const STYLES = `
+form { display: grid; gap: 16px; }
 nav { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: center; gap: 0 12px; }
 .mode { padding: 3px 10px; border-radius: 12px; background: var(--warning-wash); color: var(--warning); font-size: 13px; font-weight: 600; }
 h1 { font-size: 16px; }
@@ -49,7 +50,7 @@ function formPage({ request }: LocalSession, wasDeclined: boolean): PlainPage {
     <div class="card">
       <form method="post"><button class="button wallet">Pay with the test wallet</button></form>
       <p class="or muted">or by card</p>
-      <form method="post" style="display: grid; gap: 16px">
+      <form method="post">
         <fieldset><legend>Choose a test card</legend>${cards.join('')}</fieldset>
         ${wasDeclined ? '<p class="declined" role="alert">That card was declined. Try another.</p>' : ''}
         <button class="button">Pay ${amount}</button>
