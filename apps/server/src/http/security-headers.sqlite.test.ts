@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { openPayingPortal } from '../features/payments/testing/paying';
 import { openPortal, temporaryFolder } from '../testing/vitest';
 
 const hashOf = (text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
@@ -36,5 +37,18 @@ test('replies that are not pages, refusals included, cannot be sniffed, run or f
       'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
       'strict-transport-security': 'max-age=31536000',
     });
+  }
+});
+
+test('a plain page runs no script, and its policy allows all of its styles', async () => {
+  const { gateway, start } = await openPayingPortal('local');
+  const checkout = await start({ returnTo: 'app' });
+  const { request } = gateway.sessionAt(checkout);
+  for (const address of [checkout, request.successUrl]) {
+    const reply = await fetch(address);
+    const [policy, html] = [reply.headers.get('content-security-policy'), await reply.text()];
+    expect(policy).toMatch(/^default-src 'none';(?!.*script-src)/);
+    expect(policy).toContain(`style-src ${hashOf(/<style>(.*)<\/style>/s.exec(html)[1])};`);
+    expect(html).not.toContain(' style=');
   }
 });
