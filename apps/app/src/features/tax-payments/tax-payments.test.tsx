@@ -13,7 +13,9 @@ test('a client finds what to pay across their entities, and says that they have 
   await signIn(client.email);
 
   await openFromMore('Everything due');
-  await tap(/Pay VAT.*£1,234.50/, 'link');
+  await screen.findByText('Total so far');
+  expect(screen.getByRole('link', { name: '£1,234.50' })).toBe(screen.getByRole('link', { name: 'Pay VAT' }));
+  await tap('Pay VAT', 'link');
   await screen.findByText('999999973');
   await tap('I have paid');
   await screen.findByText('Your accountant has been told');
