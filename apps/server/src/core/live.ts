@@ -8,6 +8,7 @@ import type { Cluster } from './cluster';
 import { Tickets } from './tickets';
 
 const MAX_SOCKETS_PER_SESSION = 20;
+const MAX_SOCKETS_PER_PERSON = 100;
 const TRY_AGAIN_LATER = 1013;
 
 /** What a transaction tells open sockets. With an `entityId`, the entity's clients hear it too. */
@@ -53,8 +54,9 @@ export class LiveHub {
   }
 
   add(caller: Caller, socket: WebSocket): void {
-    const siblings = [...this.#listeners].filter((other) => other.caller.sessionId === caller.sessionId);
-    if (siblings.length >= MAX_SOCKETS_PER_SESSION) {
+    const own = [...this.#listeners].filter((other) => other.caller.userId === caller.userId);
+    const siblings = own.filter((other) => other.caller.sessionId === caller.sessionId);
+    if (siblings.length >= MAX_SOCKETS_PER_SESSION || own.length >= MAX_SOCKETS_PER_PERSON) {
       socket.close(TRY_AGAIN_LATER);
       return;
     }

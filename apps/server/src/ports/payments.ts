@@ -44,6 +44,9 @@ export type GatewayEvent = Happening & { id: string; at: string };
 
 export class BadSignatureError extends Error {}
 
+/** The gateway signed it, but it is not shaped as its kind of event should be. */
+export class UnreadableEventError extends Error {}
+
 /** Any call may fail, even after it has taken effect. */
 export interface PaymentProvider {
   createSession(request: CheckoutRequest): Promise<{ sessionId: string; url: string }>;

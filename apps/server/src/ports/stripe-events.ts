@@ -1,5 +1,7 @@
+import { MAX_PENCE } from '@portal/domain';
 import type Stripe from 'stripe';
-import type { GatewayEvent, Happening, OfMoney } from './payments';
+import { z } from 'zod';
+import { type GatewayEvent, type Happening, type OfMoney, UnreadableEventError } from './payments';
 
 function idOf(paymentIntent: string | Stripe.PaymentIntent | null): string | null {
   return typeof paymentIntent === 'string' ? paymentIntent : (paymentIntent?.id ?? null);
@@ -65,4 +67,30 @@ function happeningIn(event: Stripe.Event): Happening | null {
 export function fromStripeEvent(event: Stripe.Event, isLive: boolean): GatewayEvent | null {
   const happening = event.livemode === isLive && !event.account && happeningIn(event);
   return happening ? { ...happening, id: event.id, at: new Date(event.created * 1000).toISOString() } : null;
+}
+
+const name = z.string().regex(/^\P{C}{1,500}$/u);
+
+/** What the database can hold of an event. */
+const storable = z.object({
+  id: name,
+  at: z.iso.datetime().regex(/^2/),
+  attemptId: name.exactOptional(),
+  sessionId: name.exactOptional(),
+  invoiceId: name.optional(),
+  paymentRef: name.exactOptional(),
+  disputeId: name.exactOptional(),
+  currency: name.exactOptional(),
+  amountPence: z.int().min(0).max(MAX_PENCE).exactOptional(),
+});
+
+/** As `fromStripeEvent`, for a body that nothing but its signature vouches for. */
+export function fromStripeWebhook(body: Stripe.Event, isLive: boolean): GatewayEvent | null {
+  try {
+    const event = fromStripeEvent(body, isLive);
+    if (event) storable.parse(event);
+    return event;
+  } catch (cause) {
+    throw new UnreadableEventError('The event has a missing or malformed field.', { cause });
+  }
 }

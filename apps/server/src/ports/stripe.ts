@@ -1,8 +1,13 @@
 import { STRIPE_EVENTS, type StripeKeys } from '@portal/contract';
 import Stripe from 'stripe';
 import { type Clock, SECOND_MS } from '../core/clock';
-import { BadSignatureError, type CheckoutRequest, type PaymentProvider } from './payments';
-import { fromStripeEvent } from './stripe-events';
+import {
+  BadSignatureError,
+  type CheckoutRequest,
+  type PaymentProvider,
+  UnreadableEventError,
+} from './payments';
+import { fromStripeEvent, fromStripeWebhook } from './stripe-events';
 
 export interface StripeProvider extends PaymentProvider {
   isLive: boolean;
@@ -100,8 +105,9 @@ export function stripeProvider(keys: StripeKeys, clock: Clock, apiUrl: string): 
     },
 
     readWebhook(body, headers) {
+      let event: Stripe.Event;
       try {
-        const event = stripe.webhooks.constructEvent(
+        event = stripe.webhooks.constructEvent(
           body,
           String(headers['stripe-signature'] ?? ''),
           keys.webhookSecret,
@@ -109,11 +115,11 @@ export function stripeProvider(keys: StripeKeys, clock: Clock, apiUrl: string): 
           undefined,
           clock.now().getTime(),
         );
-        return fromStripeEvent(event, isLive);
       } catch (error) {
-        if (error instanceof Stripe.errors.StripeSignatureVerificationError) throw new BadSignatureError();
-        throw error;
+        // The body is parsed only once its signature holds. A broken header throws errors of several kinds.
+        throw error instanceof SyntaxError ? new UnreadableEventError() : new BadSignatureError();
       }
+      return fromStripeWebhook(event, isLive);
     },
   };
 }

@@ -36,6 +36,8 @@ export interface ApiClient {
     name: Name,
     ...input: Arguments<Name>
   ): Promise<Answer<Output<Name> | ErrorReply>>;
+  /** What it adds to each request. */
+  headers(): Promise<Record<string, string>>;
   /** The same client, with these headers added to each request. */
   with(headers: Record<string, string>): ApiClient;
 }
@@ -57,6 +59,7 @@ export function apiClient(url: string, headersFor: () => Promise<Record<string, 
 
   return {
     send,
+    headers: headersFor,
     async call(name, ...[input]) {
       const { status, body } = await send(name, input);
       if (status >= 400) throw new Error(`${name} was refused with ${status}: ${JSON.stringify(body)}`);

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { SECOND_MS } from '../../core/clock';
+import { MAX_PICTURE_WIDTH_PX } from '../../core/pictures';
 import type { FirstPage } from './pdf-worker';
 
 const LONG_EDGE_PX = 320;
@@ -28,7 +29,9 @@ async function drawPicture(bytes: Uint8Array): Promise<Drawing> {
   // Ordinary phones write JPEGs that a strict decoder warns about.
   const image = sharp(bytes, { autoOrient: true, failOn: 'none' });
   const { width, height, isProgressive } = await image.metadata();
-  if (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS) throw new Error('the picture is too large');
+  if (width > MAX_PICTURE_WIDTH_PX || (isProgressive && width * height > MAX_PROGRESSIVE_PIXELS)) {
+    throw new Error('the picture is too large');
+  }
   return { jpeg: await shrink(image), pageCount: 1 };
 }
 

@@ -1,5 +1,7 @@
 // Plain JavaScript, so that a worker thread loads it with no loader, from the source as from the bundle.
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { startPdfium } from '../../core/pdf/pdfium.js';
+
+/** @import { PDFiumLibrary } from '@hyzyla/pdfium' */
 
 /** @typedef {{ pageCount: number, width: number, height: number, rgba: Uint8Array }} FirstPage */
 
@@ -11,7 +13,7 @@ let library;
  * @returns {Promise<FirstPage | 'locked'>}
  */
 export default async function drawFirstPage({ bytes, longEdgePx }) {
-  library ??= PDFiumLibrary.init();
+  library ??= startPdfium();
   const pdf = await (await library).loadDocument(bytes).catch((/** @type {Error} */ error) => {
     if (error.message.startsWith('Password required')) return null;
     // After a fault, the module's memory is not to be trusted with the next file.

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type FirmDetails, MAX_LOGO_BYTES } from '@portal/contract';
 import { FILE_HEAD_BYTES, typeOfContent } from '@portal/domain';
 import { ApiError } from '../../core/errors';
+import { MAX_PICTURE_WIDTH_PX } from '../../core/pictures';
 import type { Tx } from '../../core/transaction';
 import { changeFirmRow } from './details';
 
@@ -29,13 +30,18 @@ export async function prepareLogo(body: AsyncIterable<Buffer>): Promise<Buffer> 
   }
   const { default: sharp } = await import('sharp');
   try {
-    return await sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS })
+    const picture = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS });
+    if ((await picture.metadata()).width > MAX_PICTURE_WIDTH_PX) throw new RangeError('Too wide');
+    return await picture
       .resize({ ...FRAME_PX, fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .png()
       .toBuffer();
   } catch {
-    throw new ApiError('unsupported_file', 'This picture is damaged, or has more than 50 million pixels.');
+    throw new ApiError(
+      'unsupported_file',
+      'This picture is damaged, or has more than 50 million pixels or 20,000 across.',
+    );
   }
 }
 

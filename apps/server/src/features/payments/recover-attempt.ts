@@ -42,6 +42,12 @@ export async function recoverAttempt(
     createdAt: event.at,
     expiresAt: event.at,
   };
-  await tx.db.insertInto('paymentAttempts').values(attempt).execute();
-  return attempt;
+  // A session that another attempt has was not lost.
+  const added = await tx.db
+    .insertInto('paymentAttempts')
+    .values(attempt)
+    .onConflict((conflict) => conflict.column('sessionId').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return added && attempt;
 }

@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../core/errors';
 import { transact } from '../../core/transaction';
-import { BadSignatureError, type GatewayEvent } from '../../ports/payments';
+import { BadSignatureError, type GatewayEvent, UnreadableEventError } from '../../ports/payments';
 import { receiveEvent } from './apply-event';
 import { gatewayIds, type PaymentDependencies, providerOf } from './gateways';
 
@@ -37,6 +37,9 @@ async function receiveWebhook(
       event = provider.readWebhook(body, headers);
     } catch (error) {
       if (error instanceof BadSignatureError) continue;
+      if (error instanceof UnreadableEventError) {
+        throw new ApiError('invalid_input', 'This event has a missing or malformed field.');
+      }
       throw error;
     }
     isSigned = true;

@@ -2,11 +2,13 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { findHeadings, MAX_TITLE_LINES } from './headings.js';
-import { checkRowCount, Refusal } from './limits.js';
+import { checkRowCount, MAX_COLUMNS, Refusal, tooLarge } from './limits.js';
 
 /** @import { Reading, SheetRow } from './limits.js' */
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Room for Excel's 16,384 empty columns, and for every column to be full. */
+const MAX_LINE_LENGTH = 2_000_000;
 
 /**
  * @param {string} content
@@ -24,11 +26,17 @@ function countLineBreaks(content, start, end) {
 /**
  * Quick, since it needs no decoding. It leaves out empty rows, and line breaks inside cells.
  * @param {Buffer} bytes
- * @returns {number}
+ * @param {number} maxRows
+ * @returns {void}
  */
-function roughRowCount(bytes) {
+function checkRoughSize(bytes, maxRows) {
   const unquoted = bytes.toString('latin1').replace(/"[^"]*"/g, (cell) => (cell.length > 2 ? 'x' : ''));
-  return unquoted.match(/\w.*/g)?.length ?? 0;
+  let rowCount = -MAX_TITLE_LINES - 1;
+  for (const [line] of unquoted.matchAll(/.+/g)) {
+    if (line.length > MAX_LINE_LENGTH) throw tooLarge(`has a line too long for ${MAX_COLUMNS} columns`);
+    if (/\w/.test(line)) rowCount += 1;
+    checkRowCount(rowCount, maxRows);
+  }
 }
 
 /**
@@ -83,7 +91,7 @@ function splitRows(body, delimiter, firstLine, maxRows) {
  * @returns {SheetRow[]}
  */
 export function readCsv(bytes, { knownKeys, maxRows }) {
-  checkRowCount(roughRowCount(bytes) - MAX_TITLE_LINES - 1, maxRows);
+  checkRoughSize(bytes, maxRows);
   const text = decode(bytes).replace(/\r\n?/g, '\n');
   const top = text.split('\n', MAX_TITLE_LINES + 1);
   const { at, delimiter } = DELIMITERS.map((delimiter) => {

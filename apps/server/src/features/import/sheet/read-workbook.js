@@ -8,6 +8,11 @@ import { checkRowCount, Refusal, tooLarge } from './limits.js';
 const MAX_UNPACKED_MB = 100;
 /** Deflate packs at most about 1,000 to 1, so one step unpacks to 16 MB at worst. */
 const STEP_BYTES = 16 * 1024;
+/** Excel's own XML is about ten deep. */
+const MAX_DEPTH = 1000;
+const [OPEN, CLOSE, SLASH] = Buffer.from('<>/');
+/** A comment or declaration starts with a lower character than any element's name. */
+const LOWEST_NAME = 'A'.charCodeAt(0);
 const FILLED_CELL = /<(?:\w+:)?c [^>]{0,80}?\br="([A-Z]+)(\d+)"[^>/]{0,200}><(?!\/)/g;
 
 /**
@@ -41,6 +46,23 @@ function unpack(bytes) {
     check(sizeBytes);
   }
   return parts;
+}
+
+/**
+ * The reader holds every element that is still open.
+ * @param {Buffer} xml
+ * @returns {void}
+ */
+function checkDepth(xml) {
+  let depth = 0;
+  for (let at = 1; at < xml.length; at += 1) {
+    const before = xml[at - 1];
+    const byte = /** @type {number} */ (xml[at]);
+    if ((before === OPEN && byte === SLASH) || (before === SLASH && byte === CLOSE)) depth -= 1;
+    else if (before === OPEN && byte >= LOWEST_NAME) depth += 1;
+    if (depth > MAX_DEPTH)
+      throw new Refusal('This workbook is nested too deeply. Save it again as .xlsx or CSV.');
+  }
 }
 
 /**
@@ -79,6 +101,7 @@ async function readAll(bytes, maxRows) {
   try {
     const parts = [...unpack(bytes)].map(([name, pieces]) => {
       const part = Buffer.concat(pieces);
+      checkDepth(part);
       return [name, name.includes('worksheets/') ? checkedSheet(part, maxRows) : part];
     });
     const checked = zipSync(Object.fromEntries(parts), { level: 0 });

@@ -1,4 +1,6 @@
-import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { startPdfium } from '../../../core/pdf/pdfium.js';
+
+/** @import { PDFiumLibrary } from '@hyzyla/pdfium' */
 
 /** Drawing a scanned page is slow, so of a long document only this many are drawn, from first to last. */
 const PAGES_DRAWN = 6;
@@ -12,7 +14,7 @@ let library;
  * @param {number[]} indexes
  */
 async function draw(bytes, indexes) {
-  library ??= PDFiumLibrary.init();
+  library ??= startPdfium();
   const pdf = await (await library).loadDocument(bytes);
   try {
     const pictures = [];

@@ -2,6 +2,7 @@
 import { PDF } from '@libpdf/core';
 import { appendAndSeal, sealFile } from './append-and-seal.js';
 import { looksTheSame } from './compare-pages.js';
+import { isPastUnpackingLimit, renewUnpackingLimit } from './unpacking-limit.js';
 
 /**
  * @typedef {object} SealTask
@@ -12,7 +13,7 @@ import { looksTheSame } from './compare-pages.js';
  * @property {number} maxPages
  * @property {boolean} isTrial
  *
- * @typedef {'locked' | 'restricted' | 'cut_short' | 'damaged' | 'too_long' | 'not_pages'} Refusal
+ * @typedef {'locked' | 'restricted' | 'cut_short' | 'damaged' | 'too_long' | 'not_pages' | 'too_complex'} Refusal
  * @typedef {{ bytes: Uint8Array, pageCount: number } | { refusal: Refusal, cause?: string }} SealResult
  */
 
@@ -64,6 +65,12 @@ async function seal(task) {
  * @param {SealTask} task
  * @returns {Promise<SealResult>}
  */
-export default function sealOrRefuse(task) {
-  return seal(task).catch((/** @type {Error} */ error) => ({ refusal: 'damaged', cause: error.message }));
+export default async function sealOrRefuse(task) {
+  renewUnpackingLimit();
+  /** @type {SealResult} */
+  const result = await seal(task).catch((/** @type {Error} */ error) => ({
+    refusal: 'damaged',
+    cause: error.message,
+  }));
+  return isPastUnpackingLimit() ? { refusal: 'too_complex' } : result;
 }

@@ -16,7 +16,7 @@ const SEAL_LIMIT_S = 300;
 
 const PRINT_IT = 'Open it, print it to a new PDF, and send that.';
 
-const REFUSALS: Record<Refusal | 'slow', string> = {
+const REFUSALS: Record<Refusal, string> = {
   locked: 'This PDF needs a password, so it cannot be signed. Save a copy without one, and send that.',
   restricted:
     'This PDF is locked against changes, so a certificate cannot be added. Save a copy without protection, and send that.',
@@ -24,8 +24,13 @@ const REFUSALS: Record<Refusal | 'slow', string> = {
   damaged: `This PDF is damaged, or built in a way that cannot be sealed. ${PRINT_IT}`,
   too_long: `This PDF has more than ${MAX_LETTER_PAGES} pages, the most that can be signed.`,
   not_pages: `This PDF is a dynamic form or a portfolio, which only some readers can show. ${PRINT_IT}`,
-  slow: `This PDF is too complex to seal. ${PRINT_IT}`,
+  too_complex: `This PDF is too complex to seal. ${PRINT_IT}`,
 };
+
+/** The worker ran out of time, of heap, or of the memory that PDFium is allowed. */
+function isPastLimit({ name, code, message }: NodeJS.ErrnoException): boolean {
+  return name === 'AbortError' || code === 'ERR_WORKER_OUT_OF_MEMORY' || message.startsWith('worker exited');
+}
 
 /** Joins a PDF to its certificate and seals it, in a worker thread that ends when idle. */
 export class Sealer {
@@ -48,8 +53,8 @@ export class Sealer {
     const pages = await drawTrialCertificate(title, firm.firmName, this.deps.clock.now());
     const result = await this.#run({ original, pages, firm, isTrial: true }).catch(
       (error: NodeJS.ErrnoException) => {
-        if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-        return { refusal: 'slow', cause: error.message } as const;
+        if (!isPastLimit(error)) throw error;
+        return { refusal: 'too_complex', cause: error.message } as const;
       },
     );
     if ('pageCount' in result) return result.pageCount;
