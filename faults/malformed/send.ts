@@ -33,6 +33,8 @@ export function sendRaw(url: string, { method, path, headers, body }: RawRequest
   };
   return new Promise<RawReply>((resolve, reject) => {
     request(url, options, (reply) => {
+      // Fastify closes the connection after this refusal, without saying so.
+      if (reply.statusCode === 431) reply.req.shouldKeepAlive = false;
       buffer(reply).then((bytes) => resolve({ status: reply.statusCode ?? 0, text: String(bytes) }), reject);
     })
       .on('error', reject)

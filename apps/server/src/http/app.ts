@@ -20,7 +20,6 @@ import { registerPageHeaders, registerReplyHeaders } from './security-headers';
 import { registerWebApp, stylesOfApp, WEB_DIR } from './web-app';
 
 const MAX_BODY_BYTES = 64 * 1024;
-const MAX_UNREAD_PONG_BYTES = 256 * 1024;
 
 export interface PageOptions {
   /** Adds pages beside the web app, under the same security headers. */
@@ -73,10 +72,6 @@ export async function buildApp(
     if (request.ws) reply.header('connection', 'close');
     done();
   });
-  // Every ping is answered, so a sender that never reads would have the answers pile up here.
-  app.websocketServer.on('connection', (socket) =>
-    socket.on('ping', () => socket.bufferedAmount > MAX_UNREAD_PONG_BYTES && socket.terminate()),
-  );
 
   registerApi(app, deps, parts.accessTokens, parts.handlers);
   registerLiveSocket(app, deps, parts.live);
