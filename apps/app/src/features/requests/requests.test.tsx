@@ -82,7 +82,7 @@ test('staff accept and return offline, and an answer that changed meanwhile is n
   const asked = await onServer();
   for (const item of asked) await answer(item, '100');
   await signIn(staff.email);
-  await screen.findByRole('header', { name: 'Work list' });
+  await screen.findByRole('heading', { name: 'Work list' });
   act(() => router.push(`/staff/requests/${params.requestId}`));
   await screen.findByRole('button', { name: 'Accept: Stock' });
 
