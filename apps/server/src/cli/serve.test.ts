@@ -72,7 +72,14 @@ test('the first start leads from a one-time link to the firm and its admin', asy
       expect(await api.refusal('startSetUp', { body: { token } })).toMatchObject({ code: 'link_expired' });
     },
   });
-  expect(first).toMatchObject({ exitCode: 0, stderr: '', stdout: expect.stringContaining('No mail server') });
+  expect(first).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('No mail server') });
+  const spentLink = { level: 'refusal', code: 'link_expired' };
+  expect(
+    first.stderr
+      .trimEnd()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toMatchObject([spentLink, spentLink]);
 
   const second = await serve({
     whileRunning: async (api) =>
