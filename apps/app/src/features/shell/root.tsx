@@ -6,7 +6,7 @@ import { onNetworkChange } from '@/platform/network';
 import { prepareToStartOffline } from '@/platform/offline-start';
 import { updateApp } from '@/platform/update-app';
 import { useIsOutOfDate } from '@/state/out-of-date';
-import { createStore, useSession } from '@/state/store';
+import { type AppStore, createStore, useSession } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
@@ -28,9 +28,18 @@ function ResumedApp(): ReactNode {
   return <Stack screenOptions={{ headerShown: false, animation: 'none' }} />;
 }
 
+/** React may throw a first render away and begin again. A second store would send from the outbox unseen. */
+let storeAwaitingMount: AppStore | undefined;
+
 export function Root(): ReactNode {
-  const [store] = useState(createStore);
-  useEffect(() => store.stop, [store]);
+  const [store] = useState(() => {
+    storeAwaitingMount ??= createStore();
+    return storeAwaitingMount;
+  });
+  useEffect(() => {
+    storeAwaitingMount = undefined;
+    return store.stop;
+  }, [store]);
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const background = useColours().page;
   return (
