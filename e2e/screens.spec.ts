@@ -148,6 +148,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         await goTo(page, 'People');
         await look(page, 'people', link(page, 'admin@demo.test'));
         await field(page, 'Search people').fill('client@demo');
+        await expect(link(page, 'admin@demo.test')).toBeHidden();
         await link(page, 'client@demo.test').click();
         await look(page, 'person', heading(page, 'Can see'));
 
