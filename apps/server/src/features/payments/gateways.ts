@@ -38,7 +38,11 @@ export async function gatewayIds({ deps, local }: PaymentDependencies): Promise<
   return local ? [LOCAL_GATEWAY_ID, ...ids] : ids;
 }
 
-export async function providerOf(payments: PaymentDependencies, gatewayId: string): Promise<PaymentProvider> {
+/** Undefined once its keys have been removed, which can happen at any moment. */
+export async function findProvider(
+  payments: PaymentDependencies,
+  gatewayId: string,
+): Promise<PaymentProvider | undefined> {
   const { deps, local, stripeUrl = deps.settings.stripeUrl } = payments;
   if (local && gatewayId === LOCAL_GATEWAY_ID) return local;
   const account = await deps.db
@@ -46,7 +50,13 @@ export async function providerOf(payments: PaymentDependencies, gatewayId: strin
     .select('sealedKeys')
     .where('id', '=', gatewayId)
     .executeTakeFirst();
-  if (!account?.sealedKeys) throw new Error('Its keys have been removed.');
+  if (!account?.sealedKeys) return undefined;
   const { stripeProvider } = await import('../../ports/stripe');
   return stripeProvider(JSON.parse(deps.keys.unseal(gatewayId, account.sealedKeys)), deps.clock, stripeUrl);
+}
+
+export async function providerOf(payments: PaymentDependencies, gatewayId: string): Promise<PaymentProvider> {
+  const provider = await findProvider(payments, gatewayId);
+  if (!provider) throw new Error('Its keys have been removed.');
+  return provider;
 }

@@ -4,7 +4,7 @@ import { ApiError } from '../../core/errors';
 import { transact } from '../../core/transaction';
 import { BadSignatureError, type GatewayEvent, UnreadableEventError } from '../../ports/payments';
 import { receiveEvent } from './apply-event';
-import { gatewayIds, type PaymentDependencies, providerOf } from './gateways';
+import { findProvider, gatewayIds, type PaymentDependencies } from './gateways';
 
 export const WEBHOOK_PATHS = { stripe: '/api/webhooks/stripe', local: '/api/webhooks/local' } as const;
 
@@ -31,7 +31,8 @@ async function receiveWebhook(
 ): Promise<void> {
   let isSigned = false;
   for (const gatewayId of await gatewayIds(payments)) {
-    const provider = await providerOf(payments, gatewayId);
+    const provider = await findProvider(payments, gatewayId);
+    if (!provider) continue;
     let event: GatewayEvent | null;
     try {
       event = provider.readWebhook(body, headers);
