@@ -1,17 +1,15 @@
 import type { Duplex } from 'node:stream';
-import {
-  AlgorithmSuiteIdentifier,
-  buildClient,
-  CommitmentPolicy,
-  type MessageHeader,
-  RawAesKeyringNode,
-  RawAesWrappingSuiteIdentifier,
-} from '@aws-crypto/client-node';
+// Not @aws-crypto/client-node, which would also load the clients for KMS and DynamoDB.
+import { buildDecrypt, type MessageHeader } from '@aws-crypto/decrypt-node';
+import { buildEncrypt } from '@aws-crypto/encrypt-node';
+import { AlgorithmSuiteIdentifier, CommitmentPolicy } from '@aws-crypto/material-management-node';
+import { RawAesKeyringNode, RawAesWrappingSuiteIdentifier } from '@aws-crypto/raw-aes-keyring-node';
 import type { Keys } from './keys';
 
 const FRAME_BYTES = 64 * 1024;
 
-const client = buildClient(CommitmentPolicy.REQUIRE_ENCRYPT_REQUIRE_DECRYPT);
+const POLICY = CommitmentPolicy.REQUIRE_ENCRYPT_REQUIRE_DECRYPT;
+const client = { ...buildEncrypt(POLICY), ...buildDecrypt(POLICY) };
 
 export interface FileCipher {
   encrypt(recordId: string): Duplex;

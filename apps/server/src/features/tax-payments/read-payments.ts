@@ -1,13 +1,7 @@
 import type { OutputOf, TaxPayment } from '@portal/contract';
-import {
-  type BankHolidays,
-  payingDays,
-  statusOn,
-  type TaxReferences,
-  usualPaymentReference,
-} from '@portal/domain';
+import { payingDays, statusOn, type TaxReferences, usualPaymentReference } from '@portal/domain';
 import { type Caller, requireEntity, visibleTo } from '../../core/access';
-import { bankHolidays } from '../../core/bank-holidays';
+import { BANK_HOLIDAYS } from '../../core/bank-holidays';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { notFound } from '../../core/errors';
@@ -31,13 +25,12 @@ function toPayment(
   obligation: Row<'obligations'>,
   { details, version }: { details: TaxDetails; version: number },
   references: TaxReferences,
-  holidays: BankHolidays,
 ): TaxPayment {
   return {
     ...details,
     reference: details.reference ?? usualPaymentReference(obligation, references),
     isUsualReference: details.reference === null,
-    days: payingDays(obligation, holidays),
+    days: payingDays(obligation, BANK_HOLIDAYS),
     version,
   };
 }
@@ -47,7 +40,7 @@ export async function getTaxPayment(
   { obligation, entity }: Payable,
 ): Promise<TaxPayment> {
   const entered = await findTaxDetails(deps, obligation.id);
-  return toPayment(obligation, entered, factsOf(deps.keys, entity), await bankHolidays([obligation.dueDate]));
+  return toPayment(obligation, entered, factsOf(deps.keys, entity));
 }
 
 export async function listMyTasks(
@@ -65,9 +58,6 @@ export async function listMyTasks(
     .orderBy('dueDate')
     .orderBy('id')
     .execute();
-  const holidays = await bankHolidays(
-    rows.filter(({ action }) => action === 'pay').map(({ dueDate }) => dueDate),
-  );
 
   const tasks = rows.flatMap((row) => {
     const { id, entityId, rule, type, action, periodLabel, dueDate } = row;
@@ -77,7 +67,7 @@ export async function listMyTasks(
       details: openTaxDetails(keys, id, row.sealedDetails),
       version: row.enteredVersion ?? 0,
     };
-    const payment = action === 'pay' ? toPayment(row, entered, references, holidays) : null;
+    const payment = action === 'pay' ? toPayment(row, entered, references) : null;
     return { id, entityId, rule, type, action, periodLabel, dueDate, status: statusOn(today, row), payment };
   });
   return { tasks, today };
