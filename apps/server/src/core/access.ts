@@ -40,6 +40,12 @@ export async function findCaller(db: Database, sessionId: string): Promise<Calle
   return session?.mustEnrol ? undefined : session;
 }
 
+/** Those of these sessions for which `findCaller` would find someone. */
+export async function standingSessionIds(db: Database, sessionIds: readonly string[]): Promise<Set<string>> {
+  const standing = db.selectFrom('sessions').select('id').where('mustEnrol', '=', 0);
+  return new Set((await standing.where('id', 'in', sessionIds).execute()).map(({ id }) => id));
+}
+
 type Viewer = Pick<Caller, 'userId' | 'firmId' | 'role'>;
 type EntityFilter = (eb: ExpressionBuilder<Schema, 'entities'>) => Expression<SqlBool>;
 

@@ -1,8 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LIVE_SIGNED_OUT, type LiveEvent, TOPICS } from '@portal/contract';
 import { isStaff } from '@portal/domain';
 import type { WebSocket } from 'ws';
 import type { Database } from '../db/schema';
-import { type Caller, findCaller } from './access';
+import { type Caller, findCaller, standingSessionIds } from './access';
 import type { Clock } from './clock';
 import type { Cluster } from './cluster';
 import { Tickets } from './tickets';
@@ -10,6 +11,7 @@ import { Tickets } from './tickets';
 const MAX_SOCKETS_PER_SESSION = 20;
 const MAX_SOCKETS_PER_PERSON = 100;
 const TRY_AGAIN_LATER = 1013;
+const BATCH_SIZE = 100;
 
 /** What a transaction tells open sockets. With an `entityId`, the entity's clients hear it too. */
 export interface Notice {
@@ -25,15 +27,37 @@ export interface Notice {
   isStaffOnly?: boolean;
 }
 
+interface Link {
+  entityId: string;
+  userId: string;
+}
+
 interface Listener {
   caller: Caller;
   socket: WebSocket;
   hasAnsweredPing: boolean;
 }
 
+/** Lets requests in between batches. It does not `giveWay`, which would queue live events behind long work. */
+async function inBatches<Item>(
+  items: readonly Item[],
+  work: (batch: Item[]) => Promise<void> | void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    if (start > 0) await nextTurn();
+    await work(items.slice(start, start + BATCH_SIZE));
+  }
+}
+
+function clientsEntityOf({ event, isStaffOnly }: Notice): string | undefined {
+  return isStaffOnly ? undefined : event?.entityId;
+}
+
 /** The open sockets of this process. */
 export class LiveHub {
   readonly #listeners = new Set<Listener>();
+  readonly #staff = new Set<Listener>();
+  readonly #byUser = new Map<string, Set<Listener>>();
   readonly #db: Database;
   readonly #tickets: Tickets<string>;
   #outsideWrites: number | undefined;
@@ -54,15 +78,20 @@ export class LiveHub {
   }
 
   add(caller: Caller, socket: WebSocket): void {
-    const own = [...this.#listeners].filter((other) => other.caller.userId === caller.userId);
-    const siblings = own.filter((other) => other.caller.sessionId === caller.sessionId);
-    if (siblings.length >= MAX_SOCKETS_PER_SESSION || own.length >= MAX_SOCKETS_PER_PERSON) {
+    const own = this.#byUser.get(caller.userId) ?? new Set();
+    const siblings = [...own].filter((other) => other.caller.sessionId === caller.sessionId);
+    if (siblings.length >= MAX_SOCKETS_PER_SESSION || own.size >= MAX_SOCKETS_PER_PERSON) {
       socket.close(TRY_AGAIN_LATER);
       return;
     }
     const listener = { caller, socket, hasAnsweredPing: true };
     this.#listeners.add(listener);
-    socket.on('close', () => this.#listeners.delete(listener));
+    this.#byUser.set(caller.userId, own.add(listener));
+    if (isStaff(caller.role)) this.#staff.add(listener);
+    socket.on('close', () => {
+      for (const group of [this.#listeners, this.#staff, own]) group.delete(listener);
+      if (own.size === 0) this.#byUser.delete(caller.userId);
+    });
     socket.on('pong', () => {
       listener.hasAnsweredPing = true;
     });
@@ -83,18 +112,31 @@ export class LiveHub {
 
   async #deliver(notices: readonly Notice[]): Promise<void> {
     if (this.#listeners.size === 0) return;
-    const distinct = new Map(notices.map((notice) => [JSON.stringify(notice), notice]));
-    for (const notice of distinct.values()) {
-      const mayHear = await this.#audienceOf(notice);
-      for (const listener of [...this.#listeners].filter(({ caller }) => mayHear(caller))) {
-        const caller = await findCaller(this.#db, listener.caller.sessionId);
-        if (!caller) {
-          listener.socket.close(LIVE_SIGNED_OUT);
-          continue;
+    const distinct = [...new Map(notices.map((notice) => [JSON.stringify(notice), notice])).values()];
+    await inBatches(distinct, async (batch) => {
+      const links = await this.#linksOf(batch);
+      const messages = new Map<Listener, string[]>();
+      for (const notice of batch) {
+        const message = notice.event && JSON.stringify(notice.event);
+        for (const listener of new Set(this.#audienceOf(notice, links))) {
+          const own = messages.get(listener) ?? [];
+          if (message) own.push(message);
+          messages.set(listener, own);
         }
-        listener.caller = caller;
-        if (notice.event && mayHear(caller)) listener.socket.send(JSON.stringify(notice.event));
       }
+      await inBatches([...messages], (some) => this.#send(some));
+    });
+  }
+
+  /** Only to sessions that the database says still stand. */
+  async #send(messages: readonly [Listener, string[]][]): Promise<void> {
+    const standing = await standingSessionIds(
+      this.#db,
+      messages.map(([{ caller }]) => caller.sessionId),
+    );
+    for (const [{ caller, socket }, own] of messages) {
+      if (standing.has(caller.sessionId)) for (const message of own) socket.send(message);
+      else socket.close(LIVE_SIGNED_OUT);
     }
   }
 
@@ -111,24 +153,35 @@ export class LiveHub {
   }
 
   /** Keeps proxies from closing quiet sockets, and drops those that did not answer last time. */
-  ping(): void {
-    for (const listener of this.#listeners) {
-      if (listener.hasAnsweredPing) listener.socket.ping();
-      else listener.socket.terminate();
-      listener.hasAnsweredPing = false;
-    }
+  ping(): Promise<void> {
+    return inBatches([...this.#listeners], (batch) => {
+      for (const listener of batch) {
+        if (listener.hasAnsweredPing) listener.socket.ping();
+        else listener.socket.terminate();
+        listener.hasAnsweredPing = false;
+      }
+    });
   }
 
-  async #audienceOf(notice: Notice): Promise<(caller: Caller) => boolean> {
-    const entityId = !notice.isStaffOnly && notice.event?.entityId;
-    const links = entityId
-      ? await this.#db.selectFrom('entityClients').select('userId').where('entityId', '=', entityId).execute()
-      : [];
-    const userIds = new Set([...(notice.userIds ?? []), ...links.map((link) => link.userId)]);
-    return ({ userId, firmId, role }) =>
-      notice.isForEveryone ||
-      firmId === notice.everyoneOf ||
-      userIds.has(userId) ||
-      (isStaff(role) && firmId === notice.staffOf);
+  async #linksOf(notices: readonly Notice[]): Promise<Link[]> {
+    const entityIds = notices.flatMap((notice) => clientsEntityOf(notice) ?? []);
+    if (entityIds.length === 0) return [];
+    return this.#db
+      .selectFrom('entityClients')
+      .select(['entityId', 'userId'])
+      .where('entityId', 'in', entityIds)
+      .execute();
+  }
+
+  *#audienceOf(notice: Notice, links: readonly Link[]): Iterable<Listener> {
+    const { isForEveryone, everyoneOf, staffOf, userIds = [] } = notice;
+    if (isForEveryone || everyoneOf) {
+      for (const listener of this.#listeners)
+        if (isForEveryone || listener.caller.firmId === everyoneOf) yield listener;
+    }
+    for (const listener of this.#staff) if (listener.caller.firmId === staffOf) yield listener;
+    const linked = links.filter(({ entityId }) => entityId === clientsEntityOf(notice));
+    for (const userId of [...userIds, ...linked.map((link) => link.userId)])
+      yield* this.#byUser.get(userId) ?? [];
   }
 }
