@@ -14,6 +14,9 @@ const INPUTS = [
   'scripts/lib/build-server.mjs',
 ];
 
+/** Every start needs these, and Node is slow to load their hundreds of small modules. */
+const BUNDLED = ['jose', 'kysely', 'zod'];
+
 async function bundle() {
   announce('Building the server…');
   const { build } = await import('esbuild');
@@ -31,7 +34,7 @@ async function bundle() {
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: Object.keys(dependencies),
+    external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
     // In a single file, the libraries of lazily imported modules would all load at start.
     splitting: true,
     chunkNames: 'portal-[hash]',

@@ -1,6 +1,5 @@
 import { Command } from 'commander';
 import { SECOND_MS } from '../core/clock';
-import { openDependencies } from '../core/dependencies';
 import { CommandError } from '../core/errors';
 import { isLoopback, readSettings, type Settings } from '../core/settings';
 import type { CliContext } from './context';
@@ -22,6 +21,7 @@ async function serve(options: ListeningOptions, context: CliContext): Promise<vo
   const settings = readSettings(options, context.env);
   requireHttpsBeyondLoopback(settings);
 
+  const { openDependencies } = await import('../core/dependencies');
   const deps = await openDependencies(settings, { kind: 'practice', clock, stderr });
   try {
     const { startServer } = await import('../server');

@@ -1,8 +1,8 @@
 import { subtle, type webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { LRUCache } from 'lru-cache';
 import type { Caller } from './access';
 import { type Clock, MINUTE_MS, SECOND_MS } from './clock';
+import { recentlyUsed } from './recently-used';
 
 const LIFE_MS = 15 * MINUTE_MS;
 const ALGORITHM = 'HS256';
@@ -11,7 +11,7 @@ const AUDIENCE = 'portal-api';
 /** A good token only names a session. Whether that session still stands is for the database to say. */
 export class AccessTokens {
   readonly #key: Promise<webcrypto.CryptoKey>;
-  readonly #verified = new LRUCache<string, { sid: string; exp: number }>({ max: 10_000 });
+  readonly #verified = recentlyUsed<{ sid: string; exp: number }>(10_000);
 
   constructor(
     key: Buffer,
@@ -45,8 +45,9 @@ export class AccessTokens {
         requiredClaims: ['sid', 'exp'],
         currentDate: this.clock.now(),
       });
-      this.#verified.set(token, payload);
-      return payload;
+      const claims = { sid: payload.sid, exp: payload.exp };
+      this.#verified.set(token, claims);
+      return claims;
     } catch (error) {
       if (error instanceof errors.JOSEError) return undefined;
       throw error;

@@ -1,6 +1,6 @@
-import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/schema';
 import type { Clock } from './clock';
+import { recentlyUsed } from './recently-used';
 
 export interface Expiring {
   expiresAtMs: number;
@@ -41,7 +41,7 @@ export function unlessExpired<Value extends Expiring>(
 }
 
 function memoryMap<Value extends Expiring>(clock: Clock): SharedMap<Value> {
-  const values = new LRUCache<string, Value>({ max: 50_000 });
+  const values = recentlyUsed<Value>(50_000);
   return {
     get: async (key) => unlessExpired(clock, values.get(key)),
     change: async (key, next) => void values.set(key, next(unlessExpired(clock, values.get(key)))),

@@ -1,7 +1,7 @@
-import { LRUCache } from 'lru-cache';
 import { type Clock, MINUTE_MS, SECOND_MS } from './clock';
 import { type Cluster, type SharedMap, unlessExpired } from './cluster';
 import { ApiError } from './errors';
+import { recentlyUsed } from './recently-used';
 
 export class RateLimitError extends ApiError {
   readonly retryAfterSeconds: number;
@@ -36,7 +36,7 @@ function afterUse(clock: Clock, rule: Rule, window: Window | undefined): Window 
 
 /** Guards one server from too much work, so each counts for itself, in memory. */
 export class RateLimit {
-  readonly #windows = new LRUCache<string, Window>({ max: 50_000 });
+  readonly #windows = recentlyUsed<Window>(50_000);
 
   constructor(
     private readonly clock: Clock,

@@ -29,6 +29,10 @@ export interface PageOptions {
   graceMs?: number;
 }
 
+function refuseSchemas(): never {
+  throw new Error('Give the route a zod schema in the contract, not a JSON schema.');
+}
+
 export async function buildApp(
   deps: Dependencies,
   parts: {
@@ -48,6 +52,8 @@ export async function buildApp(
     forceCloseConnections: true,
     // Its ten seconds would also cut short the wait for requests when closing.
     pluginTimeout: 0,
+    // Left to itself, Fastify loads Ajv and a serialiser for JSON schemas, which no route has.
+    schemaController: { compilersFactory: { buildValidator: refuseSchemas, buildSerializer: refuseSchemas } },
     frameworkErrors: (error, _request, reply) => replyWithError(deps.log, error, reply),
   });
   const refusals = new RefusalLog(deps);
