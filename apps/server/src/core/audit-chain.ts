@@ -57,8 +57,8 @@ export async function appendToChain(
   if (entries.length === 0) return;
   let end = chainEnds.get(tx) ?? (await placeToContinue(tx, keys));
   const rows = entries.map((entry) => {
-    const fields = { ...entry, sequence: end.sequence + 1 };
-    const row = { ...fields, hash: chainHash(keys, end.hash, fields, SEALED) };
+    const fields = { sequence: end.sequence + 1, ...entry };
+    const row = { hash: chainHash(keys, end.hash, fields, SEALED), ...fields };
     end = row;
     return row;
   });

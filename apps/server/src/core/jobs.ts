@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, timestampAfter, todayAt } from '
 import type { Expiring, SharedMap } from './cluster';
 import type { Dependencies } from './dependencies';
 import { messageOf } from './errors';
+import { giveWay } from './slices';
 import type { Tx } from './transaction';
 
 /** A job whose process died is taken up again after this long. One that is only slow still holds its lane. */
@@ -78,6 +79,7 @@ export class JobRunner {
           () => this.#tasksDoneOn.set(task, today),
           (error: unknown) => failures.push(error),
         );
+        await giveWay();
       }
       if (failures.length > 0) throw failures[0];
       await this.#nights.change('last', () => ({ date: today, expiresAtMs: now.getTime() + 2 * DAY_MS }));
@@ -99,6 +101,7 @@ export class JobRunner {
         .executeTakeFirst();
       if (!job) return;
       if (await this.#claim(job)) await this.#attempt(job);
+      await giveWay();
     }
   }
 

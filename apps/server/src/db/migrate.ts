@@ -20,6 +20,7 @@ import { requests } from './migrations/0018-requests';
 import { messages } from './migrations/0019-messages';
 import { processes } from './migrations/0020-processes';
 import { backups } from './migrations/0021-backups';
+import { longWork } from './migrations/0023-long-work';
 import type { Database, Engine } from './schema';
 
 export type Migrations = Record<string, (engine: Engine) => string[]>;
@@ -47,6 +48,7 @@ export const MIGRATIONS: Migrations = {
   '0019-messages': messages,
   '0020-processes': processes,
   '0021-backups': backups,
+  '0023-long-work': longWork,
 };
 
 export class NewerDataError extends Error {}

@@ -1,5 +1,5 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { giveWay } from '../core/slices';
 import type { Database, Engine, Schema } from './schema';
 
 export type AnyRow = Record<string, string | number | null>;
@@ -38,7 +38,7 @@ async function* sqliteRows(db: Database, table: string): AsyncIterable<AnyRow[]>
     if (batch.push(row) < BATCH_ROWS) continue;
     yield batch;
     batch = [];
-    await yieldToRequests();
+    await giveWay();
   }
   if (batch.length > 0) yield batch;
 }

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import { batchSizes } from '../core/slices';
 import type { Download } from './download';
 
 export type Batches = AsyncIterable<string[][]>;
@@ -22,13 +22,15 @@ export function csvDownload(fileName: string, header: string[], batches: Batches
 }
 
 export async function* inBatches<Row extends { sequence: number }>(
-  readAfter: (sequence: number) => Promise<Row[]>,
+  readAfter: (sequence: number, limit: number) => Promise<Row[]>,
   toCells: (row: Row) => string[],
 ): Batches {
-  let rows = await readAfter(0);
-  for (let last = rows.at(-1); last; last = rows.at(-1)) {
+  let sequence = 0;
+  for await (const limit of batchSizes()) {
+    const rows = await readAfter(sequence, limit);
+    const last = rows.at(-1);
+    if (!last) return;
     yield rows.map(toCells);
-    await yieldToRequests();
-    rows = await readAfter(last.sequence);
+    sequence = last.sequence;
   }
 }

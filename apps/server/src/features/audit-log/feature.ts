@@ -1,17 +1,16 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { auditLogRoutes } from '@portal/contract';
 import { describeAuditAction } from '@portal/domain';
 import { audit } from '../../core/audit';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { pageBySequence } from '../../core/paging';
+import { batchSizes } from '../../core/slices';
 import { transact } from '../../core/transaction';
 import { type Batches, csvDownload, textCell } from '../../http/csv';
 import type { Feature } from '../../http/feature';
 import { filteredLog } from './find-rows';
 import { nameRows } from './name-rows';
 
-const BATCH_SIZE = 500;
 const HEADER = [
   'Row',
   'Time (UTC)',
@@ -42,17 +41,17 @@ export function auditLogFeature(deps: Dependencies): Feature<typeof auditLogRout
 
         async function* batches(): Batches {
           let cursor: string | undefined;
-          do {
-            const { items, nextCursor } = await pageBySequence(log, { cursor, limit: BATCH_SIZE });
+          for await (const limit of batchSizes()) {
+            const { items, nextCursor } = await pageBySequence(log, { cursor, limit });
             yield (await nameRows(db, items)).map(({ id, at, action, actorName, about, row }) => [
               id,
               at,
               ...[actorName ?? '', describeAuditAction(action), about ?? '', action].map(textCell),
               ...[row.actorId, row.subjectId, row.relatedId, row.hash].map((text) => textCell(text ?? '')),
             ]);
-            await yieldToRequests();
-            cursor = nextCursor ?? undefined;
-          } while (cursor);
+            if (!nextCursor) return;
+            cursor = nextCursor;
+          }
         }
         return csvDownload(`Audit log ${todayAt(deps.clock.now())}.csv`, HEADER, batches());
       },

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { FilePlace } from '../../core/files';
+import { giveWay } from '../../core/slices';
 import type { Database } from '../../db/schema';
 import { MissingFileError, type Storage } from '../../ports/storage';
 import { contentPlace, thumbnailPlace } from '../documents';
@@ -51,7 +51,7 @@ export async function listNamedFiles(db: Database, tables: string[]): Promise<Na
     let rows = await query.execute();
     for (let last = rows.at(-1); last; last = rows.at(-1)) {
       files.push(...rows.map((row) => ({ ...placeOf(row), checksum: row.checksum })));
-      await yieldToRequests();
+      await giveWay();
       rows = await query.where('id', '>', last.id).execute();
     }
   }

@@ -39,7 +39,6 @@ function rowFor(tx: Tx, firmId: string, item: EntityToCreate): EntityRow {
   const id = orderedId();
   const blank = { ...NOTHING_KNOWN, name: details.name, kind: details.kind };
   return {
-    ...columnsFor(tx.keys, id, { ...blank, ...differences(blank, details) }),
     id,
     firmId,
     ownerId,
@@ -51,6 +50,7 @@ function rowFor(tx: Tx, firmId: string, item: EntityToCreate): EntityRow {
     endedOn: null,
     erasedOn: null,
     createdAt: tx.now.toISOString(),
+    ...columnsFor(tx.keys, id, { ...blank, ...differences(blank, details) }),
   };
 }
 

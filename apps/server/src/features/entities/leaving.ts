@@ -1,5 +1,5 @@
 import { type CalendarDate, ERASED_NAME } from '@portal/domain';
-import { audit } from '../../core/audit';
+import { auditAll } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
 import { NOTHING_KNOWN } from './create-entities';
 import { columnsFor, type EntityRow } from './rows';
@@ -32,14 +32,11 @@ export async function reassignEntities(
     .where('accountantId', '=', id)
     .returning(['id', 'endedOn'])
     .execute();
-  for (const row of rows) {
-    await audit(tx, {
-      action: 'entity.assigned',
-      firmId,
-      subjectId: row.id,
-      relatedId: accountantId ?? undefined,
-    });
-  }
+  const about = { action: 'entity.assigned', firmId, relatedId: accountantId ?? undefined } as const;
+  await auditAll(
+    tx,
+    rows.map((row) => ({ ...about, subjectId: row.id })),
+  );
   // One event for the lot, since there may be thousands.
   if (rows.length > 0) tx.notices.push({ event: { topic: 'entities' }, everyoneOf: firmId });
   return rows.filter((row) => !row.endedOn).length;

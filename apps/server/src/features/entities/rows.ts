@@ -23,7 +23,6 @@ export function referenceHash(keys: Keys, reference: Reference, value: string): 
 
 export function factsOf(keys: Keys, row: EntityRow): EntityFacts {
   return {
-    ...deadlineFactsOf(row),
     name: row.name,
     companyNumber: row.companyNumber,
     utr: row.sealedUtr && keys.unseal(`${row.id}/utr`, row.sealedUtr),
@@ -31,6 +30,7 @@ export function factsOf(keys: Keys, row: EntityRow): EntityFacts {
     accountsOfficeReference:
       row.sealedAccountsOfficeReference &&
       keys.unseal(`${row.id}/accountsOfficeReference`, row.sealedAccountsOfficeReference),
+    ...deadlineFactsOf(row),
   };
 }
 

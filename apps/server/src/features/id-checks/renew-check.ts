@@ -1,10 +1,8 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { audit } from '../../core/audit';
 import type { NightlyTask } from '../../core/jobs';
+import { untilNoneLeft } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import { type Client, latestRound, recordRound, saveNextRound } from './rounds';
-
-const BATCH_SIZE = 100;
 
 /** Opens both slots again for an approved client. False if a check is under way already. */
 export async function renewCheck(tx: Tx, client: Client): Promise<boolean> {
@@ -19,13 +17,13 @@ export async function renewCheck(tx: Tx, client: Client): Promise<boolean> {
 }
 
 /** Leaves `version` alone: midnight is no reason to refuse an edit that someone has open. */
-async function renewBatch(tx: Tx): Promise<number> {
+async function renewBatch(tx: Tx, limit: number): Promise<number> {
   const clients = await tx.db
     .selectFrom('riskRecords')
     .innerJoin('users', 'users.id', 'riskRecords.userId')
     .select(['userId', 'firmId'])
     .where('reviewOn', '<=', tx.today)
-    .limit(BATCH_SIZE)
+    .limit(limit)
     .execute();
   for (const client of clients) {
     const { userId, firmId } = client;
@@ -38,5 +36,5 @@ async function renewBatch(tx: Tx): Promise<number> {
 }
 
 export const renewDueChecks: NightlyTask = async (deps) => {
-  while ((await transact(deps, null, renewBatch)) === BATCH_SIZE) await yieldToRequests();
+  await untilNoneLeft((limit) => transact(deps, null, (tx) => renewBatch(tx, limit)));
 };

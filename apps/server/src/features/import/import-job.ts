@@ -1,11 +1,12 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { audit } from '../../core/audit';
 import { DAY_MS } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/errors';
 import { enqueue, type JobKind } from '../../core/jobs';
 import type { Notice } from '../../core/live';
+import { batchSizes, giveWay } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
+import { insertAll } from '../../db/insert-all';
 import {
   addImport,
   batchId,
@@ -15,7 +16,7 @@ import {
   toSummary,
   updateImport,
 } from './imports';
-import { inBatches, loadBatch } from './load/load-batch';
+import { BATCH_ROWS, inBatches, loadBatch } from './load/load-batch';
 import type { StaffChoices } from './load/plan';
 import type { ClientRow } from './read/client';
 import { undoBatch } from './undo/undo-batch';
@@ -28,8 +29,6 @@ interface Payload {
 
 /** After this long a job hands on to a new one, so that other jobs get their turn and screens hear of progress. */
 const TURN_MS = 400;
-/** Between batches. A request takes several turns of the event loop, and this lets it have them all. */
-const PAUSE_MS = 4;
 const GIVE_UP_MS = 7 * DAY_MS;
 
 function progressNotice(firmId: string): Notice {
@@ -43,40 +42,47 @@ async function finish(tx: Tx, { id, firmId }: Import, state: Import['state']): P
     tx.notices.push({ event: { topic }, everyoneOf: firmId });
 }
 
-async function loadNext(tx: Tx, target: Import, choices: StaffChoices): Promise<boolean> {
+async function loadNext(tx: Tx, target: Import, choices: StaffChoices, limit: number): Promise<boolean> {
   const waiting = { importId: target.id, isLoaded: 0 } as const;
   const next = await tx.db
     .selectFrom('importBatches')
     .selectAll()
     .where((eb) => eb.and(waiting))
     .orderBy('position')
-    .limit(1)
-    .executeTakeFirst();
-  if (!next) return false;
-  const { position, sealed } = next;
-  const rows: ClientRow[] = JSON.parse(tx.keys.unseal(batchId(target.id, position), sealed));
-  await recordLoaded(tx, target, position, await loadBatch(tx, target, rows, choices));
-  await tx.db
-    .deleteFrom('importBatches')
-    .where((eb) => eb.and({ ...waiting, position }))
+    .limit(Math.ceil(limit / BATCH_ROWS))
     .execute();
-  return true;
+  let current = target;
+  for (const { position, sealed } of next) {
+    const rows: ClientRow[] = JSON.parse(tx.keys.unseal(batchId(target.id, position), sealed));
+    current = await recordLoaded(tx, current, position, await loadBatch(tx, target, rows, choices));
+    await tx.db
+      .deleteFrom('importBatches')
+      .where((eb) => eb.and({ ...waiting, position }))
+      .execute();
+  }
+  return next.length > 0;
 }
 
-async function undoNext(tx: Tx, target: Import): Promise<boolean> {
-  const count = await undoBatch(tx, target);
+async function undoNext(tx: Tx, target: Import, limit: number): Promise<boolean> {
+  const count = await undoBatch(tx, target, limit);
   await updateImport(tx, target.id, { stepsDone: target.stepsDone + count });
   return count > 0;
 }
 
-/** One batch, in either direction. The database holds the place, so any process can carry on. Resolves to whether more remain. */
-async function step(deps: Dependencies, { firmId, importId, choices }: Payload): Promise<boolean> {
+/** About `limit` rows, in either direction. The database holds the place, so any process can carry on. Resolves to whether more remain. */
+async function step(
+  deps: Dependencies,
+  { firmId, importId, choices }: Payload,
+  limit: number,
+): Promise<boolean> {
   return transact(deps, null, async (tx) => {
     const target = await findImport(tx.db, firmId, importId);
     if (target.state !== 'loading' && target.state !== 'undoing') return false;
     tx.actorId = target.actorId;
     const hasMore =
-      target.state === 'loading' ? await loadNext(tx, target, choices) : await undoNext(tx, target);
+      target.state === 'loading'
+        ? await loadNext(tx, target, choices, limit)
+        : await undoNext(tx, target, limit);
     // Open screens fetch again once, at the end, and not after every batch.
     tx.notices.length = 0;
     if (!hasMore) await finish(tx, target, target.state === 'loading' ? 'loaded' : 'undone');
@@ -88,9 +94,9 @@ export const importJob: JobKind<Payload> = {
   kind: 'import',
   async run(deps, payload) {
     const endAtMs = performance.now() + TURN_MS;
-    while (performance.now() < endAtMs) {
-      if (!(await step(deps, payload))) return;
-      await pause(PAUSE_MS);
+    for await (const limit of batchSizes()) {
+      if (!(await step(deps, payload, limit))) return;
+      if (performance.now() >= endAtMs) break;
     }
     await transact(deps, null, (tx) => carryOn(tx, payload));
   },
@@ -120,7 +126,7 @@ export async function startImport(
   const sealedBatches: string[] = [];
   for (const [position, batch] of inBatches(rows).entries()) {
     sealedBatches.push(deps.keys.seal('imports', batchId(importId, position), JSON.stringify(batch)));
-    if (position % 20 === 19) await pause(0);
+    await giveWay();
   }
   return transact(deps, userId, async (tx) => {
     if (await tx.db.selectFrom('imports').select('id').where('id', '=', importId).executeTakeFirst()) {
@@ -133,9 +139,10 @@ export async function startImport(
       state: 'loading',
       stepCount: rows.length,
     });
-    for (const [position, sealed] of sealedBatches.entries()) {
-      await tx.db.insertInto('importBatches').values({ importId, isLoaded: 0, position, sealed }).execute();
-    }
+    const batches = sealedBatches.map(
+      (sealed, position) => ({ importId, isLoaded: 0, position, sealed }) as const,
+    );
+    await insertAll(tx.db, 'importBatches', batches);
     await carryOn(tx, { importId, firmId, choices });
     return started;
   });

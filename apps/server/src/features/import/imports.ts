@@ -63,23 +63,23 @@ export async function recordLoaded(
   target: Import,
   position: number,
   plans: readonly Plan[],
-): Promise<void> {
+): Promise<Import> {
   const { id: importId, firmId } = target;
   const before: ImportCounts = JSON.parse(target.counts);
   const counts = addCounts(before, plans);
-  await updateImport(tx, importId, {
-    counts: JSON.stringify(counts),
-    stepsDone: target.stepsDone + plans.length,
-  });
+  const progress = { counts: JSON.stringify(counts), stepsDone: target.stepsDone + plans.length };
+  await updateImport(tx, importId, progress);
   if (hasChanges(counts) && !hasChanges(before))
     await audit(tx, { action: 'import.loaded', firmId, subjectId: importId });
 
   const problems: ImportDetails['problems'] = plans
     .filter((plan) => plan.problems.length > 0)
     .map(({ row, outcome, problems }) => ({ line: row.line, name: row.label.name, outcome, problems }));
-  if (problems.length === 0) return;
-  const sealed = tx.keys.seal('imports', batchId(importId, position), JSON.stringify(problems));
-  await tx.db.insertInto('importBatches').values({ importId, isLoaded: 1, position, sealed }).execute();
+  if (problems.length > 0) {
+    const sealed = tx.keys.seal('imports', batchId(importId, position), JSON.stringify(problems));
+    await tx.db.insertInto('importBatches').values({ importId, isLoaded: 1, position, sealed }).execute();
+  }
+  return { ...target, ...progress };
 }
 
 function oldestUndoable(now: Date): string {

@@ -22,7 +22,7 @@ interface Loading {
  * A server that wants SQLite's write lock asks every 25 ms or less at first, and only every 100 ms
  * after a while. A transaction that is this short, with this pause after it, always lets it in early.
  */
-const BESIDE_A_SERVER = { workMs: 40, pauseMs: 25 };
+const BESIDE_A_SERVER = { workMs: 15, pauseMs: 25 };
 const ALONE = { workMs: 1000, pauseMs: 0 };
 
 async function addToReport({ db }: Tx, report: Report, plans: LoadedPlan[]): Promise<void> {

@@ -18,8 +18,6 @@ import { LISTED_COLUMNS } from './replies';
 
 type Filters = ParsedInput<Routes['exportInvoices']>['query'];
 
-const BATCH_SIZE = 1000;
-
 const INVOICE_HEADER = [
   ...['Type', 'Number', 'Client', 'Issue date', 'Tax point', 'Due date', 'Status', 'Net', 'VAT', 'Total'],
   ...['Paid', 'Credited', 'Balance', 'Last paid on', 'Payment reference', 'Credits invoice'],
@@ -47,15 +45,14 @@ function invoiceBatches(db: Database, firmId: string, filters: Filters, today: C
         .where('reversedAt', 'is', null)
         .as('lastPaidOn'),
     )
-    .orderBy('sequence')
-    .limit(BATCH_SIZE);
+    .orderBy('sequence');
   query = filters.entityId
     ? query.where('entityId', '=', filters.entityId)
     : query.where('invoices.firmId', '=', firmId);
   if (filters.from) query = query.where('issueDate', '>=', filters.from);
   if (filters.to) query = query.where('issueDate', '<=', filters.to);
   return inBatches(
-    (sequence) => query.where('sequence', '>', sequence).execute(),
+    (sequence, limit) => query.where('sequence', '>', sequence).limit(limit).execute(),
     (row) => [
       ...['Invoice', textCell(row.number), textCell(row.name), row.issueDate, row.taxPoint, row.dueDate],
       INVOICE_STANDING_LABELS[invoiceStanding(row, today)],
@@ -81,13 +78,12 @@ function creditNoteBatches(db: Database, firmId: string, filters: Filters): Batc
     ])
     .select(['invoices.number as invoiceNumber', 'entities.name'])
     .where('note.firmId', '=', firmId)
-    .orderBy('note.sequence')
-    .limit(BATCH_SIZE);
+    .orderBy('note.sequence');
   if (filters.entityId) query = query.where('entityId', '=', filters.entityId);
   if (filters.from) query = query.where('note.issueDate', '>=', filters.from);
   if (filters.to) query = query.where('note.issueDate', '<=', filters.to);
   return inBatches(
-    (sequence) => query.where('note.sequence', '>', sequence).execute(),
+    (sequence, limit) => query.where('note.sequence', '>', sequence).limit(limit).execute(),
     (row) => [
       ...['Credit note', textCell(row.number), textCell(row.name), row.issueDate, row.issueDate, '', ''],
       ...totalCells(row, -1),

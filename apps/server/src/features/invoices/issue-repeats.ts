@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { addDays, type CalendarDate, repeatAfter } from '@portal/domain';
+import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/errors';
+import { inSlices } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import { issueInvoice } from './issue-invoice';
 import { contentOf, type RepeatRow, selectRepeats } from './repeating-rows';
-
-const BATCH_SIZE = 50;
 
 export function unlessEnded(date: CalendarDate, endsOn: CalendarDate | null): CalendarDate | null {
   return endsOn && date > endsOn ? null : date;
@@ -34,13 +33,10 @@ export async function issueDueOf(tx: Tx, row: RepeatRow): Promise<void> {
     .execute();
 }
 
-/** Resolves to the last id that it saw to, or undefined when there are no more. */
-async function issueBatch(deps: Dependencies, tx: Tx, afterId: string): Promise<string | undefined> {
+async function issueBatch(deps: Dependencies, tx: Tx, ids: string[]): Promise<void> {
   const rows = await selectRepeats(tx.db)
-    .where('nextOn', '<=', tx.today)
-    .where('repeatingInvoices.id', '>', afterId)
+    .where('repeatingInvoices.id', 'in', ids)
     .orderBy('repeatingInvoices.id')
-    .limit(BATCH_SIZE)
     .execute();
   for (const row of rows) {
     try {
@@ -51,14 +47,15 @@ async function issueBatch(deps: Dependencies, tx: Tx, afterId: string): Promise<
       deps.log.warn(`Repeating invoice ${row.id} was not issued (${error.code}). Its page says why.`);
     }
   }
-  return rows.at(-1)?.id;
 }
 
 export async function issueDueRepeats(deps: Dependencies): Promise<void> {
-  let afterId: string | undefined = '';
-  while (afterId !== undefined) {
-    const position: string = afterId;
-    afterId = await transact(deps, null, (tx) => issueBatch(deps, tx, position));
-    await yieldToRequests();
+  const due = await deps.db
+    .selectFrom('repeatingInvoices')
+    .select('id')
+    .where('nextOn', '<=', todayAt(deps.clock.now()))
+    .execute();
+  for await (const ids of inSlices(due.map(({ id }) => id).sort())) {
+    await transact(deps, null, (tx) => issueBatch(deps, tx, ids));
   }
 }

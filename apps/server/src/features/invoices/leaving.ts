@@ -1,6 +1,6 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { InvoiceDetail } from '@portal/contract';
 import { type CalendarDate, ERASED_NAME, invoiceRetentionEndsOn } from '@portal/domain';
+import { giveWay } from '../../core/slices';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import { creditNotePdf, invoicePdf } from './papers';
@@ -28,7 +28,7 @@ export async function invoicePapersOf(
     papers.push(await invoicePdf(reader, invoice));
     const notes = reader.db.selectFrom('creditNotes').select('id').where('invoiceId', '=', invoice.id);
     for (const { id } of await notes.execute()) papers.push(await creditNotePdf(reader, invoice, id));
-    await yieldToRequests();
+    await giveWay();
   }
   return papers;
 }

@@ -7,16 +7,17 @@ import { newsOf } from './queue';
 export type IdsFor = Map<string, string[]>;
 
 /** What each person has been reminded of today, or is being at this moment. */
-export async function remindedToday(tx: Tx, userIds?: readonly string[]): Promise<IdsFor> {
+export async function remindedToday(tx: Tx, userIds: readonly string[]): Promise<IdsFor> {
   const since = londonInstant(tx.today, REMINDER_HOURS.first * 60).toISOString();
-  const reminders = tx.db
+  const rows = await tx.db
     .selectFrom('messages')
     .select(['id', 'userId', 'sealedNews'])
     .where('gatherKey', '=', REMINDER_KEY)
     .where((eb) =>
       eb('triedAt', '>=', since).or(eb('attempts', '>', 0).and('runAt', '>', tx.now.toISOString())),
-    );
-  const rows = await (userIds ? reminders.where('userId', 'in', userIds) : reminders).execute();
+    )
+    .where('userId', 'in', userIds)
+    .execute();
   const said: IdsFor = new Map();
   for (const row of rows) {
     const news = newsOf(tx, row);

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { type NotificationChannel, notificationKindsFor } from '@portal/domain';
 import { mutedKinds, reachablePeople } from '../../core/audience';
 import { ADDRESS_LINE, type ChasingEntry } from '../../core/chasing-log';
@@ -6,6 +5,7 @@ import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { messageOf } from '../../core/errors';
 import { dropMessage, type Outcome } from '../../core/sent-log';
+import { giveWay } from '../../core/slices';
 import type { Addressed, Send } from './channels';
 import { type Claimed, claimDue, settle } from './queue';
 import { putIntoWords } from './wording';
@@ -75,6 +75,6 @@ export async function deliverDue(
         deliver(deps, send, claimed).catch((error: unknown) => deps.log.error('Sending a message', error)),
       ),
     );
-    await yieldToRequests();
+    await giveWay();
   }
 }

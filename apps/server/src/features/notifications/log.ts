@@ -4,6 +4,7 @@ import { DAY_MS, timestampAfter } from '../../core/clock';
 import type { NightlyTask } from '../../core/jobs';
 import { pageBySequence } from '../../core/paging';
 import type { MessageRow } from '../../core/sent-log';
+import { untilNoneLeft } from '../../core/slices';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 
@@ -60,5 +61,12 @@ export async function dismissFailed(tx: Tx, firmId: string, ids: string[]): Prom
 
 /** The log names clients and their papers, so it must not outlast the records themselves. */
 export const deleteOldMessages: NightlyTask = async ({ db, clock }) => {
-  await db.deleteFrom('messages').where('createdAt', '<', timestampAfter(clock.now(), -KEPT_MS)).execute();
+  const old = db
+    .selectFrom('messages')
+    .select('id')
+    .where('createdAt', '<', timestampAfter(clock.now(), -KEPT_MS));
+  await untilNoneLeft(async (limit) => {
+    const deleting = db.deleteFrom('messages').where('id', 'in', old.limit(limit));
+    return Number((await deleting.executeTakeFirstOrThrow()).numDeletedRows);
+  });
 };

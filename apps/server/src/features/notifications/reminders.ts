@@ -5,15 +5,16 @@ import {
   dueDatesToRemind,
   isChasingDay,
   londonInstant,
-  pence,
   REMINDERS_STOP_HOUR,
 } from '@portal/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { HOUR_MS, timestampAfter, todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { notify } from '../../core/notify';
+import { inSlices } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row, Schema } from '../../db/schema';
+import { IS_OWED } from '../invoices/list-invoices';
 import { openObligations } from '../obligations';
 import { chasingDatesOf, requestRows, stillWanting } from '../requests/rows';
 import { type IdsFor, queueOncePerDay, remindedToday } from './daily-reminder';
@@ -23,7 +24,11 @@ const BOOKING_LEAD_MS = HOUR_MS;
 
 interface Due {
   id: string;
-  userId: string;
+  entityId: string;
+}
+
+async function scheduleOf({ db }: Tx, firmId: string): Promise<Schedule> {
+  return (await readSchedules(db)).find((one) => one.firmId === firmId) as Schedule;
 }
 
 function isDailyRunDue({ hour, lastRunOn }: Schedule, now: Date): boolean {
@@ -48,65 +53,70 @@ function addedAtShortNotice(
 }
 
 /** An invoice has its own message on the day that it is issued. */
-function deadlinesAndInvoicesDue(tx: Tx, schedule: Schedule, userIds?: readonly string[]): Promise<Due[]> {
+function deadlinesAndInvoicesDue(tx: Tx, schedule: Schedule, entityIds: string[]): Promise<Due[]> {
   const { firmId, lastRunOn, leadDays } = schedule;
   const dueDates = dueDatesToRemind(tx.today, lastRunOn, leadDays);
   const deadlines = openObligations(tx.db)
     .select(['id', 'entityId'])
+    .where('entityId', 'in', entityIds)
     .where((eb) => eb('dueDate', 'in', dueDates).or(addedAtShortNotice(eb, tx, schedule)));
   const invoices = tx.db
     .selectFrom('invoices')
     .select(['id', 'entityId'])
     .where('firmId', '=', firmId)
-    .where('balancePence', '>', pence(0))
+    .where('entityId', 'in', entityIds)
+    .where(IS_OWED)
     .where('dueDate', 'in', dueDates)
     .where('issueDate', '<', tx.today);
-  return tx.db
-    .selectFrom(deadlines.unionAll(invoices).as('due'))
-    .innerJoin('entities', 'entities.id', 'due.entityId')
-    .innerJoin('entityClients', 'entityClients.entityId', 'due.entityId')
-    .select(['due.id', 'userId'])
-    .where('entities.firmId', '=', firmId)
-    .$if(userIds !== undefined, (query) => query.where('userId', 'in', userIds ?? []))
-    .execute();
+  return deadlines.unionAll(invoices).execute();
 }
 
-async function requestsDue(
-  tx: Tx,
-  { firmId, lastRunOn }: Schedule,
-  userIds?: readonly string[],
-): Promise<Due[]> {
+async function requestsDue(tx: Tx, { lastRunOn }: Schedule, entityIds: string[]): Promise<Due[]> {
   const days = daysToRemindFor(tx.today, lastRunOn);
-  const rows = await stillWanting(requestRows(tx.db))
-    .innerJoin('entityClients', 'entityClients.entityId', 'requests.entityId')
-    .select('userId')
-    .where('entities.firmId', '=', firmId)
-    .$if(userIds !== undefined, (query) => query.where('userId', 'in', userIds ?? []))
-    .execute();
+  const rows = await stillWanting(requestRows(tx.db)).where('requests.entityId', 'in', entityIds).execute();
   return rows.filter((row) => days.some((day) => isChasingDay(day, chasingDatesOf(row))));
 }
 
-/** What today's reminder holds, for everyone or for just these people. */
-async function dueToday(tx: Tx, schedule: Schedule, userIds?: readonly string[]): Promise<IdsFor> {
-  const due = [
-    ...(await deadlinesAndInvoicesDue(tx, schedule, userIds)),
-    ...(await requestsDue(tx, schedule, userIds)),
-  ];
+/** What today's reminder holds for each of these people of the firm. */
+async function dueToday(tx: Tx, schedule: Schedule, userIds: readonly string[]): Promise<IdsFor> {
   const idsFor: IdsFor = new Map();
-  for (const { id, userId } of due) idsFor.set(userId, [...(idsFor.get(userId) ?? []), id]);
+  const links = await tx.db.selectFrom('entityClients').selectAll().where('userId', 'in', userIds).execute();
+  if (links.length === 0) return idsFor;
+  const readers = new Map<string, string[]>();
+  for (const { entityId, userId } of links) readers.set(entityId, [...(readers.get(entityId) ?? []), userId]);
+  const entityIds = [...readers.keys()];
+  const due = [
+    ...(await deadlinesAndInvoicesDue(tx, schedule, entityIds)),
+    ...(await requestsDue(tx, schedule, entityIds)),
+  ];
+  for (const { id, entityId } of due) {
+    for (const userId of readers.get(entityId) ?? []) idsFor.set(userId, [...(idsFor.get(userId) ?? []), id]);
+  }
   return idsFor;
 }
 
-async function queueDaily(tx: Tx, schedule: Schedule): Promise<void> {
-  const idsFor = await dueToday(tx, schedule);
-  const said = await remindedToday(tx);
+async function queueDailyFor(tx: Tx, schedule: Schedule, userIds: readonly string[]): Promise<void> {
+  const idsFor = await dueToday(tx, schedule, userIds);
+  const said = await remindedToday(tx, userIds);
   for (const [userId, ids] of said)
     idsFor.set(
       userId,
       (idsFor.get(userId) ?? []).filter((id) => !ids.includes(id)),
     );
   await queueOncePerDay(tx, idsFor, said);
-  await changeSchedule(tx, schedule.firmId, { lastRunOn: tx.today });
+}
+
+/**
+ * The day is noted last, so a run that is cut short starts again. That repeats nothing: what has been said is
+ * left out, and what is still waiting is folded into one message.
+ */
+async function queueDaily(deps: Dependencies, schedule: Schedule, today: CalendarDate): Promise<void> {
+  const { firmId } = schedule;
+  const people = await deps.db.selectFrom('users').select('id').where('firmId', '=', firmId).execute();
+  for await (const userIds of inSlices(people.map(({ id }) => id))) {
+    await transact(deps, null, (tx) => queueDailyFor(tx, schedule, userIds));
+  }
+  await transact(deps, null, (tx) => changeSchedule(tx, firmId, { lastRunOn: today }));
 }
 
 /**
@@ -119,7 +129,7 @@ export async function remindNow(
   userIds: readonly string[],
   id: string,
 ): Promise<(userId: string) => CalendarDate> {
-  const schedule = (await readSchedules(tx.db)).find((one) => one.firmId === firmId) as Schedule;
+  const schedule = await scheduleOf(tx, firmId);
   const isNight = tx.now >= londonInstant(tx.today, REMINDERS_STOP_HOUR * 60);
   const said = await remindedToday(tx, userIds);
   const rest = schedule.lastRunOn === tx.today || isNight ? null : await dueToday(tx, schedule, userIds);
@@ -152,20 +162,11 @@ async function queueForBookings(tx: Tx, schedule: Schedule): Promise<void> {
   }
 }
 
-async function hasWork(db: Database, now: Date): Promise<boolean> {
-  for (const schedule of await readSchedules(db)) {
-    if (isDailyRunDue(schedule, now) || (await startingSoon(db, schedule, now)).length > 0) return true;
-  }
-  return false;
-}
-
-/** Reminders are queued with the note that they have been, so a restart neither loses nor repeats one. */
 export async function queueReminders(deps: Dependencies): Promise<void> {
-  if (!(await hasWork(deps.db, deps.clock.now()))) return;
-  await transact(deps, null, async (tx) => {
-    for (const schedule of await readSchedules(tx.db)) {
-      if (isDailyRunDue(schedule, tx.now)) await queueDaily(tx, schedule);
-      await queueForBookings(tx, schedule);
-    }
-  });
+  const now = deps.clock.now();
+  for (const schedule of await readSchedules(deps.db)) {
+    if (isDailyRunDue(schedule, now)) await queueDaily(deps, schedule, todayAt(now));
+    if ((await startingSoon(deps.db, schedule, now)).length === 0) continue;
+    await transact(deps, null, async (tx) => queueForBookings(tx, await scheduleOf(tx, schedule.firmId)));
+  }
 }

@@ -30,7 +30,6 @@ export function filingFactsOf(entity: Entity): FilingFacts {
 export function deadlineFactsOf(entity: Entity): DeadlineFacts {
   const stored = entity.services.split(',');
   return {
-    ...filingFactsOf(entity),
     services: SERVICES.filter((service) => stored.includes(service)),
     tradingSince: entity.tradingSince,
     vatPeriod: entity.vatPeriod,
@@ -39,6 +38,8 @@ export function deadlineFactsOf(entity: Entity): DeadlineFacts {
     payeFrequency: entity.payeFrequency,
     pensionDutiesOn: entity.pensionDutiesOn,
     lastReenrolmentOn: entity.lastReenrolmentOn,
+    // Last, since V8 is many times slower at adding properties after a spread.
+    ...filingFactsOf(entity),
   };
 }
 

@@ -1,19 +1,17 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { Dependencies } from '../../core/dependencies';
+import { untilNoneLeft } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import { carryOut, planFrom } from './series';
 import { loadForPlanning, type StoredRow } from './stored-series';
 
-const BATCH_SIZE = 20;
-
 /** Each plan moves `rollsOn` past today, so a run that is cut short or made twice does no harm. */
-async function rollBatch(tx: Tx): Promise<number> {
+async function rollBatch(tx: Tx, limit: number): Promise<number> {
   const entities = await tx.db
     .selectFrom('entities')
     .selectAll()
     .where('rollsOn', '<=', tx.today)
     .orderBy('rollsOn')
-    .limit(BATCH_SIZE)
+    .limit(limit)
     .execute();
   const since = entities[0]?.rollsOn;
   if (!since) return 0;
@@ -34,5 +32,5 @@ async function rollBatch(tx: Tx): Promise<number> {
 
 /** Adds the deadlines that have come into view, and any that fell due while the server was off. */
 export async function rollForward(deps: Dependencies): Promise<void> {
-  while ((await transact(deps, null, rollBatch)) === BATCH_SIZE) await yieldToRequests();
+  await untilNoneLeft((limit) => transact(deps, null, (tx) => rollBatch(tx, limit)));
 }

@@ -54,7 +54,6 @@ export type NewObligationRow = Omit<
 
 export function newRow(tx: Tx, entityId: string, fields: NewObligationRow): ObligationRow {
   return {
-    ...fields,
     id: orderedId(),
     entityId,
     status: storedStatus(tx, fields),
@@ -64,6 +63,7 @@ export function newRow(tx: Tx, entityId: string, fields: NewObligationRow): Obli
     createdOn: tx.today,
     updatedAt: tx.now.toISOString(),
     deletedAt: null,
+    ...fields,
   };
 }
 

@@ -51,7 +51,7 @@ export async function planFor(
 }
 
 function rowFor(tx: Tx, entityId: string, deadline: RuledDeadline): ObligationRow {
-  return newRow(tx, entityId, { ...deadline, hasOwnLabel: 0, note: '', doneOn: null });
+  return newRow(tx, entityId, { hasOwnLabel: 0, note: '', doneOn: null, ...deadline });
 }
 
 function addedRows(

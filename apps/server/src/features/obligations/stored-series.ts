@@ -79,14 +79,22 @@ function stateOf(row: ObligationRow): SeriesRow['state'] {
 }
 
 export function toStoredDeadline(row: StoredRow): StoredDeadline {
-  const { id, rule, type, action, periodLabel, periodEnd, dueDate, dateSource, madeUpTo, createdOn } = row;
   const hasOwnLabel = row.hasOwnLabel === 1;
   const isWorkedOn = row.note !== '' || row.stage !== 'not_started' || Boolean(row.isHeld);
   return {
-    ...{ id, rule, type, action, periodLabel, periodEnd, dueDate, dateSource, madeUpTo, createdOn },
+    id: row.id,
+    rule: row.rule,
+    type: row.type,
+    action: row.action,
+    periodLabel: row.periodLabel,
+    periodEnd: row.periodEnd,
+    dueDate: row.dueDate,
+    dateSource: row.dateSource,
+    madeUpTo: row.madeUpTo,
+    createdOn: row.createdOn,
     hasOwnLabel,
     hasAmount: Boolean(row.hasAmount),
-    isTouched: dateSource === 'staff' || hasOwnLabel || isWorkedOn,
+    isTouched: row.dateSource === 'staff' || hasOwnLabel || isWorkedOn,
     state: stateOf(row),
   };
 }

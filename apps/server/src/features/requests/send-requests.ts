@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { NewRequests, RequestsSent } from '@portal/contract';
 import {
   type AskedItem,
@@ -16,6 +15,7 @@ import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, fieldError } from '../../core/errors';
 import { type News, notifyEach } from '../../core/notify';
+import { inSlices } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { setStage } from '../work-list';
@@ -259,14 +259,12 @@ export async function sendRequests(
   }
   const hasMail = Boolean(deps.mailer);
   const results: RequestsSent[] = [];
-  while (ids.length > 0) {
-    const obligationIds = ids.splice(0, BATCH);
+  for await (const obligationIds of inSlices(ids, BATCH)) {
     results.push(
       await transact(deps, sender.userId, (tx) =>
         sendBatch(tx, sender, { ...body, obligationIds }, { hasMail }),
       ),
     );
-    await yieldToRequests();
   }
   return {
     sent: results.flatMap(({ sent }) => sent),

@@ -1,17 +1,14 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { WorkChange, WorkOutcome } from '@portal/contract';
 import { formatDate, taskName } from '@portal/domain';
 import type { Caller } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, notFound } from '../../core/errors';
+import { inSlices } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import { assignAccountant } from '../entities';
 import { changeObligation, findRow } from '../obligations';
 import { setStage } from './set-stage';
-
-/** Short, so that other requests are answered in between. */
-const BATCH_SIZE = 25;
 
 const WITHDRAWN = 'It has been deleted, or is no longer due.';
 const ALREADY_DONE = 'It is already done. Reopen it first.';
@@ -48,9 +45,9 @@ async function applyToEach(
   const found = new Set(targets.map(({ id }) => id));
   for (const id of ids) if (!found.has(id)) skipped.push({ id, name: 'A deadline', reason: WITHDRAWN });
 
-  for (let start = 0; start < targets.length; start += BATCH_SIZE) {
+  for await (const batch of inSlices(targets)) {
     await transact(deps, caller.userId, async (tx) => {
-      for (const target of targets.slice(start, start + BATCH_SIZE)) {
+      for (const target of batch) {
         const row = await findRow(tx.db, target.id);
         const entity = await tx.db
           .selectFrom('entities')
@@ -61,7 +58,6 @@ async function applyToEach(
         if (reason) skipped.push({ id: target.id, name: `${target.name}: ${taskName(target)}`, reason });
       }
     });
-    await yieldToRequests();
   }
   return { doneCount: ids.size - skipped.length, skipped };
 }

@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import {
   type CalendarDate,
   OBLIGATION_WORDING,
@@ -8,13 +7,13 @@ import {
   taskName,
   workStageName,
 } from '@portal/domain';
+import { inSlices } from '../../core/slices';
 import type { Database } from '../../db/schema';
 import { type Batches, csvDownload, textCell } from '../../http/csv';
 import type { Download } from '../../http/download';
 import type { WorkRow } from './kept-work';
 import { toWorkItems } from './list-work';
 
-const BATCH_SIZE = 500;
 const HEADER = [
   'Due date',
   'Client',
@@ -32,8 +31,7 @@ const HEADER = [
 
 export function exportWork(db: Database, rows: readonly WorkRow[], today: CalendarDate): Download {
   async function* batches(): Batches {
-    for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-      const batch = rows.slice(start, start + BATCH_SIZE);
+    for await (const batch of inSlices(rows)) {
       yield (await toWorkItems(db, batch, today)).map((item, index) => [
         item.dueDate,
         ...[
@@ -50,7 +48,6 @@ export function exportWork(db: Database, rows: readonly WorkRow[], today: Calend
         String(item.missingCount),
         item.penaltyPence > 0 ? plainPounds(pence(item.penaltyPence)) : '',
       ]);
-      await yieldToRequests();
     }
   }
   return csvDownload(`Work list ${today}.csv`, HEADER, batches());

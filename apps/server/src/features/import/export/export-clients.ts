@@ -1,4 +1,3 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import {
   type CalendarDate,
   DEADLINE_RULES,
@@ -14,6 +13,7 @@ import {
 import type { Caller } from '../../../core/access';
 import { audit } from '../../../core/audit';
 import type { Dependencies } from '../../../core/dependencies';
+import { giveWay } from '../../../core/slices';
 import { transact } from '../../../core/transaction';
 import { type Batches, csvDownload, textCell } from '../../../http/csv';
 import type { Download } from '../../../http/download';
@@ -128,7 +128,7 @@ async function* pages(deps: Dependencies, firmId: string): Batches {
   for (let last = entities.at(-1); last; last = entities.at(-1)) {
     const { sortName, id } = last;
     yield await rowsFor(deps, entities);
-    await yieldToRequests();
+    await giveWay();
     entities = await current
       .where(({ eb, refTuple, tuple }) => eb(refTuple('sortName', 'id'), '>', tuple(sortName, id)))
       .execute();

@@ -1,4 +1,5 @@
 import type { Role } from '@portal/domain';
+import { sql } from 'kysely';
 import { fold } from '../../../core/search';
 import type { Tx } from '../../../core/transaction';
 import { type EntityFacts, type EntityRow, factsOf, referenceHash } from '../../entities';
@@ -19,7 +20,7 @@ export interface KnownEntity {
   facts: EntityFacts;
   nameKey: string;
   clientIds: string[];
-  /** People from whom an admin took it away. */
+  /** Of the batch's contacts, those from whom an admin took it away. */
   unlinkedIds: string[];
 }
 
@@ -53,8 +54,10 @@ export async function loadDirectory(
   const users = db.selectFrom('users').select(['id', 'name', 'email', 'role', 'firmId', 'leftAt']);
   const people = await users
     .where('email', 'in', emails)
-    .union(users.where('firmId', '=', firmId).where('role', 'in', ['accountant', 'admin']))
+    .union(users.where('firmId', '=', firmId).where('role', '<>', sql.lit('client')))
     .execute();
+
+  const clientIds = [' ', ...people.filter(({ role }) => role === 'client').map(({ id }) => id)];
 
   const entities = db.selectFrom('entities').selectAll();
   const inFirm = entities.where('firmId', '=', firmId);
@@ -66,7 +69,7 @@ export async function loadDirectory(
       each(({ facts }) => [facts.companyNumber]),
     )
     .unionAll(
-      inFirm.where(
+      inFirm.where('kind', '<>', 'personal').where(
         'sortName',
         'in',
         each(({ facts }) => spellings(facts.name)),
@@ -80,7 +83,7 @@ export async function loadDirectory(
         each(({ portalId }) => [portalId.replace(/[^\w-]/g, '')]),
       ),
     )
-    .unionAll(entities.where('ownerId', 'in', [' ', ...people.map(({ id }) => id)]))
+    .unionAll(entities.where('ownerId', 'in', clientIds))
     .execute();
   const rows = [...new Map(found.map((row) => [row.id, row])).values()].filter(
     (row) => row.firmId === firmId,
@@ -91,7 +94,7 @@ export async function loadDirectory(
   const unlinkings = await db
     .selectFrom('auditLog')
     .select(['subjectId', 'relatedId'])
-    .where('subjectId', 'in', ids)
+    .where('relatedId', 'in', clientIds)
     .where('action', '=', 'entity.unlinked')
     .execute();
 

@@ -15,7 +15,8 @@ import { type KnownEntity, loadDirectory } from './directory';
 import { FILINGS } from './fill-in';
 import { type Plan, Planner, type StaffChoices } from './plan';
 
-export const BATCH_ROWS = 50;
+/** Rows are planned in fixed batches, so that the outcome never depends on the machine's speed. */
+export const BATCH_ROWS = 16;
 
 export type LoadedPlan = Plan & { entityId?: string };
 

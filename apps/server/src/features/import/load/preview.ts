@@ -1,5 +1,5 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { type CalendarDate, firstDeadlines, isStaff } from '@portal/domain';
+import { giveWay } from '../../../core/slices';
 import type { Client, ClientRow } from '../read/client';
 import type { Directory, KnownPerson } from './directory';
 import { inBatches } from './load-batch';
@@ -33,7 +33,7 @@ export async function previewRows(
     report.add(plans, ({ facts, known, row }) =>
       facts && !known ? firstDeadlines(facts, today, row.client?.dueDates) : [],
     );
-    await yieldToRequests();
+    await giveWay();
   }
   return report;
 }

@@ -1,5 +1,5 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { type CalendarDate, formatDate, type ImportField } from '@portal/domain';
+import { inSlices } from '../../../core/slices';
 import type { Sheet, SheetRow } from '../sheet/sheet-reader';
 import { Cells, Layout } from './cells';
 import { type ClientRow, readClient } from './client';
@@ -44,10 +44,7 @@ const FOOTER =
   /^((grand |sub)?totals?( (clients|rows|records))?[:\s\d,]*$|[\d,]+ (rows|records|clients|contacts)\b|(report )?(generated|exported|printed|downloaded)( (on|by|at|from)\b|:| \d)|(source|notes?):|end of (report|list|file)|page \d+ of )/i;
 
 async function eachInTurn<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
-  for (const [index, item] of items.entries()) {
-    if (index % 200 === 199) await yieldToRequests();
-    visit(item);
-  }
+  for await (const some of inSlices(items)) for (const item of some) visit(item);
 }
 
 function isFooter({ cells }: SheetRow): boolean {

@@ -1,8 +1,8 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@portal/domain';
 import { Piscina } from 'piscina';
 import { SECOND_MS } from '../../../core/clock';
 import { ApiError } from '../../../core/errors';
+import { giveWay } from '../../../core/slices';
 import type { SheetRow } from './limits.js';
 import type { SheetResult, SheetTask } from './sheet-worker.js';
 
@@ -51,7 +51,7 @@ export class SheetReader {
     const rows: SheetRow[] = [];
     for (const page of result.pages) {
       rows.push(...JSON.parse(page));
-      await yieldToRequests();
+      await giveWay();
     }
     return { headings: result.headings, rows, notices: result.notices };
   }

@@ -8,31 +8,28 @@ import { WorkFinder } from './work-done';
 type Import = Pick<Row<'imports'>, 'id' | 'firmId'>;
 type ImportedRecord = Row<'importedRecords'>;
 
-const BATCH_RECORDS = 50;
-
 /** Of these people, those who have never been invited, and whom no record names. */
 async function unusedPeople({ db }: Tx, finder: WorkFinder, userIds: readonly string[]): Promise<string[]> {
   if (userIds.length === 0) return [];
+  // Filtered here and not in SQL, where SQLite would start from every held invitation or every business.
   const people = await db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'invitation', 'leftAt'])
     .where('id', 'in', userIds)
-    .where('invitation', '=', 'held')
-    .where('leftAt', 'is', null)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('entityClients')
-            .innerJoin('entities', 'entities.id', 'entityClients.entityId')
-            .select('entityId')
-            .whereRef('userId', '=', 'users.id')
-            .where('ownerId', 'is', null),
-        ),
-      ),
-    )
     .execute();
-  const mentioned = new Set(await finder.mentions('users', userIds));
-  return people.map(({ id }) => id).filter((id) => !mentioned.has(id));
+  const links = await db
+    .selectFrom('entityClients')
+    .innerJoin('entities', 'entities.id', 'entityClients.entityId')
+    .select(['userId', 'ownerId'])
+    .where('userId', 'in', userIds)
+    .execute();
+  const named = new Set([
+    ...links.filter(({ ownerId }) => !ownerId).map(({ userId }) => userId),
+    ...(await finder.mentions('users', userIds)),
+  ]);
+  return people
+    .filter(({ id, invitation, leftAt }) => invitation === 'held' && !leftAt && !named.has(id))
+    .map(({ id }) => id);
 }
 
 /** The entities with a contact whom this import added, and who has since been invited or signed in. */
@@ -110,7 +107,7 @@ async function undoRecords(
 }
 
 /** Undoes the next few records, and marks those that have been worked on as kept. Resolves to how many it saw to. */
-export async function undoBatch(tx: Tx, target: Import): Promise<number> {
+export async function undoBatch(tx: Tx, target: Import, limit: number): Promise<number> {
   tx.isQuiet = true;
   const pending = { importId: target.id, isKept: 0 } as const;
   const next = await tx.db
@@ -118,7 +115,7 @@ export async function undoBatch(tx: Tx, target: Import): Promise<number> {
     .selectAll()
     .where((eb) => eb.and(pending))
     .orderBy('step')
-    .limit(BATCH_RECORDS)
+    .limit(limit)
     .execute();
   const step = next[0]?.step;
   if (step === undefined) return 0;
