@@ -5,21 +5,14 @@ import { runBrowserTests } from './lib/browser-tests.mjs';
 import { buildServer } from './lib/build-server.mjs';
 import { install } from './lib/install.mjs';
 import { announce, ROOT, returnToUsersFolder, run, tool } from './lib/programs.mjs';
+import { readJestReport, readPlaywrightReport } from './lib/test-reports.mjs';
 
 /**
- * @typedef {{ passed: number, failed: number, skipped: number }} Tally
- * @typedef {{ title: string, start(reportFile: string): Promise<number>, count(report: string): Tally }} Runner
+ * @typedef {import('./lib/test-reports.mjs').Tally} Tally
+ * @typedef {{ title: string, start(reportFile: string): Promise<number>, read(report: string): Tally }} Runner
  */
 
-/**
- * Vitest writes the same report as Jest.
- * @param {string} report
- * @returns {Tally}
- */
-function countJestReport(report) {
-  const { numTotalTests: total, numPassedTests: passed, numFailedTests: failed } = JSON.parse(report);
-  return { passed, failed, skipped: total - passed - failed };
-}
+const MAX_FAILURE_LENGTH = 3000;
 
 /**
  * @param {string} reportFile
@@ -35,26 +28,23 @@ const RUNNERS = [
   {
     title: 'Domain and server tests',
     start: (file) => runVitest(file),
-    count: countJestReport,
+    read: readJestReport,
   },
   {
     title: 'Phone screen tests',
     start: (file) =>
       run([...tool('jest'), '--json', `--outputFile=${file}`], { cwd: join(ROOT, 'apps/app') }),
-    count: countJestReport,
+    read: readJestReport,
   },
   {
     title: 'Browser tests',
     start: (file) => runBrowserTests(['--reporter=list,json'], { PLAYWRIGHT_JSON_OUTPUT_FILE: file }),
-    count(report) {
-      const { expected, unexpected, flaky, skipped } = JSON.parse(report).stats;
-      return { passed: expected, failed: unexpected + flaky, skipped };
-    },
+    read: readPlaywrightReport,
   },
   {
     title: 'Fault tests',
     start: (file) => runVitest(file, '--config=faults/vitest.config.ts'),
-    count: countJestReport,
+    read: readJestReport,
   },
 ];
 
@@ -76,23 +66,26 @@ await buildServer();
 const reports = mkdtempSync(join(tmpdir(), 'portal-reports-'));
 process.on('exit', () => rmSync(reports, { recursive: true, force: true }));
 
-const total = { passed: 0, failed: 0, skipped: 0 };
-for (const [index, { title, start, count }] of RUNNERS.entries()) {
+/** @type {Tally} */
+const total = { passed: 0, skipped: 0, failures: [] };
+for (const [index, { title, start, read }] of RUNNERS.entries()) {
   announce(title);
   const file = join(reports, `${index}.json`);
   const exitCode = await start(file);
-  const tally = existsSync(file) ? count(readFileSync(file, 'utf8')) : { passed: 0, failed: 0, skipped: 0 };
+  const tally = existsSync(file) ? read(readFileSync(file, 'utf8')) : { passed: 0, skipped: 0, failures: [] };
   // A suite that does not load, or a runner that finds nothing to run, has no failed test to show for it.
-  if (tally.failed === 0 && (exitCode !== 0 || tally.passed + tally.skipped === 0)) {
-    announce(`${title} did not run to the end, which counts as one failure.`);
-    tally.failed = 1;
+  if (tally.failures.length === 0 && (exitCode !== 0 || tally.passed + tally.skipped === 0)) {
+    total.failures.push(`${title} did not run to the end, or had an error outside any test.`);
   }
   total.passed += tally.passed;
-  total.failed += tally.failed;
   total.skipped += tally.skipped;
+  total.failures.push(...tally.failures);
 }
+
+// They are said again last, since a log this long is often cut down to its end.
+for (const failure of total.failures) console.log(`\nFailed: ${failure.slice(0, MAX_FAILURE_LENGTH)}\n`);
 
 const hasForbiddenSkips = forbidsSkips && total.skipped > 0;
 if (hasForbiddenSkips) announce('This run may not skip any test.');
-console.log(`${total.passed} passed, ${total.failed} failed, ${total.skipped} skipped`);
-process.exitCode = total.failed > 0 || hasForbiddenSkips ? 1 : 0;
+console.log(`${total.passed} passed, ${total.failures.length} failed, ${total.skipped} skipped`);
+process.exitCode = total.failures.length > 0 || hasForbiddenSkips ? 1 : 0;
