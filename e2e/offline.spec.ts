@@ -110,6 +110,21 @@ test('signing out warns of unsent work, and then leaves nothing on the device', 
   await expect.poll(async () => (await readDevice(page)).names).toEqual([]);
 });
 
+test('signing out goes ahead once the work that it warned of is sent', async ({ page, portal, context }) => {
+  const { client } = await clientOfAlder(page, portal);
+  await link(page, 'Documents').click();
+  await context.setOffline(true);
+  await queue(page, pdfFile('Lease.pdf'));
+  await goTo(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await expect(text(page, '1 item has not reached your firm yet')).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await signIn(page, client.email, { path: '/documents' });
+  await expect(link(page, 'Lease')).toContainText('Uploaded');
+});
+
 test('unsent work outlasts a session that was ended elsewhere, but only for its owner', async ({
   page,
   portal,

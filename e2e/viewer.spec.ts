@@ -107,7 +107,7 @@ test('a long PDF draws only the pages near view, with our own fonts, and works b
   const requested = [];
   page.on('request', (request) => requested.push(request.url()));
   await view(samplePdf('Balance brought forward', { pageCount: 300 }));
-  expect(await selectWords(page)).toContain('brought');
+  await expect.poll(() => selectWords(page)).toContain('brought');
   await frame(page).focus();
   await page.keyboard.press('End');
   await expect(text(page, 'Page 300 of 300')).toBeVisible();
