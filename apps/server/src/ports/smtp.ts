@@ -7,13 +7,18 @@ import { type Mailer, MailRejected } from './mail';
 
 interface SmtpError {
   command?: string;
-  responseCode?: number;
+  response?: string;
 }
 
-/** A refused sign-in or sender is the portal's own fault, and the mail can go once that is put right. */
-function isFinal({ command, responseCode = 0 }: SmtpError): boolean {
-  const needsSignIn = responseCode === 530;
-  return responseCode >= 500 && !needsSignIn && (command === 'RCPT TO' || command === 'DATA');
+/** RFC 3463's codes for a bad sender and for policy, such as relaying. Postfix holds both back until the recipient. */
+const ABOUT_THE_SENDER = /^530|^5\d\d[ -]5\.(1\.[78]|7\.\d+)\b/;
+/** Too large, or unreadable. Gmail's daily limit and a sender that Microsoft or Amazon refuses also come as 5xx here. */
+const ABOUT_THE_CONTENT = /^552|^5\d\d[ -]5\.(3\.4|6\.\d+)\b/;
+
+/** Any other refusal may be of the portal's sign-in, sender or allowance, and the mail can go once that is put right. */
+function isFinal({ command, response = '' }: SmtpError): boolean {
+  if (command === 'RCPT TO') return response.startsWith('5') && !ABOUT_THE_SENDER.test(response);
+  return command === 'DATA' && ABOUT_THE_CONTENT.test(response);
 }
 
 export function smtpMailer(smtpUrl: string, fromAddress: string): Mailer {
