@@ -13,7 +13,9 @@ const KEEPALIVES = '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tc
 export function connectionConfig(url: string): pg.ClientConfig {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  return { connectionString: url, types, connectionTimeoutMillis: CONNECT_WITHIN_MS, options: KEEPALIVES };
+  // pg lets an address's own options replace those given beside it.
+  const connectionString = url.replace(/[?&]options=/, `$&${KEEPALIVES.replaceAll(' ', '+')}+`);
+  return { connectionString, types, connectionTimeoutMillis: CONNECT_WITHIN_MS, options: KEEPALIVES };
 }
 
 export function unavailable(cause: unknown): DatabaseUnavailableError {
