@@ -44,6 +44,15 @@ describe('annual accounts', () => {
     expect(accounts({ incorporatedOn: '2020-02-28' }).dueDate).toBe('2021-11-30');
   });
 
+  test('of a public company are never due within three months of a long first period’s end', () => {
+    expect(
+      accounts({ incorporatedOn: '2022-01-10', yearEnd: '2000-06-30', isPublic: true }, '2022-02-01'),
+    ).toEqual({
+      periodEnd: '2023-06-30',
+      dueDate: '2023-09-30',
+    });
+  });
+
   test('for a short first period follow the ordinary rule', () => {
     expect(accounts({ incorporatedOn: '2019-05-10', yearEnd: '2000-12-31' }).dueDate).toBe('2020-09-30');
   });
