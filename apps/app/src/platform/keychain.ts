@@ -7,13 +7,7 @@ const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 /** Throws when the keychain cannot be read just now, which is not the same as having no such secret. */
 export async function readSecret(name: SecretName): Promise<string | undefined> {
-  try {
-    return (await SecureStore.getItemAsync(name, options)) ?? undefined;
-  } catch (error) {
-    // Android's word for a value whose keystore key is gone for good.
-    if ((error as { code?: string }).code === 'ERR_DECRYPT') return undefined;
-    throw error;
-  }
+  return (await SecureStore.getItemAsync(name, options)) ?? undefined;
 }
 
 export async function saveSecret(name: SecretName, secret: string | undefined): Promise<void> {
