@@ -12,6 +12,7 @@ import {
   requestPath,
   routes,
 } from '@portal/contract';
+import { readFileReply } from '@/platform/file-reply';
 import { portalAddress } from '@/platform/portal-address';
 import { noteOutOfDate } from './out-of-date';
 import { putWithProgress, type Upload } from './upload-request';
@@ -82,7 +83,7 @@ async function exchange(
     if (response.ok && route.gives?.includes(response.headers.get('content-type') ?? '')) {
       // A large file on a slow connection takes as long as it takes.
       clearTimeout(timer);
-      return { data: new Uint8Array(await response.arrayBuffer()) };
+      return { data: await readFileReply(response) };
     }
     return readReply(route, response.status, await response.text());
   } finally {
