@@ -7,7 +7,8 @@ export const SCRATCH_FOLDER = 'Scratch';
 export function writeScratchFile(name: string, bytes: Uint8Array): File {
   const folder = new Directory(Paths.cache, SCRATCH_FOLDER, randomSecret());
   folder.create({ intermediates: true });
-  const file = new File(folder, name);
+  // expo-file-system leaves these as they are, and then cannot read its own address on Android.
+  const file = new File(Paths.join(folder, name).replace(/[[\]|^]/g, encodeURIComponent));
   file.write(bytes);
   return file;
 }

@@ -137,6 +137,9 @@ const mockModules = {
   manipulator: { SaveFormat: { JPEG: 'jpeg', PNG: 'png' }, ImageManipulator: { manipulate } },
   sharing: {
     async shareAsync(uri: string, { mimeType }) {
+      // expo-file-system reads every address on Android with java.net.URI.
+      if (process.env.EXPO_OS === 'android' && /[[\]|^]/.test(uri))
+        throw new Error('Illegal character in path');
       const file = new File(uri);
       shared.push({ name: file.name, mime: mimeType, bytes: await file.bytes() });
     },
