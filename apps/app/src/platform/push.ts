@@ -8,7 +8,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android drops no banner down for a silent notification.
+    shouldPlaySound: Platform.OS === 'android',
     shouldSetBadge: false,
   }),
 });

@@ -1,4 +1,5 @@
 const tapListeners = new Set<(response: object) => void>();
+let handler: { handleNotification(): Promise<Record<string, boolean>> };
 
 const fresh = () => ({
   status: 'undetermined',
@@ -13,6 +14,12 @@ export const pushSystem = {
   ...fresh(),
   token: 'ExponentPushToken[this-phone]',
   reset: () => void Object.assign(pushSystem, fresh()),
+  /** How one is shown over the open app. Android drops no banner down for a silent one. */
+  async presentation() {
+    const { shouldShowBanner, shouldPlaySound } = await handler.handleNotification();
+    const mayDropDown = shouldPlaySound || process.env.EXPO_OS === 'ios';
+    return { hasBanner: shouldShowBanner && mayDropDown, hasSound: shouldPlaySound };
+  },
   tap(data: object) {
     const response = { notification: { request: { content: { data } } } };
     pushSystem.lastResponse = response;
@@ -23,7 +30,9 @@ export const pushSystem = {
 /** Stands in for the calls of expo-notifications that the app makes. */
 export const expoNotifications = {
   AndroidImportance: { HIGH: 6 },
-  setNotificationHandler() {},
+  setNotificationHandler(given) {
+    handler = given;
+  },
   setNotificationChannelAsync: async (id: string) => void pushSystem.channels.push(id),
   getPermissionsAsync: async () => ({
     granted: pushSystem.status === 'granted',
