@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { dumpTables } from '../../testing/dump';
+import { openPortal } from '../../testing/vitest';
 import { addBooking } from './testing/add-booking';
 import { about, diaryWorld } from './testing/diary-world';
 import { publishHours } from './testing/publish-hours';
@@ -26,6 +27,15 @@ test('row 6: fifty clients racing for one slot give one booking', async () => {
   );
   expect(await rowsOf(portal)).toHaveLength(1);
   expect(await slotsOn('2027-01-19')).not.toContainEqual(slot);
+});
+
+test('the database itself refuses a second booking of a slot', async () => {
+  const portal = await openPortal();
+  const slot = { accountantId: (await portal.addStaff()).id, startsInMin: 60 };
+  const [first, second] = [await portal.addClient(), await portal.addClient()];
+  await addBooking(portal, { ...slot, clientId: first.id });
+  await expect(addBooking(portal, { ...slot, clientId: second.id })).rejects.toThrow(/unique/i);
+  expect(await rowsOf(portal)).toHaveLength(1);
 });
 
 test('a repeat gives the winner the same booking, and never says that they lost', async () => {
