@@ -23,6 +23,7 @@ import { type Handlers, Serialised } from './handler';
 import { parseInput } from './input';
 import { requireOwnOrigin } from './origin';
 import { acceptRawBodies } from './raw-body';
+import { sharedLookUp } from './shared-look-up';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -43,11 +44,13 @@ export function registerApi(
     limit: deps.settings.requestsPerMinute,
     windowMs: MINUTE_MS,
   });
+  // An app sends its reads in bursts.
+  const sessionWithId = sharedLookUp((sessionId) => findSession(deps.db, sessionId));
 
   async function admit(request: FastifyRequest, route: Route, roles: readonly Role[]): Promise<void> {
     const { authorization = '' } = request.headers;
     const sessionId = BEARER.test(authorization) && (await accessTokens.sessionIdOf(authorization.slice(7)));
-    const caller = sessionId && (await findSession(deps.db, sessionId));
+    const caller = sessionId && (await sessionWithId(sessionId));
     if (!caller) throw notSignedIn();
     request.caller = caller;
     if (caller.mustEnrol && !route.isOpenBeforeEnrolment) {

@@ -12,7 +12,7 @@ import { documentIdsOf, loadAttached } from './attached-documents';
 import { toObligation } from './rows';
 
 /** Room for every dashboard of a practice of 6,000 clients. */
-const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 
 type Dashboard = Serialised<OutputOf<'getDashboard'>>;
 
