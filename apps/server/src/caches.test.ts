@@ -2,6 +2,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE_MS } from './core/clock';
 import { openDependencies } from './core/dependencies';
 import { transact } from './core/transaction';
+import { createEntity } from './features/entities';
 import { addObligation } from './features/obligations';
 import { saveTaxDetails } from './features/tax-payments/details';
 import { buildWorld } from './testing/access-world';
@@ -104,6 +105,33 @@ describe('another process writes', () => {
     expect(await rowOf(tax)).toMatchObject({ missingCount: 0 });
   });
 
+  test('the client list’s searches and counts follow an entity, its contacts and its deadlines', async () => {
+    const { outside, as, entity, obligation, linked, unlinked, set } = await warmWorld();
+    const staff = as('accountant');
+    const isFoundBy = async (search) =>
+      (await staff.call('listEntities', { query: { search } })).items.some(({ id }) => id === entity.id);
+    expect([await isFoundBy('zebra'), await isFoundBy(linked.email)]).toEqual([false, true]);
+    await set('entities', entity, { searchText: 'zebra ltd' });
+    expect(await isFoundBy('zebra')).toBe(true);
+    await set('users', linked, { searchText: 'yak' });
+    expect(await isFoundBy('yak')).toBe(true);
+    await outside.db.deleteFrom('entityClients').where('entityId', '=', entity.id).execute();
+    expect(await isFoundBy('yak')).toBe(false);
+    await outside.db
+      .insertInto('entityClients')
+      .values({ entityId: entity.id, userId: unlinked.id })
+      .execute();
+    expect(await isFoundBy(unlinked.email)).toBe(true);
+
+    const before = await staff.call('countEntities');
+    expect(before.overdue).toBe(1);
+    await set('obligations', obligation, { status: 'done', doneOn: '2027-01-15' });
+    await transact(outside, null, (tx) =>
+      createEntity(tx, entity.firmId, { name: 'New Ltd', kind: 'limited_company' }),
+    );
+    expect(await staff.call('countEntities')).toMatchObject({ all: before.all + 1, overdue: 0 });
+  });
+
   test('a link, a role or a session that it takes away is gone on the very next request', async () => {
     const { portal, outside, as, params, linked, dashboard, set } = await warmWorld();
     const statusOf = async (actor, name, input) => (await as(actor).send(name, input)).status;
@@ -135,6 +163,10 @@ test('what was kept for one reader is never given to another', async () => {
     const open = await work({}, actor);
     expect(open.length).toBeGreaterThan(0);
     expect(open.filter(({ id }) => foreignIds.includes(id))).toEqual([]);
+
+    const { items } = await as(actor).call('listEntities', { query: { search: 'example' } });
+    expect(items.length).toBeGreaterThan(0);
+    expect(items.filter(({ id }) => foreignIds.includes(id))).toEqual([]);
 
     const [{ id, dueDate }] = open;
     await as(actor).call('updateObligation', {
@@ -179,4 +211,27 @@ test.for([
   });
   portal.clock.advance(1);
   expect(await shown()).toEqual({ onDashboard: 'overdue', onWorkList: 'overdue', done: [], filed: [] });
+});
+
+test('the order by risk and the count of overdue clients change at midnight in London', async () => {
+  const portal = await openPortal({ now: new Date('2027-08-07T22:59:59.999Z') });
+  // The later one has a little more at stake, which tells only once both have no days left.
+  for (const [periodLabel, dueDate, amountPence] of [
+    ['Sooner', '2027-08-07', 10_000_00],
+    ['Later', '2027-08-08', 10_100_00],
+  ]) {
+    const { id: entityId } = await portal.addEntity();
+    const { id } = await portal.addObligation({ entityId, action: 'pay', periodLabel, dueDate });
+    await portal.admin.call('setTaxAmount', {
+      params: { obligationId: id },
+      body: { amountPence, reference: null, version: 0 },
+    });
+  }
+  const shown = async () => [
+    (await portal.admin.call('listWork', { query: { sort: 'risk' } })).items[0].periodLabel,
+    (await portal.admin.call('countEntities')).overdue,
+  ];
+  expect(await shown()).toEqual(['Sooner', 0]);
+  portal.clock.advance(1);
+  expect(await shown()).toEqual(['Later', 1]);
 });

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { LIVE_SIGNED_OUT } from '@portal/contract';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
 import { addObligation } from '../features/obligations';
 import { buildWorld } from '../testing/access-world';
@@ -80,6 +80,31 @@ test('signing out closes that session’s sockets', async () => {
   await portal.as(linked.email).call('signOut');
   expect(await sockets.linked.closeCode).toBe(LIVE_SIGNED_OUT);
   expect(await sockets.unlinked.events()).toEqual([]);
+});
+
+test('more notices and sockets than fit a batch are all seen to, and only standing sessions hear', async () => {
+  const { portal, entity, linked, unlinked } = await listeningWorld();
+  const hub = new LiveHub(portal.deps);
+  const sessions = await portal.deps.db.selectFrom('sessions').select(['id', 'userId']).execute();
+  const sessionOf = (user) => sessions.find(({ userId }) => userId === user.id).id;
+  function listen(userId, sessionId) {
+    const socket = { on: vi.fn(), send: vi.fn(), close: vi.fn() };
+    hub.add({ userId, sessionId, firmId: entity.firmId, role: 'client' }, socket);
+    return socket;
+  }
+  const others = Array.from({ length: 250 }, (_, at) => listen(`user ${at}`, sessionOf(unlinked)));
+  const own = listen(linked.id, sessionOf(linked));
+  const ended = listen('signed out', 'no such session');
+
+  const forAll = { topic: 'portal' };
+  const forOwn = { topic: 'obligations', entityId: entity.id };
+  const forNobody = others.map((_, at) => ({ event: { topic: 'obligations', entityId: `entity ${at}` } }));
+  await hub.deliver([{ event: forAll, everyoneOf: entity.firmId }, ...forNobody, { event: forOwn }]);
+
+  const heardBy = ({ send }) => send.mock.calls.map(([message]) => JSON.parse(message));
+  expect(others.map(heardBy)).toEqual(others.map(() => [forAll]));
+  expect(heardBy(own)).toEqual([forAll, forOwn]);
+  expect([heardBy(ended), ended.close.mock.calls]).toEqual([[], [[LIVE_SIGNED_OUT]]]);
 });
 
 test('a ticket opens one socket, within 30 seconds, from the portal’s own origin or none', async () => {
