@@ -1,5 +1,5 @@
 import type { BankHolidays, CalendarDate } from '@portal/domain';
-import daysByYear from './bank-holidays.json';
+import daysByYear from './bank-holidays.json' with { type: 'json' };
 
 /**
  * Those of England and Wales. The list is written by its test from the date-holidays package, which would take
