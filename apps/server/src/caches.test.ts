@@ -1,5 +1,5 @@
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { MINUTE_MS } from './core/clock';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { MINUTE_MS, SECOND_MS } from './core/clock';
 import { openDependencies } from './core/dependencies';
 import { transact } from './core/transaction';
 import { createEntity } from './features/entities';
@@ -184,6 +184,19 @@ test('a token that was accepted is refused from the moment that it expires', asy
   await holder.call('getDashboard', { params });
   portal.clock.advance(1);
   expect((await holder.refusal('getDashboard', { params })).status).toBe(401);
+});
+
+test('a server that has lost its files stops saying that it is ready after two seconds', async () => {
+  const { anonymous, deps } = await openPortal();
+  await anonymous.call('getReadiness');
+  vi.spyOn(deps.files.storage, 'read').mockImplementation(() => {
+    throw new Error('The bucket is gone.');
+  });
+  // The probe is timed by the steady clock, which setting the machine's time does not move.
+  const steadyNow = performance.now.bind(performance);
+  const later = vi.spyOn(performance, 'now').mockImplementation(() => steadyNow() + 2 * SECOND_MS);
+  onTestFinished(() => later.mockRestore());
+  expect((await anonymous.refusal('getReadiness')).status).toBe(503);
 });
 
 test.for([

@@ -27,6 +27,7 @@ export async function joinPostgresCluster(
   const envelopes = new Envelopes(keys);
   const heard = new EventEmitter();
   const catchUps: (() => void)[] = [];
+  let returnCount = 0;
   const lifeline = new Lifeline(url, log, {
     greeting: `listen portal; select pg_advisory_lock_shared(${PRESENCE_LOCKS}, ${fileStore})`,
     onNotification(payload) {
@@ -38,6 +39,7 @@ export async function joinPostgresCluster(
       }
     },
     onReturn() {
+      returnCount += 1;
       for (const catchUp of catchUps) catchUp();
     },
   });
@@ -71,6 +73,9 @@ export async function joinPostgresCluster(
       listen: (hear) => void heard.on(channel, hear),
     }),
     onReturn: (catchUp) => void catchUps.push(catchUp),
+    get returnCount() {
+      return returnCount;
+    },
     async exclusively(name, work) {
       const key = `${WORK_LOCKS}, hashtext($1)`;
       const [lock] = await lifeline.query(`select pg_try_advisory_lock(${key}) as "isMine"`, [name]);

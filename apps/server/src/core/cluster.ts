@@ -28,6 +28,8 @@ export interface Cluster {
   channel<Message>(name: string): Channel<Message>;
   /** Called on getting the database back, since whatever was told meanwhile has been missed. */
   onReturn(catchUp: () => void): void;
+  /** How often that has happened. A database may come back without its latest commits, so keep nothing from before. */
+  readonly returnCount: number;
   /** Does nothing while another server is doing the work of this name. A server that dies lets go at once. */
   exclusively(name: string, work: () => Promise<void>): Promise<void>;
   leave(): Promise<void>;
@@ -57,6 +59,7 @@ export function clusterOfOne(clock: Clock): Cluster {
     map: () => memoryMap(clock),
     channel: <Message>() => SILENT as Channel<Message>,
     onReturn() {},
+    returnCount: 0,
     exclusively: (_name, work) => work(),
     leave: async () => {},
   };

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { routes } from '@portal/contract';
@@ -32,6 +32,19 @@ test('any screen’s address gives the app, and hashed files come compressed and
     expect([missing.status, (await missing.json()).code]).toEqual([404, 'not_found']);
     expect(missing.headers.get('cache-control')).toBe('no-store');
   }
+});
+
+test('a browser that holds the last release’s page is given the new one, though it is the same size', async () => {
+  const webDir = await builtApp();
+  const { url } = await openPortal({ webDir });
+  const etag = (await fetch(url, { method: 'HEAD' })).headers.get('etag');
+  // Left to itself, fetch would add `no-cache`, which asks for the whole page whatever the tag.
+  const askAgain = () => fetch(url, { headers: { 'if-none-match': etag, 'cache-control': 'max-age=0' } });
+  expect((await askAgain()).status).toBe(304);
+
+  await writeFile(join(webDir, 'index.html'), '<title>New</title>');
+  await utimes(join(webDir, 'index.html'), new Date('2100-01-01'), new Date('2100-01-01'));
+  expect(await (await askAgain()).text()).toBe('<title>New</title>');
 });
 
 test('pages may run only their own scripts, and insist on https only where there is https', async () => {

@@ -51,6 +51,13 @@ interface Dashboards {
   forClients: Dashboard;
 }
 
+/** What a kept reply was built from. */
+interface Basis {
+  revision: number;
+  today: CalendarDate;
+  returnCount: number;
+}
+
 async function build(db: Database, entityId: string, today: CalendarDate): Promise<Dashboards> {
   const rows = await selectShown(db, entityId, yearBefore.memo(today));
   const attached = await loadAttached(db, entityId);
@@ -71,21 +78,22 @@ async function build(db: Database, entityId: string, today: CalendarDate): Promi
 export function dashboardReader(
   deps: Dependencies,
 ): (caller: Caller, entityId: string) => Promise<Dashboard> {
-  const cache = new LRUCache<string, Dashboards & { revision: number; today: CalendarDate }>({
+  const cache = new LRUCache<string, Dashboards & Basis>({
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: ({ forStaff, forClients }) =>
       forStaff.bytes.length + (forClients === forStaff ? 0 : forClients.bytes.length),
   });
 
   return async ({ role, userId, firmId }, entityId) => {
+    const { returnCount } = deps.cluster;
     const found = await revisionQueries.get(role)?.(deps.db, entityId, userId, firmId);
     const revision = found?.[0]?.obligationsRevision;
     if (revision === undefined) throw notFound();
 
     const today = todayAt(deps.clock.now());
     let kept = cache.get(entityId);
-    if (kept?.revision !== revision || kept.today !== today) {
-      kept = { revision, today, ...(await build(deps.db, entityId, today)) };
+    if (kept?.revision !== revision || kept.today !== today || kept.returnCount !== returnCount) {
+      kept = { revision, today, returnCount, ...(await build(deps.db, entityId, today)) };
       cache.set(entityId, kept);
     }
     return isStaff(role) ? kept.forStaff : kept.forClients;
