@@ -1,5 +1,5 @@
 import { isStaff, type Role } from '@portal/domain';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
+import { type Expression, type ExpressionBuilder, type SqlBool, sql } from 'kysely';
 import { compileOnce } from '../db/compile-once';
 import type { Database, Row, Schema } from '../db/schema';
 import { ApiError, notFound } from './errors';
@@ -46,16 +46,18 @@ export async function standingSessionIds(db: Database, sessionIds: readonly stri
   return new Set((await standing.where('id', 'in', sessionIds).execute()).map(({ id }) => id));
 }
 
+/** Of a row of `users`. The role is written out, or the partial index of staff could not be used. */
+export const IS_STAFF = sql<SqlBool>`role <> 'client'`;
+
 type Viewer = Pick<Caller, 'userId' | 'firmId' | 'role'>;
 type EntityFilter = (eb: ExpressionBuilder<Schema, 'entities'>) => Expression<SqlBool>;
 
 /** The access rule: staff see their firm's entities, and a client those that they are linked to. */
 export function visibleTo({ userId, firmId, role }: Viewer): EntityFilter {
   return (eb) => {
-    if (isStaff(role)) return eb('entities.firmId', '=', firmId);
+    const isInFirm = eb('entities.firmId', '=', firmId);
+    if (isStaff(role)) return isInFirm;
     const linked = eb.selectFrom('entityClients').select('entityId').where('userId', '=', userId);
-    // Worded so that SQLite starts from the few links, and does not walk the firm's whole index.
-    const isInFirm = eb.not(eb('entities.firmId', '!=', firmId));
     return eb('entities.id', 'in', linked).and(isInFirm);
   };
 }

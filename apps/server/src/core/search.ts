@@ -30,3 +30,27 @@ export function searchWords(search: string | undefined): string[] {
 export function containsWord(column: string, word: string): Expression<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 }
+
+/** For folded texts held in memory: finds the items that have every word, in order. One long string is far quicker to search than many. */
+export function wordFinder<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): (words: string[]) => Item[] {
+  const texts = items.map(textOf);
+  const all = texts.join(' ');
+  const ends: number[] = [];
+  for (const text of texts) ends.push((ends.at(-1) ?? 0) + text.length + 1);
+
+  return (words) => {
+    const [longest, ...others] = words.toSorted((one, other) => other.length - one.length);
+    if (!longest) return [...items];
+    const found: Item[] = [];
+    let index = 0;
+    for (let at = all.indexOf(longest); at >= 0; at = all.indexOf(longest, ends[index])) {
+      while ((ends[index] as number) <= at) index += 1;
+      const text = all.slice(ends[index - 1] ?? 0, ends[index]);
+      if (others.every((word) => text.includes(word))) found.push(items[index] as Item);
+    }
+    return found;
+  };
+}

@@ -20,8 +20,10 @@ import { requests } from './migrations/0018-requests';
 import { messages } from './migrations/0019-messages';
 import { processes } from './migrations/0020-processes';
 import { backups } from './migrations/0021-backups';
+import { entityChanges } from './migrations/0022-entity-changes';
 import { longWork } from './migrations/0023-long-work';
 import type { Database, Engine } from './schema';
+import { fixStatistics } from './sqlite-statistics';
 
 export type Migrations = Record<string, (engine: Engine) => string[]>;
 
@@ -48,6 +50,7 @@ export const MIGRATIONS: Migrations = {
   '0019-messages': messages,
   '0020-processes': processes,
   '0021-backups': backups,
+  '0022-entity-changes': entityChanges,
   '0023-long-work': longWork,
 };
 
@@ -73,4 +76,5 @@ export async function migrate(db: Database, engine: Engine, migrations = MIGRATI
       for (const statement of statementsFor(engine)) await sql.raw(statement).execute(tx);
     });
   }
+  if (engine === 'sqlite') await fixStatistics(db);
 }

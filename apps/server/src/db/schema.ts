@@ -162,6 +162,8 @@ export interface Schema
     erasedOn: CalendarDate | null;
     createdAt: Timestamp;
   };
+  /** Triggers give an entity the next sequence whenever it, its obligations or its contacts change, or it is removed. */
+  entityChanges: { sequence: number; entityId: string };
   entityClients: { entityId: string; userId: string };
   obligations: {
     id: string;

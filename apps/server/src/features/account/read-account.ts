@@ -1,5 +1,5 @@
 import type { Account, Device, OutputOf } from '@portal/contract';
-import type { Caller } from '../../core/access';
+import { type Caller, IS_STAFF } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
 import type { Database } from '../../db/schema';
 import { isTwoFactorRequired } from '../sign-in';
@@ -61,7 +61,7 @@ export async function getTwoFactorPolicy(
     .innerJoin('credentials', 'credentials.userId', 'users.id')
     .select(['id', 'name'])
     .where('firmId', '=', admin.firmId)
-    .where('role', 'in', ['accountant', 'admin'])
+    .where(IS_STAFF)
     .where('leftAt', 'is', null)
     .where('id', 'not in', db.selectFrom('secondFactors').select('userId'))
     .orderBy('sortName')

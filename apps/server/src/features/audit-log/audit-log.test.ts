@@ -68,3 +68,19 @@ test('pages and the export hold the same rows, with text kept as text, and nothi
     status: 400,
   });
 });
+
+test('short pages of the log by person hold the same rows as one long page', async () => {
+  const { portal, jo } = await busyPortal();
+  for (const { id: personId } of [jo, await portal.admin.call('getMe')]) {
+    const list = (query) => portal.admin.call('listAuditLog', { query: { personId, ...query } });
+    const { items: whole } = await list({ limit: 500 });
+    const paged = [];
+    for (let cursor: string | null | undefined; cursor !== null; ) {
+      const page = await list({ cursor, limit: 1 });
+      paged.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    expect(whole.length).toBeGreaterThan(3);
+    expect(paged).toEqual(whole);
+  }
+});

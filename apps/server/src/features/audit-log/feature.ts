@@ -3,7 +3,6 @@ import { describeAuditAction } from '@portal/domain';
 import { audit } from '../../core/audit';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { pageBySequence } from '../../core/paging';
 import { batchSizes } from '../../core/slices';
 import { transact } from '../../core/transaction';
 import { type Batches, csvDownload, textCell } from '../../http/csv';
@@ -29,20 +28,20 @@ export function auditLogFeature(deps: Dependencies): Feature<typeof auditLogRout
   return {
     handlers: {
       async listAuditLog({ caller, query: { cursor, limit, ...filters } }) {
-        const { log } = await filteredLog(db, caller, filters);
-        const { items, nextCursor } = await pageBySequence(log, { cursor, limit });
+        const readPage = await filteredLog(db, caller, filters);
+        const { items, nextCursor } = await readPage({ cursor, limit });
         return { items: (await nameRows(db, items)).map(({ row, ...record }) => record), nextCursor };
       },
 
       async exportAuditLog({ caller, query }) {
-        const { log } = await filteredLog(db, caller, query);
+        const readPage = await filteredLog(db, caller, query);
         const entry = { firmId: caller.firmId, subjectId: query.entityId, relatedId: query.personId };
         await transact(deps, caller.userId, (tx) => audit(tx, { action: 'audit_log.exported', ...entry }));
 
         async function* batches(): Batches {
           let cursor: string | undefined;
           for await (const limit of batchSizes()) {
-            const { items, nextCursor } = await pageBySequence(log, { cursor, limit });
+            const { items, nextCursor } = await readPage({ cursor, limit });
             yield (await nameRows(db, items)).map(({ id, at, action, actorName, about, row }) => [
               id,
               at,

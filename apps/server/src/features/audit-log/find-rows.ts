@@ -1,10 +1,11 @@
-import type { AuditFilters } from '@portal/contract';
+import type { AuditFilters, Page } from '@portal/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { type Caller, requireEntity, requirePerson } from '../../core/access';
+import { pageBySequence } from '../../core/paging';
 import type { Database, Row, Schema } from '../../db/schema';
 
 export type AuditRow = Row<'auditLog'>;
-type Log = SelectQueryBuilder<Schema, 'auditLog', AuditRow>;
+type Paging = { cursor?: string; limit: number };
 type Sequences = SelectQueryBuilder<Schema, 'auditLog', { sequence: number }>;
 
 /** The entity itself, and those of its records whose rows may name something other than it. */
@@ -23,29 +24,46 @@ function rowsAbout(db: Database, entityId: string): Sequences {
     );
 }
 
-function rowsOfPerson(db: Database, personId: string, personalEntityId: string | undefined): Sequences {
+/** The query is wrapped, since Kysely's cannot be awaited. */
+async function rowsOfPerson(
+  db: Database,
+  person: Row<'users'>,
+  paging: Paging,
+): Promise<{ rows: Sequences }> {
   const rows = db.selectFrom('auditLog').select('sequence');
-  const theirActs = rows.where('actorId', '=', personId);
-  return (personalEntityId ? rowsAbout(db, personalEntityId).unionAll(theirActs) : theirActs)
-    .unionAll(rows.where('subjectId', '=', personId))
-    .unionAll(rows.where('relatedId', '=', personId));
+  const acts = rows.where('actorId', '=', person.id);
+  // An accountant has tens of thousands of acts, so only those that could reach the page are gathered.
+  const { items } = await pageBySequence(acts.where('firmId', '=', person.firmId), {
+    ...paging,
+    limit: paging.limit + 1,
+  });
+  const nearActs = acts.where((eb) =>
+    eb.between('sequence', items.at(-1)?.sequence ?? 0, items[0]?.sequence ?? 0),
+  );
+  const personal = await db
+    .selectFrom('entities')
+    .select('id')
+    .where('ownerId', '=', person.id)
+    .executeTakeFirst();
+  return {
+    rows: (personal ? rowsAbout(db, personal.id).unionAll(nearActs) : nearActs)
+      .unionAll(rows.where('subjectId', '=', person.id))
+      .unionAll(rows.where('relatedId', '=', person.id)),
+  };
 }
 
-/** The firm's rows that pass the filters. The query is wrapped, since Kysely's cannot be awaited. */
-export async function filteredLog(db: Database, admin: Caller, filters: AuditFilters): Promise<{ log: Log }> {
-  let log = db.selectFrom('auditLog').selectAll().where('firmId', '=', admin.firmId);
-  if (filters.entityId) {
-    const { id } = await requireEntity(db, admin, filters.entityId);
-    log = log.where('sequence', 'in', rowsAbout(db, id));
-  }
-  if (filters.personId) {
-    const { id } = await requirePerson(db, admin.firmId, filters.personId);
-    const personal = await db
-      .selectFrom('entities')
-      .select('id')
-      .where('ownerId', '=', id)
-      .executeTakeFirst();
-    log = log.where('sequence', 'in', rowsOfPerson(db, id, personal?.id));
-  }
-  return { log };
+/** Checks the filters, and gives what reads each page of the firm's rows that pass them. */
+export async function filteredLog(
+  db: Database,
+  admin: Caller,
+  { entityId, personId }: AuditFilters,
+): Promise<(paging: Paging) => Promise<Page<AuditRow>>> {
+  const entity = entityId ? await requireEntity(db, admin, entityId) : undefined;
+  const person = personId ? await requirePerson(db, admin.firmId, personId) : undefined;
+  return async (paging) => {
+    let log = db.selectFrom('auditLog').selectAll().where('firmId', '=', admin.firmId);
+    if (entity) log = log.where('sequence', 'in', rowsAbout(db, entity.id));
+    if (person) log = log.where('sequence', 'in', (await rowsOfPerson(db, person, paging)).rows);
+    return pageBySequence(log, paging);
+  };
 }

@@ -46,7 +46,13 @@ export async function describeAvailability(
 ): Promise<SavedAvailability> {
   const timeOff = saved.timeOff.filter((period) => timeOffSpan(period).end > now.toISOString());
   const spans = timeOff.map(timeOffSpan);
-  const rows = await upcoming(selectBookings(db).where('accountantId', '=', userId), now).execute();
+  const lastEnd =
+    spans
+      .map(({ end }) => end)
+      .sort()
+      .at(-1) ?? '';
+  const theirs = selectBookings(db).where('accountantId', '=', userId).where('start', '<', lastEnd);
+  const rows = await upcoming(theirs, now).execute();
   const covered = rows.filter((row) => spans.some((span) => spansOverlap(span, row)));
   return { ...saved, timeOff, coveredBookings: covered.map((row) => toBooking(keys, row)) };
 }

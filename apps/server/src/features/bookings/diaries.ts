@@ -1,4 +1,5 @@
 import type { Availability, Diary, TimeSpan } from '@portal/domain';
+import { IS_STAFF } from '../../core/access';
 import { HOUR_MS, timestampAfter } from '../../core/clock';
 import type { Database, Row } from '../../db/schema';
 
@@ -25,13 +26,11 @@ export async function loadDiaries(db: Database, query: DiaryQuery): Promise<(Dia
   const { firmId, accountantId, during, exceptBookingId } = query;
   const staff = await db
     .selectFrom('availability')
-    // Worded so that SQLite starts from the few diaries, and does not walk all of the firm's people.
-    .crossJoin('users')
-    .whereRef('users.id', '=', 'availability.accountantId')
+    .innerJoin('users', 'users.id', 'availability.accountantId')
     .selectAll('availability')
     .select('name')
     .where('firmId', '=', firmId)
-    .where('role', '!=', 'client')
+    .where(IS_STAFF)
     .where('leftAt', 'is', null)
     .where('hours', '!=', '[]')
     .$if(Boolean(accountantId), (rows) => rows.where('accountantId', '=', accountantId as string))

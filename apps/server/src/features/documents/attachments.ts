@@ -13,10 +13,11 @@ interface Obligation {
 export function findObligation(db: Database, person: Person, id: string): Promise<Obligation | undefined> {
   return db
     .selectFrom('obligations')
-    .select(['id', 'entityId'])
-    .where('id', '=', id)
+    .innerJoin('entities', 'entities.id', 'obligations.entityId')
+    .select(['obligations.id', 'entityId'])
+    .where('obligations.id', '=', id)
     .where('deletedAt', 'is', null)
-    .where('entityId', 'in', db.selectFrom('entities').select('id').where(visibleTo(person)))
+    .where((eb) => visibleTo(person)(eb))
     .executeTakeFirst();
 }
 

@@ -5,9 +5,9 @@ export {
   type NewEntity,
   NOTHING_KNOWN,
 } from './create-entities';
+export { namedEntities, searchEntityIds } from './directory';
 export { anonymiseEntity, dropLinksOf, eraseEntity, reassignEntities, setEndedOn } from './leaving';
 export { assignAccountant, createPersonalEntity, followPersonChange, linkClient } from './links';
-export { searchEntityIds } from './list-entities';
 export { removeEntities, removeLinks } from './remove-entities';
 export { type EntityFacts, type EntityRow, factsOf, referenceHash } from './rows';
 export {

@@ -6,102 +6,111 @@ import {
   type ParsedInput,
   type Routes,
 } from '@portal/contract';
-import { type CalendarDate, isStaff, tidyUtr, tidyVatNumber } from '@portal/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { isStaff } from '@portal/domain';
 import { type Caller, visibleTo } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { pageByName } from '../../core/paging';
-import { containsWord, searchWords } from '../../core/search';
-import type { Database, Schema } from '../../db/schema';
-import { entityIdsDueSoon, entityIdsOverdue } from '../obligations';
+import { pageByName, pageOfNamed } from '../../core/paging';
+import type { Database } from '../../db/schema';
+import { type Directory, readDirectory, searchDirectory } from './directory';
+import type { Listing, ListingTest } from './listings';
 import { toSummaries } from './replies';
-import { referenceHash } from './rows';
+import type { EntityRow } from './rows';
 
-type Entities = SelectQueryBuilder<Schema, 'entities', object>;
+type Query = ParsedInput<Routes['listEntities']>['query'];
 
-/** Ended engagements are out of the staff's working lists, but `isLookingUp` finds them among all. */
-function entitiesIn(
-  db: Database,
-  caller: Caller,
-  view: EntityView,
-  today: CalendarDate,
-  isLookingUp = false,
-): Entities {
-  const visible = db.selectFrom('entities').where(visibleTo(caller));
-  const engaged = visible.where('endedOn', 'is', null);
+/** Ended engagements are out of the staff's working lists. */
+function viewTest(view: EntityView, { userId }: Caller): ListingTest {
   switch (view) {
     case 'all':
-      return isLookingUp || !isStaff(caller.role) ? visible : engaged;
+      return ({ isEnded }) => !isEnded;
     case 'ended':
       // One whose name has been deleted has nothing left to find it by.
-      return visible.where('endedOn', 'is not', null).where('sortName', '!=', '');
+      return ({ isEnded, sortName }) => isEnded && sortName !== '';
     case 'mine':
-      return engaged.where('accountantId', '=', caller.userId);
+      return ({ isEnded, accountantId }) => !isEnded && accountantId === userId;
     case 'overdue':
-      return visible.where('id', 'in', entityIdsOverdue(db, today));
+      return ({ isOverdue }) => isOverdue;
     case 'due_soon':
-      return visible.where('id', 'in', entityIdsDueSoon(db, today));
+      return ({ isDueSoon }) => isDueSoon;
     case 'flagged':
-      return engaged.where('isFlagged', '=', 1);
+      return ({ isEnded, isFlagged }) => !isEnded && isFlagged;
   }
 }
 
-function matching({ db, keys }: Dependencies, entities: Entities, search: string): Entities {
-  const links = db.selectFrom('entityClients').select('entityId');
-  const withContact = (word: string): typeof links =>
-    links.where(
-      'userId',
-      'in',
-      db.selectFrom('users').select('id').where(containsWord('users.searchText', word)),
-    );
-  const utr = tidyUtr(search).value;
-  const vatNumber = tidyVatNumber(search).value;
-
-  return entities.where((eb) => {
-    const words = searchWords(search).map((word) =>
-      eb.or([containsWord('entities.searchText', word), eb('id', 'in', withContact(word))]),
-    );
-    const ways = [eb.and(words)];
-    if (utr) ways.push(eb('utrHash', '=', referenceHash(keys, 'utr', utr)));
-    if (vatNumber) ways.push(eb('vatNumberHash', '=', referenceHash(keys, 'vatNumber', vatNumber)));
-    return eb.or(ways);
-  });
+function inView(directory: Directory, view: EntityView, caller: Caller): readonly Listing[] {
+  return directory.where(view === 'mine' ? `mine ${caller.userId}` : view, viewTest(view, caller));
 }
 
-export async function searchEntityIds(deps: Dependencies, firmId: string, search: string): Promise<string[]> {
-  const entities = deps.db.selectFrom('entities').where('firmId', '=', firmId);
-  return (await matching(deps, entities, search).select('id').execute()).map(({ id }) => id);
+function entitiesOfPerson(db: Database, personId: string): Promise<{ id: string }[]> {
+  return db
+    .selectFrom('entities')
+    .select('id')
+    .where('accountantId', '=', personId)
+    .unionAll(db.selectFrom('entityClients').select('entityId as id').where('userId', '=', personId))
+    .unionAll(db.selectFrom('formerClients').select('entityId as id').where('userId', '=', personId))
+    .execute();
+}
+
+/** Looking someone up among all finds ended engagements too. */
+async function filteredPage(
+  deps: Dependencies,
+  caller: Caller,
+  { view, search, personId, only, ...position }: Query,
+): Promise<Page<EntityRow>> {
+  const { db } = deps;
+  const directory = await readDirectory(deps, caller.firmId);
+  const lists: (readonly Listing[])[] = [];
+  if (view !== 'all') lists.push(inView(directory, view, caller));
+  if (search) lists.push(await searchDirectory(deps, directory, search));
+  if (personId) lists.push(directory.among(await entitiesOfPerson(db, personId)));
+  if (!isStaff(caller.role))
+    lists.push(
+      directory.among(await db.selectFrom('entities').select('id').where(visibleTo(caller)).execute()),
+    );
+
+  const [shortest = [], ...others] = lists.sort((one, other) => one.length - other.length);
+  const sets = others.map((list) => new Set(list.map(({ id }) => id)));
+  const isWanted: ListingTest = (listing) =>
+    !(only && listing.isPersonal) && sets.every((set) => set.has(listing.id));
+  const { items, nextCursor } = pageOfNamed(shortest, isWanted, position);
+  if (items.length === 0) return { items: [], nextCursor };
+
+  const rows = await db
+    .selectFrom('entities')
+    .selectAll()
+    .where(
+      'id',
+      'in',
+      items.map(({ id }) => id),
+    )
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return { items: items.flatMap(({ id }) => byId.get(id) ?? []), nextCursor };
+}
+
+/** What every client reads on opening the app, so it does not wait for the directory. */
+function wholePage(db: Database, caller: Caller, { only, cursor, limit }: Query): Promise<Page<EntityRow>> {
+  let entities = db.selectFrom('entities').selectAll().where(visibleTo(caller));
+  if (isStaff(caller.role)) entities = entities.where('endedOn', 'is', null);
+  if (only) entities = entities.where('kind', '!=', 'personal');
+  return pageByName(entities, { cursor, limit });
 }
 
 export async function listEntities(
   deps: Dependencies,
   caller: Caller,
-  { view, search, personId, only, ...position }: ParsedInput<Routes['listEntities']>['query'],
+  query: Query,
 ): Promise<Page<EntitySummary>> {
-  const today = todayAt(deps.clock.now());
-  let entities = entitiesIn(deps.db, caller, view, today, Boolean(search || personId));
-  if (search) entities = matching(deps, entities, search);
-  if (only) entities = entities.where('kind', '!=', 'personal');
-  if (personId) {
-    const linked = deps.db
-      .selectFrom('entityClients')
-      .select('entityId')
-      .where('userId', '=', personId)
-      .unionAll(deps.db.selectFrom('formerClients').select('entityId').where('userId', '=', personId));
-    entities = entities.where((eb) => eb('accountantId', '=', personId).or('id', 'in', linked));
-  }
-  const { items, nextCursor } = await pageByName(entities.selectAll(), position);
-  return { items: await toSummaries(deps, items, today), nextCursor };
+  const isFiltered = query.view !== 'all' || query.search || query.personId;
+  const { items, nextCursor } = await (isFiltered
+    ? filteredPage(deps, caller, query)
+    : wholePage(deps.db, caller, query));
+  return { items: await toSummaries(deps, items, todayAt(deps.clock.now())), nextCursor };
 }
 
-export async function countEntities(
-  { db, clock }: Dependencies,
-  caller: Caller,
-): Promise<Record<EntityView, number>> {
-  const today = todayAt(clock.now());
-  const counts = ENTITY_VIEWS.map((view) =>
-    entitiesIn(db, caller, view, today).select(db.fn.countAll<number>().as('count')).as(view),
-  );
-  return (await db.selectNoFrom(counts).executeTakeFirstOrThrow()) as Record<EntityView, number>;
+export async function countEntities(deps: Dependencies, staff: Caller): Promise<Record<EntityView, number>> {
+  const directory = await readDirectory(deps, staff.firmId);
+  const counts = ENTITY_VIEWS.map((view) => [view, inView(directory, view, staff).length]);
+  return Object.fromEntries(counts);
 }

@@ -152,6 +152,7 @@ export const NOT_EXPORTED: Record<string, (keyof Schema)[]> = {
     'jobs',
     'storedReplies',
     'sharedState',
+    'entityChanges',
     'backupRuns',
     'fileHolds',
     'documentHolds',

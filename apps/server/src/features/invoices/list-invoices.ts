@@ -7,13 +7,14 @@ import type { Dependencies } from '../../core/dependencies';
 import { pageBySequence } from '../../core/paging';
 import { containsWord, searchWords } from '../../core/search';
 import type { Database, Schema } from '../../db/schema';
+import { namedEntities } from '../entities';
 import { readFirmDetails } from '../firm';
 import { LISTED_COLUMNS, toInvoice } from './replies';
 import type { Viewer } from './rows';
 
 type Invoices = SelectQueryBuilder<Schema, 'invoices', object>;
 
-const MANY_ENTITIES = 100;
+const FEW_ENTITIES = 1000;
 
 /** The zeros are written out, or the partial indexes could not be used. */
 export const IS_OWED = sql<SqlBool>`"balancePence" > 0`;
@@ -59,23 +60,49 @@ async function numbered(all: Invoices, search: string): Promise<{ id: string }[]
 }
 
 /** With few entities that match, it is quickest to start from them. With many, the newest invoices soon fill a page. */
-async function matching(db: Database, viewer: Viewer, all: Invoices, search: string): Promise<Invoices> {
-  let named = db.selectFrom('entities').select('id').where(visibleTo(viewer));
-  for (const word of searchWords(search)) named = named.where(containsWord('searchText', word));
-  const few = await named
-    .where(({ exists, selectFrom }) =>
-      exists(selectFrom('invoices').select('entityId').whereRef('entityId', '=', 'entities.id')),
-    )
-    .limit(MANY_ENTITIES)
-    .execute();
+async function matching(
+  deps: Dependencies,
+  viewer: Viewer,
+  all: Invoices,
+  search: string,
+): Promise<Invoices> {
+  const numberedIds = (await numbered(all, search)).map(({ id }) => id);
+  const named = await namedEntities(deps, viewer.firmId, search);
+  const isFew = named.length <= FEW_ENTITIES;
+  // Those entities are the firm's, and naming the firm as well would have the database walk its invoices.
+  const invoices = isFew && isStaff(viewer.role) ? deps.db.selectFrom('invoices') : all;
+  return invoices.where((eb) => {
+    const ways: Expression<SqlBool>[] = numberedIds.map((id) => eb('invoices.id', '=', id));
+    if (!isFew) {
+      const words = searchWords(search).map((word) => containsWord('searchText', word));
+      const entity = eb.selectFrom('entities').select('entities.id').whereRef('entities.id', '=', 'entityId');
+      ways.push(eb.exists(entity.where(eb.and(words))));
+    } else if (named.length > 0)
+      ways.push(
+        eb(
+          'entityId',
+          'in',
+          named.map(({ id }) => id),
+        ),
+      );
+    return eb.or(ways);
+  });
+}
 
-  const byNumber = (await numbered(all, search)).map(({ id }) => sql<SqlBool>`id = ${id}`);
-  if (few.length === MANY_ENTITIES) {
-    // Joining '' on keeps the database from starting with the entities.
-    return all.where((eb) => eb.or([...byNumber, sql<SqlBool>`"entityId" || '' in ${named}`]));
-  }
-  const byName = few.length > 0 ? [sql<SqlBool>`"entityId" in (${sql.join(few.map(({ id }) => id))})`] : [];
-  return db.selectFrom('invoices').where((eb) => eb.or([...byNumber, ...byName]));
+async function readPage(db: Database, firmId: string, page: readonly { sequence: number }[]) {
+  if (page.length === 0) return [];
+  return db
+    .selectFrom('invoices')
+    .select([...LISTED_COLUMNS, 'sequence', 'sealedLines'])
+    .select(sql<string>`(select name from entities where entities.id = invoices."entityId")`.as('entityName'))
+    .where('firmId', '=', firmId)
+    .where(
+      'sequence',
+      'in',
+      page.map(({ sequence }) => sequence),
+    )
+    .orderBy('sequence', 'desc')
+    .execute();
 }
 
 /** With an `entityId`, the caller has checked access to it. */
@@ -96,14 +123,11 @@ export async function listInvoices(
     ? db.selectFrom('invoices').where('entityId', '=', entityId)
     : visibleInvoices(db, viewer);
 
-  let listed = search ? await matching(db, viewer, all, search) : all;
+  let listed = search ? await matching(deps, viewer, all, search) : all;
   if (search && entityId) listed = listed.where('entityId', '=', entityId);
-  const rows = inTab(listed, tab, today)
-    .select([...LISTED_COLUMNS, 'sequence', 'sealedLines'])
-    .select(
-      sql<string>`(select name from entities where entities.id = invoices."entityId")`.as('entityName'),
-    );
-  const { items, nextCursor } = await pageBySequence(rows, { cursor, limit });
+  // The page is found in the indexes, so that only its own wide rows are read.
+  const page = await pageBySequence(inTab(listed, tab, today).select('sequence'), { cursor, limit });
+  const items = await readPage(db, viewer.firmId, page.items);
 
   const owed = await all
     .where(IS_OWED)
@@ -115,7 +139,7 @@ export async function listInvoices(
     .executeTakeFirstOrThrow();
   return {
     items: items.map((row) => toInvoice(keys, row)),
-    nextCursor,
+    nextCursor: page.nextCursor,
     owed,
     bankAccount: (await readFirmDetails(deps, viewer.firmId)).bankAccount,
     today,

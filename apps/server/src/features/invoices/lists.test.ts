@@ -1,6 +1,8 @@
 import { addDays } from '@portal/domain';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { transact } from '../../core/transaction';
+import { createEntities } from '../entities';
 import { crediting, openBilling, paying, voiding } from './testing/billing';
 
 const TODAY = '2027-01-15';
@@ -53,6 +55,13 @@ test('a search that matches a hundred entities finds the same as one that matche
     numbersOf(await admin.call('listAllInvoices', { query: { search, limit: 500 } }));
 
   const units = Array.from({ length: 100 }, (_, index) => 101 - index);
+  expect(await found('unit')).toEqual(units);
+  expect(await found('1')).toEqual([...units, 1]);
+
+  // Past a thousand entities, the search starts from the newest invoices instead.
+  const { firmId } = await admin.call('getMe');
+  const more = Array(1000).fill({ details: { name: 'Unit 1', kind: 'sole_trader' } });
+  await transact(portal.deps, null, (tx) => createEntities(tx, firmId, more));
   expect(await found('unit')).toEqual(units);
   expect(await found('1')).toEqual([...units, 1]);
 });

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { pageBySequence } from '../../core/paging';
 import type { Database, Schema } from '../../db/schema';
 import type { Person } from '../documents';
-import { newerReports } from './newer-reports';
+import { entitiesWithRepeatedReports, newerReports } from './newer-reports';
 import { toLetters } from './replies';
 import { withSigners } from './rows';
 
@@ -62,6 +62,7 @@ function waitingForFirm(db: Database, firmId: string): Letters {
   const outdated = newerReports(db)
     .innerJoin('entities', 'entities.id', 'asked.entityId')
     .select('asked.id')
+    .where('asked.entityId', 'in', entitiesWithRepeatedReports(db))
     .where('entities.firmId', '=', firmId)
     .where('entities.endedOn', 'is', null);
   const stuck = db

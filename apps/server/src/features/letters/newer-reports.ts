@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database, Schema } from '../../db/schema';
 
 type Tables = Schema & { asked: Schema['letters']; sent: Schema['documents']; newer: Schema['documents'] };
@@ -40,4 +40,16 @@ export function newerReports(db: Database): SelectQueryBuilder<Tables, 'asked' |
         or([not(exists(deadlines)), exists(deadlines.whereRef('obligationId', '=', 'asked.obligationId'))]),
       ]);
     });
+}
+
+/** Only these can have a newer report. One pass over a small index finds them, however many approvals there have been. */
+export function entitiesWithRepeatedReports(
+  db: Database,
+): SelectQueryBuilder<Schema, 'documents', { entityId: string }> {
+  return db
+    .selectFrom('documents')
+    .select('entityId')
+    .where((eb) => eb('category', '=', sql.lit('report')))
+    .groupBy(['entityId', 'taxYear', 'searchText'])
+    .having((eb) => eb(eb.fn.countAll(), '>', eb.lit(1)));
 }

@@ -1,5 +1,6 @@
 import type { Page, ParsedInput, Person, Routes } from '@portal/contract';
 import type { SelectQueryBuilder } from 'kysely';
+import { IS_STAFF } from '../../core/access';
 import { notFound } from '../../core/errors';
 import { pageByName } from '../../core/paging';
 import { containsWord, searchWords } from '../../core/search';
@@ -41,8 +42,8 @@ export async function listPeople(
 ): Promise<Page<Person>> {
   let people = peopleOf(db, firmId);
   if (group === 'left') people = people.where('leftAt', 'is not', null).where('sortName', '!=', '');
-  else if (group)
-    people = people.where('role', group === 'clients' ? '=' : '!=', 'client').where('leftAt', 'is', null);
+  else if (group === 'staff') people = people.where(IS_STAFF).where('leftAt', 'is', null);
+  else if (group) people = people.where('role', '=', 'client').where('leftAt', 'is', null);
   else if (!search) people = people.where('leftAt', 'is', null);
   for (const word of searchWords(search)) people = people.where(containsWord('searchText', word));
 

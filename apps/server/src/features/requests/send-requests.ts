@@ -39,7 +39,6 @@ interface Asking {
   firstPosition: number;
 }
 
-/** Worded so that SQLite starts from the ids, and does not try each against every entity of the firm. */
 function loadTargets(db: Database, firmId: string, ids: readonly string[]) {
   return db
     .selectFrom('obligations')
@@ -56,7 +55,7 @@ function loadTargets(db: Database, firmId: string, ids: readonly string[]) {
     ])
     .select(['entities.name as entityName', 'endedOn'])
     .where('obligations.id', 'in', ids)
-    .where((eb) => eb.not(eb('entities.firmId', '!=', firmId)))
+    .where('entities.firmId', '=', firmId)
     .orderBy('entities.name')
     .orderBy('obligations.id')
     .execute();

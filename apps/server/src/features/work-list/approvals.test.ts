@@ -49,6 +49,7 @@ test('data from before there were stages gets the ones that its reports show', a
 
   for (const undo of [
     inject('postgresUrl') ? 'drop function raise_own_revision cascade' : 'drop trigger entities_shown',
+    'drop index "openObligationsByEntity"',
     'alter table obligations drop column stage',
     "delete from migrations where name = '0014-work-stages'",
   ])

@@ -10,7 +10,7 @@ import type { Feature } from '../../http/feature';
 import { findRow } from '../obligations';
 import { assignWork, changeWork } from './change-work';
 import { exportWork } from './export-work';
-import { workFinder } from './find-work';
+import { candidatesOf, workFinder } from './find-work';
 import { orderedWork, toWorkItems } from './list-work';
 import { setStage } from './set-stage';
 import { summariseWork } from './summarise-work';
@@ -37,7 +37,8 @@ export function workListFeature(deps: Dependencies): Feature<typeof workListRout
       summariseWork: async ({ caller, query }) => summariseWork(await findWork(caller, query)),
 
       async selectWork({ caller, query }) {
-        const { matching } = await findWork(caller, query);
+        const { rows, isMatch } = candidatesOf(await findWork(caller, query));
+        const matching = rows.filter(isMatch);
         if (matching.length > MAX_WORK_SELECTION) {
           const most = MAX_WORK_SELECTION.toLocaleString('en-GB');
           throw new ApiError(
@@ -51,7 +52,7 @@ export function workListFeature(deps: Dependencies): Feature<typeof workListRout
       async exportWork({ caller, query }) {
         const { firmId, userId } = caller;
         const work = await findWork(caller, query);
-        const { items } = orderedWork(work, { ...query, limit: work.matching.length });
+        const { items } = orderedWork(work, { ...query, limit: work.listed.sorted.length });
         await transact(deps, userId, (tx) => audit(tx, { action: 'work_list.exported', firmId }));
         return exportWork(db, items, work.today);
       },

@@ -5,20 +5,28 @@ import type { Caller } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { fieldError } from '../../core/errors';
+import type { Kept } from '../../core/kept-by-entity';
+import { firstIndexWhere } from '../../core/sorted';
 import { searchEntityIds } from '../entities';
-import { KeptWork, type WorkRow } from './kept-work';
+import { byDueDate, type KeptWork, keepWork, type WorkRow } from './kept-work';
 
 /** Filed work is seldom listed, so its memory is given back. */
 const FILED_KEPT_MS = 10 * 60_000;
+
+/** Up to this many, gathering and sorting the entities' rows is quicker than going through all the firm's. */
+const FEW_ENTITIES = 200;
 
 type Test = (row: WorkRow) => boolean;
 
 export interface Work {
   today: CalendarDate;
-  /** All that is open in the firm, by due date. */
-  open: readonly WorkRow[];
-  /** What passes all three tests, by due date. */
-  matching: WorkRow[];
+  /** All that is open in the firm. */
+  open: Kept<WorkRow>;
+  /** The same, or what is filed if the filters ask for that. */
+  listed: Kept<WorkRow>;
+  /** Those that the search finds, if there is one. */
+  entityIds: readonly string[] | undefined;
+  dates: Pick<WorkFilters, 'from' | 'to'>;
   isInScope: Test;
   isAtStage: Test;
   isInDates: Test;
@@ -26,43 +34,64 @@ export interface Work {
 
 export type FindWork = (caller: Caller, filters: WorkFilters) => Promise<Work>;
 
-async function scopeTest(deps: Dependencies, caller: Caller, filters: WorkFilters): Promise<Test> {
-  const { type, action, accountant, search } = filters;
+function scopeTest(caller: Caller, { type, action, accountant }: WorkFilters): Test {
   const accountantId = accountant === 'me' ? caller.userId : accountant === 'none' ? null : accountant;
-  const entityIds = search ? new Set(await searchEntityIds(deps, caller.firmId, search)) : undefined;
   return (row) =>
     (!type || row.type === type) &&
     (!action || row.action === action) &&
-    (!accountant || row.entity.accountantId === accountantId) &&
-    (!entityIds || entityIds.has(row.entityId));
+    (!accountant || row.entity.accountantId === accountantId);
+}
+
+/** The rows that pass every filter are those of `rows`, by due date, that pass `isMatch`. */
+export function candidatesOf(work: Work): { rows: readonly WorkRow[]; isMatch: Test } {
+  const {
+    listed,
+    entityIds,
+    dates: { from, to },
+    isInScope,
+    isAtStage,
+  } = work;
+  const isFew = entityIds && entityIds.length <= FEW_ENTITIES;
+  const rows = isFew
+    ? entityIds.flatMap((id) => listed.byEntity.get(id) ?? []).sort(byDueDate)
+    : listed.sorted;
+  const found = entityIds && !isFew ? new Set(entityIds) : undefined;
+  return {
+    rows: rows.slice(
+      from && firstIndexWhere(rows, ({ dueDate }) => dueDate >= from),
+      to && firstIndexWhere(rows, ({ dueDate }) => dueDate > to),
+    ),
+    isMatch: (row) => isInScope(row) && isAtStage(row) && (!found || found.has(row.entityId)),
+  };
 }
 
 export function workFinder(deps: Dependencies): FindWork {
   const openByFirm = new Map<string, KeptWork>();
   const filedByFirmAndDay = new LRUCache<string, KeptWork>({ ttl: FILED_KEPT_MS, ttlAutopurge: true });
 
-  function readOpen(firmId: string): Promise<readonly WorkRow[]> {
-    const kept = openByFirm.get(firmId) ?? new KeptWork(deps, firmId);
+  function readOpen(firmId: string): Promise<Kept<WorkRow>> {
+    const kept = openByFirm.get(firmId) ?? keepWork(deps, firmId);
     openByFirm.set(firmId, kept);
     return kept.read();
   }
 
-  function readFiled(firmId: string, today: CalendarDate): Promise<readonly WorkRow[]> {
+  function readFiled(firmId: string, today: CalendarDate): Promise<Kept<WorkRow>> {
     const key = `${firmId} ${today}`;
-    const kept = filedByFirmAndDay.get(key) ?? new KeptWork(deps, firmId, addMonths(today, -12));
+    const kept = filedByFirmAndDay.get(key) ?? keepWork(deps, firmId, addMonths(today, -12));
     filedByFirmAndDay.set(key, kept);
     return kept.read();
   }
 
   return async (caller, filters) => {
-    const { stage, from, to } = filters;
+    const { search, stage, from, to } = filters;
     if (from && to && from > to) throw fieldError('to', 'The last due date is before the first.');
     const today = todayAt(deps.clock.now());
-    const [open, isInScope] = await Promise.all([readOpen(caller.firmId), scopeTest(deps, caller, filters)]);
+    const entityIds = search ? await searchEntityIds(deps, caller.firmId, search) : undefined;
+    const open = await readOpen(caller.firmId);
+    const isInScope = scopeTest(caller, filters);
     const isAtStage: Test = (row) => !stage || stage === 'filed' || row.stage === stage;
     const isInDates: Test = ({ dueDate }) => (!from || dueDate >= from) && (!to || dueDate <= to);
-    const rows = stage === 'filed' ? await readFiled(caller.firmId, today) : open;
-    const matching = rows.filter((row) => isInScope(row) && isAtStage(row) && isInDates(row));
-    return { today, open, matching, isInScope, isAtStage, isInDates };
+    const listed = stage === 'filed' ? await readFiled(caller.firmId, today) : open;
+    return { today, open, listed, entityIds, dates: { from, to }, isInScope, isAtStage, isInDates };
   };
 }

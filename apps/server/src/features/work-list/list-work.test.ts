@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { DAY_MS } from '../../core/clock';
 import { workDesk } from './testing/desk';
 
 const of = ({ id }) => ({ params: { obligationId: id } });
@@ -124,6 +125,21 @@ test('risk weighs items missing, days left and the penalty, and follows a reques
 
   await staff.call('withdrawRequest', { params: { requestId: sent[0].requestId } });
   expect((await list({ sort: 'risk' }))[2]).toMatchObject({ id: birchReturn.id, missingCount: 0 });
+});
+
+test('risk is weighed afresh each day, though nothing is written', async () => {
+  const { portal, alder, list } = await workDesk();
+  const nearer = await portal.addObligation({ entityId: alder.id, type: 'other', dueDate: '2027-06-01' });
+  const dearer = await portal.addObligation({
+    entityId: alder.id,
+    type: 'annual_accounts',
+    dueDate: '2027-07-01',
+  });
+  const order = async () =>
+    (await list({ sort: 'risk', from: '2027-06-01', to: '2027-07-01' })).map(({ id }) => id);
+  expect(await order()).toEqual([dearer.id, nearer.id]);
+  portal.clock.advance(137 * DAY_MS);
+  expect(await order()).toEqual([nearer.id, dearer.id]);
 });
 
 test('risk counts the penalty on tax that is left to pay', async () => {

@@ -2,18 +2,18 @@ import type { Page, WorkFilters, WorkItem } from '@portal/contract';
 import { type CalendarDate, statusOn, workStageOf } from '@portal/domain';
 import type { Database } from '../../db/schema';
 import { loadApprovals } from './approvals';
-import type { Work } from './find-work';
+import { candidatesOf, type Work } from './find-work';
 import type { WorkRow } from './kept-work';
 import { pageOfWork, penaltyOf, riskScorer } from './order-work';
 
 /** Filed work has no risk, so it always goes by due date. */
 export function orderedWork(
-  { matching, today }: Work,
+  work: Work,
   { sort, stage, ...position }: WorkFilters & { cursor?: string; limit: number },
 ): Page<WorkRow> {
   const isByRisk = sort === 'risk' && stage !== 'filed';
-  const scoreOf = isByRisk ? riskScorer(today) : undefined;
-  return pageOfWork(matching, scoreOf, position);
+  const scoreOf = isByRisk ? riskScorer(work.today) : undefined;
+  return pageOfWork(candidatesOf(work), scoreOf, position);
 }
 
 async function loadStaffNames(db: Database, rows: readonly WorkRow[]): Promise<Map<string | null, string>> {
@@ -31,9 +31,17 @@ export async function toWorkItems(
   if (rows.length === 0) return [];
   const [staffNames, approvals] = await Promise.all([loadStaffNames(db, rows), loadApprovals(db, rows)]);
   return rows.map((row) => {
-    const { entity, unpaidPence: _, ...obligation } = row;
+    const { id, entityId, entity, type, action, rule, periodLabel, dueDate, doneOn, missingCount } = row;
     return {
-      ...obligation,
+      id,
+      entityId,
+      type,
+      action,
+      rule,
+      periodLabel,
+      dueDate,
+      doneOn,
+      missingCount,
       status: statusOn(today, { status: row.doneOn ? 'done' : 'pending', dueDate: row.dueDate }),
       stage: workStageOf(row),
       entityName: entity.name,

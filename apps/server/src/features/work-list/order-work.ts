@@ -20,7 +20,7 @@ export function riskScorer(today: CalendarDate): Score {
   let dueDate = '';
   let daysLeft = 0;
   let known: { like: WorkRow; penaltyPence: number }[] = [];
-  return (row) => {
+  const scoreOf: Score = (row) => {
     if (row.dueDate !== dueDate) {
       dueDate = row.dueDate;
       daysLeft = daysBetween(today, row.dueDate);
@@ -42,6 +42,13 @@ export function riskScorer(today: CalendarDate): Score {
     }
     return workRiskScore({ daysLeft, penaltyPence: entry.penaltyPence, missingCount });
   };
+  return (row) => {
+    if (row.scoredOn !== today) {
+      row.riskScore = scoreOf(row);
+      row.scoredOn = today;
+    }
+    return row.riskScore;
+  };
 }
 
 const cursorParts = z.tuple([z.coerce.number(), calendarDate, id, z.string()]);
@@ -61,7 +68,7 @@ function positionOf(cursor: string): Position {
  * position, so work filed meanwhile repeats or hides nothing.
  */
 export function pageOfWork(
-  rows: readonly WorkRow[],
+  { rows, isMatch }: { rows: readonly WorkRow[]; isMatch(row: WorkRow): boolean },
   scoreOf: Score | undefined,
   { cursor, limit }: { cursor?: string; limit: number },
 ): Page<WorkRow> {
@@ -76,6 +83,8 @@ export function pageOfWork(
   };
 
   for (const row of rows) {
+    if (!scoreOf && best.length === wanted) break;
+    if (!isMatch(row)) continue;
     const score = scoreOf?.(row) ?? 0;
     if (score <= scoreToBeat) continue;
     if (after && (after.score - score || byDueDate(row, after)) <= 0) continue;
