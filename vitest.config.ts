@@ -5,7 +5,7 @@ const shared = { isolate: false, restoreMocks: true, unstubEnvs: true };
 
 const server = {
   ...shared,
-  include: ['apps/server/src/**/*.test.ts'],
+  include: ['apps/server/src/**/*.test.ts', 'bench/**/*.test.ts'],
   testTimeout: 60_000,
   hookTimeout: 60_000,
 };
