@@ -78,7 +78,7 @@ test('five years on the admin is asked, and confirming removes rows and files bu
   expect(await filesOf(portal, entityId)).toEqual([]);
   const dump = await dumpTables(portal.deps.db);
   const naming = Object.keys(dump).filter((table) => dump[table].join().includes(entityId));
-  expect(naming.sort()).toEqual(['auditLog', 'entities', 'invoices', 'unfinishedErasures']);
+  expect(naming.sort()).toEqual(['auditLog', 'entities', 'entityChanges', 'invoices', 'unfinishedErasures']);
   expect([dump.letterSigners, dump.signedCopies, dump.documentHolds]).toEqual([[], [], []]);
   expect(dump.entities.join()).not.toContain('01234567');
   await admin.call('getContent', { params: { documentId: neighbour.id } });
