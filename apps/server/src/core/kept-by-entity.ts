@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { compileOnce } from '../db/compile-once';
-import type { Database } from '../db/schema';
+import type { Dependencies } from './dependencies';
 import { giveWay } from './slices';
 import { type Order, replaceSorted } from './sorted';
 
@@ -27,12 +27,12 @@ const selectChanges = compileOnce((db, after: string) =>
 export class KeptByEntity<Item extends { entityId: string }> {
   private sorted: readonly Item[] = [];
   private readonly byEntity = new Map<string, Item[]>();
-  private sequence: number | undefined;
+  private seen: { sequence: number; returnCount: number } | undefined;
   private turn: Promise<unknown> = Promise.resolve();
 
   /** `load` is also given entities that are gone or another firm's, and must leave those out. */
   constructor(
-    private readonly db: Database,
+    private readonly deps: Pick<Dependencies, 'db' | 'cluster'>,
     private readonly firmId: string,
     private readonly load: (entityIds: string[]) => Promise<Item[]>,
     private readonly order: Order<Item>,
@@ -44,9 +44,11 @@ export class KeptByEntity<Item extends { entityId: string }> {
     return reading;
   }
 
-  /** The sequence is read before the entities, so a change that lands in between is loaded again next time. */
-  private async findChanged(): Promise<{ sequence: number; entityIds: string[] }> {
-    const { db, firmId, sequence } = this;
+  /** With no sequence, all of them. The new one is read before the entities, so no change can fall between. */
+  private async findChanged(
+    sequence: number | undefined,
+  ): Promise<{ sequence: number; entityIds: string[] }> {
+    const { db } = this.deps;
     if (sequence !== undefined) {
       const changes = await selectChanges(db, String(sequence));
       return {
@@ -58,20 +60,24 @@ export class KeptByEntity<Item extends { entityId: string }> {
       .selectFrom('entityChanges')
       .select((eb) => eb.fn.max('sequence').as('last'))
       .executeTakeFirstOrThrow();
-    const entities = await db.selectFrom('entities').select('id').where('firmId', '=', firmId).execute();
+    const entities = await db.selectFrom('entities').select('id').where('firmId', '=', this.firmId).execute();
+    const ids = new Set([...entities.map(({ id }) => id), ...this.byEntity.keys()]);
     // In order of id, each batch reads its own stretch of every index.
-    return { sequence: last ?? 0, entityIds: entities.map(({ id }) => id).sort() };
+    return { sequence: last ?? 0, entityIds: [...ids].sort() };
   }
 
   private async refresh(): Promise<Kept<Item>> {
-    const { sequence, entityIds } = await this.findChanged();
+    // A database that has come back may lack its latest commits, and will give their sequences out again.
+    const { returnCount } = this.deps.cluster;
+    const since = this.seen?.returnCount === returnCount ? this.seen.sequence : undefined;
+    const { sequence, entityIds } = await this.findChanged(since);
     const added: Item[] = [];
     for (let start = 0; start < entityIds.length; start += ENTITIES_A_QUERY) {
       if (start > 0) await giveWay();
       for (const item of await this.load(entityIds.slice(start, start + ENTITIES_A_QUERY))) added.push(item);
     }
     if (entityIds.length > 0) this.replace(entityIds, added);
-    this.sequence = sequence;
+    this.seen = { sequence, returnCount };
     return { sorted: this.sorted, byEntity: this.byEntity };
   }
 

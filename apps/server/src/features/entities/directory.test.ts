@@ -70,6 +70,23 @@ test('a deadline that another process moves or files changes the views at once',
   expect(await counts()).toMatchObject({ due_soon: 0, overdue: 0 });
 });
 
+test('a database that comes back without its latest commits is read afresh', async () => {
+  const { portal, outside, alder, names, set } = await warmDirectory();
+  const birch = await portal.addEntity({ name: 'Birch Ltd' });
+  const { id } = await portal.addObligation({ entityId: alder.id });
+  const shown = async () => [
+    await names({ search: 'ltd' }),
+    (await portal.admin.call('listWork')).items.length,
+  ];
+  expect(await shown()).toEqual([['Alder Ltd', 'Birch Ltd'], 1]);
+
+  await outside.db.deleteFrom('entities').where('id', '=', birch.id).execute();
+  await set('obligations', { id }, { status: 'done', doneOn: '2027-01-15' });
+  await outside.db.deleteFrom('entityChanges').execute();
+  Object.defineProperty(portal.deps.cluster, 'returnCount', { value: 1, writable: true });
+  expect(await shown()).toEqual([['Alder Ltd'], 0]);
+});
+
 test('midnight in London moves an entity into Due soon, with nothing written', async () => {
   const { portal, alder, counts } = await warmDirectory(new Date('2027-08-07T22:59:59.999Z'));
   await portal.addObligation({ entityId: alder.id, dueDate: '2027-09-07' });

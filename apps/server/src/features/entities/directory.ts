@@ -43,13 +43,14 @@ interface FirmsDay {
 const daysByFirm = new WeakMap<Database, Map<string, FirmsDay>>();
 
 /** As the database has it now. What is overdue depends on the date, so it is loaded afresh each day. */
-export async function readDirectory({ db, clock }: Dependencies, firmId: string): Promise<Directory> {
-  const today = todayAt(clock.now());
+export async function readDirectory(deps: Dependencies, firmId: string): Promise<Directory> {
+  const { db } = deps;
+  const today = todayAt(deps.clock.now());
   const days = daysByFirm.get(db) ?? new Map<string, FirmsDay>();
   let day = days.get(firmId);
   if (day?.today !== today) {
     const load = (ids: string[]): Promise<Listing[]> => loadListings(db, firmId, today, ids);
-    day = { today, listings: new KeptByEntity<Listing>(db, firmId, load, byName) };
+    day = { today, listings: new KeptByEntity<Listing>(deps, firmId, load, byName) };
     daysByFirm.set(db, days.set(firmId, day));
   }
   const kept = await day.listings.read();

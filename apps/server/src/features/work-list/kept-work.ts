@@ -38,11 +38,8 @@ export function byDueDate(one: DuePosition, other: DuePosition): number {
 export type KeptWork = KeptByEntity<WorkRow>;
 
 /** A firm's open obligations, or those done since a date, in order of due date. */
-export function keepWork(
-  { db, keys }: Pick<Dependencies, 'db' | 'keys'>,
-  firmId: string,
-  doneSince?: CalendarDate,
-): KeptWork {
+export function keepWork(deps: Dependencies, firmId: string, doneSince?: CalendarDate): KeptWork {
+  const { db, keys } = deps;
   /** Dates and labels repeat by the thousand, so each is held once. */
   const texts = new Map<string, string>();
   function shared<Text extends string>(text: Text): Text {
@@ -97,5 +94,5 @@ export function keepWork(
     });
   }
 
-  return new KeptByEntity<WorkRow>(db, firmId, load, byDueDate);
+  return new KeptByEntity<WorkRow>(deps, firmId, load, byDueDate);
 }
