@@ -187,6 +187,25 @@ test('fault 18: typed amounts agree to the penny everywhere, and a lost reply is
   expect(invoices.map(({ lines }) => lines.map((line) => line.amountPence))).toEqual([[1999, 115, 123_450]]);
 });
 
+test('a copy of a long invoice shows every line, and issues them all', async ({ page, portal }) => {
+  const { id: entityId } = await portal.addEntity();
+  const lines = Array.from({ length: 20 }, (_, index) => ({
+    desc: `Week ${index + 1}`,
+    unitPricePence: 100,
+  }));
+  const { id } = await addInvoice(portal, { entityId, lines });
+  await signIn(page, ADMIN_EMAIL, { path: `/staff/invoices/${id}` });
+
+  await button(page, 'Copy to a new invoice').click();
+  await expect(field(page, 'Description, line 20')).toHaveValue('Week 20');
+  await button(page, 'Review').click();
+  await confirm(page, 'Issue invoice');
+
+  await expect(heading(page, 'INV-0002')).toBeVisible();
+  const [copy, original] = await storedInvoices(portal);
+  expect(copy.lines).toEqual(original.lines);
+});
+
 test('a repeating invoice is started, changed and stopped', async ({ page, portal }) => {
   const company = await portal.addEntity({ name: 'Alder Ltd' });
   await addInvoice(portal, { entityId: company.id, totalPence: 6000 });

@@ -44,7 +44,10 @@ export function useRead<Name extends ReadName>(
   input: InputOf<Name> | null,
 ): Read<OutputOf<Name>> {
   const call = input && { name, input };
-  const read = api.useReadQuery(call ?? skipToken);
+  const read = api.useReadQuery(call ?? skipToken, {
+    // With the status as well, a screen would be drawn again as each fetch began and ended.
+    selectFromResult: ({ currentData, error }) => ({ currentData, error }),
+  });
   const { data, error } = useFreshOrSaved(call, read.currentData, read.error);
   return { data: data as OutputOf<Name> | undefined, error, retry: read.refetch };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Column } from './layout';
 import { Text } from './text';
 import { RADIUS, useColours } from './theme';
@@ -13,7 +13,7 @@ function initials(name: string): string {
 }
 
 /** Round for a person and square for a business. */
-export function Avatar({
+export const Avatar = memo(function Avatar({
   name,
   isPerson,
   size = 40,
@@ -37,4 +37,4 @@ export function Avatar({
       </Text>
     </Column>
   );
-}
+});

@@ -1,10 +1,18 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { type Tone, useColours } from './theme';
 
-export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?: IconName }): ReactNode {
+export const Badge = memo(function Badge({
+  label,
+  tone,
+  icon,
+}: {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}): ReactNode {
   const backgroundColor = useColours()[`${tone}Wash`];
   return (
     <Row gap={4} style={{ backgroundColor, borderRadius: 12, paddingHorizontal: 8, paddingVertical: 3 }}>
@@ -14,4 +22,4 @@ export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?:
       </Text>
     </Row>
   );
-}
+});

@@ -1,11 +1,17 @@
 import { type CalendarDate, dateParts, MONTH_NAMES } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Column } from './layout';
 import { Text } from './text';
 import { RADIUS, type Tone, useColours } from './theme';
 
 /** A date as a leaf from a desk calendar. */
-export function DateLeaf({ date, tone }: { date: CalendarDate; tone: Tone }): ReactNode {
+export const DateLeaf = memo(function DateLeaf({
+  date,
+  tone,
+}: {
+  date: CalendarDate;
+  tone: Tone;
+}): ReactNode {
   const { day, month } = dateParts(date);
   const leaf = {
     width: 48,
@@ -23,4 +29,4 @@ export function DateLeaf({ date, tone }: { date: CalendarDate; tone: Tone }): Re
       </Text>
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GLYPHS } from './glyphs';
 import { type Colours, useColours } from './theme';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, colour = 'muted', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, colour = 'muted', size = 20 }: IconProps): ReactNode {
   const Glyph = GLYPHS[name];
   const colours = useColours();
   return (
@@ -20,4 +20,4 @@ export function Icon({ name, colour = 'muted', size = 20 }: IconProps): ReactNod
       <Glyph color={colours[colour]} size={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -59,6 +60,25 @@ export function ListRow({
       {action}
     </Row>
   );
+}
+
+const MemoisedRow = memo(ListRow);
+
+interface DetailRowProps extends Omit<ListRowProps, 'isCurrent' | 'replace'> {
+  href: string;
+  /** With it, a detail takes the place of another that is open under this address. */
+  listHref?: string;
+}
+
+/**
+ * A row that is lit while its detail is open. It reads the address itself, because whatever does so is drawn again
+ * at every move through the app, on covered screens too.
+ */
+export function DetailRow({ listHref, ...row }: DetailRowProps): ReactNode {
+  const pathname = usePathname();
+  const isCurrent = `${pathname}/`.startsWith(`${row.href}/`);
+  const replace = listHref !== undefined && pathname.startsWith(`${listHref}/`);
+  return <MemoisedRow {...row} isCurrent={isCurrent} replace={replace} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,8 @@ import { Icon } from './icon';
 import { Column } from './layout';
 import { useColours } from './theme';
 
-const PAUSE_MS = 60;
+/** Enough for the letter to be painted first. People type too slowly for a longer one to save many requests. */
+const PAUSE_MS = 20;
 
 interface SearchBoxProps {
   label: string;

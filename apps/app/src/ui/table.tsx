@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { Column, Divider, Row } from './layout';
 import { Text } from './text';
@@ -39,7 +39,7 @@ interface TableRowProps<Item> extends Pick<TouchableProps, 'href' | 'onPress' | 
   item: Item;
 }
 
-export function TableRow<Item>({ columns, item, ...press }: TableRowProps<Item>): ReactNode {
+function PlainTableRow<Item>({ columns, item, ...press }: TableRowProps<Item>): ReactNode {
   return (
     <Touchable {...press} box={styles.row}>
       {columns.map((column, index) => {
@@ -59,6 +59,9 @@ export function TableRow<Item>({ columns, item, ...press }: TableRowProps<Item>)
     </Touchable>
   );
 }
+
+/** Drawn again only when its item or the `columns` array is another. */
+export const TableRow = memo(PlainTableRow) as typeof PlainTableRow;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 8 },

@@ -1,6 +1,6 @@
 import type { OutputOf } from '@portal/contract';
 import { countByStatus, countByType, formatDate } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Card, Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { EmptyState, Loaded } from '@/ui/states';
@@ -15,7 +15,7 @@ import { DoNow } from './do-now';
 import { NextUp } from './next-up';
 import { Ring } from './ring';
 
-function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
+const Overview = memo(function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
   const { isWide } = useWidth();
   const counts = countByStatus(obligations);
   if (counts.total === 0) {
@@ -50,9 +50,9 @@ function Overview({ obligations, today }: OutputOf<'getDashboard'>): ReactNode {
       <TaskLists obligations={obligations} today={today} pathPrefix="/obligations/" isRoomy={isWide} />
     </>
   );
-}
+});
 
-export function DashboardScreen(): ReactNode {
+export const DashboardScreen = memo(function DashboardScreen(): ReactNode {
   const entity = useCurrentEntity();
   const entityId = entity.data?.id;
   const dashboard = useDashboard(entityId);
@@ -77,4 +77,4 @@ export function DashboardScreen(): ReactNode {
       </Loaded>
     </Screen>
   );
-}
+});

@@ -10,14 +10,13 @@ import {
   payingAdvice,
   taskName,
 } from '@portal/domain';
-import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useList } from '@/state/requests';
 import { useAppSelector, useIdentity } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
 import { Divided } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { DetailRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { useAccount } from '../invoices/use-invoices';
 import { letterPath } from '../letters/wording';
@@ -129,7 +128,6 @@ export function DoNow(props: {
   today: CalendarDate | undefined;
   isTaxListed?: boolean;
 }): ReactNode {
-  const pathname = usePathname();
   const [isAllShown, setIsAllShown] = useState(false);
   const tax = useTaxToPay();
   const chores = [
@@ -151,9 +149,8 @@ export function DoNow(props: {
     <Section title="Waiting for you" action={chores.length > SHOWN_AT_FIRST && toggle}>
       <Divided items={isAllShown ? chores : chores.slice(0, SHOWN_AT_FIRST)}>
         {({ href, icon, title, subtitle, isLate }) => (
-          <ListRow
+          <DetailRow
             href={href}
-            isCurrent={pathname === href}
             title={title}
             subtitle={subtitle}
             leading={<Icon name={isLate ? 'alert' : icon} colour={isLate ? 'bad' : 'accent'} size={24} />}

@@ -1,11 +1,10 @@
 import type { Document } from '@portal/contract';
 import { CATEGORY_NAMES, formatDate, isStaff, londonDate } from '@portal/domain';
-import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { DetailRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { Thumbnail } from './thumbnail';
 
@@ -36,9 +35,13 @@ interface DocumentRowProps {
   action?: ReactNode;
 }
 
-export function DocumentRow({ document, shelfHref, isRoomy, action }: DocumentRowProps): ReactNode {
+export const DocumentRow = memo(function DocumentRow({
+  document,
+  shelfHref,
+  isRoomy,
+  action,
+}: DocumentRowProps): ReactNode {
   const isMine = useIdentity().userId === document.ownerId;
-  const pathname = usePathname();
   const href = `${shelfHref}/${document.id}`;
   const particulars = (
     <>
@@ -49,11 +52,10 @@ export function DocumentRow({ document, shelfHref, isRoomy, action }: DocumentRo
     </>
   );
   return (
-    <ListRow
+    <DetailRow
       href={href}
       // Stacked up beside the list, each document would keep its file in memory.
-      replace={pathname.startsWith(`${shelfHref}/`)}
-      isCurrent={pathname === href}
+      listHref={shelfHref}
       title={document.title}
       subtitle={filedAs(document)}
       leading={<Thumbnail document={document} />}
@@ -65,6 +67,6 @@ export function DocumentRow({ document, shelfHref, isRoomy, action }: DocumentRo
           {particulars}
         </Row>
       )}
-    </ListRow>
+    </DetailRow>
   );
-}
+});

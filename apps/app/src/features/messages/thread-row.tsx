@@ -1,6 +1,6 @@
 import type { Thread } from '@portal/contract';
 import { briefMoment, londonDate } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector, useIdentity } from '@/state/store';
 import { Avatar } from '@/ui/avatar';
@@ -19,7 +19,12 @@ interface ThreadRowProps {
   replace?: boolean;
 }
 
-export function ThreadRow({ thread, namesEntity, isCurrent, replace }: ThreadRowProps): ReactNode {
+export const ThreadRow = memo(function ThreadRow({
+  thread,
+  namesEntity,
+  isCurrent,
+  replace,
+}: ThreadRowProps): ReactNode {
   const { userId, role } = useIdentity();
   const { id, subject, last, unreadCount } = thread;
   const isWaiting = useAppSelector(({ outbox }) => outbox.entries.some(({ recordId }) => recordId === id));
@@ -64,7 +69,7 @@ export function ThreadRow({ thread, namesEntity, isCurrent, replace }: ThreadRow
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },

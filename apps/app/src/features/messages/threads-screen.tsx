@@ -1,6 +1,6 @@
 import { isStaff } from '@portal/domain';
 import { usePathname } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useIdentity } from '@/state/store';
 import { Button } from '@/ui/button';
 import { LongList } from '@/ui/long-list';
@@ -103,6 +103,6 @@ function StaffThreads(): ReactNode {
   );
 }
 
-export function ThreadsScreen(): ReactNode {
+export const ThreadsScreen = memo(function ThreadsScreen(): ReactNode {
   return isStaff(useIdentity().role) ? <StaffThreads /> : <ClientThreads />;
-}
+});

@@ -1,13 +1,14 @@
 import type { Obligation } from '@portal/contract';
 import { type CalendarDate, taskName, taskSentence } from '@portal/domain';
-import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/ui/button';
 import { Divided, Divider, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { DetailRow } from '@/ui/list-row';
 import { Section, SectionNote } from '@/ui/section';
+import { useFirstThenAll } from '@/ui/use-first-then-all';
 import { DueLeaf, StandingBadge } from './standing';
 
+const OPEN_IN_VIEW = 8;
 const DONE_SHOWN_AT_FIRST = 3;
 
 /** A line may break before the closing date, but not inside it. */
@@ -27,9 +28,11 @@ interface TaskListsProps {
 
 /** What is open, soonest first, and then what was done, latest first. */
 export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }: TaskListsProps): ReactNode {
-  const pathname = usePathname();
   const [isAllShown, setIsAllShown] = useState(false);
-  const open = obligations.filter(({ status }) => status !== 'done');
+  const open = useFirstThenAll(
+    obligations.filter(({ status }) => status !== 'done'),
+    OPEN_IN_VIEW,
+  );
   const done = obligations
     .filter(({ status }) => status === 'done')
     .reverse()
@@ -40,9 +43,8 @@ export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }
     const isOpen = obligation.status !== 'done';
     const badge = <StandingBadge obligation={obligation} today={today} />;
     return (
-      <ListRow
+      <DetailRow
         href={href}
-        isCurrent={pathname === href}
         title={isOpen ? keepDateTogether(taskSentence(obligation, today)) : taskName(obligation)}
         subtitle={obligation.type === 'other' ? undefined : obligation.periodLabel}
         leading={<DueLeaf obligation={obligation} today={today} />}
@@ -50,7 +52,7 @@ export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }
         action={isOpen && actionFor?.(obligation)}
       >
         {!isRoomy && <Row style={{ marginTop: 4 }}>{badge}</Row>}
-      </ListRow>
+      </DetailRow>
     );
   }
 

@@ -1,14 +1,13 @@
 import type { Person } from '@portal/contract';
 import { isStaff, ROLE_NAMES } from '@portal/domain';
-import { usePathname } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useList } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
-import { ListRow } from '@/ui/list-row';
+import { DetailRow } from '@/ui/list-row';
 import { LongList } from '@/ui/long-list';
 import { Screen } from '@/ui/screen';
 import { SearchBar } from '@/ui/search-bar';
@@ -32,21 +31,20 @@ function PersonBadge({ person }: { person: Person }): ReactNode {
   return isStaff(person.role) && <Badge tone="muted" label={ROLE_NAMES[person.role]} />;
 }
 
-function PersonRow({ person }: { person: Person }): ReactNode {
+const PersonRow = memo(function PersonRow({ person }: { person: Person }): ReactNode {
   const href = `/staff/people/${person.id}`;
   return (
-    <ListRow
+    <DetailRow
       href={href}
-      isCurrent={usePathname() === href}
       title={person.name}
       subtitle={person.email}
       leading={<Avatar name={person.name} isPerson />}
       trailing={<PersonBadge person={person} />}
     />
   );
-}
+});
 
-export function PeopleScreen(): ReactNode {
+export const PeopleScreen = memo(function PeopleScreen(): ReactNode {
   const isAdmin = useIsAdmin();
   const [search, setSearch] = useState('');
   const [group, setGroup] = useState<(typeof GROUPS)[number]['value']>('all');
@@ -87,4 +85,4 @@ export function PeopleScreen(): ReactNode {
       )}
     </Screen>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { InputOf, RecordsRequest, RequestAnswer, RequestItem } from '@portal/contract';
 import { isItemMissing } from '@portal/domain';
+import { useMemo } from 'react';
 import { type Entry, isUpload } from '@/state/outbox/entry';
 import { useAppSelector } from '@/state/store';
 
@@ -43,9 +44,13 @@ export function withUnsentWork(item: RequestItem, entries: readonly Entry[]): Sh
   };
 }
 
+/** An item with nothing on its way stays the same object, so that answering one draws only that one again. */
 export function useShownItems({ items }: RecordsRequest): ShownItem[] {
   const entries = useAppSelector((state) => state.outbox.entries);
-  return items.map((item) => withUnsentWork(item, entries));
+  const atRest = useMemo(() => items.map((item) => ({ item, shown: withUnsentWork(item, []) })), [items]);
+  return atRest.map(({ item, shown }) =>
+    entries.some((entry) => isFor(entry, item.id)) ? withUnsentWork(item, entries) : shown,
+  );
 }
 
 export function countMissing(items: readonly ShownItem[]): number {

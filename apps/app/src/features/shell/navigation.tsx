@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRead } from '@/state/requests';
@@ -18,6 +18,38 @@ interface NavigationProps {
   currentRoute: string | undefined;
 }
 
+interface SidebarLinkProps {
+  destination: Destination;
+  isCurrent: boolean;
+  waitingAt: ReturnType<typeof useWaiting>;
+}
+
+const SidebarLink = memo(function SidebarLink({
+  destination,
+  isCurrent,
+  waitingAt,
+}: SidebarLinkProps): ReactNode {
+  const { href, label, icon } = destination;
+  const { link, count } = waitingAt(destination);
+  const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
+  return (
+    <Touchable
+      {...link}
+      href={href}
+      aria-current={isCurrent ? 'page' : undefined}
+      ground={isCurrent ? 'brandRaised' : undefined}
+      hoverGround="brandRaised"
+      box={styles.sidebarLink}
+    >
+      <Icon name={icon} colour={colour} />
+      <Text size="small" strong colour={colour}>
+        {label}
+      </Text>
+      <Count {...count} isOnBrand style={styles.sidebarCount} />
+    </Touchable>
+  );
+});
+
 export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactNode {
   const firmName = useRead('getPortal', {}).data?.firmName;
   const me = useRead('getMe', {}).data;
@@ -33,29 +65,14 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
         </Text>
       </Row>
       <ScrollView>
-        {links.map((destination) => {
-          const { route, href, label, icon } = destination;
-          const { link, count } = waitingAt(destination);
-          const isCurrent = route === currentRoute;
-          const colour = isCurrent ? 'onBrand' : 'onBrandMuted';
-          return (
-            <Touchable
-              key={route}
-              {...link}
-              href={href}
-              aria-current={isCurrent ? 'page' : undefined}
-              ground={isCurrent ? 'brandRaised' : undefined}
-              hoverGround="brandRaised"
-              box={styles.sidebarLink}
-            >
-              <Icon name={icon} colour={colour} />
-              <Text size="small" strong colour={colour}>
-                {label}
-              </Text>
-              <Count {...count} isOnBrand style={styles.sidebarCount} />
-            </Touchable>
-          );
-        })}
+        {links.map((destination) => (
+          <SidebarLink
+            key={destination.route}
+            destination={destination}
+            isCurrent={destination.route === currentRoute}
+            waitingAt={waitingAt}
+          />
+        ))}
       </ScrollView>
       <Column padding={12} style={{ flexShrink: 0 }}>
         <Text size="small" strong colour="onBrand" numberOfLines={1}>

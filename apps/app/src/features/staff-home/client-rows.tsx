@@ -7,7 +7,7 @@ import {
   taskName,
   taskSentence,
 } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
@@ -92,7 +92,7 @@ export function TableHeader(): ReactNode {
   );
 }
 
-export function TableRow({ entity, today }: RowProps): ReactNode {
+export const TableRow = memo(function TableRow({ entity, today }: RowProps): ReactNode {
   const { nextTask, clients, accountant } = entity;
   const { isVeryWide } = useWidth();
   return (
@@ -116,9 +116,9 @@ export function TableRow({ entity, today }: RowProps): ReactNode {
       </Column>
     </Touchable>
   );
-}
+});
 
-export function PhoneRow({ entity, today }: RowProps): ReactNode {
+export const PhoneRow = memo(function PhoneRow({ entity, today }: RowProps): ReactNode {
   const { nextTask } = entity;
   return (
     <ListRow
@@ -132,7 +132,7 @@ export function PhoneRow({ entity, today }: RowProps): ReactNode {
       </Column>
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 16, paddingVertical: 8 },

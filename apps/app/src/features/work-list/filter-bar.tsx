@@ -1,6 +1,6 @@
 import type { WorkFilters } from '@portal/contract';
 import { type CalendarDate, OBLIGATION_TYPES, OBLIGATION_WORDING } from '@portal/domain';
-import { type ReactNode, useCallback } from 'react';
+import { memo, type ReactNode, useCallback } from 'react';
 import { Row } from '@/ui/layout';
 import { SearchBar } from '@/ui/search-bar';
 import { Select } from '@/ui/select';
@@ -32,7 +32,7 @@ interface FilterBarProps {
   onChange: ChangeFilters;
 }
 
-export function FilterBar({ filters, today, onChange }: FilterBarProps): ReactNode {
+export const FilterBar = memo(function FilterBar({ filters, today, onChange }: FilterBarProps): ReactNode {
   const accountants = [...ACCOUNTANTS, ...useStaffOptions()];
   if (!accountants.some(({ value }) => value === filters.accountant)) {
     accountants.push({ value: filters.accountant, label: 'One accountant' });
@@ -72,4 +72,4 @@ export function FilterBar({ filters, today, onChange }: FilterBarProps): ReactNo
       </Row>
     </SearchBar>
   );
-}
+});

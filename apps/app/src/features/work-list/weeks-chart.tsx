@@ -1,6 +1,6 @@
 import type { WorkFilters, WorkSummary } from '@portal/contract';
 import { addDays, counted, formatDate, OPEN_STAGES, WORK_STAGE_NAMES } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -52,7 +52,11 @@ interface WeeksChartProps {
 }
 
 /** Open work by the week it is due, in the colours of its stages. A bar narrows the list to its week. */
-export function WeeksChart({ summary, filters, onChange }: WeeksChartProps): ReactNode {
+export const WeeksChart = memo(function WeeksChart({
+  summary,
+  filters,
+  onChange,
+}: WeeksChartProps): ReactNode {
   const colours = useColours();
   const { isWide, isVeryWide } = useWidth();
   const bars = barsOf(summary).slice(
@@ -111,7 +115,7 @@ export function WeeksChart({ summary, filters, onChange }: WeeksChartProps): Rea
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,7 +1,7 @@
 import type { WorkFilters, WorkSummary } from '@portal/contract';
 import { londonDate } from '@portal/domain';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useList, useRead } from '@/state/requests';
 import { Button } from '@/ui/button';
@@ -38,6 +38,8 @@ export function WorkList({ title, prompts }: { title: string; prompts: ReactNode
   const summary = useSummary(filters);
   const rows = work.data ?? [];
   const selection = useSelection(rows, filters);
+  const latestSelection = useRef(selection);
+  latestSelection.current = selection;
   const today = summary?.today ?? londonDate(new Date());
   // The search box keeps its own text, so it starts afresh when the search is cleared from outside.
   const [freshStarts, setFreshStarts] = useState(0);
@@ -105,14 +107,22 @@ export function WorkList({ title, prompts }: { title: string; prompts: ReactNode
         data={rows}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
-          <WorkRow item={item} index={index} today={today} selection={selection} />
+          <WorkRow
+            item={item}
+            index={index}
+            today={today}
+            isChosen={selection.chosen.has(item.id)}
+            selection={latestSelection}
+          />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
           <Loaded from={work}>{() => <NoWork filters={filters} onClear={() => showOnly({})} />}</Loaded>
         }
-        initialNumToRender={14}
-        windowSize={5}
+        initialNumToRender={10}
+        maxToRenderPerBatch={5}
+        updateCellsBatchingPeriod={16}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={isWide ? 'none' : 'on-drag'}
         onEndReached={isFocused ? work.loadMore : undefined}

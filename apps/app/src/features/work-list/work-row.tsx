@@ -9,7 +9,7 @@ import {
   timeLeft,
   workStageName,
 } from '@portal/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { rowKeyProps } from '@/platform/row-keys';
 import { Badge } from '@/ui/badge';
@@ -141,21 +141,28 @@ function PhoneCells({ item, today }: CellsProps): ReactNode {
   );
 }
 
-export function WorkRow({
+interface WorkRowProps extends CellsProps {
+  index: number;
+  isChosen: boolean;
+  /** In a ref, so that ticking one row does not draw the others again. */
+  selection: RefObject<Selection>;
+}
+
+export const WorkRow = memo(function WorkRow({
   item,
   today,
   index,
+  isChosen,
   selection,
-}: CellsProps & { index: number; selection: Selection }): ReactNode {
+}: WorkRowProps): ReactNode {
   const colours = useColours();
   const { isWide } = useWidth();
   const Cells = isWide ? TableCells : PhoneCells;
-  const isChosen = selection.chosen.has(item.id);
   const keys = rowKeyProps(index, {
     idAt,
-    onToggle: () => selection.toggle(index),
-    onExtend: (toIndex) => selection.add([index, toIndex]),
-    onEscape: () => selection.keepOnly([]),
+    onToggle: () => selection.current.toggle(index),
+    onExtend: (toIndex) => selection.current.add([index, toIndex]),
+    onEscape: () => selection.current.keepOnly([]),
   });
   const ground = {
     backgroundColor: isChosen ? colours.accentWash : colours.surface,
@@ -166,14 +173,14 @@ export function WorkRow({
       <TickBox
         label={`Select ${item.entityName}: ${taskName(item)}, ${item.periodLabel}`}
         state={isChosen}
-        onPress={(isRange) => selection.toggle(index, isRange)}
+        onPress={(isRange) => selection.current.toggle(index, isRange)}
       />
       <Touchable id={idAt(index)} href={`/staff/work/${item.id}`} box={[styles.cells, { flex: 1 }]}>
         <Cells item={item} today={today} />
       </Touchable>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1 },

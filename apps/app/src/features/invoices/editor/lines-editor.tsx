@@ -9,10 +9,12 @@ import { Column, Row } from '@/ui/layout';
 import { Confirm } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useWidth } from '@/ui/theme';
+import { useFirstThenAll } from '@/ui/use-first-then-all';
 import { type LineEvents, LineHeadings, type LinePart, LineRow, type WithLines } from './line-row';
 import { blankLine, isBlank } from './typed-lines';
 
 export const EDITOR_WIDTH = 920;
+const LINES_IN_VIEW = 12;
 
 interface LinesEditorProps<Values extends FieldValues> {
   /** A form whose `lines` are `typedLines`. */
@@ -28,6 +30,7 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
   const { hasVat, autoFocus = false, onDone } = props;
   const form = props.form as unknown as Form<WithLines>;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
+  const drawn = useFirstThenAll(fields, LINES_IN_VIEW);
   const [doomed, setDoomed] = useState<number>();
   const { isWide } = useWidth();
   const isFull = fields.length >= MAX_INVOICE_LINES;
@@ -67,7 +70,7 @@ export function LinesEditor<Values extends FieldValues>(props: LinesEditorProps<
     <Field error={form.formState.errors.lines?.message}>
       <Column gap={8}>
         {isWide && <LineHeadings hasVat={hasVat} />}
-        {fields.map(({ id }, index) => (
+        {drawn.map(({ id }, index) => (
           <LineRow
             key={id}
             control={form.control}

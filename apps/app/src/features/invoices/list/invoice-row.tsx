@@ -1,9 +1,8 @@
 import type { Invoice } from '@portal/contract';
 import { type CalendarDate, FIRST_NUMBERS, formatDate, formatPence } from '@portal/domain';
-import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { DetailRow } from '@/ui/list-row';
 import { Money } from '@/ui/money';
 import type { TableColumn } from '@/ui/table';
 import { Text } from '@/ui/text';
@@ -35,15 +34,12 @@ interface InvoiceView {
 
 const NUMBER_CHARACTER_WIDTH = 11;
 
-/** The first column fits the longest number listed, since its last digits are what tell invoices apart. */
-export function invoiceColumns(
-  { today, nameOf }: InvoiceView,
-  listed: readonly Invoice[],
-): TableColumn<Invoice>[] {
-  const characters = listed.reduce(
-    (most, { number }) => Math.max(most, number.length),
-    FIRST_NUMBERS.invoices.length,
-  );
+export function longestNumber(listed: readonly Invoice[]): number {
+  return listed.reduce((most, { number }) => Math.max(most, number.length), FIRST_NUMBERS.invoices.length);
+}
+
+/** The first column fits a number of so many characters, since its last digits are what tell invoices apart. */
+export function invoiceColumns({ today, nameOf }: InvoiceView, characters: number): TableColumn<Invoice>[] {
   return [
     { name: 'Number', width: characters * NUMBER_CHARACTER_WIDTH, cell: ({ number }) => number },
     {
@@ -74,15 +70,15 @@ export function invoiceColumns(
   ];
 }
 
-export function InvoiceRow(props: InvoiceView & { invoice: Invoice; listHref: string }): ReactNode {
+export const InvoiceRow = memo(function InvoiceRow(
+  props: InvoiceView & { invoice: Invoice; listHref: string },
+): ReactNode {
   const { invoice, listHref, today, nameOf } = props;
-  const pathname = usePathname();
   const href = `${listHref}/${invoice.id}`;
   return (
-    <ListRow
+    <DetailRow
       href={href}
-      replace={pathname.startsWith(`${listHref}/`)}
-      isCurrent={pathname.startsWith(href)}
+      listHref={listHref}
       title={invoice.number}
       trailing={
         <Column align="flex-end" gap={4}>
@@ -97,6 +93,6 @@ export function InvoiceRow(props: InvoiceView & { invoice: Invoice; listHref: st
       <Text size="caption" colour="muted">
         {`Issued ${formatDate(invoice.issueDate, today)} · Due ${formatDate(invoice.dueDate, today)}`}
       </Text>
-    </ListRow>
+    </DetailRow>
   );
-}
+});

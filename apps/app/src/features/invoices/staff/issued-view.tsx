@@ -1,4 +1,4 @@
-import type { InvoiceTab } from '@portal/contract';
+import type { Invoice, InvoiceTab } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { Chips } from '@/ui/chips';
 import { SearchBar } from '@/ui/search-bar';
@@ -35,6 +35,8 @@ const FILTERS: Record<Filter, { label: string; title: string; message: string }>
 
 const OPTIONS = Object.entries(FILTERS).map(([value, { label }]) => ({ value: value as Filter, label }));
 
+const entityNameOf = ({ entityName }: Invoice): string => entityName;
+
 export function IssuedView({ entityId }: { entityId: string | undefined }): ReactNode {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
@@ -62,7 +64,7 @@ export function IssuedView({ entityId }: { entityId: string | undefined }): Reac
         invoices={invoices}
         today={today}
         listHref={staffInvoicesPath(entityId)}
-        nameOf={entityId ? undefined : ({ entityName }) => entityName}
+        nameOf={entityId ? undefined : entityNameOf}
         searchKey={`${filter} ${search}`}
         empty={empty}
       />

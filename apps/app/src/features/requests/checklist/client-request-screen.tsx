@@ -1,13 +1,14 @@
 import type { RecordsRequest } from '@portal/contract';
 import { isItemMissing } from '@portal/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useRead } from '@/state/requests';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useFirstThenAll } from '@/ui/use-first-then-all';
 import { ownName } from '../../switcher/current-entity';
 import { useFollowEntity } from '../../switcher/follow-entity';
 import { countMissing, type ShownItem, useShownItems } from '../unsent-work';
@@ -20,8 +21,13 @@ import { useClientActions } from './use-client-actions';
 import { useSteadyOrder } from './use-steady-order';
 
 const WHAT_IS_LEFT_FIRST = ['returned', 'missing', 'sent', 'accepted'] as const;
+const ITEMS_IN_VIEW = 6;
 
-function Item(props: { request: RecordsRequest; item: ShownItem; isNext: boolean }): ReactNode {
+const Item = memo(function Item(props: {
+  request: RecordsRequest;
+  item: ShownItem;
+  isNext: boolean;
+}): ReactNode {
   const { request, item } = props;
   const [file, setFile] = useState<ItemFile>();
   // The sheets outlive the buttons, so that a scan under way survives a change made elsewhere.
@@ -35,7 +41,7 @@ function Item(props: { request: RecordsRequest; item: ShownItem; isNext: boolean
       {file && <FileSheet file={file} onClose={() => setFile(undefined)} />}
     </>
   );
-}
+});
 
 function NothingLeft({ items }: { items: ShownItem[] }): ReactNode {
   return items.some(({ isQueued }) => isQueued) ? (
@@ -51,6 +57,7 @@ function NothingLeft({ items }: { items: ShownItem[] }): ReactNode {
 
 function Checklist({ request }: { request: RecordsRequest }): ReactNode {
   const items = useSteadyOrder(useShownItems(request), WHAT_IS_LEFT_FIRST);
+  const drawn = useFirstThenAll(items, ITEMS_IN_VIEW);
   const next = items.find(({ state }) => isItemMissing(state));
   const isUnderWay = request.status === 'open' || request.status === 'in_review';
   return (
@@ -62,7 +69,7 @@ function Checklist({ request }: { request: RecordsRequest }): ReactNode {
         </Text>
       )}
       <Column gap={12}>
-        {items.map((item) => (
+        {drawn.map((item) => (
           <Item key={item.id} request={request} item={item} isNext={item === next} />
         ))}
       </Column>
