@@ -1,9 +1,9 @@
 import { formatPence, type Pence } from '@portal/domain';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { Text } from './text';
 
 /** An amount in pounds. It never gives way to the words beside it. */
-export function Money({
+export const Money = memo(function Money({
   amount,
   ...look
 }: { amount: Pence } & Pick<ComponentProps<typeof Text>, 'size' | 'colour' | 'strong'>): ReactNode {
@@ -12,4 +12,4 @@ export function Money({
       {formatPence(amount)}
     </Text>
   );
-}
+});

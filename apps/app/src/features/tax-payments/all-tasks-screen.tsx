@@ -9,10 +9,13 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
+import { useFirstThenAll } from '@/ui/use-first-then-all';
 import { DoNow } from '../dashboard/do-now';
 import { DueLeaf, StandingBadge } from '../obligations/standing';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useMyTasks } from './use-tax-payment';
+
+const OTHERS_IN_VIEW = 6;
 
 function Standing({ task, today }: { task: ClientTask; today: CalendarDate }): ReactNode {
   const { payment } = task;
@@ -33,7 +36,10 @@ function Tasks({ tasks, today }: OutputOf<'listMyTasks'>): ReactNode {
   const leftOf = ({ payment }: ClientTask): ReturnType<typeof leftToPayPence> =>
     payment && leftToPayPence(payment);
   const toPay = tasks.filter(leftOf);
-  const others = tasks.filter((task) => !leftOf(task));
+  const others = useFirstThenAll(
+    tasks.filter((task) => !leftOf(task)),
+    OTHERS_IN_VIEW,
+  );
 
   function row(task: ClientTask): ReactNode {
     const entity = entities.find(({ id }) => id === task.entityId);

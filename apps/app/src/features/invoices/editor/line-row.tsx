@@ -1,6 +1,6 @@
 import { priceLines, VAT_RATE_LABELS, VAT_RATES } from '@portal/domain';
 import { memo, type ReactNode, type RefObject, useId } from 'react';
-import { type Control, useController, useWatch } from 'react-hook-form';
+import { type Control, type ControllerRenderProps, useController, useWatch } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Field, useInputStyle } from '@/ui/form/field';
@@ -46,21 +46,32 @@ interface InputProps extends LineProps {
   events: RefObject<LineEvents>;
 }
 
-function LineInput(props: InputProps & { part: LinePart; autoFocus?: boolean }): ReactNode {
-  const { control, index, part, events } = props;
-  const { field, fieldState } = useController({ control, name: `lines.${index}.${part}` });
+interface PartProps extends InputProps {
+  part: LinePart;
+  autoFocus?: boolean;
+}
+
+type InputState = Pick<ControllerRenderProps, 'onChange' | 'onBlur'> & {
+  value: string | undefined;
+  error: string | undefined;
+  inputRef: ControllerRenderProps['ref'];
+};
+
+const Input = memo(function Input(props: Omit<PartProps, 'control'> & InputState): ReactNode {
+  const { index, part, events, value, error } = props;
+  const isInvalid = error !== undefined;
   const { label, input } = PARTS[part];
   const noteId = useId();
   return (
-    <Field label={useWidth().isWide ? undefined : label} error={fieldState.error?.message} noteId={noteId}>
+    <Field label={useWidth().isWide ? undefined : label} error={error} noteId={noteId}>
       <TextInput
         {...input}
         ref={(node) => {
-          field.ref(node);
+          props.inputRef(node);
           events.current.onInput(index, part, node);
         }}
         aria-label={`${label}, line ${index + 1}`}
-        aria-invalid={fieldState.invalid}
+        aria-invalid={isInvalid}
         aria-describedby={noteId}
         placeholderTextColor={useColours().muted}
         autoComplete="off"
@@ -69,14 +80,23 @@ function LineInput(props: InputProps & { part: LinePart; autoFocus?: boolean }):
         enterKeyHint="next"
         // react-native-web does not know `submitBehavior`.
         blurOnSubmit={false}
-        value={field.value}
-        onChangeText={field.onChange}
+        value={value}
+        onChangeText={props.onChange}
         // Passing through an empty field is not a mistake yet.
-        onBlur={() => field.value && field.onBlur()}
+        onBlur={() => value && props.onBlur()}
         onSubmitEditing={() => events.current.onEnter(index, part)}
-        style={[useInputStyle(fieldState.invalid), part !== 'desc' && styles.figure]}
+        style={[useInputStyle(isInvalid), part !== 'desc' && styles.figure]}
       />
     </Field>
+  );
+});
+
+/** The form wakes every field when a line is added or removed. Only those that have changed are drawn again. */
+function LineInput({ control, ...place }: PartProps): ReactNode {
+  const { field, fieldState } = useController({ control, name: `lines.${place.index}.${place.part}` });
+  const { value, onChange, onBlur, ref } = field;
+  return (
+    <Input {...place} {...{ value, onChange, onBlur }} inputRef={ref} error={fieldState.error?.message} />
   );
 }
 
