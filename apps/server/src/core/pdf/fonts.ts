@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { create, type Font } from 'fontkit';
+import { create, type Font, type GlyphRun } from 'fontkit';
+import { LRUCache } from 'lru-cache';
 
 export type Weight = 'regular' | 'strong';
 
@@ -22,11 +23,28 @@ const FILES: Record<Weight, readonly [string, ...string[]]> = {
   ],
 };
 
+const WORDS_REMEMBERED = 2000;
+
 const opened = new Map<string, Font>();
+
+/** Shaping words is half the work of an invoice, and pdfkit remembers them for only one document. */
+function rememberingWords(font: Font): Font {
+  const layout = font.layout.bind(font);
+  const runs = new LRUCache<string, GlyphRun>({ max: WORDS_REMEMBERED, memoMethod: (word) => layout(word) });
+  const remembered = (word: string): GlyphRun => {
+    const run = runs.memo(word);
+    // pdfkit scales the positions in place.
+    return Object.create(run, { positions: { value: run.positions.map((position) => ({ ...position })) } });
+  };
+  font.layout = (word: string, ...options: unknown[]) =>
+    options.some(Boolean) ? Reflect.apply(layout, font, [word, ...options]) : remembered(word);
+  return font;
+}
 
 function open(file: string): Font {
   const font =
-    opened.get(file) ?? (create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font);
+    opened.get(file) ??
+    rememberingWords(create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font);
   opened.set(file, font);
   return font;
 }

@@ -29,6 +29,11 @@ test('right-to-left words stand in reading order beside Latin ones', () => {
   expect(runs).toEqual(['By ', 'علي', ' ', 'محمد', ' today']);
 });
 
+test('a word is as wide in each new document as it was in the first', () => {
+  const [first, ...later] = [1, 2, 3].map(() => widthOfLine(blank(), 'Waverley', {}));
+  expect(later).toEqual([first, first]);
+});
+
 test('wrapping keeps every character, inside the width', () => {
   const pdf = blank();
   const text = `Short words then ${'x'.repeat(90)}\n${'王明'.repeat(30)}`;
