@@ -6,6 +6,8 @@ import type { Keys } from './keys';
 
 export type Bytes = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 
+const SMALL_FILE_BYTES = 256 * 1024;
+
 export interface FilePlace {
   storageKey: string;
   /** The file opens only for the same id. */
@@ -55,16 +57,23 @@ export class Files {
   }
 
   /**
-   * Reads the file twice. Checking it first makes damage an error before any reply has begun, and keeps
+   * Reads a large file twice. Checking it first makes damage an error before any reply has begun, and keeps
    * malformed frames from the cipher library, which can throw on them where nothing can catch it.
    */
   async open({ storageKey, recordId }: FilePlace, checksum: string | null): Promise<Readable> {
     const hash = createHash('sha256');
-    for await (const chunk of this.storage.read(storageKey)) hash.update(chunk);
+    const chunks: Uint8Array[] = [];
+    let sizeBytes = 0;
+    for await (const chunk of this.storage.read(storageKey)) {
+      hash.update(chunk);
+      sizeBytes += chunk.length;
+      if (sizeBytes <= SMALL_FILE_BYTES) chunks.push(chunk);
+    }
     if (hash.digest('hex') !== checksum) {
       throw new Error(`The stored file ${storageKey} is damaged. Restore it from a backup.`);
     }
-    return through(this.storage.read(storageKey), (await this.#loadCipher()).decrypt(recordId));
+    const sealed = sizeBytes <= SMALL_FILE_BYTES ? chunks : this.storage.read(storageKey);
+    return through(sealed, (await this.#loadCipher()).decrypt(recordId));
   }
 
   #loadCipher(): Promise<FileCipher> {

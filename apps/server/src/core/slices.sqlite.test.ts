@@ -25,7 +25,7 @@ async function batchesOf(items, costMs, most) {
 describe('long work', () => {
   it('takes more at a time while items are quick and fewer once they are slow, and sees each once', async () => {
     const items = numbers(1400);
-    const batches = await batchesOf(items, (item) => (item < 1000 ? 0.2 : 4));
+    const batches = await batchesOf(items, (item) => (item < 1000 ? 0.15 : 4));
     const sizes = batches.map((batch) => batch.length);
 
     expect(batches.flat()).toEqual(items);

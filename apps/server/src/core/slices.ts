@@ -4,7 +4,7 @@ import { setTimeout as pause } from 'node:timers/promises';
  * SQLite runs on the event loop, so every request waits while long work runs. It therefore runs in slices of
  * about this long. Much shorter, and committing would take more of the time than the work.
  */
-const SLICE_MS = 20;
+const SLICE_MS = 15;
 /** Sizes are powers of two, so that few different statements are prepared. */
 const LEAST_BATCH = 8;
 const MOST_BATCH = 1024;

@@ -4,15 +4,33 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import { syncFolder } from '../core/durable-files';
 import { ABANDONED_AFTER_MS, MissingFileError, type Storage, type StoredFile } from './storage';
 
 const BUFFER_BYTES = 256 * 1024;
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
+const SYNC_EVERY_BYTES = 2 * 1024 * 1024;
+const oneSyncAtATime = pLimit(1);
+
+/**
+ * A large file is synced as it grows, one file at a time. Many synced whole and together would take every one of
+ * Node's threads and fill the disk's queue, and a transaction that waits for either holds up every request.
+ */
 async function writeSynced(path: string, bytes: AsyncIterable<Uint8Array>): Promise<void> {
   const handle = await open(path, 'wx', 0o600);
-  await pipeline(bytes, handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES }));
+  async function* paced(): AsyncIterable<Uint8Array> {
+    let unsyncedBytes = 0;
+    for await (const chunk of bytes) {
+      yield chunk;
+      unsyncedBytes += chunk.length;
+      if (unsyncedBytes < SYNC_EVERY_BYTES) continue;
+      await oneSyncAtATime(() => handle.datasync());
+      unsyncedBytes = 0;
+    }
+  }
+  await pipeline(paced(), handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES }));
 }
 
 function isMissing(error: unknown): boolean {
