@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { RegisterProblem } from '@portal/contract';
 import { HOUR_MS, MINUTE_MS, timestampAfter, todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
+import { giveWay } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import type { CompanyRegister, RegisterAnswer } from '../../ports/company-register';
@@ -111,6 +112,7 @@ export class DailyCheck {
       const answer = await this.register(apiKey, company.companyNumber);
       if (answer.problem && answer.problem !== 'down') return answer.problem;
       await transact(this.deps, null, (tx) => recordAnswer(tx, company, answer));
+      await giveWay();
       failures = answer.problem ? failures + 1 : 0;
       if (failures === FAILURES_IN_AN_OUTAGE) break;
     }
