@@ -30,7 +30,7 @@ test('right-to-left words stand in reading order beside Latin ones', () => {
 });
 
 test('a word is as wide in each new document as it was in the first', () => {
-  const [first, ...later] = [1, 2, 3].map(() => widthOfLine(blank(), 'Waverley', {}));
+  const [first, ...later] = [1, 2, 3].map(() => widthOfLine(blank(), '서울', {}));
   expect(later).toEqual([first, first]);
 });
 
