@@ -19,7 +19,7 @@ module.exports = {
       'domain-is-pure',
       'The domain imports no other workspace, no React and nothing of Node.',
       { path: '^packages/domain/', pathNot: TESTS },
-      { pathNot: '^packages/domain/|node_modules/temporal-polyfill/' },
+      { pathNot: '^packages/domain/' },
     ),
     forbid(
       'contract-is-data',

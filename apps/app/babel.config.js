@@ -1,1 +1,6 @@
-module.exports = { presets: ['babel-preset-expo'] };
+const { splitImports } = require('./bundler/packages-by-name');
+
+module.exports = (api) => {
+  const isWebRelease = api.caller((caller) => caller?.platform === 'web' && !caller.isDev);
+  return { presets: ['babel-preset-expo'], plugins: isWebRelease ? [splitImports] : [] };
+};

@@ -1,7 +1,7 @@
 const shared = require('jest-expo/jest-preset');
 
 /** These ship only ES modules to React Native, so Babel has to see them. */
-const ES_MODULES = 'd3-|immer|@reduxjs|react-redux|lucide-react-native|@shopify|temporal-|image-meta|@noble';
+const ES_MODULES = 'd3-|immer|@reduxjs|react-redux|lucide-react-native|@shopify|image-meta|@noble';
 
 function project(platform) {
   const { watchPlugins, ...preset } = { ...shared, ...require(`jest-expo/${platform}/jest-preset`) };

@@ -40,20 +40,33 @@ async function addServiceWorker(folder) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }
 
-async function bundle() {
-  const app = join(ROOT, 'apps/app');
-  // Expo writes only inside the app's folder. The old build keeps serving until the new one is whole.
-  const draft = join(app, 'dist', `web-${process.pid}`);
-  await step('Building the web app', [...tool('expo'), 'export', '-p', 'web', '--output-dir', draft], {
+/**
+ * @param {string} title
+ * @param {string} app The folder of an Expo app.
+ * @param {string} output A folder inside it, since Expo writes nowhere else.
+ */
+export function exportForWeb(title, app, output) {
+  return step(title, [...tool('expo'), 'export', '-p', 'web', '--output-dir', output], {
     cwd: app,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   });
+}
 
+/** @param {string} folder */
+export async function compressAll(folder) {
+  const files = (await readdir(folder, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
+  await Promise.all(files.map((file) => compressBeside(join(folder, file))));
+}
+
+async function bundle() {
+  const app = join(ROOT, 'apps/app');
+  // The old build keeps serving until the new one is whole.
+  const draft = join(app, 'dist', `web-${process.pid}`);
+  await exportForWeb('Building the web app', app, draft);
   await addServiceWorker(draft);
 
   announce('Compressing the web app…');
-  const files = (await readdir(draft, { recursive: true })).filter((file) => COMPRESSIBLE.test(file));
-  await Promise.all(files.map((file) => compressBeside(join(draft, file))));
+  await compressAll(draft);
 
   await mkdir(join(ROOT, 'dist'), { recursive: true });
   await rm(join(ROOT, 'dist/web'), { recursive: true, force: true });

@@ -32,7 +32,7 @@ export function paragraph(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.`)
+    .max(maxLength, { error: () => `Use ${maxLength.toLocaleString('en-GB')} characters or fewer.` })
     .refine((text) => !/[^\P{Cc}\t\r\n]/u.test(text), 'Remove the hidden control characters.');
 }
 

@@ -21,7 +21,7 @@ import { peopleRoutes } from './people';
 import { portalRoutes } from './portal';
 import { registerRoutes } from './register';
 import { requestRoutes } from './requests';
-import type { RouteInput, RouteOutput } from './route';
+import { factsOf, type RouteFacts, type RouteInput, type RouteOutput } from './route';
 import { signInRoutes } from './sign-in';
 import { taxPaymentRoutes } from './tax-payments';
 import { workListRoutes } from './work-list';
@@ -92,3 +92,7 @@ export type Routes = typeof routes;
 export type RouteName = keyof Routes;
 export type InputOf<Name extends RouteName> = RouteInput<Routes[Name]>;
 export type OutputOf<Name extends RouteName> = RouteOutput<Routes[Name]>;
+
+export const routeFacts = Object.fromEntries(
+  Object.entries(routes).map(([name, route]) => [name, factsOf(route)]),
+) as Record<RouteName, RouteFacts>;

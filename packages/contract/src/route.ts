@@ -46,6 +46,28 @@ export const IDEMPOTENCY_HEADER = 'idempotency-key';
 
 export type Route = ReadRoute | WriteRoute;
 
+/** What it takes to call a route and keep its reply: plain data, without the schemas, which are slow to build. */
+export interface RouteFacts extends Pick<Route, 'method' | 'path' | 'takes' | 'gives'> {
+  isPublic: boolean;
+  hasOutput: boolean;
+  /** Those that a read shows, or a write changes. */
+  topics: readonly Topic[];
+}
+
+export function factsOf(route: Route): RouteFacts {
+  const { method, path, takes, gives, roles, output } = route;
+  const topics = route.method === 'GET' ? route.shows : route.changes;
+  return {
+    method,
+    path,
+    takes,
+    gives,
+    isPublic: roles === 'public',
+    hasOutput: output !== undefined,
+    topics,
+  };
+}
+
 type InputPart = 'params' | 'query' | 'body';
 
 /** What a caller sends. */
@@ -57,7 +79,7 @@ export type ParsedInput<R> = { [Part in InputPart & keyof R]: z.output<R[Part]> 
 export type RouteOutput<R> = R extends { output: infer Schema } ? z.output<Schema> : undefined;
 
 /** The path and query string of one request. */
-export function requestPath(route: Route, input: { params?: object; query?: object }): string {
+export function requestPath(route: Pick<Route, 'path'>, input: { params?: object; query?: object }): string {
   const params: Record<string, unknown> = { ...input.params };
   const path = route.path.replace(/\{(\w+)\}/g, (_, name: string) =>
     encodeURIComponent(String(params[name])),

@@ -1,5 +1,3 @@
-import { Temporal } from 'temporal-polyfill';
-
 /** A day on the calendar as `YYYY-MM-DD`. It has no time or zone, and sorts as text. */
 export type CalendarDate = `${number}-${number}-${number}`;
 
@@ -38,10 +36,7 @@ export function dateParts(date: CalendarDate): DateParts {
   return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
 }
 
-/**
- * A day past the month's end becomes its last day, so 31 February is the end of February. Month 13 is next January.
- * An import works out thousands of deadlines, and Temporal's polyfill takes many times as long over each.
- */
+/** A day past the month's end becomes its last day, so 31 February is the end of February. Month 13 is next January. */
 export function dateFromParts({ year, month, day }: DateParts): CalendarDate {
   const date = new Date(0);
   date.setUTCFullYear(year, month, 0);
@@ -85,6 +80,12 @@ export function londonDate(instant: Date): CalendarDate {
   return wallClock(instant, LONDON).date;
 }
 
+/** At midnight UTC, London's clocks read how far ahead they are, and they do not change in the hour before. */
+function londonMidnightMs(date: CalendarDate): number {
+  const hoursAhead = Number.parseInt(wallClock(new Date(date), LONDON).time, 10);
+  return Date.parse(date) - hoursAhead * 60 * MINUTE_MS;
+}
+
 /** A zone lookup is slow beside the slots that it serves, and a day's answer never changes. */
 const dayBounds = new Map<CalendarDate, { startMs: number; endMs: number }>();
 
@@ -93,9 +94,10 @@ const dayBounds = new Map<CalendarDate, { startMs: number; endMs: number }>();
  * so earlier times count from the day's start and later ones from its end. A skipped time is the change itself.
  */
 export function londonInstant(date: CalendarDate, minute: number): Date {
-  const startOf = (day: CalendarDate): number =>
-    Temporal.PlainDate.from(day).toZonedDateTime(LONDON).epochMilliseconds;
-  const day = dayBounds.get(date) ?? { startMs: startOf(date), endMs: startOf(addDays(date, 1)) };
+  const day = dayBounds.get(date) ?? {
+    startMs: londonMidnightMs(date),
+    endMs: londonMidnightMs(addDays(date, 1)),
+  };
   dayBounds.set(date, day);
   const fromStartMs = day.startMs + Math.min(minute, 60) * MINUTE_MS;
   const fromEndMs = day.endMs - DAY_MS + minute * MINUTE_MS;

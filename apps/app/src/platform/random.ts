@@ -1,4 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues } from './random-values';
 
 /** 128 random bits as text. */
 export function randomSecret(): string {

@@ -2,9 +2,8 @@ import {
   type InputOf,
   type LiveEvent,
   type Page,
-  type Route,
   type RouteName,
-  routes,
+  routeFacts,
   TOPICS,
   type Topic,
 } from '@portal/contract';
@@ -34,9 +33,9 @@ const baseQuery: BaseQueryFn<Call, unknown, ApiError> = async (call, { extra, di
   const { data, error } = await (extra as Session).call(call.name, call.input as InputOf<RouteName>);
   dispatch(reachabilityChanged(error?.code !== 'unreachable'));
 
-  const route: Route = routes[call.name];
+  const route = routeFacts[call.name];
   const path =
-    route.method === 'GET' && route.output && asker && asker === identity() ? savedPath(call) : null;
+    route.method === 'GET' && route.hasOutput && asker && asker === identity() ? savedPath(call) : null;
   if (path && (!error || isWithdrawn(error))) {
     const entityId = entityIdIn(call.input.params) ?? entityIdIn(data);
     dispatch(replyChanged({ path, reply: error ? null : { entityId, data } }));
@@ -45,14 +44,14 @@ const baseQuery: BaseQueryFn<Call, unknown, ApiError> = async (call, { extra, di
 };
 
 export function tagsShown({ name, input }: Call): Tag[] {
-  const route: Route = routes[name];
+  const route = routeFacts[name];
   const id = entityIdIn(input.params) ?? ANY_ENTITY;
-  return route.method === 'GET' ? route.shows.map((type) => ({ type, id })) : [];
+  return route.method === 'GET' ? route.topics.map((type) => ({ type, id })) : [];
 }
 
 export function tagsChanged(name: RouteName): Tag[] {
-  const route: Route = routes[name];
-  return route.method === 'GET' ? [] : [...route.changes];
+  const route = routeFacts[name];
+  return route.method === 'GET' ? [] : [...route.topics];
 }
 
 export function tagsForEvent({ topic, entityId }: LiveEvent): Tag[] {

@@ -1,4 +1,4 @@
-import { requestPath, routes } from '@portal/contract';
+import { requestPath, routeFacts } from '@portal/contract';
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { identityChanged } from './session-slice';
 import type { Call } from './transport';
@@ -17,7 +17,7 @@ export type SavedReplies = Record<string, SavedReply>;
 /** Where a read's reply is saved. Searches and later pages are not. */
 export function savedPath({ name, input }: Call): string | null {
   const { search, cursor } = { ...input.query } as { search?: string; cursor?: string };
-  return search || cursor ? null : requestPath(routes[name], input);
+  return search || cursor ? null : requestPath(routeFacts[name], input);
 }
 
 function keeping(replies: SavedReplies, isKept: (reply: SavedReply, path: string) => boolean): SavedReplies {

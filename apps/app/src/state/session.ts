@@ -1,5 +1,5 @@
 import type { InputOf, RouteName, SignedIn } from '@portal/contract';
-import { routes } from '@portal/contract';
+import { routeFacts } from '@portal/contract';
 import { deviceName } from '@/platform/device-name';
 import { deviceStorage } from '@/platform/device-storage';
 import { otherTabs } from '@/platform/other-tabs';
@@ -97,7 +97,7 @@ export function createSession(owner: Owner): Session {
 
   return {
     async call(name, input, options) {
-      if (routes[name].roles === 'public') return send(name, input);
+      if (routeFacts[name].isPublic) return send(name, input);
       const caller = owner.current();
       if (!caller) return { error: SIGNED_OUT };
 

@@ -6,11 +6,11 @@ import {
   IDEMPOTENCY_HEADER,
   type InputOf,
   type OutputOf,
-  type Route,
+  type RouteFacts,
   type RouteName,
   type Routes,
   requestPath,
-  routes,
+  routeFacts,
 } from '@portal/contract';
 import { readFileReply } from '@/platform/file-reply';
 import { portalAddress } from '@/platform/portal-address';
@@ -52,12 +52,12 @@ function refusalOfFile(status: number): ApiError {
 
 const TIMEOUT_MS = 20_000;
 
-function readReply(route: Route, status: number, text: string): Result<unknown> {
-  if (status === 204 && !route.output) return { data: undefined };
+function readReply(route: RouteFacts, status: number, text: string): Result<unknown> {
+  if (status === 204 && !route.hasOutput) return { data: undefined };
   const isProxysRefusal = status >= 400 && status < 500 && status !== 408 && !text.startsWith('{');
   if (route.takes && isProxysRefusal) return { error: refusalOfFile(status) };
   const reply = JSON.parse(text);
-  if (status < 300 && route.output) return { data: reply };
+  if (status < 300 && route.hasOutput) return { data: reply };
   const error = errorReply.parse(reply);
   if (error.code === 'update_required') noteOutOfDate();
   // The portal is then as good as away: kept data shows, and the outbox waits.
@@ -66,7 +66,7 @@ function readReply(route: Route, status: number, text: string): Result<unknown> 
 }
 
 async function exchange(
-  route: Route,
+  route: RouteFacts,
   url: string,
   headers: Record<string, string>,
   body: unknown,
@@ -98,7 +98,7 @@ export async function send<Name extends RouteName>(
   options: SendOptions = {},
 ): Promise<Result<Reply<Name>>> {
   const { accessToken, idempotencyKey, upload, address = portalAddress.get() } = options;
-  const route: Route = routes[name];
+  const route = routeFacts[name];
   const url = `${address}${requestPath(route, input)}`;
   const headers = {
     [API_LEVEL_HEADER]: String(API_LEVEL),

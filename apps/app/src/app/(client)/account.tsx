@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/account/settings-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('SettingsScreen');

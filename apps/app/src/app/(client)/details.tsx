@@ -1,1 +1,3 @@
-export { DetailsScreen as default } from '@/features/entities/details-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('DetailsScreen');

@@ -1,1 +1,3 @@
-export { AllTasksScreen as default } from '@/features/tax-payments/all-tasks-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('AllTasksScreen');

@@ -1,1 +1,3 @@
-export { IdCheckScreen as default } from '@/features/id-checks/id-check-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('IdCheckScreen');

@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/features/onboarding/onboarding-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('OnboardingScreen');

@@ -1,1 +1,3 @@
-export { AuditLogScreen as default } from '@/features/audit-log/audit-log-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('AuditLogScreen');

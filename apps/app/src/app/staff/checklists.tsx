@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/features/requests/templates/templates-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('TemplatesScreen');

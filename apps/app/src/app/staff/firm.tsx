@@ -1,1 +1,3 @@
-export { FirmScreen as default } from '@/features/firm/firm-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('FirmScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/inbox/inbox-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('InboxScreen');

@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/features/shell/more-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('MoreScreen');

@@ -1,1 +1,3 @@
-export { SystemScreen as default } from '@/features/system/system-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('SystemScreen');

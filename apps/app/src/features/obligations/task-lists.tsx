@@ -36,7 +36,7 @@ export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }
   const done = obligations
     .filter(({ status }) => status === 'done')
     .reverse()
-    .sort((a, b) => (b.doneOn ?? '').localeCompare(a.doneOn ?? ''));
+    .sort((a, b) => Date.parse(b.doneOn ?? today) - Date.parse(a.doneOn ?? today));
 
   function row(obligation: Obligation): ReactNode {
     const href = `${pathPrefix}${obligation.id}`;

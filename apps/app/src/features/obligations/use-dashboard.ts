@@ -7,8 +7,9 @@ import { useAppSelector } from '@/state/store';
 export function useDashboard(entityId: string | undefined): Read<OutputOf<'getDashboard'>> {
   const read = useRead('getDashboard', entityId ? { params: { entityId } } : null);
   const isReachable = useAppSelector((state) => state.session.isReachable);
+  if (isReachable || !read.data) return read;
   const today = londonDate(new Date());
-  if (isReachable || !read.data || today <= read.data.today) return read;
+  if (today <= read.data.today) return read;
   const obligations = read.data.obligations.map((obligation) => ({
     ...obligation,
     status: statusOn(today, obligation),

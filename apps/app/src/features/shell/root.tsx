@@ -2,15 +2,17 @@ import { DarkTheme, DefaultTheme, type ErrorBoundaryProps, Stack, ThemeProvider 
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
+import { afterPaint } from '@/platform/after-paint';
 import { onNetworkChange } from '@/platform/network';
 import { prepareToStartOffline } from '@/platform/offline-start';
 import { updateApp } from '@/platform/update-app';
 import { useIsOutOfDate } from '@/state/out-of-date';
 import { type AppStore, createStore, useSession } from '@/state/store';
 import { Button } from '@/ui/button';
-import { Column } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
 import { useColours, useIsDark } from '@/ui/theme';
+import { loadScreens } from '../signed-in/load';
+import { WholeScreen } from './whole-screen';
 
 /** Screens draw their own headers. */
 export function PlainStack(): ReactNode {
@@ -23,7 +25,8 @@ function ResumedApp(): ReactNode {
     session.resume();
     return onNetworkChange(session.resume);
   }, [session]);
-  useEffect(prepareToStartOffline, []);
+  // In turn, so that the first screen, the others and the copy kept for offline never compete for the connection.
+  useEffect(() => afterPaint(() => loadScreens().then(prepareToStartOffline)), []);
   if (useIsOutOfDate()) return <OutOfDate />;
   return <Stack screenOptions={{ headerShown: false, animation: 'none' }} />;
 }
@@ -34,6 +37,7 @@ let storeAwaitingMount: AppStore | undefined;
 export function Root(): ReactNode {
   const [store] = useState(() => {
     storeAwaitingMount ??= createStore();
+    if (storeAwaitingMount.getState().session.identity) loadScreens();
     return storeAwaitingMount;
   });
   useEffect(() => {
@@ -49,14 +53,6 @@ export function Root(): ReactNode {
         <ResumedApp />
       </ThemeProvider>
     </Provider>
-  );
-}
-
-function WholeScreen({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Column role="main" flex={1} justify="center" style={{ backgroundColor: useColours().page }}>
-      {children}
-    </Column>
   );
 }
 

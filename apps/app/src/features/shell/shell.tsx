@@ -1,10 +1,8 @@
-import { isStaff } from '@portal/domain';
-import { Redirect, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { afterPaint } from '@/platform/after-paint';
 import { useLiveUpdates } from '@/state/live';
-import { useAppSelector } from '@/state/store';
 import { Column } from '@/ui/layout';
 import { useColours, useWidth } from '@/ui/theme';
 import { AppLock } from '../account/lock/app-lock';
@@ -15,7 +13,6 @@ import { useFirmAccent } from '../firm/use-firm-accent';
 import { KeepPush } from '../notifications/keep-push';
 import { OfflineBanner } from '../offline/offline-banner';
 import type { Destinations } from './destinations';
-import { GoHome } from './home';
 import { BottomTabs, Sidebar } from './navigation';
 import { Toast } from './toast';
 
@@ -23,7 +20,7 @@ interface ShellProps {
   destinations: Destinations;
   /** Shown above every screen. */
   header?: ReactNode;
-  /** Mounted once, for as long as the person is signed in. */
+  /** Mounted once the first screen is painted, for as long as the person is signed in. */
   children?: ReactNode;
 }
 
@@ -32,6 +29,8 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
   useFirmAccent();
   const { isWide } = useWidth();
   const colours = useColours();
+  const [isPainted, setIsPainted] = useState(false);
+  useEffect(() => afterPaint(() => setIsPainted(true)), []);
   const Navigation = isWide ? Sidebar : BottomTabs;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: colours.page }}>
@@ -55,7 +54,7 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
           <Tabs.Screen key={route} name={route} />
         ))}
       </Tabs>
-      {companion}
+      {isPainted && companion}
       <ScanRecovery />
       <KeepPush />
       <Toast />
@@ -63,20 +62,10 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
   );
 }
 
-/** Sends a person to sign in, and afterwards back to the screen that they had asked for. */
-function SignInFirst(): ReactNode {
-  const [next] = useState(usePathname());
-  const hasChosenToLeave = useAppSelector((state) => state.session.hasChosenToLeave);
-  return <Redirect href={{ pathname: '/sign-in', params: hasChosenToLeave ? {} : { next } }} />;
-}
-
-/** The navigation around one side of the app, for those who belong there. */
-export function Shell({ side, ...props }: ShellProps & { side: 'client' | 'staff' }): ReactNode {
-  const identity = useAppSelector((state) => state.session.identity);
-  if (!identity) return <SignInFirst />;
-  if (isStaff(identity.role) !== (side === 'staff')) return <GoHome />;
+/** The navigation around one side of the app. */
+export function Shell(props: ShellProps): ReactNode {
   return (
-    <AppLock key={identity.userId}>
+    <AppLock>
       <EnrolmentGate>
         <SignedInShell {...props} />
       </EnrolmentGate>

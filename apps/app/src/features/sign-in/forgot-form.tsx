@@ -1,4 +1,4 @@
-import { routes } from '@portal/contract';
+import { signInRoutes } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '@/state/requests';
 import { Button } from '@/ui/button';
@@ -11,7 +11,7 @@ export function ForgotForm({ email, onBack }: { email: string; onBack(): void })
   const requestReset = useWrite('requestPasswordReset');
   const [sentTo, setSentTo] = useState<string>();
   const form = useForm({
-    schema: routes.requestPasswordReset.body,
+    schema: signInRoutes.requestPasswordReset.body,
     defaults: { email },
     onSubmit: (body) => requestReset({ body }).then(() => setSentTo(body.email)),
   });

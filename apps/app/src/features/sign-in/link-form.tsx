@@ -1,4 +1,4 @@
-import { routes } from '@portal/contract';
+import { signInRoutes } from '@portal/contract';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/ui/button';
 import { FormFailure, SubmitButton } from '@/ui/form/submit';
@@ -7,7 +7,7 @@ import { useForm } from '@/ui/form/use-form';
 import { Entrance } from './entrance';
 import { mayHaveCode, useAskForLink } from './use-ask-for-link';
 
-const schema = routes.requestSignInLink.body.pick({ email: true });
+const schema = signInRoutes.requestSignInLink.body.pick({ email: true });
 
 interface LinkFormProps {
   email: string;

@@ -1,4 +1,4 @@
-import { type InputOf, type Route, type RouteName, routes } from '@portal/contract';
+import { type InputOf, type RouteFacts, type RouteName, routeFacts } from '@portal/contract';
 import type { Session } from '../session';
 import type { ApiError, Result } from '../transport';
 import type { Upload } from '../upload-request';
@@ -18,7 +18,7 @@ export function isPassing(error: ApiError): boolean {
 
 export async function deliverChange(session: Session, { name, input, id }: Entry): Promise<Result<unknown>> {
   const result = await session.call(name, input as InputOf<RouteName>, { idempotencyKey: id });
-  const isAlreadyGone = routes[name].method === 'DELETE' && result.error?.code === 'not_found';
+  const isAlreadyGone = routeFacts[name].method === 'DELETE' && result.error?.code === 'not_found';
   return isAlreadyGone ? { data: undefined } : result;
 }
 
@@ -52,8 +52,9 @@ export async function deliverFile(
 
 /** A record is read from the path that its edits go to. A write with no such read is not an edit. */
 export function readBehind({ name }: Entry): RouteName | undefined {
-  const isItsRead = (other: Route): boolean => other.method === 'GET' && other.path === routes[name].path;
-  return Object.entries(routes).find(([, route]) => isItsRead(route))?.[0] as RouteName | undefined;
+  const isItsRead = (other: RouteFacts): boolean =>
+    other.method === 'GET' && other.path === routeFacts[name].path;
+  return Object.entries(routeFacts).find(([, route]) => isItsRead(route))?.[0] as RouteName | undefined;
 }
 
 /** The record that an edit is for, as it now stands. */

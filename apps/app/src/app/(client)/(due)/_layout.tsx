@@ -1,13 +1,3 @@
-import { usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
-import { DashboardScreen } from '@/features/dashboard/dashboard-screen';
-import { ListBesideDetail } from '@/features/shell/list-beside-detail';
+import { signedInRoute } from '@/features/signed-in/route';
 
-export default function DashboardLayout(): ReactNode {
-  return (
-    <ListBesideDetail
-      list={<DashboardScreen />}
-      isDetailOpen={/^\/(obligations|requests)\//.test(usePathname())}
-    />
-  );
-}
+export default signedInRoute('DashboardLayout');

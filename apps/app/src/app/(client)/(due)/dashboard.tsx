@@ -1,11 +1,3 @@
-import type { ReactNode } from 'react';
-import { DashboardScreen } from '@/features/dashboard/dashboard-screen';
-import { UnlessBeside } from '@/features/shell/list-beside-detail';
+import { signedInRoute } from '@/features/signed-in/route';
 
-export default function DashboardRoute(): ReactNode {
-  return (
-    <UnlessBeside>
-      <DashboardScreen />
-    </UnlessBeside>
-  );
-}
+export default signedInRoute('DashboardRoute');

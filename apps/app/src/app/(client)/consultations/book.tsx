@@ -1,1 +1,3 @@
-export { BookScreen as default } from '@/features/bookings/book/book-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('BookScreen');

@@ -1,1 +1,3 @@
-export { ClientLetterScreen as default } from '@/features/letters/letter-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ClientLetterScreen');

@@ -1,1 +1,3 @@
-export { ClientLettersScreen as default } from '@/features/letters/letters-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ClientLettersScreen');

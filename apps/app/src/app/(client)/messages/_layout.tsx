@@ -1,1 +1,3 @@
-export { MessagesLayout as default } from '@/features/messages/routes';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('MessagesLayout');

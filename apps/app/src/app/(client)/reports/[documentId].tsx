@@ -1,1 +1,3 @@
-export { ReportDetail as default } from '@/features/documents/routes';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ReportDetail');

@@ -1,1 +1,3 @@
-export { ClientsScreen as default } from '@/features/staff-home/clients-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ClientsScreen');

@@ -1,1 +1,3 @@
-export { StaffHomeScreen as default } from '@/features/staff-home/staff-home-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffHomeScreen');

@@ -1,1 +1,3 @@
-export { CallRoute as default } from '@/features/calls/call-route';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('CallScreen');

@@ -1,1 +1,3 @@
-export { HoursScreen as default } from '@/features/bookings/hours/hours-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('HoursScreen');

@@ -1,1 +1,3 @@
-export { IdRoundScreen as default } from '@/features/id-checks/id-round-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('IdRoundScreen');

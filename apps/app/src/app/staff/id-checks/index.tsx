@@ -1,1 +1,3 @@
-export { IdQueueScreen as default } from '@/features/id-checks/id-queue-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('IdQueueScreen');

@@ -1,1 +1,3 @@
-export { ImportResultScreen as default } from '@/features/import/result-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ImportResultScreen');

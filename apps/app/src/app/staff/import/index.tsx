@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/import/import-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ImportScreen');

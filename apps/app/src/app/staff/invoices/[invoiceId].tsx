@@ -1,1 +1,3 @@
-export { StaffInvoiceScreen as default } from '@/features/invoices/detail/staff-invoice-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffInvoiceScreen');

@@ -1,1 +1,3 @@
-export { PersonScreen as default } from '@/features/people/person-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('PersonScreen');

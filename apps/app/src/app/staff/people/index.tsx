@@ -1,11 +1,3 @@
-import type { ReactNode } from 'react';
-import { PeopleScreen } from '@/features/people/people-screen';
-import { UnlessBeside } from '@/features/shell/list-beside-detail';
+import { signedInRoute } from '@/features/signed-in/route';
 
-export default function PeopleRoute(): ReactNode {
-  return (
-    <UnlessBeside>
-      <PeopleScreen />
-    </UnlessBeside>
-  );
-}
+export default signedInRoute('PeopleRoute');

@@ -1,1 +1,3 @@
-export { ClientObligationScreen as default } from '@/features/obligations/client-obligation-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ClientObligationScreen');

@@ -1,1 +1,3 @@
-export { ClientRequestScreen as default } from '@/features/requests/checklist/client-request-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ClientRequestScreen');

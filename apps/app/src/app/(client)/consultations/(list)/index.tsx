@@ -1,1 +1,3 @@
-export { ConsultationList as default } from '@/features/bookings/routes';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ConsultationList');

@@ -1,1 +1,3 @@
-export { MoveScreen as default } from '@/features/bookings/book/move-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('MoveScreen');

@@ -1,1 +1,3 @@
-export { ClientInvoiceScreen as default } from '@/features/invoices/detail/client-invoice-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ClientInvoiceScreen');

@@ -1,1 +1,3 @@
-export { PaymentResultScreen as default } from '@/features/payments/result-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('PaymentResultScreen');

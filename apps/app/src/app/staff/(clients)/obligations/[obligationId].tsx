@@ -1,1 +1,3 @@
-export { StaffObligationScreen as default } from '@/features/obligations/staff-obligation-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffObligationScreen');

@@ -1,1 +1,3 @@
-export { StaffRequestScreen as default } from '@/features/requests/review/staff-request-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffRequestScreen');

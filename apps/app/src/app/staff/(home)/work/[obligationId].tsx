@@ -1,1 +1,3 @@
-export { WorkItemScreen as default } from '@/features/work-list/work-item-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('WorkItemScreen');

@@ -1,1 +1,3 @@
-export { ConsultationScreen as default } from '@/features/bookings/consultation-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('ConsultationScreen');

@@ -1,1 +1,3 @@
-export { StaffEntityScreen as default } from '@/features/entities/staff-entity-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffEntityScreen');

@@ -1,1 +1,3 @@
-export { StaffInvoicesLayout as default } from '@/features/invoices/routes';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffInvoicesLayout');

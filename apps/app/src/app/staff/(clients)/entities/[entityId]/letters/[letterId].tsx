@@ -1,1 +1,3 @@
-export { StaffLetterScreen as default } from '@/features/letters/letter-screen';
+import { signedInRoute } from '@/features/signed-in/route';
+
+export default signedInRoute('StaffLetterScreen');

@@ -1,1 +1,0 @@
-export { CallScreen as CallRoute } from './call-screen';
