@@ -84,3 +84,21 @@ test('short pages of the log by person hold the same rows as one long page', asy
     expect(paged).toEqual(whole);
   }
 });
+
+test('the log by person and entity together reaches back past what they did since for others', async () => {
+  const { portal, alder } = await busyPortal();
+  const { id: personId, name } = await portal.admin.call('getMe');
+  const addDeadline = ({ id: entityId }) =>
+    portal.admin.call('createObligation', {
+      params: { entityId },
+      body: { type: 'vat', periodLabel: 'Spring', dueDate: '2027-06-07' },
+    });
+  await addDeadline(alder);
+  for (let count = 0; count < 4; count++) await addDeadline(await portal.addEntity());
+
+  const list = async (query) =>
+    (await portal.admin.call('listAuditLog', { query: { entityId: alder.id, limit: 1, ...query } })).items;
+  const latest = await list({});
+  expect(latest).toMatchObject([{ actorName: name }]);
+  expect(await list({ personId })).toEqual(latest);
+});

@@ -6,6 +6,7 @@ import type { Database, Row, Schema } from '../../db/schema';
 
 export type AuditRow = Row<'auditLog'>;
 type Paging = { cursor?: string; limit: number };
+type Log = SelectQueryBuilder<Schema, 'auditLog', object>;
 type Sequences = SelectQueryBuilder<Schema, 'auditLog', { sequence: number }>;
 
 /** The entity itself, and those of its records whose rows may name something other than it. */
@@ -24,16 +25,17 @@ function rowsAbout(db: Database, entityId: string): Sequences {
     );
 }
 
-/** The query is wrapped, since Kysely's cannot be awaited. */
+/** Those that one page of `log` could hold. The query is wrapped, since Kysely's cannot be awaited. */
 async function rowsOfPerson(
   db: Database,
+  log: Log,
   person: Row<'users'>,
   paging: Paging,
 ): Promise<{ rows: Sequences }> {
   const rows = db.selectFrom('auditLog').select('sequence');
   const acts = rows.where('actorId', '=', person.id);
   // An accountant has tens of thousands of acts, so only those that could reach the page are gathered.
-  const { items } = await pageBySequence(acts.where('firmId', '=', person.firmId), {
+  const { items } = await pageBySequence(log.select('sequence').where('actorId', '=', person.id), {
     ...paging,
     limit: paging.limit + 1,
   });
@@ -61,9 +63,9 @@ export async function filteredLog(
   const entity = entityId ? await requireEntity(db, admin, entityId) : undefined;
   const person = personId ? await requirePerson(db, admin.firmId, personId) : undefined;
   return async (paging) => {
-    let log = db.selectFrom('auditLog').selectAll().where('firmId', '=', admin.firmId);
+    let log: Log = db.selectFrom('auditLog').where('firmId', '=', admin.firmId);
     if (entity) log = log.where('sequence', 'in', rowsAbout(db, entity.id));
-    if (person) log = log.where('sequence', 'in', (await rowsOfPerson(db, person, paging)).rows);
-    return pageBySequence(log, paging);
+    if (person) log = log.where('sequence', 'in', (await rowsOfPerson(db, log, person, paging)).rows);
+    return pageBySequence(log.selectAll(), paging);
   };
 }
