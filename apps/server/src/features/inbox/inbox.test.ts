@@ -74,6 +74,21 @@ test('a request’s uploads and answers are one item, until none is left to revi
   expect(await inboxOf(admin)).toEqual([]);
 });
 
+test.each([
+  ['filed', ({ markDone }) => markDone()],
+  [
+    'deleted',
+    ({ admin, obligation }) => admin.call('deleteObligation', { params: { obligationId: obligation.id } }),
+  ],
+])('answers that nobody reviewed leave once their deadline is %s', async (_, finish) => {
+  const desk = await openDesk();
+  await desk.answer(2, { type: 'yes' });
+  expect(await inboxOf(desk.admin)).toHaveLength(1);
+
+  await finish(desk);
+  expect(await inboxOf(desk.admin)).toEqual([]);
+});
+
 test('dismissing what was seen leaves what has come since, and another firm cannot dismiss it', async () => {
   const { portal, accountant, director, entityId } = await openOffice();
   const thread = await startThreadAs(director.api, { entityId });

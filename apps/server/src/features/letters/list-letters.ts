@@ -89,6 +89,18 @@ function waitingForFirm(db: Database, firmId: string): Letters {
   return db.selectFrom('letters').where('id', 'in', stuck.union(outdated));
 }
 
+/** Worked out on each read, so reopening a deadline brings its approval back. One sent afterwards still waits. */
+function withoutFinishedDeadlines(letters: Letters): Letters {
+  return letters.where(({ not, exists, selectFrom }) => {
+    const finishedSince = selectFrom('obligations')
+      .select('obligations.id')
+      .whereRef('obligations.id', '=', 'letters.obligationId')
+      .whereRef('obligations.updatedAt', '>=', 'letters.sentAt')
+      .where((eb) => eb('doneOn', 'is not', null).or('deletedAt', 'is not', null));
+    return not(exists(finishedSince));
+  });
+}
+
 export function listWaitingLetters(
   deps: Dependencies,
   person: Person,
@@ -97,7 +109,7 @@ export function listWaitingLetters(
   const letters = isStaff(person.role)
     ? waitingForFirm(deps.db, person.firmId)
     : waitingForClient(deps.db, person);
-  return pageOf(deps, letters, paging);
+  return pageOf(deps, withoutFinishedDeadlines(letters), paging);
 }
 
 /** The letter step of a client's onboarding checklist. */

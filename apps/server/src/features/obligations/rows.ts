@@ -118,7 +118,10 @@ export async function updateRow(
   };
   await tx.db.updateTable('obligations').set(columns).where('id', '=', row.id).execute();
   await recordChange(tx, entity, row.id, action);
-  if (row.action === 'pay' && (changes.doneOn || changes.deletedAt)) await clearFromInbox(tx, [row.id]);
+  if (changes.doneOn || changes.deletedAt) {
+    await clearFromInbox(tx, tx.db.selectFrom('requests').select('id').where('obligationId', '=', row.id));
+    if (row.action === 'pay') await clearFromInbox(tx, [row.id]);
+  }
   return { ...row, ...columns };
 }
 
