@@ -51,3 +51,8 @@ export function readDevice(page: Page) {
 export async function cacheHolds(page: Page, words: string) {
   await expect.poll(async () => (await readDevice(page)).opened).toContain(words);
 }
+
+/** Chromium stores the app's files one by one in the background, so only the test's own limit applies. */
+export function appIsKept(page: Page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller, undefined, { timeout: 0 });
+}

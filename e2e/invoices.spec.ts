@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addInvoice } from '../apps/server/src/features/invoices/testing/add-invoice';
-import { readDevice } from './device';
+import { appIsKept, readDevice } from './device';
 import {
   ADMIN_EMAIL,
   button,
@@ -94,7 +94,7 @@ test('a client’s invoices change live, and can be read with no connection', as
     .poll(async () => (await readDevice(page)).opened)
     .toMatch(/entities\/[^/]+\/invoices\?tab=paid"[^/]*"status":"void"/);
 
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await appIsKept(page);
 
   await context.setOffline(true);
   await page.reload();

@@ -1,4 +1,4 @@
-import { cacheHolds, readDevice } from './device';
+import { appIsKept, cacheHolds, readDevice } from './device';
 import { pdfFile, sha256, storedDocuments } from './files';
 import {
   ADMIN_EMAIL,
@@ -27,7 +27,7 @@ test.describe('installed', () => {
     context,
   }) => {
     const { company, client } = await clientOfAlder(page, portal);
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await appIsKept(page);
     await context.setOffline(true);
     await portal.stop();
 
@@ -82,7 +82,7 @@ test.describe('installed', () => {
 
   test('the app can be installed to a home screen', async ({ page, context }) => {
     await page.goto('/');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await appIsKept(page);
     const { installabilityErrors } = await (await context.newCDPSession(page)).send(
       'Page.getInstallabilityErrors',
     );

@@ -1,6 +1,7 @@
 import { STRIPE_KEYS } from '@portal/server/testing';
 import { setFirmDetails } from '../apps/server/src/features/firm/testing/firm-details';
 import { addInvoice } from '../apps/server/src/features/invoices/testing/add-invoice';
+import { appIsKept } from './device';
 import { ADMIN_EMAIL, button, expect, fill, heading, link, PHONE, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
 
@@ -27,7 +28,7 @@ test.describe('through the local gateway', () => {
     await signIn(page, email, { path });
     await expect(text(page, 'You are paying for Alder Ltd.')).toBeVisible();
     await lookEveryWay(page, 'pay');
-    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await appIsKept(page);
     portal.gateway.holdWebhooks();
     await button(page, 'Pay £150.00').click();
 
