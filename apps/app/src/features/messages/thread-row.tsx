@@ -1,7 +1,8 @@
 import type { Thread } from '@portal/contract';
-import { briefMoment, londonDate } from '@portal/domain';
+import { briefMoment } from '@portal/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDeviceDate } from '@/state/device-clock';
 import { useAppSelector, useIdentity } from '@/state/store';
 import { Avatar } from '@/ui/avatar';
 import { Count } from '@/ui/count';
@@ -28,6 +29,7 @@ export const ThreadRow = memo(function ThreadRow({
   const { userId, role } = useIdentity();
   const { id, subject, last, unreadCount } = thread;
   const isWaiting = useAppSelector(({ outbox }) => outbox.entries.some(({ recordId }) => recordId === id));
+  const today = useDeviceDate();
   const isUnread = unreadCount > 0;
   return (
     <Touchable
@@ -51,7 +53,7 @@ export const ThreadRow = memo(function ThreadRow({
             colour={isUnread ? 'accent' : 'muted'}
             style={styles.whole}
           >
-            {isWaiting ? 'Not sent yet' : briefMoment(last.at, londonDate(new Date()))}
+            {isWaiting ? 'Not sent yet' : briefMoment(last.at, today)}
           </Text>
         </Row>
         {namesEntity && (
