@@ -135,6 +135,11 @@ export function formatDate(date: CalendarDate, today?: CalendarDate): string {
   return today && dateParts(today).year === year ? dayAndMonth : `${dayAndMonth} ${year}`;
 }
 
+/** The day in London on which something happened: "7 Aug 2027". */
+export function formatDayOf(timestamp: string): string {
+  return formatDate(londonDate(new Date(timestamp)));
+}
+
 /** "31 March". Both 28 and 29 February mean the end of February, leap year or not. */
 export function formatYearEnd(yearEnd: CalendarDate): string {
   const { month, day } = dateParts(yearEnd);

@@ -1,4 +1,4 @@
-import { formatDate, londonDate } from '@portal/domain';
+import { formatDayOf } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAction } from '@/state/use-action';
@@ -26,7 +26,7 @@ export function CalendarFeedSection(): ReactNode {
           <Column padding={16} gap={12}>
             <Text size="small" colour="muted">
               {createdAt
-                ? `Your private link, made on ${formatDate(londonDate(new Date(createdAt)))}, shows your deadlines and consultations.`
+                ? `Your private link, made on ${formatDayOf(createdAt)}, shows your deadlines and consultations.`
                 : 'See your deadlines and consultations in Apple Calendar, Google Calendar or Outlook, through a private link.'}
             </Text>
             <Row wrap gap={8}>

@@ -1,5 +1,5 @@
 import type { Document } from '@portal/contract';
-import { CATEGORY_NAMES, formatDate, isStaff, londonDate } from '@portal/domain';
+import { CATEGORY_NAMES, formatDayOf, isStaff } from '@portal/domain';
 import { memo, type ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
@@ -13,7 +13,7 @@ export function filedAs({ category, taxYear }: Document): string {
 }
 
 export function addedOn({ createdAt }: Document): string {
-  return formatDate(londonDate(new Date(createdAt)));
+  return formatDayOf(createdAt);
 }
 
 function Standing({ document }: { document: Document }): ReactNode {

@@ -1,5 +1,12 @@
 import type { MyIdCheck } from '@portal/contract';
-import { areIdSlotsOpen, formatDate, ID_SLOTS, type IdSlot, idSubmissionProblem } from '@portal/domain';
+import {
+  areIdSlotsOpen,
+  formatDate,
+  formatDayOf,
+  ID_SLOTS,
+  type IdSlot,
+  idSubmissionProblem,
+} from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAppSelector } from '@/state/store';
@@ -12,7 +19,6 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useWidth } from '@/ui/theme';
 import { NextStep } from '../onboarding/next-step';
-import { dayOf } from './round-words';
 import { SlotCard } from './slot-card';
 import { IdStatusBadge } from './status-badge';
 import { type Slot, useSlots } from './use-slots';
@@ -36,7 +42,7 @@ function Standing({ check }: { check: MyIdCheck }): ReactNode {
   if (submittedAt) {
     return (
       <Notice tone="accent" icon="clock" title="Your firm is checking these">
-        {`You sent them on ${dayOf(submittedAt)}. Your dashboard will tell you if anything else is needed.`}
+        {`You sent them on ${formatDayOf(submittedAt)}. Your dashboard will tell you if anything else is needed.`}
       </Notice>
     );
   }

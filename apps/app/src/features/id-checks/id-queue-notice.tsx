@@ -1,3 +1,4 @@
+import { counted } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useRead } from '@/state/requests';
 import { Prompt } from '@/ui/prompt';
@@ -5,6 +6,6 @@ import { Prompt } from '@/ui/prompt';
 export function IdQueueNotice(): ReactNode {
   const waiting = useRead('countIdQueue', {}).data?.waiting;
   if (!waiting) return null;
-  const label = `${waiting.toLocaleString('en-GB')} ID ${waiting === 1 ? 'check' : 'checks'} to review`;
+  const label = `${counted(waiting, 'ID check')} to review`;
   return <Prompt icon="idCard" label={label} href="/staff/id-checks" />;
 }

@@ -1,9 +1,5 @@
 import type { IdRound } from '@portal/contract';
-import { formatDate, ID_STATUS_NAMES, londonDate } from '@portal/domain';
-
-export function dayOf(timestamp: string): string {
-  return formatDate(londonDate(new Date(timestamp)));
-}
+import { formatDate, formatDayOf, ID_STATUS_NAMES } from '@portal/domain';
 
 /** The last thing that happened in a round, for staff. */
 export function roundSummary({
@@ -15,7 +11,9 @@ export function roundSummary({
 }: IdRound): string {
   if (checkedOn)
     return `${isCheckedElsewhere ? 'Checked elsewhere' : ID_STATUS_NAMES[status]} on ${formatDate(checkedOn)}`;
-  return submittedAt ? `Submitted on ${dayOf(submittedAt)}` : `Fresh check started on ${dayOf(startedAt)}`;
+  return submittedAt
+    ? `Submitted on ${formatDayOf(submittedAt)}`
+    : `Fresh check started on ${formatDayOf(startedAt)}`;
 }
 
 /** Who decided it, and the reason that they gave. */

@@ -1,9 +1,5 @@
 import type { DraftLine } from '@portal/domain';
 
-export function countOfInvoices(count: number): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? 'invoice' : 'invoices'}`;
-}
-
 /** What an invoice is for, in one line. */
 export function linesInBrief([first, ...others]: readonly DraftLine[]): string {
   return others.length > 0 ? `${first?.desc} and ${others.length} more` : (first?.desc ?? '');

@@ -1,5 +1,5 @@
 import { deactivation, type Person, type StaffHandover } from '@portal/contract';
-import { counted, formatDate, londonDate } from '@portal/domain';
+import { counted, formatDayOf } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useWrite } from '@/state/requests';
@@ -89,7 +89,7 @@ export function StaffStandingButton({ person }: { person: Person }): ReactNode {
 
 export function LeftNotice({ person: { leftAt, isDeleted } }: { person: Person }): ReactNode {
   if (!leftAt) return null;
-  const day = formatDate(londonDate(new Date(leftAt)));
+  const day = formatDayOf(leftAt);
   return isDeleted ? (
     <Notice tone="muted" title={`Account deleted on ${day}`}>
       They can no longer sign in. The firm’s records of them are kept.

@@ -1,5 +1,5 @@
 import type { Letter } from '@portal/contract';
-import { formatDate, letterStanding, londonDate } from '@portal/domain';
+import { formatDate, formatDayOf, letterStanding } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
@@ -26,5 +26,5 @@ export function LetterBadge({ letter }: { letter: Letter }): ReactNode {
 /** Such as "Version 2 · Sent 7 Aug 2027". */
 export function particularsOf({ version, documentId, sentAt, signedOn }: Letter): string {
   if (!documentId && signedOn) return `Signed ${formatDate(signedOn)}`;
-  return `${version > 1 ? `Version ${version} · ` : ''}Sent ${formatDate(londonDate(new Date(sentAt)))}`;
+  return `${version > 1 ? `Version ${version} · ` : ''}Sent ${formatDayOf(sentAt)}`;
 }

@@ -1,3 +1,4 @@
+import { counted } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAction } from '@/state/use-action';
@@ -23,7 +24,7 @@ export function FailedMessages(): ReactNode {
       <Prompt
         icon="mail"
         tone="bad"
-        label={`${total.toLocaleString('en-GB')} ${total === 1 ? 'message' : 'messages'} could not be sent`}
+        label={`${counted(total, 'message')} could not be sent`}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,5 +1,5 @@
 import type { Gateway } from '@portal/contract';
-import { formatDate, londonDate } from '@portal/domain';
+import { formatDayOf } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAppSelector } from '@/state/store';
@@ -12,10 +12,6 @@ import { Confirm } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { ConnectStripe } from './connect-stripe';
-
-function dayOf(instant: string): string {
-  return formatDate(londonDate(new Date(instant)));
-}
 
 function Connection({ isLocal, stripe, webhookUrl }: Gateway): ReactNode {
   const [sheet, setSheet] = useState<'connect' | 'disconnect'>();
@@ -33,8 +29,8 @@ function Connection({ isLocal, stripe, webhookUrl }: Gateway): ReactNode {
             facts={{
               'Stripe account': stripe.accountName ?? stripe.accountId,
               Mode: stripe.isLive ? 'Live' : 'Test',
-              'Keys saved': dayOf(stripe.connectedAt),
-              'Last heard from Stripe': stripe.lastWebhookAt ? dayOf(stripe.lastWebhookAt) : 'Not yet',
+              'Keys saved': formatDayOf(stripe.connectedAt),
+              'Last heard from Stripe': stripe.lastWebhookAt ? formatDayOf(stripe.lastWebhookAt) : 'Not yet',
             }}
           />
           <Divider />

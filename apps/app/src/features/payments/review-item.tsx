@@ -1,5 +1,5 @@
 import type { MoneyReview } from '@portal/contract';
-import { formatDate, londonDate } from '@portal/domain';
+import { formatDayOf } from '@portal/domain';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '@/state/requests';
@@ -49,7 +49,7 @@ export function ReviewItem({ review, onLeave }: { review: MoneyReview; onLeave()
       <Column>
         <Text strong>{title}</Text>
         <Text size="small" colour="muted">
-          {review.entityName} · {review.invoiceNumber} · {formatDate(londonDate(new Date(review.raisedAt)))}
+          {review.entityName} · {review.invoiceNumber} · {formatDayOf(review.raisedAt)}
         </Text>
       </Column>
       <Text size="small">{advice}</Text>

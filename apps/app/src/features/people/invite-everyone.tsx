@@ -1,3 +1,4 @@
+import { counted } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
@@ -9,7 +10,7 @@ import { Sheet, SheetButtons } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 function people(count: number): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? 'person' : 'people'}`;
+  return counted(count, 'person', 'people');
 }
 
 function AskFirst({ count, onClose }: { count: number; onClose(): void }): ReactNode {

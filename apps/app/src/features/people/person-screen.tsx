@@ -1,5 +1,5 @@
 import type { EntitySummary, Invitation, Person } from '@portal/contract';
-import { ENTITY_KIND_NAMES, formatDate, isStaff, londonDate, ROLE_NAMES } from '@portal/domain';
+import { ENTITY_KIND_NAMES, formatDayOf, isStaff, ROLE_NAMES } from '@portal/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useList, useRead, useWrite } from '@/state/requests';
@@ -133,7 +133,7 @@ export function PersonScreen(): ReactNode {
                       : data.awaitsInvitation
                         ? 'Not invited yet'
                         : 'Invited, not joined yet'),
-                  Added: formatDate(londonDate(new Date(data.createdAt))),
+                  Added: formatDayOf(data.createdAt),
                 }}
               />
             </Card>

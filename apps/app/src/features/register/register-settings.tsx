@@ -1,5 +1,5 @@
 import { type RegisterLink, type RegisterProblem, registerKey } from '@portal/contract';
-import { formatDate, londonDate } from '@portal/domain';
+import { formatDayOf } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useAppSelector } from '@/state/store';
@@ -63,7 +63,7 @@ function Link({ savedAt, problem, checkedCount, companyCount }: RegisterLink): R
         <>
           <Facts
             facts={{
-              'Key saved': formatDate(londonDate(new Date(savedAt))),
+              'Key saved': formatDayOf(savedAt),
               'Companies checked today': `${checkedCount} of ${companyCount}`,
             }}
           />

@@ -1,4 +1,4 @@
-import { formatDate, formatPence, londonDate, paperFileName, pence } from '@portal/domain';
+import { formatDate, formatDayOf, formatPence, paperFileName, pence } from '@portal/domain';
 import { notFound } from '../../core/errors';
 import type { Download } from '../../http/download';
 import { readLogo } from '../firm';
@@ -18,8 +18,8 @@ async function toPdf(reader: Reader, heading: Heading, wording: Wording): Promis
 }
 
 function headlineOf(invoice: InvoiceRow): Paper['headline'] {
-  const day = (instant: string): string => formatDate(londonDate(new Date(instant)));
-  if (invoice.voidedAt) return { text: `Void since ${day(invoice.voidedAt)}. Do not pay.`, tone: 'void' };
+  if (invoice.voidedAt)
+    return { text: `Void since ${formatDayOf(invoice.voidedAt)}. Do not pay.`, tone: 'void' };
   if (invoice.creditedPence === invoice.totalPence) return { text: 'Credited in full', tone: 'done' };
   if (invoice.paidAt) return { text: 'Paid in full. Thank you.', tone: 'done' };
   return {

@@ -1,5 +1,5 @@
 import type { SavedAvailability } from '@portal/contract';
-import { type Availability, WEEKDAY_NAMES, type WeeklyHours } from '@portal/domain';
+import { type Availability, counted, WEEKDAY_NAMES, type WeeklyHours } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useList, useRead, useWrite } from '@/state/requests';
 import { useAppSelector, useIdentity, useIsAdmin } from '@/state/store';
@@ -22,8 +22,7 @@ const NOTICE_HOURS = [0, 1, 2, 4, 12, 24, 48, 72, 168];
 
 function noticeWords(hours: number): string {
   if (hours === 0) return 'None';
-  const [count, unit] = hours % 24 === 0 ? [hours / 24, 'day'] : [hours, 'hour'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  return hours % 24 === 0 ? counted(hours / 24, 'day') : counted(hours, 'hour');
 }
 
 function dayWords(stretches: readonly WeeklyHours[]): string {

@@ -1,4 +1,4 @@
-import { daysBetween, formatDate, formatPence, isInvoiceOverdue, londonDate } from '@portal/domain';
+import { daysBetween, formatDate, formatDayOf, formatPence, isInvoiceOverdue } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { Card, Column, Row } from '@/ui/layout';
 import { Money } from '@/ui/money';
@@ -11,9 +11,7 @@ function sentence(invoice: KnownInvoice): string {
   if (status === 'void')
     return detail?.voidReason ? `Nothing to pay. Voided: ${detail.voidReason}` : 'Nothing to pay';
   if (status === 'paid') {
-    return paidAt && paidPence > 0
-      ? `Settled on ${formatDate(londonDate(new Date(paidAt)))}`
-      : 'Nothing to pay';
+    return paidAt && paidPence > 0 ? `Settled on ${formatDayOf(paidAt)}` : 'Nothing to pay';
   }
   if (!isInvoiceOverdue(invoice, today)) return `Due ${dueDate === today ? 'today' : formatDate(dueDate)}`;
   const days = daysBetween(dueDate, today);

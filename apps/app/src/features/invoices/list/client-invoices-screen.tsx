@@ -1,5 +1,5 @@
 import type { EntitySummary, Invoice, InvoicePage } from '@portal/contract';
-import { formatPence } from '@portal/domain';
+import { counted, formatPence } from '@portal/domain';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Chips } from '@/ui/chips';
@@ -13,7 +13,6 @@ import { Text } from '@/ui/text';
 import { RADIUS, useColours } from '@/ui/theme';
 import { ownName, useCurrentEntity } from '../../switcher/current-entity';
 import { useAccount, useInvoices } from '../use-invoices';
-import { countOfInvoices } from '../wording';
 import { InvoiceRows } from './invoice-rows';
 
 const EMPTY = {
@@ -35,7 +34,7 @@ function Owed({ owed: { count, balancePence, overduePence } }: Pick<InvoicePage,
   if (count === 0) return null;
   return (
     <Column padding={20} gap={4} style={{ backgroundColor, borderRadius: RADIUS.card }}>
-      <Text size="small" strong colour="onBrandMuted">{`To pay, on ${countOfInvoices(count)}`}</Text>
+      <Text size="small" strong colour="onBrandMuted">{`To pay, on ${counted(count, 'invoice')}`}</Text>
       <Row wrap justify="space-between" style={{ rowGap: 4 }}>
         <Money size="display" strong colour="onBrand" amount={balancePence} />
         {overduePence > 0 && (

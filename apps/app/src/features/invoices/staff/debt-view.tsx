@@ -1,5 +1,5 @@
 import type { Debt, Debtor } from '@portal/contract';
-import { DEBT_AGE_LABELS, DEBT_AGES, type DebtAge, formatPence } from '@portal/domain';
+import { counted, DEBT_AGE_LABELS, DEBT_AGES, type DebtAge, formatPence } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useList, useRead } from '@/state/requests';
@@ -11,7 +11,6 @@ import { EmptyState } from '@/ui/states';
 import { type TableColumn, TableHeader, TableRow } from '@/ui/table';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
-import { countOfInvoices } from '../wording';
 import { staffInvoicesPath } from './paths';
 
 /** The older the debt, the stronger its red. */
@@ -114,7 +113,7 @@ export function DebtView({ isRoomy }: { isRoomy: boolean }): ReactNode {
                 <Column align="flex-end">
                   <Money strong amount={balancePence} />
                   <Text size="caption" colour="muted">
-                    {countOfInvoices(invoiceCount)}
+                    {counted(invoiceCount, 'invoice')}
                   </Text>
                 </Column>
               }

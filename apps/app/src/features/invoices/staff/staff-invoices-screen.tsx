@@ -1,5 +1,5 @@
 import type { InvoicePage } from '@portal/contract';
-import { formatPence } from '@portal/domain';
+import { counted, formatPence } from '@portal/domain';
 import { router, useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '@/state/requests';
@@ -15,7 +15,6 @@ import { BusinessPicker } from '../../people/pickers';
 import { NewInvoice } from '../editor/new-invoice';
 import { useIsRoomy } from '../list/use-is-roomy';
 import { useAccount } from '../use-invoices';
-import { countOfInvoices } from '../wording';
 import { DebtView } from './debt-view';
 import { ExportSheet } from './export-sheet';
 import { IssuedView } from './issued-view';
@@ -31,7 +30,7 @@ type View = (typeof VIEWS)[number]['value'];
 
 function owedInWords({ count, balancePence, overduePence }: InvoicePage['owed']): string {
   if (count === 0) return 'Nothing is owed';
-  const owed = `${formatPence(balancePence)} owed on ${countOfInvoices(count)}`;
+  const owed = `${formatPence(balancePence)} owed on ${counted(count, 'invoice')}`;
   return overduePence > 0 ? `${owed}, ${formatPence(overduePence)} overdue` : owed;
 }
 

@@ -1,5 +1,5 @@
 import type { RequestItem } from '@portal/contract';
-import { formatDate, isItemMissing, isStaff, londonDate } from '@portal/domain';
+import { formatDayOf, isItemMissing, isStaff } from '@portal/domain';
 import type { ComponentProps, ReactNode } from 'react';
 import { useIdentity } from '@/state/store';
 import { Badge } from '@/ui/badge';
@@ -21,7 +21,7 @@ function badgeFor({ state, isQueued }: ShownItem, isForStaff: boolean): Componen
 }
 
 function answeredBy({ name, isStaff: isByStaff, at }: NonNullable<RequestItem['sentBy']>): string {
-  return `${isByStaff ? `Entered by ${name} for the client` : `From ${name}`}, ${formatDate(londonDate(new Date(at)))}`;
+  return `${isByStaff ? `Entered by ${name} for the client` : `From ${name}`}, ${formatDayOf(at)}`;
 }
 
 function Answer({ item: { answer, state } }: { item: ShownItem }): ReactNode {
