@@ -31,6 +31,7 @@ export * from './notifications';
 export * from './obligations';
 export * from './payments';
 export * from './people';
+export * from './register-facts';
 export * from './register-news';
 export * from './requests';
 export * from './tasks';

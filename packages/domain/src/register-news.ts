@@ -1,8 +1,9 @@
-import { type CalendarDate, formatDate, formatYearEnd } from './dates';
+import { type CalendarDate, formatDate } from './dates';
 import type { FilingFacts } from './deadlines/facts';
 import { RULES } from './deadlines/rules';
 import { ENTITY_KIND_NAMES, isFlaggedStatus } from './entities';
 import type { DeadlineRule } from './obligations';
+import { describeYearEnd } from './register-facts';
 
 type NamedFacts = FilingFacts & { name: string };
 
@@ -43,7 +44,7 @@ export function registerNews(company: {
   }
   if (typeOf(theirs) !== typeOf(ours)) news.push(`Its type is ${typeOf(theirs)}, not ${typeOf(ours)}.`);
 
-  const [ourYearEnd, theirYearEnd] = [ours, theirs].map(({ yearEnd }) => yearEnd && formatYearEnd(yearEnd));
+  const [ourYearEnd, theirYearEnd] = [ours, theirs].map(describeYearEnd);
   if (ourYearEnd && theirYearEnd && ourYearEnd !== theirYearEnd) {
     news.push(`Its year end is ${theirYearEnd}, not ${ourYearEnd}.`);
   }

@@ -1,4 +1,4 @@
-import { DEADLINE_RULES, type DeadlineRule, formatYearEnd, latest, RULES } from '@portal/domain';
+import { DEADLINE_RULES, type DeadlineRule, describeYearEnd, followRegister, RULES } from '@portal/domain';
 import type { EntityFacts } from '../entities';
 import type { RegisterDueDates, RegisterReading } from '../obligations';
 import type { Company } from './company';
@@ -9,10 +9,6 @@ export interface Merge {
   dueDates: RegisterDueDates;
   problems: string[];
   isOlder: boolean;
-}
-
-function describeYearEnd({ yearEnd }: Pick<EntityFacts, 'yearEnd'>): string | null {
-  return yearEnd && formatYearEnd(yearEnd);
 }
 
 /** Keeps what staff corrected, and says where the register disagrees. Theirs is what the last import did not bring. */
@@ -72,18 +68,8 @@ export function mergeCompany(stored: EntityFacts, company: Company, last: Regist
     return { changes, dueDates: {}, problems, isOlder };
   }
 
-  const hasSameYearEnd = describeYearEnd(company) === describeYearEnd(stored);
-  const wanted = {
-    name: company.name,
-    kind: company.kind,
-    isPublic: company.isPublic,
-    registerStatus: company.registerStatus,
-    incorporatedOn: company.incorporatedOn ?? stored.incorporatedOn,
-    yearEnd:
-      hasSameYearEnd || isBehind('annual_accounts') ? stored.yearEnd : (company.yearEnd ?? stored.yearEnd),
-    lastAccountsTo: latest([company.lastAccountsTo, stored.lastAccountsTo]),
-    lastConfirmationOn: latest([company.lastConfirmationOn, stored.lastConfirmationOn]),
-  };
+  const wanted = { name: company.name, ...followRegister(stored, company) };
+  if (isBehind('annual_accounts')) wanted.yearEnd = stored.yearEnd;
   const merge: Merge = {
     changes: Object.fromEntries(
       Object.entries(wanted).filter(([fact, value]) => value !== stored[fact as keyof EntityFacts]),

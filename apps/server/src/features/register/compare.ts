@@ -1,4 +1,4 @@
-import { DEADLINE_RULES, formatYearEnd, isRenamedAtRegister, latest, registerNews } from '@portal/domain';
+import { DEADLINE_RULES, followRegister, isRenamedAtRegister, registerNews } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
 import type { RegisterEntry } from '../../ports/company-register';
 import { type EntityRow, factsOf, keepRegisterReading, updateEntity } from '../entities';
@@ -19,18 +19,8 @@ export async function newsIn(tx: Tx, entity: EntityRow, theirs: RegisterEntry): 
 /** Takes the register's facts and due dates. A filing known here that it does not show yet is kept. */
 export async function takeEntry(tx: Tx, entity: EntityRow, theirs: RegisterEntry): Promise<void> {
   const ours = factsOf(tx.keys, entity);
-  const [ourYearEnd, theirYearEnd] = [ours, theirs].map(({ yearEnd }) => yearEnd && formatYearEnd(yearEnd));
   const isRenamed = isRenamedAtRegister(ours.name, theirs.name, registerReadingOf(entity)?.name);
-  const wanted = {
-    name: isRenamed ? theirs.name : ours.name,
-    kind: theirs.kind,
-    isPublic: theirs.isPublic,
-    registerStatus: theirs.registerStatus,
-    yearEnd: theirYearEnd && theirYearEnd !== ourYearEnd ? theirs.yearEnd : ours.yearEnd,
-    incorporatedOn: theirs.incorporatedOn ?? ours.incorporatedOn,
-    lastAccountsTo: latest([theirs.lastAccountsTo, ours.lastAccountsTo]),
-    lastConfirmationOn: latest([theirs.lastConfirmationOn, ours.lastConfirmationOn]),
-  };
+  const wanted = { name: isRenamed ? theirs.name : ours.name, ...followRegister(ours, theirs) };
   await keepRegisterReading(tx, entity, theirs);
   if (Object.entries(wanted).some(([fact, value]) => value !== ours[fact as keyof typeof wanted])) {
     await updateEntity(tx, entity, wanted, theirs.dueDates);
