@@ -3,24 +3,15 @@ import { isStaff } from '@portal/domain';
 import { type Caller, requireEngaged, requireEntity } from '../../core/access';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { notFound, requireVersion } from '../../core/errors';
-import type { Database, Row } from '../../db/schema';
+import { requireVersion } from '../../core/errors';
+import type { Database } from '../../db/schema';
 import type { Handlers } from '../../http/handler';
 import { addObligation } from './add-obligation';
 import { documentIdsOf, loadAttached } from './attached-documents';
 import { changeObligation, deleteObligation } from './change-obligation';
 import { dashboardReader } from './dashboard';
-import { findRow, type ObligationRow, toObligation } from './rows';
-
-async function requireObligation(
-  db: Database,
-  caller: Caller,
-  obligationId: string,
-): Promise<{ row: ObligationRow; entity: Row<'entities'> }> {
-  const row = await findRow(db, obligationId);
-  if (!row) throw notFound();
-  return { row, entity: await requireEntity(db, caller, row.entityId) };
-}
+import { requireObligation } from './require-obligation';
+import { type ObligationRow, toObligation } from './rows';
 
 async function shownDocumentIds(db: Database, caller: Caller, row: ObligationRow): Promise<string[]> {
   return documentIdsOf(await loadAttached(db, row.entityId), row.id, isStaff(caller.role));

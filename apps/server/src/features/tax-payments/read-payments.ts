@@ -1,13 +1,13 @@
 import type { OutputOf, TaxPayment } from '@portal/contract';
 import { payingDays, statusOn, type TaxReferences, usualPaymentReference } from '@portal/domain';
-import { type Caller, requireEntity, visibleTo } from '../../core/access';
+import { type Caller, visibleTo } from '../../core/access';
 import { BANK_HOLIDAYS } from '../../core/bank-holidays';
 import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { notFound } from '../../core/errors';
 import type { Database, Row } from '../../db/schema';
 import { type EntityRow, factsOf } from '../entities';
-import { findRow, openObligations } from '../obligations';
+import { openObligations, requireObligation } from '../obligations';
 import { findTaxDetails, openTaxDetails, type TaxDetails } from './details';
 
 export interface Payable {
@@ -16,9 +16,9 @@ export interface Payable {
 }
 
 export async function requirePayable(db: Database, caller: Caller, obligationId: string): Promise<Payable> {
-  const obligation = await findRow(db, obligationId);
-  if (obligation?.action !== 'pay') throw notFound();
-  return { obligation, entity: await requireEntity(db, caller, obligation.entityId) };
+  const { row: obligation, entity } = await requireObligation(db, caller, obligationId);
+  if (obligation.action !== 'pay') throw notFound();
+  return { obligation, entity };
 }
 
 function toPayment(

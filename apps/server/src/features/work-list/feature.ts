@@ -1,26 +1,17 @@
 import { MAX_WORK_SELECTION, type workListRoutes } from '@portal/contract';
 import { workStageOf } from '@portal/domain';
-import { type Caller, requireEntity } from '../../core/access';
 import { audit } from '../../core/audit';
 import type { Dependencies } from '../../core/dependencies';
-import { ApiError, notFound } from '../../core/errors';
+import { ApiError } from '../../core/errors';
 import { transact } from '../../core/transaction';
-import type { Database, Row } from '../../db/schema';
 import type { Feature } from '../../http/feature';
-import { findRow } from '../obligations';
+import { requireObligation } from '../obligations';
 import { assignWork, changeWork } from './change-work';
 import { exportWork } from './export-work';
 import { candidatesOf, workFinder } from './find-work';
 import { orderedWork, toWorkItems } from './list-work';
 import { setStage } from './set-stage';
 import { summariseWork } from './summarise-work';
-
-async function requireObligation(db: Database, caller: Caller, id: string): Promise<Row<'obligations'>> {
-  const row = await findRow(db, id);
-  if (!row) throw notFound();
-  await requireEntity(db, caller, row.entityId);
-  return row;
-}
 
 export function workListFeature(deps: Dependencies): Feature<typeof workListRoutes> {
   const { db } = deps;
@@ -62,11 +53,12 @@ export function workListFeature(deps: Dependencies): Feature<typeof workListRout
       assignWork: ({ caller, body }) => assignWork(deps, caller, body.obligationIds, body.accountantId),
 
       async getWorkStage({ caller, params }) {
-        return { stage: workStageOf(await requireObligation(db, caller, params.obligationId)) };
+        const { row } = await requireObligation(db, caller, params.obligationId);
+        return { stage: workStageOf(row) };
       },
 
       async setWorkStage({ tx, caller, params, body }) {
-        const row = await requireObligation(tx.db, caller, params.obligationId);
+        const { row } = await requireObligation(tx.db, caller, params.obligationId);
         await setStage(tx, caller.firmId, [row.id], body.stage);
       },
     },
