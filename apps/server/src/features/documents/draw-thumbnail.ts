@@ -1,9 +1,9 @@
 import type { AcceptedMime } from '@portal/domain';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
 import sharp, { type Sharp } from 'sharp';
 import { SECOND_MS } from '../../core/clock';
 import { MAX_PICTURE_WIDTH_PX } from '../../core/pictures';
+import { workerThread } from '../../core/worker-thread';
 import type { FirstPage } from './pdf-worker';
 
 const LONG_EDGE_PX = 320;
@@ -37,22 +37,12 @@ async function drawPicture(bytes: Uint8Array): Promise<Drawing> {
 
 /** Pictures are decoded on sharp's threads, and PDFs in a worker thread that ends when idle. */
 export class ThumbnailDrawer {
-  readonly #pool: Piscina<{ bytes: Uint8Array; longEdgePx: number }, FirstPage | 'locked'>;
+  readonly #pool = workerThread<{ bytes: Uint8Array; longEdgePx: number }, FirstPage | 'locked'>(
+    new URL('./pdf-worker.js', import.meta.url),
+  );
 
   /** A worker holds about 70 MB, so there is one. PDFs queue here, where their time limit has not begun. */
   readonly #inTurn = pLimit(1);
-
-  constructor() {
-    this.#pool = new Piscina({
-      filename: new URL('./pdf-worker.js', import.meta.url).href,
-      execArgv: [],
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: 60 * SECOND_MS,
-    });
-    // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
-    this.#pool.on('error', () => {});
-  }
 
   async draw(bytes: Uint8Array, mime: AcceptedMime): Promise<Drawing> {
     if (mime !== 'application/pdf') return drawPicture(bytes);

@@ -1,12 +1,13 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@portal/domain';
-import { Piscina } from 'piscina';
-import { SECOND_MS } from '../../../core/clock';
 import { ApiError } from '../../../core/errors';
 import { giveWay } from '../../../core/slices';
+import { workerThread } from '../../../core/worker-thread';
 import type { SheetRow } from './limits.js';
 import type { SheetResult, SheetTask } from './sheet-worker.js';
 
 export type { SheetRow };
+
+const HEAP_MB = 768;
 
 export interface Sheet {
   headings: string[];
@@ -22,15 +23,10 @@ export function checkFileSize(sizeBytes: number): void {
 
 /** Reads CSV files and workbooks in a thread of their own, so that none can hold up or exhaust the server. */
 export class SheetReader {
-  readonly #pool = new Piscina<SheetTask, SheetResult>({
-    filename: new URL('./sheet-worker.js', import.meta.url).href,
-    execArgv: [],
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: 60 * SECOND_MS,
-    resourceLimits: { maxOldGenerationSizeMb: 768 },
-    // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
-  }).on('error', () => {});
+  readonly #pool = workerThread<SheetTask, SheetResult>(
+    new URL('./sheet-worker.js', import.meta.url),
+    HEAP_MB,
+  );
 
   /** `knownKeys` tell the row of headings from a title above it. */
   constructor(private readonly knownKeys: ReadonlySet<string>) {}

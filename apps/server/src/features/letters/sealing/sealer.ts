@@ -9,6 +9,7 @@ import type { CertificateFacts } from './certificate-facts';
 import { type FirmCertificate, firmCertificate } from './firm-certificate';
 import type { Refusal, SealResult, SealTask } from './seal-worker';
 
+const HEAP_MB = 1024;
 const TRIAL_LIMIT_S = 30;
 
 /** Far longer, so that what passed its trial still seals on a busy day. */
@@ -104,16 +105,11 @@ export class Sealer {
   }
 
   #startPool(): Promise<Piscina<SealTask, SealResult>> {
-    this.#pool ??= import('piscina').then(({ Piscina }) =>
-      new Piscina<SealTask, SealResult>({
-        filename: new URL('./seal-worker.js', import.meta.url).href,
-        execArgv: [],
-        minThreads: 0,
-        maxThreads: 1,
-        idleTimeout: 60 * SECOND_MS,
-        resourceLimits: { maxOldGenerationSizeMb: 1024 },
-        // A worker that fails while idle is replaced by the next task. Unheard, it would end the process.
-      }).on('error', (error) => this.deps.log.warn(`The sealing worker stopped: ${messageOf(error)}`)),
+    this.#pool ??= import('../../../core/worker-thread').then(({ workerThread }) =>
+      workerThread<SealTask, SealResult>(new URL('./seal-worker.js', import.meta.url), HEAP_MB).on(
+        'error',
+        (error) => this.deps.log.warn(`The sealing worker stopped: ${messageOf(error)}`),
+      ),
     );
     return this.#pool;
   }
