@@ -1,6 +1,6 @@
 import { ACCEPTED_MIMES, DOCUMENT_CATEGORIES, isTaxYear } from '@portal/domain';
 import { z } from 'zod';
-import { id, line, page, pageQuery, searchText, timestamp, version } from './fields';
+import { entityParams, id, line, page, pageQuery, searchText, timestamp, version } from './fields';
 import { EVERYONE, type Route, STAFF } from './route';
 
 const category = z.enum(DOCUMENT_CATEGORIES, 'Choose a category.');
@@ -57,7 +57,6 @@ const filters = z.object({
 export type DocumentFilters = z.input<typeof filters>;
 
 const params = z.object({ documentId: z.uuid().toLowerCase() });
-const entityParams = z.object({ entityId: id });
 const attachmentParams = params.extend({ obligationId: id });
 
 export const documentRoutes = {

@@ -6,6 +6,8 @@ const MAX_PAGE_SIZE = 500;
 
 export const id = z.string().regex(/^[\w-]{1,64}$/, 'Choose one from the list.');
 
+export const entityParams = z.object({ entityId: id });
+
 export const timestamp = z.string().meta({ format: 'date-time' });
 
 /** The version of the record that the editor saw. An edit of an older one is refused as `stale`. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { proof } from './account';
-import { id, storedDate } from './fields';
+import { entityParams, id, storedDate } from './fields';
 import { ADMIN, EVERYONE, type Route, STAFF } from './route';
 
 const handover = z.object({
@@ -20,7 +20,6 @@ const leaverReviews = z.object({
 export const deactivation = z.object({ successorId: z.uuid('Choose who takes over.') });
 
 const ofPerson = { roles: ADMIN, params: z.object({ userId: id }), offline: 'blocked' } as const;
-const entityParams = z.object({ entityId: id });
 const ofEntity = { roles: ADMIN, params: entityParams, errors: ['conflict'], offline: 'blocked' } as const;
 
 export const leaverRoutes = {

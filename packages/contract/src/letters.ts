@@ -9,7 +9,17 @@ import {
   signatureProblem,
 } from '@portal/domain';
 import { z } from 'zod';
-import { calendarDate, id, line, page, pageQuery, paragraph, storedDate, timestamp } from './fields';
+import {
+  calendarDate,
+  entityParams,
+  id,
+  line,
+  page,
+  pageQuery,
+  paragraph,
+  storedDate,
+  timestamp,
+} from './fields';
 import { EVERYONE, type Route, STAFF } from './route';
 
 const kind = z.enum(LETTER_KINDS, 'Choose a letter or a report.');
@@ -116,7 +126,6 @@ export const signingElsewhere = z.object({ signedOn: calendarDate, replacesId })
 
 const params = z.object({ letterId: z.uuid().toLowerCase() });
 const signerParams = params.extend({ userId: id });
-const entityParams = z.object({ entityId: id });
 
 const SHOWS = ['letters', 'entities', 'documents', 'obligations'] as const;
 const CHANGE = { output: letter, changes: ['letters'], offline: 'blocked' } as const;

@@ -6,7 +6,7 @@ import {
   OBLIGATION_TYPES,
 } from '@portal/domain';
 import { z } from 'zod';
-import { calendarDate, id, line, paragraph, storedDate, timestamp, version } from './fields';
+import { calendarDate, entityParams, id, line, paragraph, storedDate, timestamp, version } from './fields';
 import { EVERYONE, type Route, STAFF } from './route';
 
 export const obligation = z.object({
@@ -60,7 +60,7 @@ export const obligationRoutes = {
     path: '/api/entities/{entityId}/dashboard',
     summary: 'All that is open and what was done in the last 12 months, by due date',
     roles: EVERYONE,
-    params: z.object({ entityId: id }),
+    params: entityParams,
     output: z.object({ obligations: z.array(obligation), today }),
     shows: ['obligations', 'entities'],
   },
@@ -78,7 +78,7 @@ export const obligationRoutes = {
     path: '/api/entities/{entityId}/obligations',
     summary: 'Add a deadline by hand',
     roles: STAFF,
-    params: z.object({ entityId: id }),
+    params: entityParams,
     body: newObligation,
     output: obligation,
     changes: ['obligations'],

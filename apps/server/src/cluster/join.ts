@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { type Cluster, clusterOfOne } from '../core/cluster';
 import type { Dependencies } from '../core/dependencies';
+import { PRIVATE_FOLDER } from '../core/durable-files';
 import { CommandError, messageOf } from '../core/errors';
 import { diskStorage } from '../ports/disk-storage';
 import type { Storage } from '../ports/storage';
@@ -25,7 +26,7 @@ async function checkBucket({ files, settings: { dataDir } }: Dependencies): Prom
 /** A shared volume may be mounted at a different path on each machine, so it is known by a mark left in it. */
 async function folderMark(dataDir: string): Promise<string> {
   const marks = join(dataDir, 'volume-id');
-  await mkdir(marks, { recursive: true, mode: 0o700 });
+  await mkdir(marks, PRIVATE_FOLDER);
   const [mark] = await readdir(marks);
   if (mark) return mark;
   // Renaming fails once the folder has something in it, so of two servers at once only one leaves its mark.

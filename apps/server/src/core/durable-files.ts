@@ -1,6 +1,9 @@
 import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
+/** For `mkdir`: no other user of the machine may look inside. */
+export const PRIVATE_FOLDER = { recursive: true, mode: 0o700 } as const;
+
 /** A new name survives a power cut only once its folder is synced. Windows has no such call. */
 export async function syncFolder(folder: string): Promise<void> {
   if (process.platform === 'win32') return;

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { migrate, NewerDataError } from '../db/migrate';
 import type { Database, Engine } from '../db/schema';
 import { KEY_BYTES } from './cipher';
+import { PRIVATE_FOLDER } from './durable-files';
 import { asCommandError, CommandError } from './errors';
 import { type Keys, loadKeys } from './keys';
 import type { Log } from './log';
@@ -43,7 +44,7 @@ async function connectSqlite(settings: Settings, kind: StoreKind): Promise<Datab
   if (!existsSync(keyFile)) {
     if (existsSync(file)) throw new CommandError(`${keyFile} is missing. Restore it from a backup.`);
     if (kind === 'existing') throw noDataError(settings.dataDir);
-    mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+    mkdirSync(settings.dataDir, PRIVATE_FOLDER);
     writeSecretFile(keyFile, loadMasterKey(settings, false).wrap('database', randomBytes(KEY_BYTES)));
   }
   const key = loadMasterKey(settings, true).unwrap('database', readFileSync(keyFile, 'utf8').trim());
@@ -54,7 +55,7 @@ async function connectSqlite(settings: Settings, kind: StoreKind): Promise<Datab
 async function connectPostgres(settings: Settings, url: string, log: Log): Promise<Database> {
   const { openPostgres } = await import('../db/postgres');
   const db = await openPostgres(url, (error) => log.warn(`A database connection dropped: ${error.message}`));
-  mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+  mkdirSync(settings.dataDir, PRIVATE_FOLDER);
   return db;
 }
 

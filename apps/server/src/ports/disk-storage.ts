@@ -5,11 +5,10 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { syncFolder } from '../core/durable-files';
+import { PRIVATE_FOLDER, syncFolder } from '../core/durable-files';
 import { ABANDONED_AFTER_MS, MissingFileError, type Storage, type StoredFile } from './storage';
 
 const BUFFER_BYTES = 256 * 1024;
-const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
 const SYNC_EVERY_BYTES = 2 * 1024 * 1024;
 const oneSyncAtATime = pLimit(1);

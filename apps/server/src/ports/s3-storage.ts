@@ -5,6 +5,7 @@ import { Readable } from 'node:stream';
 import { setTimeout as pause } from 'node:timers/promises';
 import { type _Object, NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { MINUTE_MS, SECOND_MS } from '../core/clock';
+import { PRIVATE_FOLDER } from '../core/durable-files';
 import { messageOf } from '../core/errors';
 import type { S3Settings } from '../core/s3-settings';
 import { ABANDONED_AFTER_MS, MissingFileError, type Storage, StorageUnavailableError } from './storage';
@@ -48,7 +49,7 @@ function connect({ endpoint, region, accessKeyId, secretAccessKey }: S3Settings)
 
 /** It has no name, so nothing is left of it however the process ends. */
 async function openScratchFile(folder: string): Promise<FileHandle> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await mkdir(folder, PRIVATE_FOLDER);
   const path = join(folder, randomUUID());
   const handle = await open(path, 'wx+', 0o600);
   await rm(path, { force: true });

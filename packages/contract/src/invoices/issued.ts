@@ -1,6 +1,15 @@
 import { INVOICE_PAYMENT_METHODS, INVOICE_STATUSES } from '@portal/domain';
 import { z } from 'zod';
-import { calendarDate, id, pageQuery, paragraph, searchText, storedDate, timestamp } from '../fields';
+import {
+  calendarDate,
+  entityParams,
+  id,
+  pageQuery,
+  paragraph,
+  searchText,
+  storedDate,
+  timestamp,
+} from '../fields';
 import { bankAccount, postalAddress } from '../firm';
 import { EVERYONE, type Route, STAFF } from '../route';
 import { draftLines, pricedLines, storedPence } from './amounts';
@@ -97,7 +106,6 @@ const invoicePage = z.object({
 export type InvoicePage = z.infer<typeof invoicePage>;
 
 export const invoiceParams = z.object({ invoiceId: z.uuid().toLowerCase() });
-const entityParams = z.object({ entityId: id });
 
 export const issuedInvoiceRoutes = {
   listInvoices: {

@@ -1,6 +1,6 @@
 import { MAX_REQUESTS_AT_ONCE } from '@portal/domain';
 import { z } from 'zod';
-import { calendarDate, id } from '../fields';
+import { calendarDate, entityParams, id } from '../fields';
 import { EVERYONE, type Route, STAFF } from '../route';
 import { recordsRequest, requestChecklist } from './shapes';
 
@@ -52,7 +52,7 @@ export const recordsRequestRoutes = {
     path: '/api/entities/{entityId}/requests',
     summary: 'An entity’s newest 50 requests, leaving out withdrawn ones',
     roles: EVERYONE,
-    params: z.object({ entityId: id }),
+    params: entityParams,
     output: z.object({ items: z.array(recordsRequest) }),
     shows: SHOWS,
   },

@@ -3,7 +3,7 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { counted } from '@portal/domain';
 import type { Dependencies } from '../../core/dependencies';
-import { syncFolder } from '../../core/durable-files';
+import { PRIVATE_FOLDER, syncFolder } from '../../core/durable-files';
 import { asCommandError, CommandError } from '../../core/errors';
 import { keepHolding } from '../../core/file-holds';
 import { outsideData } from '../../core/settings';
@@ -26,7 +26,7 @@ export function describeLostFiles(lostFiles: string[]): string {
 async function writeAndName(deps: Dependencies, runId: string, options: RunOptions): Promise<WrittenBackup> {
   const { file, incompleteFile = file, signal } = options;
   const partial = `${file}.${runId.slice(0, 8)}.partial`;
-  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  await mkdir(dirname(file), PRIVATE_FOLDER);
   try {
     const written = await writeBackup(deps, runId, partial, signal);
     await rename(partial, written.lostFiles.length > 0 ? incompleteFile : file);

@@ -4,6 +4,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { safeName } from '@portal/domain';
 import type { Dependencies } from '../../core/dependencies';
+import { PRIVATE_FOLDER } from '../../core/durable-files';
 import { CommandError, messageOf } from '../../core/errors';
 import { holdFiles, keepHolding } from '../../core/file-holds';
 import { readSnapshot } from '../../core/read-snapshot';
@@ -28,7 +29,6 @@ export interface Exported {
 
 type OnProgress = (clientsDone: number, clientCount: number) => void;
 
-const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 const UNFINISHED = 'UNFINISHED.txt';
 
 /** Resolves to why the file could not be read, or to null. A fault in writing it ends the export. */

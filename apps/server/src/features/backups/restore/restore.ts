@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { whileNoServerRuns } from '../../../cluster/alone';
-import { nameStamp, syncFolder } from '../../../core/durable-files';
+import { nameStamp, PRIVATE_FOLDER, syncFolder } from '../../../core/durable-files';
 import { asCommandError, CommandError } from '../../../core/errors';
 import { createLog } from '../../../core/log';
 import { loadMasterKey, type MasterKey, readMasterKey } from '../../../core/master-key';
@@ -33,7 +33,7 @@ export interface Restored {
 async function moveData(from: string, to: string): Promise<number> {
   const names = (await readdir(from)).filter((name) => DATA_NAMES.test(name));
   if (names.length === 0) return 0;
-  await mkdir(to, { recursive: true, mode: 0o700 });
+  await mkdir(to, PRIVATE_FOLDER);
   for (const name of names) await rename(join(from, name), join(to, name));
   for (const folder of [to, from]) await syncFolder(folder);
   return names.length;
@@ -114,7 +114,7 @@ export async function restoreBackup(
   refuseSharedFolder(settings);
   const archive = await checkArchive(file, archiveKey);
   try {
-    await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    await mkdir(settings.dataDir, PRIVATE_FOLDER);
     return await whileNoServerRuns(settings, async () => {
       const master = await keyToRestoreUnder(settings, archiveKey, createLog(context.stderr, context.clock));
       const setAside = await replaceData(archive, settings, master, context);
