@@ -35,8 +35,8 @@ function writeRouteFacts() {
   writeFileSync(ROUTE_FACTS, source);
 }
 
-/** Metro's half: gives the file for such an import. A name with no single definition comes from the package's index. */
-function definitionFinder() {
+/** The file for each `package/name`. A name with no single definition comes from the package's index. */
+function definingFiles() {
   const files = new Map();
   for (const name of PACKAGES) {
     const index = require.resolve(name);
@@ -49,7 +49,12 @@ function definitionFinder() {
       }
     }
   }
+  return files;
+}
 
+/** Metro's half: gives the file for such an import. */
+function definitionFinder() {
+  const files = definingFiles();
   writeRouteFacts();
   files.set('@portal/contract/routeFacts', ROUTE_FACTS);
 
@@ -57,4 +62,4 @@ function definitionFinder() {
     files.get(moduleName) ?? files.get(PACKAGES.find((name) => moduleName.startsWith(`${name}/`)));
 }
 
-module.exports = { splitImports, definitionFinder };
+module.exports = { splitImports, definingFiles, definitionFinder };
