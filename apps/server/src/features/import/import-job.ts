@@ -7,18 +7,11 @@ import type { Notice } from '../../core/live';
 import { batchSizes, giveWay } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
-import {
-  addImport,
-  batchId,
-  findImport,
-  type Import,
-  recordLoaded,
-  toSummary,
-  updateImport,
-} from './imports';
+import { addImport, findImport, type Import, recordLoaded, toSummary, updateImport } from './imports';
 import { BATCH_ROWS, inBatches, loadBatch } from './load/load-batch';
 import type { StaffChoices } from './load/plan';
 import type { ClientRow } from './read/client';
+import { openBatch, sealBatch } from './sealed-batch';
 import { undoBatch } from './undo/undo-batch';
 
 interface Payload {
@@ -53,7 +46,7 @@ async function loadNext(tx: Tx, target: Import, choices: StaffChoices, limit: nu
     .execute();
   let current = target;
   for (const { position, sealed } of next) {
-    const rows: ClientRow[] = JSON.parse(tx.keys.unseal(batchId(target.id, position), sealed));
+    const rows: ClientRow[] = openBatch(tx.keys, target.id, position, sealed);
     current = await recordLoaded(tx, current, position, await loadBatch(tx, target, rows, choices));
     await tx.db
       .deleteFrom('importBatches')
@@ -125,7 +118,7 @@ export async function startImport(
 ): Promise<Import> {
   const sealedBatches: string[] = [];
   for (const [position, batch] of inBatches(rows).entries()) {
-    sealedBatches.push(deps.keys.seal('imports', batchId(importId, position), JSON.stringify(batch)));
+    sealedBatches.push(sealBatch(deps.keys, importId, position, batch));
     await giveWay();
   }
   return transact(deps, userId, async (tx) => {

@@ -8,6 +8,7 @@ import { type Tx, transact } from '../../core/transaction';
 import type { Database, Row } from '../../db/schema';
 import type { Plan } from './load/plan';
 import { addCounts, NO_COUNTS } from './load/report';
+import { openBatch, sealBatch } from './sealed-batch';
 
 export type Import = Row<'imports'>;
 type Reader = Pick<Tx, 'db' | 'keys' | 'now'>;
@@ -53,10 +54,6 @@ export function hasChanges({ added, updated }: ImportCounts): boolean {
   return added + updated > 0;
 }
 
-export function batchId(importId: string, position: number): string {
-  return `${importId}/${position}`;
-}
-
 /** Counts a batch that has loaded, and keeps its rows' problems. */
 export async function recordLoaded(
   tx: Tx,
@@ -76,7 +73,7 @@ export async function recordLoaded(
     .filter((plan) => plan.problems.length > 0)
     .map(({ row, outcome, problems }) => ({ line: row.line, name: row.label.name, outcome, problems }));
   if (problems.length > 0) {
-    const sealed = tx.keys.seal('imports', batchId(importId, position), JSON.stringify(problems));
+    const sealed = sealBatch(tx.keys, importId, position, problems);
     await tx.db.insertInto('importBatches').values({ importId, isLoaded: 1, position, sealed }).execute();
   }
   return { ...target, ...progress };
@@ -119,9 +116,7 @@ async function problemsOf({ db, keys }: Reader, importId: string): Promise<Impor
     .where((eb) => eb.and({ importId, isLoaded: 1 }))
     .execute();
   const rows = batches
-    .flatMap(({ position, sealed }): ImportDetails['problems'] =>
-      JSON.parse(keys.unseal(batchId(importId, position), sealed)),
-    )
+    .flatMap(({ position, sealed }): ImportDetails['problems'] => openBatch(keys, importId, position, sealed))
     .sort((one, other) => one.line - other.line);
   return [true, false].flatMap((isFailed) =>
     rows.filter(({ outcome }) => (outcome === 'failed') === isFailed).slice(0, MAX_LISTED),
