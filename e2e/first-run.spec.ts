@@ -13,19 +13,7 @@ import {
   test,
   text,
 } from './fixtures';
-
-async function setUpFirm(page, portal) {
-  await page.goto(portal.setUpLink);
-  await fill(page, {
-    'Firm’s name': 'Example & Co',
-    'Your name': 'Example Owner',
-    'Your e-mail': 'owner@example.test',
-    'Choose a password': TEST_PASSWORD,
-  });
-  await page.getByRole('checkbox', { name: 'I have saved a copy of the key' }).click();
-  await button(page, 'Create the portal').click();
-  await expect(heading(page, 'Add your first client')).toBeVisible();
-}
+import { setUpFirm } from './staff-steps';
 
 async function acceptInvitation(page, url) {
   await page.goto(url);

@@ -4,14 +4,9 @@ import writeWorkbook from 'write-excel-file/node';
 import { madeUpClientList } from '../apps/server/src/demo/client-list';
 import { ADMIN_EMAIL, button, expect, goTo, heading, link, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
+import { chooseFile } from './staff-steps';
 
 const SLOW = { timeout: 60_000 };
-
-async function choose(page, name, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-}
 
 const show = (page, name) => page.getByRole('radio', { name }).click();
 
@@ -31,11 +26,11 @@ test('an admin goes from an empty firm to 600 clients with their deadlines, and 
   await page.clock.setFixedTime(portal.clock.now());
   await signIn(page, ADMIN_EMAIL);
   await link(page, 'Bring in your client list').click();
-  await choose(page, 'Empty.csv', Buffer.from('\n'));
+  await chooseFile(page, 'Empty.csv', Buffer.from('\n'));
   await expect(page.getByRole('alert')).toContainText('The file is empty.', SLOW);
   await lookEveryWay(page, 'import');
 
-  await choose(page, 'Clients.xlsx', await writeWorkbook(sheet).toBuffer());
+  await chooseFile(page, 'Clients.xlsx', await writeWorkbook(sheet).toBuffer());
   await expect(text(page, /^Line 603/)).toBeVisible(SLOW);
   await expect(text(page, 'Year End is “31 Smarch”')).toBeVisible();
   await lookEveryWay(page, 'import-preview');
@@ -73,7 +68,7 @@ test('an admin exports the list, undoes an import, and invites people only when 
   await goTo(page, 'Import');
   const list = Buffer.from('Client,Contact,Email\nAcme Ltd,Jo Example,jo@example.test\n');
   async function load() {
-    await choose(page, 'Clients.csv', list);
+    await chooseFile(page, 'Clients.csv', list);
     await button(page, 'Import 1 client').click();
     await expect(text(page, '1 client imported')).toBeVisible(SLOW);
   }
@@ -91,7 +86,7 @@ test('an admin exports the list, undoes an import, and invites people only when 
   expect(Papa.parse(exported.toString()).data[1]).toEqual(
     expect.arrayContaining(['Acme Ltd', 'jo@example.test']),
   );
-  await choose(page, 'Exported.csv', exported);
+  await chooseFile(page, 'Exported.csv', exported);
   await expect(text(page, 'there is nothing to import')).toBeVisible();
 
   await goTo(page, 'People');

@@ -16,16 +16,12 @@ import {
   text,
 } from './fixtures';
 import { lookEveryWay } from './look';
+import { confirmInvoice } from './staff-steps';
 
 const radio = (page, name: string) => page.getByRole('radio', { name, exact: true });
 const tab = (page, name: string) => page.getByRole('tab', { name });
 const dialog = (page) => page.getByRole('dialog');
 const review = (page) => page.getByRole('region', { name: 'The invoice' });
-
-/** The review's button is busy for a moment when it appears. */
-function confirm(page, name: string) {
-  return button(page, name).and(page.locator('[aria-busy="false"]')).click();
-}
 
 async function typeAndEnter(page, ...texts: string[]) {
   for (const typed of texts) {
@@ -53,7 +49,7 @@ test('staff set up the firm, then issue, part pay, reverse, credit, void and exp
   const company = await portal.addEntity({ name: 'Łódź Café Ltd' });
   await signIn(page, ADMIN_EMAIL, { path: `/staff/entities/${company.id}/invoices` });
   await expect(button(page, 'New invoice')).toBeDisabled();
-  await link(page, 'Add the firm’s details').click();
+  await goTo(page, 'Firm');
   await button(page, 'Add details').click();
   await radio(page, 'Yes').click();
   await fill(page, {
@@ -96,7 +92,7 @@ test('staff set up the firm, then issue, part pay, reverse, credit, void and exp
   await field(page, 'Description, line 3').press('Enter');
   await expect(review(page)).toContainText('Before VAT£1,534.50VAT 20%£306.90Total£1,841.40');
   await lookEveryWay(page, 'invoice-review');
-  await confirm(page, 'Issue invoice');
+  await confirmInvoice(page, 'Issue invoice');
   await expect(heading(page, 'INV-0001')).toBeVisible();
 
   await button(page, 'Record a transfer').click();
@@ -128,7 +124,7 @@ test('staff set up the firm, then issue, part pay, reverse, credit, void and exp
   await button(page, 'Copy to a new invoice').click();
   await expect(field(page, 'Billing address')).toHaveValue('2 Sample Road\nExampleton');
   await button(page, 'Review').click();
-  await confirm(page, 'Issue invoice');
+  await confirmInvoice(page, 'Issue invoice');
   await expect(heading(page, 'INV-0002')).toBeVisible();
   await button(page, 'Void').click();
   await fill(page, { Reason: 'A duplicate' });
@@ -178,7 +174,7 @@ test('fault 18: typed amounts agree to the penny everywhere, and a lost reply is
     await route.fetch();
     await route.abort();
   });
-  await confirm(page, 'Issue invoice');
+  await confirmInvoice(page, 'Issue invoice');
   await expect.poll(() => puts, { timeout: 15_000 }).toBe(2);
   await expect(link(page, /^INV-/)).toHaveText([/INV-0001.*£1,255\.64/]);
   await link(page, /^INV-0001/).click();
@@ -199,7 +195,7 @@ test('a copy of a long invoice shows every line, and issues them all', async ({ 
   await button(page, 'Copy to a new invoice').click();
   await expect(field(page, 'Description, line 20')).toHaveValue('Week 20');
   await button(page, 'Review').click();
-  await confirm(page, 'Issue invoice');
+  await confirmInvoice(page, 'Issue invoice');
 
   await expect(heading(page, 'INV-0002')).toBeVisible();
   const [copy, original] = await storedInvoices(portal);
@@ -215,18 +211,18 @@ test('a repeating invoice is started, changed and stopped', async ({ page, porta
   await radio(page, 'Quarterly').click();
   await fill(page, { 'First invoice': '2027-01-14' });
   await button(page, 'Review').click();
-  await confirm(page, 'Save schedule');
+  await confirmInvoice(page, 'Save schedule');
   await expect(field(page, 'First invoice')).toHaveAccessibleDescription(/today/i);
   await fill(page, { 'First invoice': '2027-01-15' });
   await button(page, 'Review').click();
-  await confirm(page, 'Issue and repeat');
+  await confirmInvoice(page, 'Issue and repeat');
   await expect(link(page, /^INV-0002/)).toContainText('£120.00');
 
   await tab(page, 'Repeating').click();
   await button(page, /^Bookkeeping.*Quarterly, next 15 Apr 2027/).click();
   await fill(page, { 'Price, line 1': '110' });
   await button(page, 'Review').click();
-  await confirm(page, 'Save schedule');
+  await confirmInvoice(page, 'Save schedule');
   await expect(button(page, /^Bookkeeping.*next 15 Apr 2027.*£132\.00/)).toBeVisible();
   await lookEveryWay(page, 'repeating-invoices');
   await button(page, /^Stop: Bookkeeping/).click();

@@ -14,8 +14,7 @@ import {
   text,
 } from './fixtures';
 import { lookEveryWay } from './look';
-
-const inDialog = (page, name) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+import { inDialog } from './staff-steps';
 
 async function expectWiped(page) {
   await expect(heading(page, 'Sign in')).toBeVisible();

@@ -19,6 +19,7 @@ import { useDashboard } from '../obligations/use-dashboard';
 import { EntityRequests } from '../requests/entity-requests';
 import { EntityFacts, kindName } from './entity-facts';
 import { EditEntity } from './entity-forms';
+import { EntityButtons, EntityTiles } from './entity-links';
 import { EntityAccountant, EntityClients } from './entity-people';
 import { EntityServices } from './entity-services';
 
@@ -60,6 +61,7 @@ function Deadlines({ entity }: { entity: Entity }): ReactNode {
 export function StaffEntityScreen(): ReactNode {
   const { entityId } = useLocalSearchParams<{ entityId: string }>();
   const entity = useRead('getEntity', { params: { entityId } });
+  const { isWide } = useWidth();
   const [sheet, setSheet] = useState<'add' | 'edit'>();
   const close = (): void => setSheet(undefined);
   return (
@@ -70,12 +72,15 @@ export function StaffEntityScreen(): ReactNode {
       actions={
         entity.data && (
           <>
-            <Button icon="file" label="Documents" href={`/staff/entities/${entityId}/documents`} />
-            <Button icon="report" label="Reports" href={`/staff/entities/${entityId}/reports`} />
-            <Button icon="sign" label="Letters" href={`/staff/entities/${entityId}/letters`} />
-            <Button icon="invoice" label="Invoices" href={`/staff/entities/${entityId}/invoices`} />
+            {isWide && <EntityButtons entityId={entityId} />}
             {!entity.data.endedOn && (
-              <Button kind="primary" icon="add" label="Add a deadline" onPress={() => setSheet('add')} />
+              <Button
+                kind="primary"
+                icon="add"
+                label={isWide ? 'Add a deadline' : 'Deadline'}
+                fullLabel="Add a deadline"
+                onPress={() => setSheet('add')}
+              />
             )}
           </>
         )
@@ -84,6 +89,7 @@ export function StaffEntityScreen(): ReactNode {
       <Loaded from={entity} key={entityId}>
         {(data) => (
           <>
+            {!isWide && <EntityTiles entityId={entityId} />}
             <EndedEngagement entity={data} />
             {isFlaggedStatus(data.registerStatus) && (
               <Notice

@@ -72,7 +72,7 @@ function Result({ details }: { details: ImportDetails }): ReactNode {
           icon="done"
           title={`${counted(counts.added + counts.updated, 'client')} imported`}
         >
-          Their deadlines are on the work list. Importing e-mailed nobody.
+          Their deadlines are on the work list.
         </Notice>
       )}
       <Tally counts={counts} />

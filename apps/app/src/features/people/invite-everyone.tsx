@@ -2,7 +2,7 @@ import { counted } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { useIsAdmin } from '@/state/store';
-import { useAction } from '@/state/use-action';
+import { useAction, useToast } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Card, Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -16,11 +16,17 @@ function people(count: number): string {
 function AskFirst({ count, onClose }: { count: number; onClose(): void }): ReactNode {
   const invite = useWrite('inviteUninvited');
   const { run, isBusy } = useAction();
-  const send = (): Promise<void> => run(() => invite({ body: { count } }).finally(onClose));
+  const toast = useToast();
+
+  async function send(): Promise<void> {
+    await invite({ body: { count } }).finally(onClose);
+    toast(`Inviting ${people(count)}`);
+  }
+
   const buttons = (
     <SheetButtons
       secondary={<Button label="Cancel" onPress={onClose} />}
-      primary={<Button kind="primary" label="Send invitations" isBusy={isBusy} onPress={send} />}
+      primary={<Button kind="primary" label="Send invitations" isBusy={isBusy} onPress={() => run(send)} />}
     />
   );
   return (

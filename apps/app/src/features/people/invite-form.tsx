@@ -82,7 +82,7 @@ export function InviteForm({
   if (invitation) return <InvitationSent invitation={invitation} onClose={onClose} />;
   return (
     <FormSheet title="Invite someone" form={form} submitLabel="Send invitation" onClose={onClose}>
-      <TextField form={form} name="name" label="Name" kind="name" />
+      <TextField form={form} name="name" label="Name" kind="name" autoFocus />
       <TextField form={form} name="email" label="E-mail" kind="email" />
       <ChoiceField
         form={form}

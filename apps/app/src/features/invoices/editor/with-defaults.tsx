@@ -18,7 +18,7 @@ export function WithDefaults({ entityId, title, onClose, children }: WithDefault
   if (defaults.data?.problem === null) return children(defaults.data);
   return (
     <Sheet title={title} onClose={onClose}>
-      <Loaded from={defaults}>{() => <FirmDetailsNeeded onLeave={onClose} />}</Loaded>
+      <Loaded from={defaults}>{() => <FirmDetailsNeeded />}</Loaded>
     </Sheet>
   );
 }

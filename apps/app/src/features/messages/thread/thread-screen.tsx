@@ -46,7 +46,8 @@ function Header({ thread, isUnsent }: { thread: Thread | undefined; isUnsent: bo
   function readersOf(shown: Thread): string {
     const clients = otherClientsIn(shown, userId);
     if (!isStaff(role)) return `${['You', ...clients].join(', ')} and your accountant`;
-    return `${entityNameOf(shown, role)} · ${clients.join(', ') || 'Staff only'}`;
+    // A Personal entity has its client's own name.
+    return [...new Set([entityNameOf(shown, role), clients.join(', ') || 'Staff only'])].join(' · ');
   }
 
   return (

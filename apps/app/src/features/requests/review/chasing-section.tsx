@@ -1,14 +1,12 @@
-import type { OutputOf, RecordsRequest } from '@portal/contract';
-import { type CalendarDate, formatDate } from '@portal/domain';
+import type { RecordsRequest } from '@portal/contract';
+import { formatDate } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
-import { useWrite } from '@/state/requests';
-import { useAction, useToast } from '@/state/use-action';
+import { useAction } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Facts, Section } from '@/ui/section';
 import { londonMoment } from '../../letters/wording';
-import { useToday } from '../use-requests';
 import { WHY_UNREACHABLE } from '../wording';
 import { PauseSheet, WantedBySheet } from './chasing-sheets';
 import { useChasingChange } from './use-chasing-change';
@@ -21,30 +19,14 @@ function nextReminder({ status }: RecordsRequest, { isPaused, resumesOn, nextOn 
   return nextOn ? formatDate(nextOn) : 'None planned';
 }
 
-function nudged({ people }: OutputOf<'nudgeRequest'>, today: CalendarDate): string {
-  if (people.length === 0) return 'Nobody here can be reminded.';
-  return people
-    .map(({ name, goesOn }) =>
-      goesOn > today
-        ? `${name} gets this on ${formatDate(goesOn, today)}, as reminders go once a day and never at night.`
-        : `A reminder is on its way to ${name}.`,
-    )
-    .join(' ');
-}
-
 export function ChasingSection({ request }: { request: RecordsRequest }): ReactNode {
-  const nudge = useWrite('nudgeRequest');
   const change = useChasingChange(request);
-  const nudging = useAction();
   const resuming = useAction();
-  const toast = useToast();
-  const today = useToday(request);
   const [sheet, setSheet] = useState<'pause' | 'date'>();
   const close = (): void => setSheet(undefined);
   const { chasing } = request;
   if (!chasing) return null;
 
-  const params = { requestId: request.id };
   const isChased = request.status === 'open';
   const changeDate = <Button kind="plain" icon="edit" label="Change date" onPress={() => setSheet('date')} />;
   return (
@@ -74,15 +56,7 @@ export function ChasingSection({ request }: { request: RecordsRequest }): ReactN
                 onPress={() => resuming.run(() => change({ isPaused: false }))}
               />
             ) : (
-              <>
-                <Button
-                  icon="bell"
-                  label="Nudge now"
-                  isBusy={nudging.isBusy}
-                  onPress={() => nudging.run(async () => toast(nudged(await nudge({ params }), today)))}
-                />
-                <Button icon="pause" label="Pause" onPress={() => setSheet('pause')} />
-              </>
+              <Button icon="pause" label="Pause" onPress={() => setSheet('pause')} />
             )}
           </Row>
         </Column>

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { SheetButtons } from '@/ui/sheet';
+import { useWidth } from '@/ui/theme';
 import { useAddDocuments } from '../../documents/add-documents';
 import { AnswerSheet } from '../checklist/answer-sheet';
 import type { ItemFile } from '../checklist/file-row';
@@ -18,14 +19,15 @@ import { useAccept } from './use-accept';
 /** An item as staff see it: to accept or return, or to fill in for a client who phoned or posted it. */
 export function ReviewItem({ request, item }: { request: RecordsRequest; item: ShownItem }): ReactNode {
   const { accept, isBusy } = useAccept(request);
+  const { isWide } = useWidth();
   const add = useAddDocuments();
   const [sheet, setSheet] = useState<'answer' | 'return' | ItemFile>();
   const close = (): void => setSheet(undefined);
   const isOpen = !isClosedRequest(request) && !item.unsent.some(isVerdict);
   const isToReview = isOpen && item.state === 'sent' && !item.isQueued;
 
-  const named = (label: string): { label: string; fullLabel: string } => ({
-    label,
+  const named = (label: string, brief = label): { label: string; fullLabel: string } => ({
+    label: isWide ? label : brief,
     fullLabel: `${label}: ${item.label}`,
   });
   const accepting = { icon: 'check', isBusy, onPress: () => accept([item]).then(close) } as const;
@@ -40,7 +42,7 @@ export function ReviewItem({ request, item }: { request: RecordsRequest; item: S
         <Button
           kind="plain"
           icon="upload"
-          {...named('Upload for client')}
+          {...named('Upload for client', 'Upload')}
           onPress={() => add.begin(targetForItem(request, item))}
         />
       )}
@@ -49,10 +51,10 @@ export function ReviewItem({ request, item }: { request: RecordsRequest; item: S
           <Button
             kind="plain"
             icon="edit"
-            {...named('Answer for client')}
+            {...named('Answer for client', 'Answer')}
             onPress={() => setSheet('answer')}
           />
-          <Button kind="plain" {...named('Mark as received')} {...accepting} />
+          <Button kind="plain" {...named('Mark as received', 'Received')} {...accepting} />
         </>
       )}
     </Row>

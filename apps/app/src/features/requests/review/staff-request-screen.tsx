@@ -15,6 +15,7 @@ import { AddItems } from '../send/add-items';
 import { useShownItems } from '../unsent-work';
 import { isClosedRequest } from '../use-requests';
 import { ChasingSection } from './chasing-section';
+import { NudgeButton } from './nudge-button';
 import { ProofOfChasing } from './proof-of-chasing';
 import { ReviewItem } from './review-item';
 import { useAccept } from './use-accept';
@@ -38,6 +39,7 @@ function Actions({ request }: { request: RecordsRequest }): ReactNode {
 
   return (
     <>
+      <NudgeButton request={request} />
       <Button icon="add" label="Ask for more" onPress={() => setSheet('add')} />
       <Button icon="cancelled" label="Withdraw" onPress={() => setSheet('withdraw')} />
       {toReview.length > 1 && (
