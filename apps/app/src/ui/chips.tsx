@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { tabStop } from '@/platform/arrow-keys';
 import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, useColours } from './theme';
@@ -26,6 +27,7 @@ export function Chips<Value extends string>({
   onChange,
 }: ChipsProps<Value>): ReactNode {
   const colours = useColours();
+  const stop = options.find((option) => option.value === value) ?? options[0];
   return (
     <Row role="radiogroup" aria-label={label} wrap gap={8}>
       {options.map((option) => {
@@ -35,6 +37,7 @@ export function Chips<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isChosen}
+            {...tabStop(option === stop)}
             onPress={() => onChange(option.value)}
             ground={isChosen ? 'accentWash' : 'surface'}
             hoverGround={isChosen ? 'accentWash' : 'hover'}

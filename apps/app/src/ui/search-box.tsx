@@ -4,7 +4,7 @@ import { IconButton } from './button';
 import { useInputStyle } from './form/field';
 import { Icon } from './icon';
 import { Column } from './layout';
-import { useColours } from './theme';
+import { useColours, useWidth } from './theme';
 
 /** Enough for the letter to be painted first. People type too slowly for a longer one to save many requests. */
 const PAUSE_MS = 20;
@@ -37,6 +37,8 @@ export function SearchBox({ label, onSearch, initialText = '', autoFocus }: Sear
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        // At a desk there is no keyboard to put away.
+        blurOnSubmit={!useWidth().isWide}
         maxLength={160}
         style={[useInputStyle(false), { paddingLeft: 40, paddingRight: 44 }]}
       />

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NEVER_FOCUSED } from '@/platform/arrow-keys';
 import { Button, IconButton } from './button';
 import { Card, Column, Divider, Row } from './layout';
 import { useCountAsOpenSheet } from './open-sheets';
@@ -89,7 +90,7 @@ export function Sheet({
           </ScrollView>
           <SheetFooter>{footer}</SheetFooter>
         </Card>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden {...NEVER_FOCUSED} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { tabStop } from '@/platform/arrow-keys';
 import type { Option } from './chips';
 import { Row } from './layout';
 import { Text } from './text';
@@ -17,6 +18,7 @@ interface TabsProps<Value> {
 export function Tabs<Value extends string>({ label, options, value, onChange }: TabsProps<Value>): ReactNode {
   const colours = useColours();
   const { isWide } = useWidth();
+  const stop = options.find((option) => option.value === value) ?? options[0];
   return (
     <Row
       role="tablist"
@@ -35,6 +37,7 @@ export function Tabs<Value extends string>({ label, options, value, onChange }: 
             key={option.value}
             role="tab"
             aria-selected={isChosen}
+            {...tabStop(option === stop)}
             onPress={() => onChange(option.value)}
             box={[styles.tab, { borderColor: isChosen ? colours.accent : 'transparent' }]}
           >

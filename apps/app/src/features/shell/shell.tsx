@@ -13,6 +13,7 @@ import { useFirmAccent } from '../firm/use-firm-accent';
 import { KeepPush } from '../notifications/keep-push';
 import { OfflineBanner } from '../offline/offline-banner';
 import type { Destinations } from './destinations';
+import { Keyboard } from './keyboard';
 import { BottomTabs, Sidebar } from './navigation';
 import { Toast } from './toast';
 
@@ -57,6 +58,7 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
       {isPainted && companion}
       <ScanRecovery />
       <KeepPush />
+      <Keyboard />
       <Toast />
     </SafeAreaView>
   );

@@ -1,6 +1,7 @@
 import type { WorkFilters, WorkSummary } from '@portal/contract';
 import { counted } from '@portal/domain';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '@/ui/button';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -19,7 +20,7 @@ interface ListHeadingProps {
 
 /** Above the rows: how many there are, the box that selects them all, and their order. */
 export function ListHeading({ summary, filters, selection, onChange }: ListHeadingProps): ReactNode {
-  const { isWide } = useWidth();
+  const { isWide, isVeryWide } = useWidth();
   const chosenCount = selection.chosen.size;
   const isByRisk = filters.sort === 'risk';
   return (
@@ -40,6 +41,11 @@ export function ListHeading({ summary, filters, selection, onChange }: ListHeadi
               {summary && counted(summary.entityCount, 'client')}
             </Text>
           </Row>
+          {isVeryWide && Platform.OS === 'web' && (
+            <Text size="caption" colour="muted" style={{ marginRight: 12 }}>
+              Arrow keys move, Space selects, Enter opens
+            </Text>
+          )}
           {filters.stage !== 'filed' && (
             <Button
               kind="plain"

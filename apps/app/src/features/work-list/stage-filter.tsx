@@ -2,6 +2,7 @@ import type { WorkSummary } from '@portal/contract';
 import { WORK_STAGE_NAMES, WORK_STAGES, type WorkStage } from '@portal/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { tabStop } from '@/platform/arrow-keys';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColours } from '@/ui/theme';
@@ -30,6 +31,7 @@ export function StageFilter({ counts, value, onChange }: StageFilterProps): Reac
               key={stage ?? 'open'}
               role="radio"
               aria-checked={isChosen}
+              {...tabStop(isChosen)}
               onPress={() => onChange(stage)}
               box={[styles.option, { borderColor: isChosen ? colours.accent : 'transparent' }]}
             >

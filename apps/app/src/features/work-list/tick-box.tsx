@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { tabStop } from '@/platform/arrow-keys';
 import { isShiftHeld } from '@/platform/row-keys';
 import { Icon } from '@/ui/icon';
 import { TARGET, useColours } from '@/ui/theme';
@@ -8,16 +9,19 @@ import { Touchable } from '@/ui/touchable';
 interface TickBoxProps {
   label: string;
   state: boolean | 'mixed';
+  /** In a row, Space ticks it from the row itself. */
+  isInRow?: boolean;
   onPress(isShiftHeld: boolean): void;
 }
 
-export function TickBox({ label, state, onPress }: TickBoxProps): ReactNode {
+export function TickBox({ label, state, isInRow, onPress }: TickBoxProps): ReactNode {
   const { accent, border, surface, onAccent } = useColours();
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={state}
+      {...tabStop(!isInRow)}
       onPress={(event) => onPress(isShiftHeld(event))}
       box={styles.target}
     >

@@ -2,6 +2,7 @@ import type { WorkFilters, WorkSummary } from '@portal/contract';
 import { addDays, counted, formatDate, OPEN_STAGES, WORK_STAGE_NAMES } from '@portal/domain';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { tabStop } from '@/platform/arrow-keys';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, useColours, useWidth } from '@/ui/theme';
@@ -64,11 +65,12 @@ export const WeeksChart = memo(function WeeksChart({
     isVeryWide ? undefined : 1 + (isWide ? WEEKS_ON_A_TABLET : WEEKS_ON_A_PHONE),
   );
   const most = Math.max(1, ...bars.map(totalOf));
+  const chosen = bars.find(({ from, to }) => filters.from === from && filters.to === to);
   return (
-    <Row role="group" aria-label="Deadlines in the weeks ahead" gap={0} align="stretch">
+    <Row role="toolbar" aria-label="Deadlines in the weeks ahead" gap={0} align="stretch">
       {bars.map((bar) => {
         const { from, to } = bar;
-        const isChosen = filters.from === from && filters.to === to;
+        const isChosen = bar === chosen;
         const total = totalOf(bar);
         const isLate = !from && total > 0;
         return (
@@ -76,6 +78,7 @@ export const WeeksChart = memo(function WeeksChart({
             key={bar.name}
             aria-label={describe(bar)}
             aria-current={isChosen || undefined}
+            {...tabStop(bar === (chosen ?? bars[0]))}
             onPress={() => onChange(isChosen ? { from: undefined, to: undefined } : { from, to })}
             ground={isChosen ? 'accentWash' : undefined}
             box={styles.bar}

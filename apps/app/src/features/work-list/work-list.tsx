@@ -1,7 +1,7 @@
 import type { WorkFilters, WorkSummary } from '@portal/contract';
 import { londonDate } from '@portal/domain';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useId, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useList, useRead } from '@/state/requests';
 import { Button } from '@/ui/button';
@@ -32,11 +32,14 @@ function useSummary({ sort, ...query }: WorkFilters): WorkSummary | undefined {
 export function WorkList({ title, prompts }: { title: string; prompts: ReactNode }): ReactNode {
   const { isWide } = useWidth();
   const colours = useColours();
+  const listId = useId();
   const isFocused = useIsFocused();
   const [filters, change] = useWorkFilters();
   const work = useList('listWork', { query: filters });
   const summary = useSummary(filters);
   const rows = work.data ?? [];
+  const isNothingOpen = work.data?.length === 0 && !isFiltered(filters);
+  const hasClients = useRead('countEntities', isNothingOpen ? {} : null).data?.all !== 0;
   const selection = useSelection(rows, filters);
   const latestSelection = useRef(selection);
   latestSelection.current = selection;
@@ -71,28 +74,32 @@ export function WorkList({ title, prompts }: { title: string; prompts: ReactNode
               onPress={() => showOnly({})}
             />
           )}
-          <DownloadButton
-            label={isWide ? 'Export CSV' : 'CSV'}
-            fullLabel="Export CSV"
-            route="exportWork"
-            input={{ query: filters }}
-            fileName={`Work list ${today}.csv`}
-          />
+          {hasClients && (
+            <DownloadButton
+              label={isWide ? 'Export CSV' : 'CSV'}
+              fullLabel="Export CSV"
+              route="exportWork"
+              input={{ query: filters }}
+              fileName={`Work list ${today}.csv`}
+            />
+          )}
           {january && <Column style={!isWide && { width: '100%' }}>{january}</Column>}
         </Row>
         {prompts}
-        <Card>
-          <Column style={{ margin: 4, minHeight: CHART_HEIGHT }}>
-            {summary && <WeeksChart summary={summary} filters={filters} onChange={change} />}
-          </Column>
-          <Divider />
-          <StageFilter
-            counts={summary?.stages}
-            value={filters.stage}
-            onChange={(stage) => change({ stage })}
-          />
-        </Card>
-        <FilterBar key={freshStarts} filters={filters} today={today} onChange={change} />
+        {hasClients && (
+          <Card>
+            <Column style={{ margin: 4, minHeight: CHART_HEIGHT }}>
+              {summary && <WeeksChart summary={summary} filters={filters} onChange={change} />}
+            </Column>
+            <Divider />
+            <StageFilter
+              counts={summary?.stages}
+              value={filters.stage}
+              onChange={(stage) => change({ stage })}
+            />
+          </Card>
+        )}
+        {hasClients && <FilterBar key={freshStarts} filters={filters} today={today} onChange={change} />}
       </Column>
       {work.data?.length !== 0 && (
         <ListHeading summary={summary} filters={filters} selection={selection} onChange={change} />
@@ -109,6 +116,7 @@ export function WorkList({ title, prompts }: { title: string; prompts: ReactNode
         renderItem={({ item, index }) => (
           <WorkRow
             item={item}
+            listId={listId}
             index={index}
             today={today}
             isChosen={selection.chosen.has(item.id)}

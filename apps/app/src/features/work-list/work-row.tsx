@@ -11,6 +11,7 @@ import {
 } from '@portal/domain';
 import { memo, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
+import { tabStop } from '@/platform/arrow-keys';
 import { rowKeyProps } from '@/platform/row-keys';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
@@ -28,8 +29,6 @@ interface CellsProps {
 
 /** Brings the table's edges in line with the controls above it. */
 export const TABLE_INSET = { paddingLeft: 18, paddingRight: 16 };
-
-const idAt = (index: number): string => `work-row-${index}`;
 
 function StageBadge({ item: { stage, action, isApproved } }: { item: WorkItem }): ReactNode {
   if (stage === 'in_progress' && isApproved)
@@ -142,6 +141,8 @@ function PhoneCells({ item, today }: CellsProps): ReactNode {
 }
 
 interface WorkRowProps extends CellsProps {
+  /** Another work list may lie covered under this one. */
+  listId: string;
   index: number;
   isChosen: boolean;
   /** In a ref, so that ticking one row does not draw the others again. */
@@ -151,6 +152,7 @@ interface WorkRowProps extends CellsProps {
 export const WorkRow = memo(function WorkRow({
   item,
   today,
+  listId,
   index,
   isChosen,
   selection,
@@ -158,6 +160,7 @@ export const WorkRow = memo(function WorkRow({
   const colours = useColours();
   const { isWide } = useWidth();
   const Cells = isWide ? TableCells : PhoneCells;
+  const idAt = (position: number): string => `${listId}-${position}`;
   const keys = rowKeyProps(index, {
     idAt,
     onToggle: () => selection.current.toggle(index),
@@ -173,9 +176,15 @@ export const WorkRow = memo(function WorkRow({
       <TickBox
         label={`Select ${item.entityName}: ${taskName(item)}, ${item.periodLabel}`}
         state={isChosen}
+        isInRow
         onPress={(isRange) => selection.current.toggle(index, isRange)}
       />
-      <Touchable id={idAt(index)} href={`/staff/work/${item.id}`} box={[styles.cells, { flex: 1 }]}>
+      <Touchable
+        id={idAt(index)}
+        {...tabStop(index === 0)}
+        href={`/staff/work/${item.id}`}
+        box={[styles.cells, styles.link]}
+      >
         <Cells item={item} today={today} />
       </Touchable>
     </Row>
@@ -185,6 +194,8 @@ export const WorkRow = memo(function WorkRow({
 const styles = StyleSheet.create({
   row: { borderBottomWidth: 1 },
   cells: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingRight: 16, paddingVertical: 4 },
+  // The padding keeps the focus ring off the text.
+  link: { flex: 1, marginLeft: -4, paddingLeft: 4 },
   due: { width: 112 },
   client: { flex: 1 },
   task: { flex: 1 },
