@@ -1,3 +1,3 @@
-import { signedInRoute } from '@/features/signed-in/route';
+import { adminRoute } from '@/features/signed-in/route';
 
-export default signedInRoute('AuditLogScreen');
+export default adminRoute('AuditLogScreen', 'Audit log');

@@ -2,7 +2,6 @@ import type { FirmDetails } from '@portal/contract';
 import { formatVatNumber } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '@/state/requests';
-import { useIsAdmin } from '@/state/store';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
@@ -100,16 +99,7 @@ function Settings(): ReactNode {
 export function FirmScreen(): ReactNode {
   return (
     <Screen title="Firm">
-      {useIsAdmin() ? (
-        <Settings />
-      ) : (
-        <EmptyState
-          icon="lock"
-          tone="muted"
-          title="This is for admins"
-          message="Ask an admin to change the firm’s details."
-        />
-      )}
+      <Settings />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { Notice } from '@/ui/notice';
 import { Prompt } from '@/ui/prompt';
 import { Screen } from '@/ui/screen';
 import { Facts, Section } from '@/ui/section';
-import { EmptyState, Loaded } from '@/ui/states';
+import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { backupsPart, gatewayPart, jobsPart, mailPart, type Part, relayPart, storagePart } from './parts';
 import { canUseRelay } from './try-relay';
@@ -91,23 +91,10 @@ function Parts({ status }: { status: SystemStatus }): ReactNode {
 }
 
 export function SystemScreen(): ReactNode {
-  const isAdmin = useIsAdmin();
-  const status = useRead('getSystemStatus', isAdmin ? {} : null);
+  const status = useRead('getSystemStatus', {});
   return (
-    <Screen
-      title="System"
-      actions={isAdmin && <Button icon="retry" label="Check again" onPress={status.retry} />}
-    >
-      {isAdmin ? (
-        <Loaded from={status}>{(data) => <Parts status={data} />}</Loaded>
-      ) : (
-        <EmptyState
-          icon="lock"
-          tone="muted"
-          title="This is for admins"
-          message="Ask an admin how the server is doing."
-        />
-      )}
+    <Screen title="System" actions={<Button icon="retry" label="Check again" onPress={status.retry} />}>
+      <Loaded from={status}>{(data) => <Parts status={data} />}</Loaded>
     </Screen>
   );
 }

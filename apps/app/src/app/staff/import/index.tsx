@@ -1,3 +1,3 @@
-import { signedInRoute } from '@/features/signed-in/route';
+import { adminRoute } from '@/features/signed-in/route';
 
-export default signedInRoute('ImportScreen');
+export default adminRoute('ImportScreen', 'Import');
