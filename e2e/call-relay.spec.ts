@@ -1,6 +1,6 @@
 import { startCoturn } from '../apps/server/src/testing/coturn';
 import { measureCall } from './call-probe';
-import { CALL_BROWSER, expectMediaBothWays, join, openLobbies } from './call-steps';
+import { CALL_BROWSER, expectMediaBothWays, join, openLobbies, picture } from './call-steps';
 import { test as base, button, expect, text } from './fixtures';
 import { lookEveryWay } from './look';
 import { openPathTo } from './network-path';
@@ -105,4 +105,38 @@ test('row 48: media returns both ways after either side changes network, or both
   guestPath.setDown(false);
   await button(host, 'Reconnect').click();
   await expectMediaBothWays(guest, host);
+});
+
+test('when the other device dies without a word, the call ends by itself and can be rejoined', async ({
+  portal,
+  paths,
+  page: guest,
+  anotherBrowser,
+}) => {
+  const host = await anotherBrowser();
+  const [, hostPath] = paths;
+  await guest.clock.install();
+  await openLobbies(portal, guest, host, [undefined, hostPath.port]);
+  await join(host, guest);
+  await expect(picture(guest, 'Alex Accountant’s camera')).toBeVisible({ timeout: GIVES_UP_WITHIN_MS });
+  const tracks = await guest.evaluateHandle(() =>
+    window.connections
+      .at(-1)
+      .getSenders()
+      .map(({ track }) => track),
+  );
+  const trackStates = () => tracks.evaluate((all) => all.map(({ readyState }) => readyState));
+
+  await host.context().setOffline(true);
+  hostPath.setDown(true);
+  await expect(text(guest, /^Reconnecting… try \d of 3$/)).toBeVisible({ timeout: GIVES_UP_WITHIN_MS });
+  await skipTries([guest], 4);
+  await expect(button(guest, 'Reconnect')).toBeVisible();
+  expect(await trackStates()).toEqual(['live', 'live']);
+
+  await guest.clock.fastForward('05:00');
+  await expect(text(guest, 'The connection did not come back')).toBeVisible();
+  await expect.poll(trackStates).toEqual(['ended', 'ended']);
+  await button(guest, 'Rejoin').click();
+  await expect(button(guest, 'Join call')).toBeVisible();
 });

@@ -63,7 +63,9 @@ function AfterCall({ call, onRejoin }: { call: Call; onRejoin(): void }): ReactN
     : { title: 'You left the call', message: 'Your camera and microphone are off.' };
   return (
     <NoCall {...words}>
-      {(!ending || ending === 'replaced') && <Button label="Rejoin" onPress={onRejoin} />}
+      {(!ending || ending === 'replaced' || ending === 'abandoned') && (
+        <Button label="Rejoin" onPress={onRejoin} />
+      )}
     </NoCall>
   );
 }

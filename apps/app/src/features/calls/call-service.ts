@@ -10,8 +10,8 @@ export interface Outgoing {
   presence: CallPresence;
 }
 
-/** `over` is a call that needed a new token after its time was up. */
-export type Ending = CallEnding | 'over';
+/** `over` is a call that needed a new token after its time was up, and `abandoned` one that was left `lost`. */
+export type Ending = CallEnding | 'over' | 'abandoned';
 
 export interface CallState {
   /** `lost` follows the last failed try at reconnecting. */

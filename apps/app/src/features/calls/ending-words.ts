@@ -13,6 +13,10 @@ export const ENDINGS: Record<Ending, { title: string; message: string }> = {
     title: 'The call has ended',
     message: 'The time booked for this consultation has passed.',
   },
+  abandoned: {
+    title: 'The call has ended',
+    message: 'The connection did not come back, so your camera and microphone are off.',
+  },
   withdrawn: {
     title: 'The call has ended',
     message: 'This consultation is no longer open to you.',

@@ -34,6 +34,7 @@ export class WebRtcCallService implements CallService {
   readonly #retries = new Retries(
     () => this.#signalling.open(),
     () => this.#showPhase(),
+    () => this.#hangUp('abandoned'),
   );
   #outgoing: Outgoing = { audio: null, video: null, presence: { isMuted: true, video: 'off' } };
   #link: PeerLink | undefined;
@@ -81,8 +82,12 @@ export class WebRtcCallService implements CallService {
   }
 
   leave(): void {
+    this.#hangUp(null);
+  }
+
+  #hangUp(ending: Ending | null): void {
     this.#signalling.send({ type: 'leave' });
-    this.#end(null);
+    this.#end(ending);
   }
 
   #hear(message: Heard): void {
