@@ -18,12 +18,16 @@ export function useScrollScreen(): (y: number) => void {
   return useContext(ScrollContext);
 }
 
+const SLIM: ViewStyle = { padding: 4, paddingTop: 0, paddingBottom: 0, gap: 0, minHeight: 360 };
+
 interface ScreenProps {
   title: string;
   subtitle?: string;
   /** The screen above this one, whether or not the person came through it. */
   back?: { label: string; href: string };
   actions?: ReactNode;
+  /** Replaces the usual header and margins, where a document needs all the room. */
+  slimHeader?: ReactNode;
   maxWidth?: number;
   /** For a screen whose child is a list that scrolls by itself. */
   hasOwnScroll?: boolean;
@@ -35,6 +39,7 @@ export function Screen({
   subtitle,
   back,
   actions,
+  slimHeader,
   maxWidth = 1200,
   hasOwnScroll,
   children,
@@ -72,12 +77,12 @@ export function Screen({
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[frame, hasOwnScroll && filling]}
+      contentContainerStyle={[frame, hasOwnScroll && filling, Boolean(slimHeader) && SLIM]}
       bounces={!hasOwnScroll}
       tabIndex={0}
       style={{ outlineOffset: -2 }}
     >
-      {header}
+      {slimHeader || header}
       <ScrollContext value={scrollTo}>{children}</ScrollContext>
     </ScrollView>
   );

@@ -1,16 +1,17 @@
 import type { Letter } from '@portal/contract';
 import { isStaff, LETTER_KIND_NAMES, maySignLetter } from '@portal/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { type Read, useRead } from '@/state/requests';
 import { useIdentity } from '@/state/store';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Loaded } from '@/ui/states';
+import { Heading, Text } from '@/ui/text';
 import { useWidth } from '@/ui/theme';
 import { shelfPath } from '../documents/paths';
 import { NextStep } from '../onboarding/next-step';
@@ -25,6 +26,15 @@ import { letterPath, lettersPath } from './wording';
 
 const ASIDE_WIDTH = 340;
 const PHONE_VIEWER_HEIGHT = 520;
+
+interface OpenedProps {
+  letter: Letter;
+  listHref: string;
+}
+
+function subtitleOf(letter: Letter): string {
+  return `${letter.entityName} · ${particularsOf(letter)}`;
+}
 
 function About({ letter }: { letter: Letter }): ReactNode {
   const { role, userId } = useIdentity();
@@ -63,22 +73,27 @@ function About({ letter }: { letter: Letter }): ReactNode {
   );
 }
 
-/** While it is being read on a phone, the letter has the whole screen and the rest waits in a sheet. */
-function AboutInSheet({ letter }: { letter: Letter }): ReactNode {
+/** While it is being read on a phone, the letter has all but one row of the screen and the rest waits in a sheet. */
+function ReadingHeader({ letter, listHref }: OpenedProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
-      <Button kind="plain" icon="info" label="Details" onPress={() => setIsOpen(true)} />
+    <Row gap={4} padding={4}>
+      <IconButton label="Back to letters" icon="back" onPress={() => router.dismissTo(listHref)} />
+      <Heading level={1} size="body" numberOfLines={2} style={{ flex: 1 }}>
+        {letter.title}
+      </Heading>
+      <Button kind="plain" label="Details" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={LETTER_KIND_NAMES[letter.kind]} onClose={() => setIsOpen(false)}>
+          <Text colour="muted">{subtitleOf(letter)}</Text>
           <About letter={letter} />
         </Sheet>
       )}
-    </>
+    </Row>
   );
 }
 
-function Opened({ letter, listHref }: { letter: Letter; listHref: string }): ReactNode {
+function Opened({ letter, listHref }: OpenedProps): ReactNode {
   const { isVeryWide } = useWidth();
   const { documentId } = letter;
   const isToSign = maySignLetter(letter, useIdentity().userId) && documentId !== null;
@@ -87,9 +102,10 @@ function Opened({ letter, listHref }: { letter: Letter; listHref: string }): Rea
   return (
     <Screen
       title={letter.title}
-      subtitle={`${letter.entityName} · ${particularsOf(letter)}`}
+      subtitle={subtitleOf(letter)}
       back={{ label: 'Letters', href: listHref }}
-      actions={isToSign && !isVeryWide ? <AboutInSheet letter={letter} /> : <LetterBadge letter={letter} />}
+      actions={<LetterBadge letter={letter} />}
+      slimHeader={isToSign && !isVeryWide && <ReadingHeader letter={letter} listHref={listHref} />}
       maxWidth={fillsScreen ? 1400 : 840}
       hasOwnScroll={fillsScreen}
     >
@@ -98,7 +114,7 @@ function Opened({ letter, listHref }: { letter: Letter; listHref: string }): Rea
         gap={24}
         align="stretch"
         style={
-          fillsScreen ? { flex: 1, marginBottom: 8 } : documentId !== null && { height: PHONE_VIEWER_HEIGHT }
+          fillsScreen ? { flex: 1, marginBottom: 4 } : documentId !== null && { height: PHONE_VIEWER_HEIGHT }
         }
       >
         <Column flex={1}>
