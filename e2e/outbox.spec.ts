@@ -24,6 +24,26 @@ test('a cut upload and then a lost reply make one document', async ({ page, port
   expect(leases.map(({ bytes }) => sha256(bytes))).toEqual([sha256(file.buffer)]);
 });
 
+test('an upload stays in view if the connection drops just after it arrives', async ({ page, portal }) => {
+  await clientOfAlder(page, portal);
+  await link(page, 'Documents').click();
+  let attempts = 0;
+  const cut = (route) => route.abort();
+  await page.route('**/content', async (route) => {
+    attempts += 1;
+    await page.route('**/api/**', cut);
+    await route.continue();
+  });
+  const arrived = page.waitForResponse('**/content');
+  await queue(page, pdfFile('Lease.pdf'));
+  await arrived;
+  await expect(text(page, 'Queued')).toBeVisible();
+
+  await page.unroute('**/api/**', cut);
+  await expect(link(page, 'Lease')).toContainText('Uploaded', { timeout: 30_000 });
+  expect(attempts).toBe(1);
+});
+
 test('a refused upload shows why, holds up no other, and can be retried', async ({ page, portal }) => {
   await clientOfAlder(page, portal);
   await page.route('**/content', (route) => route.fulfill({ status: 413, body: '<h1>Too large</h1>' }), {

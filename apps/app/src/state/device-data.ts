@@ -49,6 +49,10 @@ export function openDeviceData(userId: string, store: Store<AppState>, session: 
       // An upload or a message keeps its row until the list has the record to put in its place.
       if (laneOf(entry) !== 'changes') await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     },
+    isUnseen(recordId) {
+      const state = store.getState();
+      return !state.session.isReachable && !JSON.stringify(state.saved.replies).includes(recordId);
+    },
   });
 
   const unsubscribe = store.subscribe(() => {

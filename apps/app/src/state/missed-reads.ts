@@ -5,7 +5,7 @@ import type { AppState } from './reducer';
 import { useAppDispatch, useAppSelector } from './store';
 import type { ApiError, Call } from './transport';
 
-const RETRY_AFTER_MS = 3000;
+export const RETRY_AFTER_MS = 3000;
 
 function missedReads(state: AppState): Call[] {
   return Object.values(state.api.queries).flatMap((query) => {

@@ -34,6 +34,8 @@ interface Listener {
   onProgress(progress: Progress | null): void;
   /** The server answered, or could not be reached. */
   onOutcome(entry: Entry, result: Result<unknown>): Promise<void>;
+  /** Whether the connection dropped before any screen had read this record. */
+  isUnseen(recordId: string): boolean;
 }
 
 /** One person's queued writes. Files have a lane of their own, so a large one holds up no change. */
@@ -98,6 +100,8 @@ export function openOutbox(session: Session, store: EntryStore, listener: Listen
     if (!wasDiscarded) await listener.onOutcome(entry, result);
     if (entry.file) listener.onProgress(null);
     if (wasDiscarded) return 'more';
+    // Otherwise the file would seem to have vanished. Trying it again does not send its bytes twice.
+    if (isUpload(entry) && !result.error && listener.isUnseen(entry.id)) return 'wait';
     const waiter = waiters.get(entry.id);
     if (result.error && (isPassing(result.error) || (!waiter && isWorthAnotherTry(entry, result.error))))
       return 'wait';
