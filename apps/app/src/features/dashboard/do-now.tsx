@@ -126,15 +126,15 @@ function useTaxToPay(): Chore[] {
 export function DoNow(props: {
   entityId: string;
   today: CalendarDate | undefined;
-  isTaxListed?: boolean;
+  /** For a screen that lists the tax and fees to pay by itself. */
+  arePaymentsListed?: boolean;
 }): ReactNode {
   const [isAllShown, setIsAllShown] = useState(false);
-  const tax = useTaxToPay();
+  const payments = [...useTaxToPay(), ...useOverdueFees(props.entityId)];
   const chores = [
     ...useApprovalsToGive(),
     ...useRecordsToSend(props.today ?? londonDate(new Date())),
-    ...(props.isTaxListed ? [] : tax),
-    ...useOverdueFees(props.entityId),
+    ...(props.arePaymentsListed ? [] : payments),
     ...useMessagesToRead(),
   ];
   if (chores.length === 0) return null;

@@ -11,6 +11,7 @@ import { EmptyState, Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useFirstThenAll } from '@/ui/use-first-then-all';
 import { DoNow } from '../dashboard/do-now';
+import { UnpaidFees } from '../invoices/list/unpaid-fees';
 import { DueLeaf, StandingBadge } from '../obligations/standing';
 import { ownName, useCurrentEntity } from '../switcher/current-entity';
 import { useMyTasks } from './use-tax-payment';
@@ -61,18 +62,6 @@ function Tasks({ tasks, today }: OutputOf<'listMyTasks'>): ReactNode {
     );
   }
 
-  if (tasks.length === 0) {
-    return (
-      <Card>
-        <EmptyState
-          icon="done"
-          tone="good"
-          title="No deadline is open"
-          message="New ones will appear here."
-        />
-      </Card>
-    );
-  }
   return (
     <>
       {toPay.length > 0 && (
@@ -84,6 +73,17 @@ function Tasks({ tasks, today }: OutputOf<'listMyTasks'>): ReactNode {
             <Money amount={sumPence(toPay.flatMap((task) => leftOf(task) ?? []))} strong />
           </Row>
         </Section>
+      )}
+      <UnpaidFees />
+      {tasks.length === 0 && (
+        <Card>
+          <EmptyState
+            icon="done"
+            tone="good"
+            title="No deadline is open"
+            message="New ones will appear here."
+          />
+        </Card>
       )}
       {others.length > 0 && (
         <Section title={toPay.length > 0 ? 'Other deadlines' : 'Deadlines'}>
@@ -100,7 +100,7 @@ export function AllTasksScreen(): ReactNode {
   const entityId = useCurrentEntity().data?.id;
   return (
     <Screen title="Everything due" subtitle="For all your businesses and your own tax" maxWidth={820}>
-      {entityId && <DoNow entityId={entityId} today={tasks.data?.today} isTaxListed />}
+      {entityId && <DoNow entityId={entityId} today={tasks.data?.today} arePaymentsListed />}
       <Loaded from={tasks}>{(data) => <Tasks {...data} />}</Loaded>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { EntitySummary, Invoice, InvoicePage } from '@portal/contract';
 import { counted, formatPence } from '@portal/domain';
 import { usePathname } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { Button } from '@/ui/button';
 import { Chips } from '@/ui/chips';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -47,6 +48,21 @@ function Owed({ owed: { count, balancePence, overduePence } }: Pick<InvoicePage,
         )}
       </Row>
     </Column>
+  );
+}
+
+/** "Nothing to pay" would mislead someone whose other company owes. */
+function NoneUnpaid({ entity, onShowAll }: { entity: EntitySummary; onShowAll(): void }): ReactNode {
+  const owed = useAccount(undefined)?.owed;
+  if (!owed?.count) return <EmptyState {...EMPTY.unpaid} />;
+  return (
+    <EmptyState
+      icon="invoice"
+      title={`${formatPence(owed.balancePence)} to pay elsewhere`}
+      message={`${ownName(entity)} has no unpaid invoices.`}
+    >
+      <Button kind="primary" label="Show all companies" onPress={onShowAll} />
+    </EmptyState>
   );
 }
 
@@ -98,7 +114,13 @@ function Invoices({ current, entities }: { current: EntitySummary; entities: Ent
         listHref="/invoices"
         nameOf={entityId ? undefined : nameOf}
         searchKey={`${entityId} ${tab}`}
-        empty={<EmptyState {...EMPTY[tab]} />}
+        empty={
+          tab === 'unpaid' && entityId && entities.length > 1 ? (
+            <NoneUnpaid entity={current} onShowAll={() => setScope('all')} />
+          ) : (
+            <EmptyState {...EMPTY[tab]} />
+          )
+        }
       />
     </Screen>
   );
