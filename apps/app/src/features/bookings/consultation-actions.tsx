@@ -6,20 +6,19 @@ import {
   changeDeadline,
   formatSpan,
   joinWindow,
-  tooLateToChange,
 } from '@portal/domain';
 import { type ReactNode, useState } from 'react';
 import { saveFile } from '@/platform/save-file';
 import { useChange } from '@/state/outbox/use-change';
-import { useRead, useWrite } from '@/state/requests';
+import { useWrite } from '@/state/requests';
 import { useAppSelector, useSession } from '@/state/store';
 import { useAction, useToast } from '@/state/use-action';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { Notice } from '@/ui/notice';
 import { Sheet, SheetButtons } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { BookingProps } from './standing';
+import { TooLateToChange } from './too-late-to-change';
 import { useSide } from './use-side';
 import { instantWords } from './when';
 
@@ -77,11 +76,10 @@ export function CalendarButton({ booking, time }: BookingProps): ReactNode {
 
 export function ClientActions(props: BookingProps): ReactNode {
   const { booking, time } = props;
-  const firmName = useRead('getPortal', {}).data?.firmName ?? 'your accountant';
   const isOffline = !useAppSelector((state) => state.session.isReachable);
   if (joinWindow(booking, time.now) === 'closed')
     return <Button icon="book" label="Book another" href="/consultations/book" />;
-  if (!canClientChange(booking, time.now)) return <Notice tone="muted">{tooLateToChange(firmName)}</Notice>;
+  if (!canClientChange(booking, time.now)) return <TooLateToChange />;
   return (
     <Column gap={8}>
       <Row wrap gap={8}>

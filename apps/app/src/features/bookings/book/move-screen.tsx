@@ -1,11 +1,12 @@
 import type { Booking, Slot } from '@portal/contract';
-import { canClientChange, formatSpan, tooLateToChange } from '@portal/domain';
+import { canClientChange, formatSpan } from '@portal/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '@/state/requests';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
+import { TooLateToChange } from '../too-late-to-change';
 import { useViewerTime } from '../use-server-now';
 import { ConfirmSheet, useAttempt } from './confirm-sheet';
 import { SlotPicker } from './slot-picker';
@@ -13,15 +14,13 @@ import { useArrival } from './use-arrival';
 
 function MovingSteps({ booking }: { booking: Booking }): ReactNode {
   const time = useViewerTime();
-  const firmName = useRead('getPortal', {}).data?.firmName ?? 'your accountant';
   const move = useWrite('moveBooking');
   const attempt = useAttempt();
   const [slot, setSlot] = useState<Slot>();
   const arrival = useArrival('Consultation moved', () => setSlot(undefined));
   if (booking.status !== 'booked')
     return <Notice tone="muted">This consultation is no longer booked, so it cannot be moved.</Notice>;
-  if (!slot && !canClientChange(booking, time.now))
-    return <Notice tone="muted">{tooLateToChange(firmName)}</Notice>;
+  if (!slot && !canClientChange(booking, time.now)) return <TooLateToChange />;
 
   function pick(picked: Slot): void {
     attempt.reset();
