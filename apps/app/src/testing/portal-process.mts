@@ -5,6 +5,7 @@ import { addBooking } from '../../../server/src/features/bookings/testing/add-bo
 import { addInvoice } from '../../../server/src/features/invoices/testing/add-invoice';
 import { recordingPusher } from '../../../server/src/features/notifications/testing/phones';
 import { connectStandIn } from '../../../server/src/features/payments/testing/connect';
+import { addOneOfEverything } from '../../../server/src/testing/one-of-everything';
 
 const pusher = recordingPusher();
 // The real server, in a process of its own because Jest's has React Native's globals.
@@ -28,6 +29,7 @@ const commands = {
   authenticatorCode: (key, steps) => authenticatorCode(portal, key, steps),
   addBooking: (options) => addBooking(portal, options),
   addInvoice: (options) => addInvoice(portal, options),
+  addOneOfEverything: () => addOneOfEverything(portal),
   async takePushes() {
     await portal.catchUp();
     return pusher.pushed.splice(0);
