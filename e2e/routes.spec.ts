@@ -29,13 +29,14 @@ for (const role of [...ROLES, 'visitor']) {
     for (const { route, path, title, isAllowed, isPublic } of visitsOf(role, ids)) {
       await test.step(route, async () => {
         await moveTo(page, path);
-        await expect.soft(page).toHaveURL(({ pathname }) => (pathname === path) === isAllowed);
-        await expect.soft(heading(page, title).first()).toBeVisible();
+        await expect(page).toHaveURL(({ pathname }) => (pathname === path) === isAllowed);
+        await expect(heading(page, title).first()).toBeVisible();
+        await expect(page.getByRole('progressbar', { name: /^(Loading|Opening)$/ })).toHaveCount(0);
         // The ways in look the same to everyone.
         if (isAllowed && (!isPublic || role === 'visitor')) {
           await lookEveryWay(page, `route-${role}${route.replace(/\W+/g, '-')}`);
         }
-        await expect.soft(text(page, FAILURES)).toHaveCount(0);
+        await expect(text(page, FAILURES)).toHaveCount(0);
       });
     }
   });

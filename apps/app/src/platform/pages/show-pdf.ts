@@ -99,6 +99,8 @@ export async function showPdf(bytes: Uint8Array, stage: Stage, readResource: Rea
   const laidOut = new Promise((resolve) => eventBus.on('pagesinit', resolve));
   viewer.setDocument(pdf);
   await laidOut;
+  // As landmarks, the pages of two documents side by side could not be told apart.
+  for (const page of frame.querySelectorAll('.page')) page.setAttribute('role', 'group');
 
   watchForEnd(eventBus, stage, pdf.numPages);
 
