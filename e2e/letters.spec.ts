@@ -16,6 +16,7 @@ import {
   test,
   text,
 } from './fixtures';
+import { frame, scroll } from './letter-steps';
 import { lookEveryWay } from './look';
 
 const FOUR_PAGES = samplePdf('Our terms of engagement', { pageCount: 4 });
@@ -37,17 +38,7 @@ async function alder(portal) {
   return { company, jo, send, reread };
 }
 
-const frame = (page) => page.getByRole('main').getByRole('document').filter({ visible: true });
 const dialog = (page) => page.getByRole('dialog');
-
-async function scroll(page, share = 1) {
-  await expect(text(page, /^Page \d+ of/)).toBeVisible();
-  await frame(page).locator('canvas').first().waitFor();
-  await frame(page).evaluate(
-    (box, share) => box.scrollTo(0, (box.scrollHeight - box.clientHeight) * share),
-    share,
-  );
-}
 
 async function draw(page) {
   const { x, y, width, height } = await page.getByRole('img', { name: /^Signature pad/ }).boundingBox();
