@@ -177,6 +177,21 @@ test('what was kept for one reader is never given to another', async () => {
   }
 });
 
+test('another firm’s change is not taken into what was kept for this one', async () => {
+  const { as, actors, work, set } = await warmWorld();
+  const shown = async () => [
+    await work(),
+    await as('accountant').call('listEntities', { query: { search: 'example' } }),
+    await as('accountant').call('countEntities'),
+  ];
+  const before = await shown();
+  const [theirs] = await work({}, 'otherAdmin');
+  expect(actors.accountant.foreignIds).toContain(theirs.entityId);
+
+  await set('obligations', theirs, { periodLabel: 'Changed' });
+  expect(await shown()).toEqual(before);
+});
+
 test('a token that was accepted is refused from the moment that it expires', async () => {
   const { portal, as, params } = await warmWorld();
   const holder = portal.anonymous.with(await as('accountant').headers());
