@@ -15,12 +15,12 @@ function watchClock(look: () => void): () => void {
   };
 }
 
-/** The start of the hour by the device's clock. London's date changes only on the hour. */
-export function useThisHour(): Date {
-  return new Date(useSyncExternalStore(watchClock, () => Math.floor(Date.now() / HOUR_MS) * HOUR_MS));
+/** London's date changes only on the hour. */
+function hourStartMs(): number {
+  return Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
 }
 
 /** The date in London by the device's clock, for a `memo` that nothing else would draw again at midnight. */
 export function useDeviceDate(): CalendarDate {
-  return londonDate(useThisHour());
+  return londonDate(new Date(useSyncExternalStore(watchClock, hourStartMs)));
 }

@@ -1,6 +1,5 @@
 import type { OutputOf } from '@portal/contract';
 import { londonDate, statusOn } from '@portal/domain';
-import { useThisHour } from '@/state/device-clock';
 import { type Read, useRead } from '@/state/requests';
 import { useAppSelector } from '@/state/store';
 
@@ -8,9 +7,8 @@ import { useAppSelector } from '@/state/store';
 export function useDashboard(entityId: string | undefined): Read<OutputOf<'getDashboard'>> {
   const read = useRead('getDashboard', entityId ? { params: { entityId } } : null);
   const isReachable = useAppSelector((state) => state.session.isReachable);
-  const hour = useThisHour();
   if (isReachable || !read.data) return read;
-  const today = londonDate(hour);
+  const today = londonDate(new Date());
   if (today <= read.data.today) return read;
   const obligations = read.data.obligations.map((obligation) => ({
     ...obligation,
