@@ -151,10 +151,14 @@ test('journey: a contractor with two companies, on a small phone and a bad conne
       expect(await firm.call('getLetter', { params: { letterId } })).toMatchObject({ status: 'signed' });
   });
 
-  await test.step('ID is photographed with no signal, and submitted once there is one', async () => {
+  await test.step('ID is added with no signal, and submitted once there is one', async () => {
     connection.dropAt(/^PUT .*\/content$/);
     await photograph(page, 'Take photo: Photo ID');
-    await photograph(page, 'Take photo: Proof of address');
+    // Not a second photo: the fake camera can repeat a frame, and the two must differ.
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Choose file: Proof of address').click();
+    const bill = { name: 'Gas bill.pdf', mimeType: 'application/pdf', buffer: samplePdf('Gas bill') };
+    await (await chooser).setFiles(bill);
     await expect(banner(page)).toContainText('2 waiting');
     await expect(button(page, 'Submit for checking')).toBeDisabled();
     await connection.comeBack();
