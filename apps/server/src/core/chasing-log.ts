@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { compileOnce } from '../db/compile-once';
+import { orderedId } from '../db/ordered-id';
 import type { Row } from '../db/schema';
 import type { Tx } from './transaction';
 
@@ -32,7 +32,7 @@ export async function logChasing(tx: Tx, entries: readonly ChasingEntry[]): Prom
   if (kept.length === 0) return;
   const last = (await selectLastSequence(tx.db))[0]?.last ?? 0;
   const rows = kept.map(({ details, ...entry }, index) => {
-    const id = randomUUID();
+    const id = orderedId();
     const sealedDetails = tx.keys.seal('checklists', id, JSON.stringify(details));
     return { ...entry, id, sequence: last + 1 + index, at: tx.now.toISOString(), sealedDetails };
   });

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { orderedId } from '../db/ordered-id';
 import { clientsOf, reachablePeople, staffFor, staffForClient } from './audience';
 import { MINUTE_MS, SECOND_MS, timestampAfter } from './clock';
 import { nextMessageSequence } from './sent-log';
@@ -66,7 +66,7 @@ async function queueFor(
     const news = newsFor.get(to.userId);
     // A change to a consultation is mailed with its calendar invitation.
     if (!news || (!to.tokenHash && news.type === 'booking' && news.change !== 'soon')) return [];
-    const id = randomUUID();
+    const id = orderedId();
     return {
       ...to,
       id,

@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, type Stats } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
-import { PRIVATE_FOLDER, syncFolder } from '../core/durable-files';
+import { PRIVATE_FOLDER, renameDurably, syncFolder } from '../core/durable-files';
 import { ABANDONED_AFTER_MS, MissingFileError, type Storage, type StoredFile } from './storage';
 
 const BUFFER_BYTES = 256 * 1024;
 
-const SYNC_EVERY_BYTES = 2 * 1024 * 1024;
+const SYNC_EVERY_BYTES = 8 * 1024 * 1024;
 const oneSyncAtATime = pLimit(1);
 
 /**
@@ -91,9 +91,8 @@ export function diskStorage(dataDir: string, { isShared }: { isShared: boolean }
       return {
         discard,
         async publish() {
-          await rename(path, pathOf(key));
+          renameDurably(path, pathOf(key));
           namesInUse.delete(name);
-          await syncFolder(dirname(pathOf(key)));
         },
       };
     },

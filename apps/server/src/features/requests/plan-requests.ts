@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { NewRequests, RequestsSent } from '@portal/contract';
 import {
   type AskedItem,
@@ -8,6 +7,7 @@ import {
   requestItemKey,
 } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
+import { orderedId } from '../../db/ordered-id';
 import type { Database, Row } from '../../db/schema';
 
 export type Checklist = Omit<NewRequests, 'obligationIds'>;
@@ -102,7 +102,7 @@ export async function planRequests(
     const wantedBy = recordsWantedBy(tx.today, target.dueDate, checklist.wantedBy ?? standing);
     askings.push({
       target,
-      requestId: earlier?.id ?? randomUUID(),
+      requestId: earlier?.id ?? orderedId(),
       wantedBy,
       items,
       earlier,

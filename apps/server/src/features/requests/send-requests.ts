@@ -6,7 +6,7 @@ import { todayAt } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, fieldError } from '../../core/errors';
 import { type News, notifyEach } from '../../core/notify';
-import { inSlices } from '../../core/slices';
+import { giveWay } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
 import type { Row } from '../../db/schema';
 import { setStage } from '../work-list';
@@ -14,8 +14,11 @@ import { chaseableClients, type Mailing } from './audience';
 import { type Asking, type Checklist, loadTargets, planRequests } from './plan-requests';
 import { type Person, updateRequest } from './rows';
 
-/** With the longest checklist, a batch's items stay within what one SQL statement may hold. */
-const BATCH = 100;
+/**
+ * With the longest checklist, a batch's items stay within what one SQL statement may hold. Batches sized to a
+ * slice would be so small that their commits kept the sender waiting for seconds.
+ */
+const BATCH = 50;
 
 async function store(
   tx: Tx,
@@ -109,7 +112,7 @@ async function tellClients(tx: Tx, firmId: string, askings: Asking[], mailing: M
   return askings.filter(({ target }) => !clients.some(({ entityId }) => entityId === target.entityId));
 }
 
-/** For up to 100 obligations. */
+/** For one batch of obligations at most. */
 export async function sendBatch(
   tx: Tx,
   sender: Person,
@@ -148,7 +151,9 @@ export async function sendRequests(
   }
   const hasMail = Boolean(deps.mailer);
   const results: RequestsSent[] = [];
-  for await (const obligationIds of inSlices(ids, BATCH)) {
+  for (let start = 0; start < ids.length; start += BATCH) {
+    const obligationIds = ids.slice(start, start + BATCH);
+    await giveWay();
     results.push(
       await transact(deps, sender.userId, (tx) =>
         sendBatch(tx, sender, { ...body, obligationIds }, { hasMail }),
