@@ -1,4 +1,3 @@
-import { ROLES } from '@portal/domain';
 import { configureStore, type Store, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { deviceStorage } from '@/platform/device-storage';
@@ -6,6 +5,7 @@ import { api } from './api';
 import { type DeviceData, openDeviceData } from './device-data';
 import type { Outbox } from './outbox/outbox';
 import { type AppState, reducer } from './reducer';
+import { identityText, rememberedIdentity } from './remembered-identity';
 import { createSession, type Session } from './session';
 import { type Identity, identityChanged, SIGNED_OUT } from './session-slice';
 
@@ -37,16 +37,6 @@ export function useIdentity(): Identity {
 
 export function useIsAdmin(): boolean {
   return useIdentity().role === 'admin';
-}
-
-function identityText(identity: Identity | null): string | null {
-  return identity && `${identity.role} ${identity.userId}`;
-}
-
-function rememberedIdentity(): Identity | null {
-  const [roleText, userId] = deviceStorage.get('identity')?.split(' ') ?? [];
-  const role = ROLES.find((known) => known === roleText);
-  return role && userId ? { role, userId } : null;
 }
 
 /** Starts from what the device remembers, so the app opens signed in without waiting for the server. */

@@ -8,7 +8,7 @@ import { Section, SectionNote } from '@/ui/section';
 import { useFirstThenAll } from '@/ui/use-first-then-all';
 import { DueLeaf, StandingBadge } from './standing';
 
-const OPEN_IN_VIEW = 8;
+const OPEN_IN_VIEW = { roomy: 8, narrow: 3 };
 const DONE_SHOWN_AT_FIRST = 3;
 
 /** A line may break before the closing date, but not inside it. */
@@ -31,7 +31,7 @@ export function TaskLists({ obligations, today, pathPrefix, isRoomy, actionFor }
   const [isAllShown, setIsAllShown] = useState(false);
   const open = useFirstThenAll(
     obligations.filter(({ status }) => status !== 'done'),
-    OPEN_IN_VIEW,
+    isRoomy ? OPEN_IN_VIEW.roomy : OPEN_IN_VIEW.narrow,
   );
   const done = obligations
     .filter(({ status }) => status === 'done')

@@ -1,10 +1,9 @@
-import { isStaff } from '@portal/domain';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '@/state/store';
+import { homeOf } from './home-of';
 
 export function GoHome(): ReactNode {
   const role = useAppSelector((state) => state.session.identity?.role);
-  if (!role) return <Redirect href="/sign-in" />;
-  return <Redirect href={isStaff(role) ? '/staff' : '/dashboard'} />;
+  return <Redirect href={homeOf(role)} />;
 }

@@ -3,6 +3,8 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 const NAMES = workFilters.keyof().options;
+/** A new address draws every mounted screen again, which a search's results should not wait for. */
+const TYPING_PAUSE_MS = 300;
 
 export type ChangeFilters = (changes: WorkFilters) => void;
 
@@ -28,7 +30,13 @@ function filtersIn(address: Record<string, unknown>): WorkFilters {
 export function useWorkFilters(): [WorkFilters, ChangeFilters] {
   const address = useLocalSearchParams();
   const [filters, setFilters] = useState(() => filtersIn(address));
-  useFocusEffect(useCallback(() => router.setParams(filters), [filters]));
+  useFocusEffect(
+    useCallback(() => {
+      if (!filters.search) return router.setParams(filters);
+      const timer = setTimeout(() => router.setParams(filters), TYPING_PAUSE_MS);
+      return () => clearTimeout(timer);
+    }, [filters]),
+  );
   const change: ChangeFilters = useCallback(
     (changes) =>
       setFilters((was) => {
