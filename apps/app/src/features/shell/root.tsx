@@ -37,7 +37,6 @@ let storeAwaitingMount: AppStore | undefined;
 export function Root(): ReactNode {
   const [store] = useState(() => {
     storeAwaitingMount ??= createStore();
-    if (storeAwaitingMount.getState().session.identity) loadScreens();
     return storeAwaitingMount;
   });
   useEffect(() => {

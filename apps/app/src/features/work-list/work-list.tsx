@@ -128,7 +128,7 @@ export function WorkList({ title, prompts }: { title: string; prompts: ReactNode
           <Loaded from={work}>{() => <NoWork filters={filters} onClear={() => showOnly({})} />}</Loaded>
         }
         initialNumToRender={10}
-        maxToRenderPerBatch={5}
+        maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={16}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
