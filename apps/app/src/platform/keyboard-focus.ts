@@ -4,3 +4,5 @@ export function keepFocus(): () => void {
 }
 
 export function focusOpenedScreen(): void {}
+
+export function notePath(_path: string): void {}

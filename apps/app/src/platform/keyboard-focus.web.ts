@@ -12,6 +12,7 @@ let visits: Visit[] = [];
 let holders: HTMLElement[] = [];
 /** Where Enter was last pressed. The pointer clears it, since its users do not need the focus moved for them. */
 let pressed: EventTarget | null = null;
+let currentPath = '';
 
 const isShown = (element: Element): boolean => element.getClientRects().length > 0;
 
@@ -20,15 +21,20 @@ function isFocusLost(): boolean {
   return !activeElement || activeElement === body || !isShown(activeElement);
 }
 
+/** The router's path, since the browser's own catches up some time after a move back. */
+export function notePath(path: string): void {
+  currentPath = path;
+}
+
 function remember(event: FocusEvent): void {
-  const visit = { control: event.target as HTMLElement, path: location.pathname };
+  const visit = { control: event.target as HTMLElement, path: currentPath };
   visits = [visit, ...visits.filter(({ control }) => control.isConnected)].slice(0, MOST_VISITS);
   holders = event.composedPath().filter((holder) => holder instanceof HTMLElement);
 }
 
 function lastVisitedIn(holder: Element): HTMLElement | undefined {
   return visits.find(
-    ({ control, path }) => path === location.pathname && holder.contains(control) && isShown(control),
+    ({ control, path }) => path === currentPath && holder.contains(control) && isShown(control),
   )?.control;
 }
 
