@@ -1,8 +1,10 @@
 // Loaded before the portal. It is killed at the Nth of the moments just before and just after a rename.
+import blockingFiles from 'node:fs';
 import files from 'node:fs/promises';
 import { syncBuiltinESMExports } from 'node:module';
 
 const { rename } = files;
+const { renameSync } = blockingFiles;
 let momentsLeft = Number(process.env.KILL_AT_MOMENT);
 
 function pass() {
@@ -13,6 +15,11 @@ function pass() {
 files.rename = async (from, to) => {
   pass();
   await rename(from, to);
+  pass();
+};
+blockingFiles.renameSync = (from, to) => {
+  pass();
+  renameSync(from, to);
   pass();
 };
 syncBuiltinESMExports();
