@@ -93,11 +93,17 @@ test('check 7: Join turns on by itself 10 minutes before the start, though the d
   const booking = await addBooking(portal, { ...people, startsInMin: 30 });
   await page.setViewportSize(PHONE);
   await page.clock.install({ time: new Date('2027-01-15T07:00:00Z') });
+  const unanswered = new Set();
+  page.on('request', (request) => unanswered.add(request));
+  page.on('requestfinished', (request) => unanswered.delete(request));
+  page.on('requestfailed', (request) => unanswered.delete(request));
   await signIn(page, client.email, { path: '/consultations' });
   await expect(text(page, 'Join opens today at 10:20')).toBeVisible();
   await expect(button(page, 'Join')).toBeDisabled();
 
   async function pass(minutes) {
+    // A jump of the clock would time them out.
+    await expect.poll(() => unanswered.size).toBe(0);
     portal.clock.advance(minutes * 60_000);
     await page.clock.fastForward(minutes * 60_000);
   }

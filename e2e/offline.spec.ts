@@ -197,3 +197,19 @@ test('saved documents can be filtered and renamed offline', async ({ page, porta
   await context.setOffline(false);
   await expect(heading(page, 'June wages')).toBeVisible();
 });
+
+test('after requests are lost while the socket stays open, the app comes back online by itself', async ({
+  page,
+  portal,
+}) => {
+  const socket = page.waitForEvent('websocket');
+  const { company } = await clientOfAlder(page, portal);
+  await page.route('**/api/**', (route) => route.abort());
+  await portal.addObligation({ entityId: company.id, dueDate: '2027-11-07' });
+  await expect(banner(page)).toBeVisible();
+
+  await page.unroute('**/api/**');
+  await expect(link(page, /7\sNov/)).toBeVisible({ timeout: 30_000 });
+  await expect(banner(page)).toHaveCount(0);
+  expect((await socket).isClosed()).toBe(false);
+});

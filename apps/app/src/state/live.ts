@@ -1,5 +1,5 @@
 import { LIVE_PATH, liveEvent } from '@portal/contract';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { onNetworkChange } from '@/platform/network';
 import { portalAddress } from '@/platform/portal-address';
@@ -8,12 +8,19 @@ import { useRetryOfMissedReads } from './missed-reads';
 import type { Outbox } from './outbox/outbox';
 import type { Session } from './session';
 import { reachabilityChanged } from './session-slice';
-import { type AppDispatch, useAppDispatch, useOutbox, useSession } from './store';
+import { type AppDispatch, useAppDispatch, useAppSelector, useOutbox, useSession } from './store';
 
 const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 15_000;
+const LOOK_AGAIN_MS = 10_000;
 
-function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch): () => void {
+interface LiveChannel {
+  /** After a lost request the app counts as offline, and a socket that stays open would never say otherwise. */
+  catchUpIfOpen(): void;
+  close(): void;
+}
+
+function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch): LiveChannel {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let waitMs = FIRST_WAIT_MS;
@@ -24,6 +31,11 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
     clearTimeout(timer);
     if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
     socket = undefined;
+  }
+
+  function catchUp(): void {
+    dispatch(refetchEverything);
+    outbox.send();
   }
 
   function connectLater(): void {
@@ -47,8 +59,7 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
     socket.onclose = connectLater;
     socket.onopen = () => {
       waitMs = FIRST_WAIT_MS;
-      dispatch(refetchEverything);
-      outbox.send();
+      catchUp();
     };
     socket.onmessage = (message) => {
       // A newer server may speak of topics that this app does not show.
@@ -61,10 +72,15 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && connect());
   const stopWatching = onNetworkChange(connect);
   connect();
-  return () => {
-    stopWatching();
-    foreground.remove();
-    disconnect();
+  return {
+    catchUpIfOpen() {
+      if (socket && socket.readyState === socket.OPEN) catchUp();
+    },
+    close() {
+      stopWatching();
+      foreground.remove();
+      disconnect();
+    },
   };
 }
 
@@ -74,5 +90,16 @@ export function useLiveUpdates(): void {
   const outbox = useOutbox();
   const dispatch = useAppDispatch();
   useRetryOfMissedReads();
-  useEffect(() => openLiveChannel(session, outbox, dispatch), [session, outbox, dispatch]);
+  const channel = useRef<LiveChannel>(undefined);
+  useEffect(() => {
+    channel.current = openLiveChannel(session, outbox, dispatch);
+    return channel.current.close;
+  }, [session, outbox, dispatch]);
+
+  const isReachable = useAppSelector((state) => state.session.isReachable);
+  useEffect(() => {
+    if (isReachable) return;
+    const timer = setInterval(() => channel.current?.catchUpIfOpen(), LOOK_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [isReachable]);
 }
