@@ -12,6 +12,7 @@ export const STRIPE_EVENTS = [
   'checkout.session.expired',
   'payment_intent.payment_failed',
   'charge.refunded',
+  'refund.failed',
   'charge.dispute.created',
   'charge.dispute.closed',
 ] as const;

@@ -19,6 +19,7 @@ export const MONEY_REVIEW_KINDS = [
   'wrong_amount',
   'unconfirmed',
   'refund',
+  'refund_failed',
   'dispute',
   'dispute_won',
   'dispute_lost',

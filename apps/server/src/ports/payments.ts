@@ -29,15 +29,21 @@ export interface OfMoney {
   currency: string;
 }
 
+/** Money on its way back to the client. It names the payment, not the attempt. */
+export type Clawback =
+  /** The amount is all that has been refunded so far. */
+  | ({ kind: 'refunded' } & OfMoney)
+  /** The client's bank sent one refund back. The amount is that refund's own. */
+  | ({ kind: 'refund_failed'; refundId: string } & OfMoney)
+  | ({ kind: 'disputed'; disputeId: string; outcome: 'open' | 'won' | 'lost' } & OfMoney);
+
 export type Happening =
   | ({ kind: 'paid'; invoiceId?: string } & OfSession & OfMoney)
   /** `pending` is a finished form whose method takes time, and `failed` is that method's refusal. */
   | ({ kind: 'pending' | 'failed' | 'expired' } & OfSession)
   /** One card was refused. The session stays open for another. */
   | { kind: 'declined'; attemptId: string }
-  /** The amount is all that has been refunded so far. */
-  | ({ kind: 'refunded' } & OfMoney)
-  | ({ kind: 'disputed'; disputeId: string; outcome: 'open' | 'won' | 'lost' } & OfMoney);
+  | Clawback;
 
 /** Events may be repeated, late, out of order or lost, and two ids may tell of one happening. */
 export type GatewayEvent = Happening & { id: string; at: string };

@@ -8,7 +8,7 @@ function idOf(paymentIntent: string | Stripe.PaymentIntent | null): string | nul
 }
 
 function moneyOf(
-  of: Stripe.Checkout.Session | Stripe.Charge | Stripe.Dispute,
+  of: Stripe.Checkout.Session | Stripe.Charge | Stripe.Refund | Stripe.Dispute,
   amountPence: number | null,
 ): OfMoney | null {
   const paymentRef = idOf(of.payment_intent);
@@ -51,6 +51,11 @@ function happeningIn(event: Stripe.Event): Happening | null {
       const money = moneyOf(event.data.object, event.data.object.amount_refunded);
       return money && { kind: 'refunded', ...money };
     }
+    case 'refund.failed': {
+      const refund = event.data.object;
+      const money = moneyOf(refund, refund.amount);
+      return money && { kind: 'refund_failed', refundId: refund.id, ...money };
+    }
     case 'charge.dispute.created':
     case 'charge.dispute.closed': {
       const dispute = event.data.object;
@@ -79,6 +84,7 @@ const storable = z.object({
   sessionId: name.exactOptional(),
   invoiceId: name.optional(),
   paymentRef: name.exactOptional(),
+  refundId: name.exactOptional(),
   disputeId: name.exactOptional(),
   currency: name.exactOptional(),
   amountPence: z.int().min(0).max(MAX_PENCE).exactOptional(),

@@ -28,6 +28,12 @@ export function reviewWords(review: MoneyReview): { title: string; advice: strin
         advice:
           'The invoice has not changed. If the money was not owed, credit any fee that you are giving up, then record the refund. If it is still owed, reverse the payment.',
       };
+    case 'refund_failed':
+      return {
+        title: `${amount} could not be refunded`,
+        advice:
+          'The client’s bank sent it back to your Stripe balance, so the client does not have it. Pay them another way, such as by bank transfer.',
+      };
     case 'dispute':
       return {
         title: `${amount} is disputed`,

@@ -56,7 +56,7 @@ const STATE_AFTER = { pending: 'confirming', expired: 'expired', failed: 'failed
 
 /** Resolves to the attempt whose payment this was, if it was one. Harmless to repeat, under any event id. */
 async function applyEvent(tx: Tx, gatewayId: string, event: GatewayEvent): Promise<Attempt | undefined> {
-  if (event.kind === 'refunded' || event.kind === 'disputed') {
+  if (!('attemptId' in event)) {
     await raiseClawback(tx, gatewayId, event);
     return;
   }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { audit } from '../../core/audit';
 import type { Tx } from '../../core/transaction';
 import type { Row } from '../../db/schema';
-import type { GatewayEvent } from '../../ports/payments';
+import type { Clawback } from '../../ports/payments';
 
 type Attempt = Row<'paymentAttempts'>;
 type Review = Row<'moneyReviews'>;
@@ -88,11 +88,7 @@ export async function withdrawReview(
 }
 
 /** A refund or dispute. One that overtakes its payment is kept out of sight until `adoptEarlyReviews`. */
-export async function raiseClawback(
-  tx: Tx,
-  gatewayId: string,
-  event: Extract<GatewayEvent, { kind: 'refunded' | 'disputed' }>,
-): Promise<void> {
+export async function raiseClawback(tx: Tx, gatewayId: string, event: Clawback): Promise<void> {
   const { paymentRef, amountPence, currency } = event;
   const money = { paymentRef, amountPence, currency };
   const attempt = await tx.db
@@ -107,6 +103,9 @@ export async function raiseClawback(
     await raise(tx, about, { kind: 'refund', ...money }, (known) => amountPence > known.amountPence);
     // Or a colleague might refund the other payment too.
     if (attempt) await withdrawReview(tx, attempt, 'excess', amountPence);
+  } else if (event.kind === 'refund_failed') {
+    const about = { gatewayId, subject: `failed refund ${event.refundId}`, attempt };
+    await raise(tx, about, { kind: 'refund_failed', ...money }, () => false);
   } else {
     const kind = ({ open: 'dispute', won: 'dispute_won', lost: 'dispute_lost' } as const)[event.outcome];
     const about = { gatewayId, subject: `dispute ${event.disputeId}`, attempt };

@@ -59,6 +59,25 @@ describe.each(GATEWAY_KINDS)('money from the %s gateway that needs a person', (k
     expect((await invoice()).status).toBe('paid');
   });
 
+  test('each refund that fails comes up once, also after staff have dealt with the refund', async () => {
+    const { gateway, admin, start, invoice, reviews } = await openPayingPortal(kind);
+    const money = await gateway.pay(await start());
+    gateway.holdWebhooks();
+    const tell = (happening) => gateway.deliver(gateway.ledger.record({ ...money, ...happening }));
+    const dealWithIt = async () => admin.call('resolveMoneyReview', resolution((await reviews())[0]));
+
+    await tell({ kind: 'refunded', amountPence: 5_000 });
+    await dealWithIt();
+    await tell({ kind: 'refund_failed', refundId: 're_1', amountPence: 2_000 });
+    expect(await reviews()).toMatchObject([{ kind: 'refund_failed', amountPence: 2_000 }]);
+
+    await dealWithIt();
+    await tell({ kind: 'refund_failed', refundId: 're_1', amountPence: 2_000 });
+    await tell({ kind: 'refund_failed', refundId: 're_2', amountPence: 3_000 });
+    expect(await reviews()).toMatchObject([{ kind: 'refund_failed', amountPence: 3_000 }]);
+    expect((await invoice()).status).toBe('paid');
+  });
+
   test('a dispute shows its outcome, whatever order the news comes in', async () => {
     const { gateway, admin, start, invoice, reviews } = await openPayingPortal(kind);
     const money = await gateway.pay(await start());

@@ -24,10 +24,14 @@ function bodyOf(event: GatewayEvent): EventBody {
   if (event.kind === 'declined') {
     return { type: 'payment_intent.payment_failed', object: { metadata: { attemptId: event.attemptId } } };
   }
-  if (event.kind === 'refunded' || event.kind === 'disputed') {
+  if (!('attemptId' in event)) {
     const of = { payment_intent: event.paymentRef, currency: event.currency.toLowerCase() };
     if (event.kind === 'refunded') {
       return { type: 'charge.refunded', object: { ...of, amount_refunded: event.amountPence } };
+    }
+    if (event.kind === 'refund_failed') {
+      const refund = { ...of, id: event.refundId, amount: event.amountPence, status: 'failed' };
+      return { type: 'refund.failed', object: refund };
     }
     const dispute = { ...of, id: event.disputeId, amount: event.amountPence };
     return event.outcome === 'open'
