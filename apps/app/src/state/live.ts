@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { onNetworkChange } from '@/platform/network';
 import { portalAddress } from '@/platform/portal-address';
 import { api, refetchEverything, tagsForEvent } from './api';
+import { backOff, jittered } from './back-off';
 import { useRetryOfMissedReads } from './missed-reads';
 import type { Outbox } from './outbox/outbox';
 import type { Session } from './session';
@@ -21,9 +22,9 @@ interface LiveChannel {
 }
 
 function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch): LiveChannel {
+  const waits = backOff(FIRST_WAIT_MS, LONGEST_WAIT_MS);
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let waitMs = FIRST_WAIT_MS;
   let latestAttempt = 0;
 
   function disconnect(): void {
@@ -39,9 +40,7 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
   }
 
   function connectLater(): void {
-    // Jitter keeps a restarted server from meeting every client at once.
-    timer = setTimeout(connect, waitMs * (0.5 + Math.random() / 2));
-    waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
+    timer = setTimeout(connect, jittered(waits.nextWaitMs()));
   }
 
   /** Asking for the ticket is also how an ended session, or a server that has gone away, is noticed. */
@@ -58,7 +57,7 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
     socket = new WebSocket(`${address}${LIVE_PATH}?ticket=${encodeURIComponent(data.ticket)}`);
     socket.onclose = connectLater;
     socket.onopen = () => {
-      waitMs = FIRST_WAIT_MS;
+      waits.reset();
       catchUp();
     };
     socket.onmessage = (message) => {

@@ -1,3 +1,4 @@
+import { backOff } from '../back-off';
 import { oneAtATime } from '../turns';
 
 const FIRST_WAIT_MS = 2000;
@@ -12,8 +13,8 @@ export interface Lane {
 /** Repeats `step` until it is idle. After a step that has to wait, it tries again by itself, ever less often. */
 export function createLane(name: string, step: () => Promise<'more' | 'idle' | 'wait'>): Lane {
   const inTurn = oneAtATime(name);
+  const waits = backOff(FIRST_WAIT_MS, LONGEST_WAIT_MS);
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let waitMs = FIRST_WAIT_MS;
   let nextRun: Promise<void> | undefined;
   let isStopped = false;
 
@@ -24,11 +25,10 @@ export function createLane(name: string, step: () => Promise<'more' | 'idle' | '
       // The device's store throws while the phone's keychain is locked.
       const outcome = await step().catch(() => 'wait');
       if (outcome === 'wait' && !isStopped) {
-        timer = setTimeout(run, waitMs);
-        waitMs = Math.min(waitMs * 2, LONGEST_WAIT_MS);
+        timer = setTimeout(run, waits.nextWaitMs());
         return;
       }
-      waitMs = FIRST_WAIT_MS;
+      waits.reset();
       if (outcome === 'idle') return;
     }
   }
@@ -40,7 +40,7 @@ export function createLane(name: string, step: () => Promise<'more' | 'idle' | '
 
   return {
     run() {
-      waitMs = FIRST_WAIT_MS;
+      waits.reset();
       return run();
     },
     stop() {

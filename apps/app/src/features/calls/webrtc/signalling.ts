@@ -7,6 +7,7 @@ import {
 } from '@portal/contract';
 import { portalAddress } from '@/platform/portal-address';
 import { randomSecret } from '@/platform/random';
+import { backOff, jittered } from '@/state/back-off';
 import type { Session } from '@/state/session';
 import type { ApiError } from '@/state/transport';
 
@@ -38,7 +39,7 @@ export class Signalling {
   #livePass: string | undefined;
   #socket: WebSocket | undefined;
   #timer: ReturnType<typeof setTimeout> | undefined;
-  #waitMs = FIRST_WAIT_MS;
+  readonly #waits = backOff(FIRST_WAIT_MS, LONGEST_WAIT_MS);
   #latestTry = 0;
 
   constructor(
@@ -97,7 +98,7 @@ export class Signalling {
         if (socket !== this.#socket) return;
         clearTimeout(this.#timer);
         this.isOpen = this.#isResuming = this.#hasBeenOpen = true;
-        this.#waitMs = FIRST_WAIT_MS;
+        this.#waits.reset();
         resolve(undefined);
         this.owner.onOpenOrClose();
       };
@@ -123,7 +124,6 @@ export class Signalling {
 
   #openLater(): void {
     this.close();
-    this.#timer = setTimeout(() => this.open(), this.#waitMs * (0.5 + Math.random() / 2));
-    this.#waitMs = Math.min(this.#waitMs * 2, LONGEST_WAIT_MS);
+    this.#timer = setTimeout(() => this.open(), jittered(this.#waits.nextWaitMs()));
   }
 }
