@@ -7,6 +7,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   /** Makes it a real link, which a browser can open in a new tab. */
   href?: string;
   replace?: boolean;
+  /** Goes back to that screen as it was left, where it is open under this one. */
+  dismissTo?: boolean;
   ground?: keyof Colours;
   hoverGround?: keyof Colours;
   /** Not named `style`, which `Link` would overwrite. */
@@ -42,10 +44,10 @@ function Target({ ground, hoverGround = 'hover', box, ...rest }: TouchableProps)
 }
 
 /** Anything that can be tapped: big enough for a thumb, and showing hover and press. */
-export function Touchable({ href, replace, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ href, replace, dismissTo, ...rest }: TouchableProps): ReactNode {
   if (!href) return <Target {...rest} />;
   return (
-    <Link href={href} replace={replace} asChild>
+    <Link href={href} replace={replace} dismissTo={dismissTo} asChild>
       <Target {...rest} />
     </Link>
   );

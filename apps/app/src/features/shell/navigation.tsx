@@ -16,17 +16,21 @@ import { useWaiting } from './use-waiting';
 interface NavigationProps {
   destinations: Destinations;
   currentRoute: string | undefined;
+  /** One screen of the current destination covers another, which its link then goes back to. */
+  isStacked: boolean;
 }
 
 interface SidebarLinkProps {
   destination: Destination;
   isCurrent: boolean;
+  goesBack: boolean;
   waitingAt: ReturnType<typeof useWaiting>;
 }
 
 const SidebarLink = memo(function SidebarLink({
   destination,
   isCurrent,
+  goesBack,
   waitingAt,
 }: SidebarLinkProps): ReactNode {
   const { href, label, icon } = destination;
@@ -36,6 +40,7 @@ const SidebarLink = memo(function SidebarLink({
     <Touchable
       {...link}
       href={href}
+      dismissTo={goesBack}
       aria-current={isCurrent ? 'page' : undefined}
       ground={isCurrent ? 'brandRaised' : undefined}
       hoverGround="brandRaised"
@@ -50,7 +55,7 @@ const SidebarLink = memo(function SidebarLink({
   );
 });
 
-export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactNode {
+export function Sidebar({ destinations, currentRoute, isStacked }: NavigationProps): ReactNode {
   const firmName = useRead('getPortal', {}).data?.firmName;
   const me = useRead('getMe', {}).data;
   const backgroundColor = useColours().brand;
@@ -70,6 +75,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
             key={destination.route}
             destination={destination}
             isCurrent={destination.route === currentRoute}
+            goesBack={isStacked && destination.route === currentRoute}
             waitingAt={waitingAt}
           />
         ))}
@@ -86,7 +92,7 @@ export function Sidebar({ destinations, currentRoute }: NavigationProps): ReactN
   );
 }
 
-export function BottomTabs({ destinations, currentRoute }: NavigationProps): ReactNode {
+export function BottomTabs({ destinations, currentRoute, isStacked }: NavigationProps): ReactNode {
   const colours = useColours();
   const waitingAt = useWaiting();
   const counts = destinations.others.find((other) => other.counts)?.counts;
@@ -117,6 +123,7 @@ export function BottomTabs({ destinations, currentRoute }: NavigationProps): Rea
             key={route}
             {...link}
             href={href}
+            dismissTo={isStacked && route === currentRoute}
             aria-current={isCurrent ? 'page' : undefined}
             hoverGround="surface"
             box={styles.tab}

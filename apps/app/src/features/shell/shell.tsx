@@ -37,9 +37,16 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
     <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1, backgroundColor: colours.page }}>
       <Tabs
         backBehavior="fullHistory"
-        tabBar={({ state }) => (
-          <Navigation destinations={destinations} currentRoute={state.routes[state.index]?.name} />
-        )}
+        tabBar={({ state }) => {
+          const current = state.routes[state.index];
+          return (
+            <Navigation
+              destinations={destinations}
+              currentRoute={current?.name}
+              isStacked={Boolean(current?.state?.index)}
+            />
+          );
+        }}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
         screenLayout={({ children, navigation }) => (
           // On the web a covered tab would stay in reach of the keyboard.
