@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { addRequest } from '../apps/server/src/features/requests/testing/asking';
 import { ADMIN_EMAIL, button, expect, field, goTo, heading, link, signIn, test, text } from './fixtures';
 import { lookEveryWay } from './look';
 
@@ -51,6 +52,11 @@ test('staff find who is outstanding for 31 January, change them in bulk and expo
   await button(page, 'Work list').click();
   await expect(link(page, 'Example 100')).toContainText('In progress');
   await expect(page).toHaveURL(/type=self_assessment/);
+  await link(page, 'Example 100').click();
+  await expect(button(page, 'Work list')).toBeVisible();
+  await goTo(page, 'Home');
+  await expect(text(page, '117 deadlines')).toBeVisible();
+  await expect(page).toHaveURL(/type=self_assessment/);
 
   const download = page.waitForEvent('download');
   await button(page, 'Export CSV').click();
@@ -72,4 +78,25 @@ test('staff find who is outstanding for 31 January, change them in bulk and expo
 
   await button(page, 'Sort by risk').click();
   await expect(link(page, /Alder|Example/).first()).toContainText('£150 at stake');
+});
+
+test('staff nudge everyone on the list, and see who was left out', async ({ page, portal }) => {
+  const jo = await portal.addClient({ name: 'Jo Example' });
+  const alder = await portal.addEntity({ name: 'Alder Ltd' });
+  const dueDate = '2027-09-30';
+  await addRequest(portal, (await portal.addObligation({ entityId: jo.personalEntityId, dueDate })).id);
+  await portal.addObligation({ entityId: alder.id, dueDate });
+  await portal.nextMail(jo.email);
+  portal.clock.set('2027-01-18T10:00Z');
+  await signIn(page, ADMIN_EMAIL);
+  await expect(text(page, /^Nothing here is late, or due in the next \d+ weeks/)).toBeVisible();
+
+  await tickBox(page, 'Select all that match').click();
+  await lookEveryWay(page, 'work-list-far-ahead');
+  await button(page, 'Nudge').click();
+  await button(page, 'Nudge for 2 deadlines').click();
+
+  await expect(heading(page, '1 deadline not nudged')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(/Alder Ltd.*It has no open request for records/);
+  expect((await portal.nextMail(jo.email)).subject).toMatch(/^Reminder: Records for your VAT return/);
 });

@@ -67,7 +67,7 @@ export type WorkSummary = z.infer<typeof workSummary>;
 const selectedWork = workItem.pick({ id: true, entityId: true, type: true });
 export type SelectedWork = z.infer<typeof selectedWork>;
 
-const obligationIds = z
+export const chosenWork = z
   .array(id)
   .min(1, 'Choose at least one deadline.')
   .max(MAX_WORK_CHANGES, `Change ${MAX_WORK_CHANGES} deadlines or fewer in one request.`);
@@ -84,7 +84,7 @@ const workChange = z.discriminatedUnion(
 );
 export type WorkChange = z.infer<typeof workChange>;
 
-const workOutcome = z.object({
+export const workOutcome = z.object({
   doneCount: count.describe('How many are now as asked, including any that already were'),
   skipped: z.array(z.object({ id, name: z.string(), reason: z.string() })),
 });
@@ -134,7 +134,7 @@ export const workListRoutes = {
     path: '/api/work/changes',
     summary: 'Make one change to many obligations. Any that cannot take it are skipped. Safe to repeat',
     roles: STAFF,
-    body: z.object({ obligationIds, change: workChange }),
+    body: z.object({ obligationIds: chosenWork, change: workChange }),
     output: workOutcome,
     changes: ['obligations'],
     offline: 'blocked',
@@ -144,7 +144,7 @@ export const workListRoutes = {
     path: '/api/work/assignments',
     summary: 'Assign the entities that these obligations belong to. Safe to repeat',
     roles: ADMIN,
-    body: z.object({ obligationIds, accountantId: id.nullable() }),
+    body: z.object({ obligationIds: chosenWork, accountantId: id.nullable() }),
     output: workOutcome,
     changes: ['entities'],
     offline: 'blocked',

@@ -2,6 +2,7 @@ import { CHASING_EVENT_TYPES, unknownChasingFields } from '@portal/domain';
 import { z } from 'zod';
 import { calendarDate, id, line, paragraph, storedDate, timestamp } from '../fields';
 import { ADMIN, type Route, STAFF } from '../route';
+import { chosenWork, workOutcome } from '../work-list';
 import { recordsRequest } from './shapes';
 
 function withKnownFields(text: z.ZodString): z.ZodString {
@@ -64,6 +65,17 @@ export const chasingRoutes = {
     params,
     output: z.object({ people: z.array(z.object({ name: z.string(), goesOn: storedDate })) }),
     errors: ['conflict'],
+    changes: ['requests'],
+    offline: 'blocked',
+  },
+  nudgeWork: {
+    method: 'POST',
+    path: '/api/work/nudges',
+    summary:
+      'Nudge the requests of many obligations, in one message a person. Any that cannot be are skipped',
+    roles: STAFF,
+    body: z.object({ obligationIds: chosenWork }),
+    output: workOutcome,
     changes: ['requests'],
     offline: 'blocked',
   },

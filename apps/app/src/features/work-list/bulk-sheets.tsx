@@ -106,6 +106,28 @@ export function StatusSheet({ kind, ...props }: BulkSheetProps & { kind: 'done' 
   );
 }
 
+export function NudgeSheet({ ids, onDone, onClose }: BulkSheetProps): ReactNode {
+  const write = useWrite('nudgeWork');
+  const form = useForm({
+    schema: z.object({}),
+    defaults: {},
+    onSubmit: async () => onDone(await inParts(ids, (obligationIds) => write({ body: { obligationIds } }))),
+  });
+  return (
+    <FormSheet
+      title="Nudge"
+      form={form}
+      submitLabel={`Nudge for ${counted(ids.length, 'deadline')}`}
+      onClose={onClose}
+    >
+      <Text>
+        Each client gets one reminder that names what is still missing. At night, or if they have had today’s,
+        it goes with the next day’s.
+      </Text>
+    </FormSheet>
+  );
+}
+
 export function AssignSheet({
   ids,
   onDone,

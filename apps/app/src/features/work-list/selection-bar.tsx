@@ -10,21 +10,25 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useColours, useWidth } from '@/ui/theme';
 import { SendRequest } from '../requests/send/send-request';
-import { AssignSheet, MoveSheet, StageSheet, StatusSheet } from './bulk-sheets';
+import { AssignSheet, MoveSheet, NudgeSheet, StageSheet, StatusSheet } from './bulk-sheets';
 import type { Selection } from './use-selection';
 
 const MOST_SKIPPED_SHOWN = 50;
 
-function SkippedSheet({ outcome, onClose }: { outcome: WorkOutcome; onClose(): void }): ReactNode {
-  const { doneCount, skipped } = outcome;
+type Outcome = WorkOutcome & { verb: 'changed' | 'nudged' };
+
+function SkippedSheet({ outcome, onClose }: { outcome: Outcome; onClose(): void }): ReactNode {
+  const { doneCount, skipped, verb } = outcome;
   const unshownCount = skipped.length - MOST_SKIPPED_SHOWN;
   return (
     <Sheet
-      title={`${counted(skipped.length, 'deadline')} not changed`}
+      title={`${counted(skipped.length, 'deadline')} not ${verb}`}
       onClose={onClose}
       footer={<Button kind="primary" label="OK" onPress={onClose} />}
     >
-      <Text>{counted(doneCount, 'other')} changed. These stay selected.</Text>
+      <Text>
+        {counted(doneCount, 'other')} {verb}. These stay selected.
+      </Text>
       <Column tabIndex={0}>
         <Divided items={skipped.slice(0, MOST_SKIPPED_SHOWN)}>
           {({ name, reason }) => (
@@ -57,17 +61,18 @@ export function SelectionBar({ selection, total, isFiled }: SelectionBarProps): 
   const backgroundColor = useColours().surface;
   const isAdmin = useIsAdmin();
   const toast = useToast();
-  const [sheet, setSheet] = useState<'request' | 'stage' | 'done' | 'reopen' | 'move' | 'assign'>();
-  const [partial, setPartial] = useState<WorkOutcome>();
+  const [sheet, setSheet] = useState<'request' | 'nudge' | 'stage' | 'done' | 'reopen' | 'move' | 'assign'>();
+  const [partial, setPartial] = useState<Outcome>();
   const chosen = [...selection.chosen.values()];
   const clear = (): void => selection.keepOnly([]);
   const close = (): void => setSheet(undefined);
 
   function onDone(outcome: WorkOutcome): void {
+    const verb = sheet === 'nudge' ? 'nudged' : 'changed';
     close();
     selection.keepOnly(outcome.skipped.map(({ id }) => id));
-    if (outcome.skipped.length > 0) setPartial(outcome);
-    else toast(`${counted(outcome.doneCount, 'deadline')} changed`);
+    if (outcome.skipped.length > 0) setPartial({ ...outcome, verb });
+    else toast(`${counted(outcome.doneCount, 'deadline')} ${verb}`);
   }
 
   if (chosen.length === 0) return null;
@@ -115,6 +120,7 @@ export function SelectionBar({ selection, total, isFiled }: SelectionBarProps): 
                   label="Request records"
                   onPress={() => setSheet('request')}
                 />
+                <Button label="Nudge" onPress={() => setSheet('nudge')} />
                 <Button label="Set stage" onPress={() => setSheet('stage')} />
                 <Button label="Mark as done" onPress={() => setSheet('done')} />
                 <Button label="Move date" onPress={() => setSheet('move')} />
@@ -125,6 +131,7 @@ export function SelectionBar({ selection, total, isFiled }: SelectionBarProps): 
         </ScrollView>
       </Row>
       {sheet === 'request' && <SendRequest obligations={chosen} onSent={clear} onClose={close} />}
+      {sheet === 'nudge' && <NudgeSheet {...bulk} />}
       {sheet === 'stage' && <StageSheet {...bulk} />}
       {sheet === 'move' && <MoveSheet {...bulk} />}
       {(sheet === 'done' || sheet === 'reopen') && <StatusSheet {...bulk} kind={sheet} />}

@@ -64,8 +64,17 @@ export const WeeksChart = memo(function WeeksChart({
     0,
     isVeryWide ? undefined : 1 + (isWide ? WEEKS_ON_A_TABLET : WEEKS_ON_A_PHONE),
   );
-  const most = Math.max(1, ...bars.map(totalOf));
+  const most = Math.max(...bars.map(totalOf));
   const chosen = bars.find(({ from, to }) => filters.from === from && filters.to === to);
+  if (most === 0) {
+    return (
+      <Column justify="center" padding={12} style={{ minHeight: CHART_HEIGHT }}>
+        <Text colour="muted" centred>
+          Nothing here is late, or due in the next {bars.length - 1} weeks.
+        </Text>
+      </Column>
+    );
+  }
   return (
     <Row role="toolbar" aria-label="Deadlines in the weeks ahead" gap={0} align="stretch">
       {bars.map((bar) => {

@@ -120,21 +120,24 @@ async function queueDaily(deps: Dependencies, schedule: Schedule, today: Calenda
 }
 
 /**
- * Reminds people of one thing without waiting for its next day. Before the firm's hour, the rest of their day's
+ * Reminds people of things without waiting for their next day. Before the firm's hour, the rest of their day's
  * reminder goes with it. Gives the day on which each person's goes.
  */
 export async function remindNow(
   tx: Tx,
   firmId: string,
-  userIds: readonly string[],
-  id: string,
+  asked: IdsFor,
 ): Promise<(userId: string) => CalendarDate> {
+  const userIds = [...asked.keys()];
   const schedule = await scheduleOf(tx, firmId);
   const isNight = tx.now >= londonInstant(tx.today, REMINDERS_STOP_HOUR * 60);
   const said = await remindedToday(tx, userIds);
   const rest = schedule.lastRunOn === tx.today || isNight ? null : await dueToday(tx, schedule, userIds);
   const idsFor = new Map(
-    userIds.map((userId) => [userId, [id, ...((!said.has(userId) && rest?.get(userId)) || [])]]),
+    [...asked].map(([userId, ids]) => [
+      userId,
+      [...ids, ...((!said.has(userId) && rest?.get(userId)) || [])],
+    ]),
   );
   await queueOncePerDay(tx, idsFor, said);
   return (userId) => (isNight || said.has(userId) ? addDays(tx.today, 1) : tx.today);

@@ -135,6 +135,33 @@ test('a nudge before the firm’s hour brings the rest of the day’s reminder w
   expect([...(await mailAt('2027-01-16T09:00Z')), ...(await mailAt('2027-01-17T09:00Z'))]).toEqual([]);
 });
 
+test('a nudge from the work list gives a person one message for all their requests, and names those left out', async () => {
+  const { portal, admin, params, person, entity, obligation, mailAt } = await openDesk();
+  await admin.call('changeChasing', { params, body: { isPaused: true } });
+  const unasked = await portal.addObligation({ entityId: entity.id, dueDate: '2027-04-20' });
+  const asked = [];
+  // More than one batch.
+  for (let number = 10; number < 30; number++) {
+    const { id: entityId } = await portal.addEntity({ name: `Sister ${number} Ltd`, clientIds: [person.id] });
+    asked.push((await portal.addObligation({ entityId, dueDate: '2027-03-16' })).id);
+  }
+  await admin.call('sendRequests', { body: { ...CHECKLIST, obligationIds: asked } });
+  await mailAt('2027-01-16T11:00Z');
+  const body = { obligationIds: [obligation.id, unasked.id, ...asked] };
+
+  expect(await admin.call('nudgeWork', { body })).toMatchObject({
+    doneCount: 20,
+    skipped: [
+      { id: obligation.id, reason: 'Chasing is paused. Resume it first.' },
+      { id: unasked.id, reason: 'It has no open request for records.' },
+    ],
+  });
+  const mails = await mailAt('2027-01-16T11:00Z');
+  expect(subjects(mails)).toEqual([expect.stringMatching(/Sister \d+ Ltd, and 19 more things$/)]);
+  await admin.call('nudgeWork', { body });
+  expect(await mailAt('2027-01-16T19:00Z')).toEqual([]);
+});
+
 test('nobody is nudged who cannot be written to', async () => {
   const { portal, admin } = await openDesk();
   const { personalEntityId: entityId } = await portal.addClient({ hasJoined: false });

@@ -6,13 +6,14 @@ import { Sealer } from '../letters/sealing/sealer';
 import { answerItem, clearAnswer } from './answer-item';
 import { withdrawRequest } from './end-request';
 import { findForObligation, listForEntity, listUnfinished } from './list-requests';
+import { nudge, nudgeWork } from './nudge';
 import { downloadProof } from './proof/download-proof';
 import { chasingHistory, requireChasedObligation } from './proof/history';
 import { type Reader, requestReply } from './replies';
 import { acceptItems, returnItem } from './review-items';
 import { type Person, requireItem, requireRequest } from './rows';
 import { sendRequests } from './send-requests';
-import { changeChasing, nudge } from './steer-chasing';
+import { changeChasing } from './steer-chasing';
 import { createTemplate, deleteTemplate, listTemplates, updateTemplate } from './templates';
 import { readChasingWording, saveChasingWording } from './wording';
 
@@ -86,6 +87,8 @@ export function requestFeature(deps: Dependencies): Feature<typeof requestRoutes
         transact(deps, caller.userId, async (tx) =>
           nudge(tx, caller, await requireRequest(tx.db, caller, params.requestId), { hasMail }),
         ),
+
+      nudgeWork: ({ caller, body }) => nudgeWork(deps, caller, body.obligationIds, { hasMail }),
 
       getChasingWording: ({ caller }) => readChasingWording(deps.db, caller.firmId),
 

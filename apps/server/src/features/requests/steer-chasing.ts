@@ -1,9 +1,7 @@
-import type { OutputOf, ParsedInput, Routes } from '@portal/contract';
+import type { ParsedInput, Routes } from '@portal/contract';
 import { type CalendarDate, formatDate, isChasingPaused } from '@portal/domain';
-import { ApiError, fieldError } from '../../core/errors';
+import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { remindNow } from '../notifications/reminders';
-import { chaseableClients, type Mailing } from './audience';
 import { chasingDatesOf, type Person, type RequestRow, recordDeed, requireLive, updateRequest } from './rows';
 
 type Changes = ParsedInput<Routes['changeChasing']>['body'];
@@ -53,33 +51,4 @@ export async function changeChasing(
   if (wantedBy) await moveDate(tx, staff, request, wantedBy);
   if (isPaused) await pause(tx, staff, request, resumesOn ?? null);
   if (isPaused === false) await resume(tx, staff, request);
-}
-
-export async function nudge(
-  tx: Tx,
-  staff: Person,
-  request: RequestRow,
-  mailing: Mailing,
-): Promise<OutputOf<'nudgeRequest'>> {
-  requireLive(request);
-  if (request.missingCount === 0)
-    throw new ApiError('conflict', 'Nothing is missing, so there is nothing to chase.');
-  if (isChasingPaused(tx.today, chasingDatesOf(request))) {
-    throw new ApiError('conflict', 'Chasing is paused. Resume it first.');
-  }
-  const clients = await chaseableClients(tx, [request.entityId], mailing);
-  if (clients.length === 0) {
-    const why = mailing.hasMail
-      ? 'They need a new invitation, or have turned these messages off.'
-      : 'The portal has no mail server set.';
-    throw new ApiError('conflict', `Nobody at ${request.entityName} can be written to. ${why}`);
-  }
-  const goesOn = await remindNow(
-    tx,
-    request.firmId,
-    clients.map(({ userId }) => userId),
-    request.id,
-  );
-  await recordDeed(tx, staff, request, { type: 'nudged', details: [] });
-  return { people: clients.map(({ userId, name }) => ({ name, goesOn: goesOn(userId) })) };
 }

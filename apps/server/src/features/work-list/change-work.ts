@@ -33,7 +33,7 @@ async function findTargets(db: Database, firmId: string, ids: readonly string[])
   return targets;
 }
 
-async function applyToEach(
+export async function applyToEach(
   deps: Dependencies,
   caller: Caller,
   obligationIds: readonly string[],
@@ -62,8 +62,8 @@ async function applyToEach(
   return { doneCount: ids.size - skipped.length, skipped };
 }
 
-/** `changeObligation` refuses before it writes, so the rest of the batch can go on. */
-async function refusalOf(change: Promise<unknown>): Promise<string | undefined> {
+/** For a change that refuses before it writes, so that the rest of the batch can go on. */
+export async function refusalOf(change: Promise<unknown>): Promise<string | undefined> {
   try {
     await change;
     return undefined;

@@ -100,6 +100,10 @@ export const requestCases: CasesFor<typeof requestRoutes> = {
     input: async (world) => ({ ...(await ofRequest(world)), body: { isPaused: true } }),
   },
   nudgeRequest: { rightful: OWN_STAFF, input: ofRequest },
+  nudgeWork: {
+    rightful: OWN_STAFF,
+    input: async (world) => ({ body: { obligationIds: [(await newRequest(world)).obligationId] } }),
+  },
   getChasingWording: { rightful: ANY_STAFF, input: nothing },
   saveChasingWording: { rightful: ['admin', 'otherAdmin'], input: () => ({ body: USUAL_CHASING_WORDING }) },
   getChasingHistory: { rightful: OWN_STAFF, input: ofObligation },
