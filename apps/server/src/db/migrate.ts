@@ -22,6 +22,7 @@ import { processes } from './migrations/0020-processes';
 import { backups } from './migrations/0021-backups';
 import { entityChanges } from './migrations/0022-entity-changes';
 import { longWork } from './migrations/0023-long-work';
+import { noDateIndex } from './migrations/0024-no-date-index';
 import type { Database, Engine } from './schema';
 import { fixStatistics } from './sqlite-statistics';
 
@@ -52,6 +53,7 @@ export const MIGRATIONS: Migrations = {
   '0021-backups': backups,
   '0022-entity-changes': entityChanges,
   '0023-long-work': longWork,
+  '0024-no-date-index': noDateIndex,
 };
 
 export class NewerDataError extends Error {}
