@@ -33,7 +33,7 @@ export interface OfMoney {
 export type Clawback =
   /** The amount is all that has been refunded so far. */
   | ({ kind: 'refunded' } & OfMoney)
-  /** The client's bank sent one refund back. The amount is that refund's own. */
+  /** The amount is that one refund's. */
   | ({ kind: 'refund_failed'; refundId: string } & OfMoney)
   | ({ kind: 'disputed'; disputeId: string; outcome: 'open' | 'won' | 'lost' } & OfMoney);
 

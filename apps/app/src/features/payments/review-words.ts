@@ -32,7 +32,7 @@ export function reviewWords(review: MoneyReview): { title: string; advice: strin
       return {
         title: `${amount} could not be refunded`,
         advice:
-          'The client’s bank sent it back to your Stripe balance, so the client does not have it. Pay them another way, such as by bank transfer.',
+          'The client does not have it. See why in Stripe. Unless they are disputing the payment, try again or pay them by bank transfer.',
       };
     case 'dispute':
       return {

@@ -30,21 +30,28 @@ async function announce(tx: Tx, attempt: Attempt, reviewId: string): Promise<voi
   tellStaff(tx, attempt);
 }
 
-/** Raises a matter, unless it is known and `isNews` says that nothing has changed. */
-async function raise(
+function findReview(
   tx: Tx,
-  about: { gatewayId: string; subject: string; attempt: Attempt | undefined },
-  matter: Matter,
-  isNews: (known: Review) => boolean,
-): Promise<void> {
-  const { gatewayId, subject, attempt } = about;
-  const known = await tx.db
+  { gatewayId, subject }: Pick<Review, 'gatewayId' | 'subject'>,
+): Promise<Review | undefined> {
+  return tx.db
     .selectFrom('moneyReviews')
     .selectAll()
     .where('subject', '=', subject)
     .where('gatewayId', '=', gatewayId)
     .executeTakeFirst();
-  if (known && !isNews(known)) return;
+}
+
+/** Raises a matter, unless it is known and `isNews` says that nothing has changed. Resolves to whether it did. */
+async function raise(
+  tx: Tx,
+  about: { gatewayId: string; subject: string; attempt: Attempt | undefined },
+  matter: Matter,
+  isNews: (known: Review) => boolean,
+): Promise<boolean> {
+  const { gatewayId, subject, attempt } = about;
+  const known = await findReview(tx, about);
+  if (known && !isNews(known)) return false;
 
   const id = known?.id ?? randomUUID();
   const fields = {
@@ -59,6 +66,7 @@ async function raise(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
     .execute();
   if (attempt) await announce(tx, attempt, id);
+  return true;
 }
 
 export async function raiseReview(
@@ -87,6 +95,23 @@ export async function withdrawReview(
     .execute();
 }
 
+/** Takes a failed refund out of what was said to be refunded, so that nobody records it, and a second try is news. */
+async function lowerRefunded(
+  tx: Tx,
+  about: Pick<Review, 'gatewayId' | 'subject'>,
+  failedPence: number,
+): Promise<void> {
+  const known = await findReview(tx, about);
+  if (!known) return;
+  const amountPence = Math.max(0, known.amountPence - failedPence);
+  const resolvedAt = known.resolvedAt ?? (amountPence === 0 ? tx.now.toISOString() : null);
+  await tx.db
+    .updateTable('moneyReviews')
+    .set({ amountPence, resolvedAt, version: known.version + 1 })
+    .where('id', '=', known.id)
+    .execute();
+}
+
 /** A refund or dispute. One that overtakes its payment is kept out of sight until `adoptEarlyReviews`. */
 export async function raiseClawback(tx: Tx, gatewayId: string, event: Clawback): Promise<void> {
   const { paymentRef, amountPence, currency } = event;
@@ -98,14 +123,15 @@ export async function raiseClawback(tx: Tx, gatewayId: string, event: Clawback):
     .where('gatewayId', '=', gatewayId)
     .executeTakeFirst();
 
+  const refunded = { gatewayId, subject: `refund ${paymentRef}`, attempt };
   if (event.kind === 'refunded') {
-    const about = { gatewayId, subject: `refund ${paymentRef}`, attempt };
-    await raise(tx, about, { kind: 'refund', ...money }, (known) => amountPence > known.amountPence);
+    await raise(tx, refunded, { kind: 'refund', ...money }, (known) => amountPence > known.amountPence);
     // Or a colleague might refund the other payment too.
     if (attempt) await withdrawReview(tx, attempt, 'excess', amountPence);
   } else if (event.kind === 'refund_failed') {
     const about = { gatewayId, subject: `failed refund ${event.refundId}`, attempt };
-    await raise(tx, about, { kind: 'refund_failed', ...money }, () => false);
+    const isNew = await raise(tx, about, { kind: 'refund_failed', ...money }, () => false);
+    if (isNew) await lowerRefunded(tx, refunded, amountPence);
   } else {
     const kind = ({ open: 'dispute', won: 'dispute_won', lost: 'dispute_lost' } as const)[event.outcome];
     const about = { gatewayId, subject: `dispute ${event.disputeId}`, attempt };

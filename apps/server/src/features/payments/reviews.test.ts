@@ -78,6 +78,25 @@ describe.each(GATEWAY_KINDS)('money from the %s gateway that needs a person', (k
     expect((await invoice()).status).toBe('paid');
   });
 
+  test('a refund that fails is no longer said to be refunded, until it is tried again', async () => {
+    const { gateway, start, reviews } = await openPayingPortal(kind);
+    const money = await gateway.pay(await start());
+    gateway.holdWebhooks();
+    async function refundedAfter(happening) {
+      await gateway.deliver(gateway.ledger.record({ ...money, ...happening }));
+      return (await reviews())
+        .filter((review) => review.kind === 'refund')
+        .map((review) => review.amountPence);
+    }
+    const failure = { kind: 'refund_failed', refundId: 're_1', amountPence: 2_000 };
+
+    expect(await refundedAfter({ kind: 'refunded', amountPence: 5_000 })).toEqual([5_000]);
+    expect(await refundedAfter(failure)).toEqual([3_000]);
+    expect(await refundedAfter(failure)).toEqual([3_000]);
+    expect(await refundedAfter({ ...failure, refundId: 're_2', amountPence: 3_000 })).toEqual([]);
+    expect(await refundedAfter({ kind: 'refunded', amountPence: 5_000 })).toEqual([5_000]);
+  });
+
   test('a dispute shows its outcome, whatever order the news comes in', async () => {
     const { gateway, admin, start, invoice, reviews } = await openPayingPortal(kind);
     const money = await gateway.pay(await start());
