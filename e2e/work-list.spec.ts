@@ -89,7 +89,7 @@ test('staff nudge everyone on the list, and see who was left out', async ({ page
   await portal.nextMail(jo.email);
   portal.clock.set('2027-01-18T10:00Z');
   await signIn(page, ADMIN_EMAIL);
-  await expect(text(page, /^Nothing here is late, or due in the next \d+ weeks/)).toBeVisible();
+  await expect(text(page, /^Nothing here is late, or due by \d+\sApr/)).toBeVisible();
 
   await tickBox(page, 'Select all that match').click();
   await lookEveryWay(page, 'work-list-far-ahead');

@@ -67,7 +67,7 @@ export type WorkSummary = z.infer<typeof workSummary>;
 const selectedWork = workItem.pick({ id: true, entityId: true, type: true });
 export type SelectedWork = z.infer<typeof selectedWork>;
 
-export const chosenWork = z
+const obligationIds = z
   .array(id)
   .min(1, 'Choose at least one deadline.')
   .max(MAX_WORK_CHANGES, `Change ${MAX_WORK_CHANGES} deadlines or fewer in one request.`);
@@ -134,7 +134,7 @@ export const workListRoutes = {
     path: '/api/work/changes',
     summary: 'Make one change to many obligations. Any that cannot take it are skipped. Safe to repeat',
     roles: STAFF,
-    body: z.object({ obligationIds: chosenWork, change: workChange }),
+    body: z.object({ obligationIds, change: workChange }),
     output: workOutcome,
     changes: ['obligations'],
     offline: 'blocked',
@@ -144,7 +144,7 @@ export const workListRoutes = {
     path: '/api/work/assignments',
     summary: 'Assign the entities that these obligations belong to. Safe to repeat',
     roles: ADMIN,
-    body: z.object({ obligationIds: chosenWork, accountantId: id.nullable() }),
+    body: z.object({ obligationIds, accountantId: id.nullable() }),
     output: workOutcome,
     changes: ['entities'],
     offline: 'blocked',

@@ -2,7 +2,8 @@ import { CHASING_EVENT_TYPES, unknownChasingFields } from '@portal/domain';
 import { z } from 'zod';
 import { calendarDate, id, line, paragraph, storedDate, timestamp } from '../fields';
 import { ADMIN, type Route, STAFF } from '../route';
-import { chosenWork, workOutcome } from '../work-list';
+import { workOutcome } from '../work-list';
+import { newRequests } from './requests';
 import { recordsRequest } from './shapes';
 
 function withKnownFields(text: z.ZodString): z.ZodString {
@@ -71,10 +72,9 @@ export const chasingRoutes = {
   nudgeWork: {
     method: 'POST',
     path: '/api/work/nudges',
-    summary:
-      'Nudge the requests of many obligations, in one message a person. Any that cannot be are skipped',
+    summary: 'Nudge the requests of many obligations, in one message a person. Safe to repeat',
     roles: STAFF,
-    body: z.object({ obligationIds: chosenWork }),
+    body: z.object({ obligationIds: newRequests.shape.obligationIds }),
     output: workOutcome,
     changes: ['requests'],
     offline: 'blocked',

@@ -111,7 +111,7 @@ export function NudgeSheet({ ids, onDone, onClose }: BulkSheetProps): ReactNode 
   const form = useForm({
     schema: z.object({}),
     defaults: {},
-    onSubmit: async () => onDone(await inParts(ids, (obligationIds) => write({ body: { obligationIds } }))),
+    onSubmit: async () => onDone(await write({ body: { obligationIds: ids } })),
   });
   return (
     <FormSheet

@@ -70,7 +70,7 @@ export const WeeksChart = memo(function WeeksChart({
     return (
       <Column justify="center" padding={12} style={{ minHeight: CHART_HEIGHT }}>
         <Text colour="muted" centred>
-          Nothing here is late, or due in the next {bars.length - 1} weeks.
+          Nothing here is late, or due by {formatDate(bars.at(-1)?.to ?? summary.today, summary.today)}.
         </Text>
       </Column>
     );

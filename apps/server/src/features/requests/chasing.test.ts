@@ -158,8 +158,11 @@ test('a nudge from the work list gives a person one message for all their reques
   });
   const mails = await mailAt('2027-01-16T11:00Z');
   expect(subjects(mails)).toEqual([expect.stringMatching(/Sister \d+ Ltd, and 19 more things$/)]);
-  await admin.call('nudgeWork', { body });
-  expect(await mailAt('2027-01-16T19:00Z')).toEqual([]);
+
+  expect((await admin.call('nudgeWork', { body })).doneCount).toBe(20);
+  expect([...(await mailAt('2027-01-16T19:00Z')), ...(await mailAt('2027-01-17T09:00Z'))]).toEqual([]);
+  const { items } = await admin.call('getChasingHistory', { params: { obligationId: asked[0] } });
+  expect(items.filter(({ type }) => type === 'nudged')).toHaveLength(1);
 });
 
 test('nobody is nudged who cannot be written to', async () => {

@@ -1,11 +1,11 @@
 import type { OutputOf, WorkOutcome } from '@portal/contract';
-import { isChasingPaused } from '@portal/domain';
+import { isChasingPaused, londonInstant } from '@portal/domain';
 import type { Caller } from '../../core/access';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/errors';
 import { inSlices } from '../../core/slices';
 import { type Tx, transact } from '../../core/transaction';
-import type { IdsFor } from '../notifications/daily-reminder';
+import { type IdsFor, remindedToday } from '../notifications/daily-reminder';
 import { remindNow } from '../notifications/reminders';
 import { applyToEach, refusalOf } from '../work-list';
 import { type ChaseableClient, chaseableClients, type Mailing } from './audience';
@@ -19,14 +19,7 @@ import {
   stillLive,
 } from './rows';
 
-/** Refuses, or records the nudge and adds its request to what each of its clients is to hear of. */
-async function noteNudge(
-  tx: Tx,
-  staff: Person,
-  request: RequestRow,
-  mailing: Mailing,
-  idsFor: IdsFor,
-): Promise<ChaseableClient[]> {
+async function requireChaseable(tx: Tx, request: RequestRow, mailing: Mailing): Promise<ChaseableClient[]> {
   requireLive(request);
   if (request.missingCount === 0)
     throw new ApiError('conflict', 'Nothing is missing, so there is nothing to chase.');
@@ -40,8 +33,6 @@ async function noteNudge(
       : 'The portal has no mail server set.';
     throw new ApiError('conflict', `Nobody at ${request.entityName} can be written to. ${why}`);
   }
-  await recordDeed(tx, staff, request, { type: 'nudged', details: [] });
-  for (const { userId } of clients) idsFor.set(userId, [...(idsFor.get(userId) ?? []), request.id]);
   return clients;
 }
 
@@ -51,10 +42,35 @@ export async function nudge(
   request: RequestRow,
   mailing: Mailing,
 ): Promise<OutputOf<'nudgeRequest'>> {
-  const idsFor: IdsFor = new Map();
-  const clients = await noteNudge(tx, staff, request, mailing, idsFor);
-  const goesOn = await remindNow(tx, request.firmId, idsFor);
+  const clients = await requireChaseable(tx, request, mailing);
+  const goesOn = await remindNow(
+    tx,
+    request.firmId,
+    new Map(clients.map(({ userId }) => [userId, [request.id]])),
+  );
+  await recordDeed(tx, staff, request, { type: 'nudged', details: [] });
   return { people: clients.map(({ userId, name }) => ({ name, goesOn: goesOn(userId) })) };
+}
+
+async function wasNudgedToday({ db, today }: Tx, obligationId: string): Promise<boolean> {
+  const nudged = await db
+    .selectFrom('chasingEvents')
+    .select('id')
+    .where((eb) => eb.and({ obligationId, type: 'nudged' }))
+    .where('at', '>=', londonInstant(today, 0).toISOString())
+    .executeTakeFirst();
+  return nudged !== undefined;
+}
+
+/** A repeated nudge is only for those whom the first has not reached. */
+async function withoutRepeats(tx: Tx, idsFor: IdsFor, repeatedIds: ReadonlySet<string>): Promise<IdsFor> {
+  const said = await remindedToday(tx, [...idsFor.keys()]);
+  const unsaid: IdsFor = new Map();
+  for (const [userId, ids] of idsFor) {
+    const left = ids.filter((id) => !(repeatedIds.has(id) && said.get(userId)?.includes(id)));
+    if (left.length > 0) unsaid.set(userId, left);
+  }
+  return unsaid;
 }
 
 /** The reminders are queued last, or a person's first request would use up their one message of the day. */
@@ -65,13 +81,23 @@ export async function nudgeWork(
   mailing: Mailing,
 ): Promise<WorkOutcome> {
   const idsFor: IdsFor = new Map();
+  const repeatedIds = new Set<string>();
+  async function note(tx: Tx, request: RequestRow): Promise<void> {
+    for (const { userId } of await requireChaseable(tx, request, mailing))
+      idsFor.set(userId, [...(idsFor.get(userId) ?? []), request.id]);
+    if (await wasNudgedToday(tx, request.obligationId)) repeatedIds.add(request.id);
+    else await recordDeed(tx, staff, request, { type: 'nudged', details: [] });
+  }
+
   const outcome = await applyToEach(deps, staff, obligationIds, async (tx, _entity, { id }) => {
     const request = await stillLive(requestRows(tx.db)).where('obligationId', '=', id).executeTakeFirst();
-    if (!request) return 'It has no open request for records.';
-    return refusalOf(noteNudge(tx, staff, request, mailing, idsFor));
+    return request ? refusalOf(note(tx, request)) : 'It has no open request for records.';
   });
   for await (const batch of inSlices([...idsFor])) {
-    await transact(deps, staff.userId, (tx) => remindNow(tx, staff.firmId, new Map(batch)));
+    await transact(deps, staff.userId, async (tx) => {
+      const unsaid = await withoutRepeats(tx, new Map(batch), repeatedIds);
+      if (unsaid.size > 0) await remindNow(tx, staff.firmId, unsaid);
+    });
   }
   return outcome;
 }
