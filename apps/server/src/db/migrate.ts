@@ -23,6 +23,7 @@ import { backups } from './migrations/0021-backups';
 import { entityChanges } from './migrations/0022-entity-changes';
 import { longWork } from './migrations/0023-long-work';
 import { noDateIndex } from './migrations/0024-no-date-index';
+import { lateApprovals } from './migrations/0025-late-approvals';
 import type { Database, Engine } from './schema';
 import { fixStatistics } from './sqlite-statistics';
 
@@ -54,6 +55,7 @@ export const MIGRATIONS: Migrations = {
   '0022-entity-changes': entityChanges,
   '0023-long-work': longWork,
   '0024-no-date-index': noDateIndex,
+  '0025-late-approvals': lateApprovals,
 };
 
 export class NewerDataError extends Error {}

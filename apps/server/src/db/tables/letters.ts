@@ -1,5 +1,6 @@
 import type { CalendarDate, LetterKind, LetterStatus, SignerState, SigningMethod } from '@portal/domain';
-import type { Timestamp } from './columns';
+import type { Generated } from 'kysely';
+import type { Flag, Timestamp } from './columns';
 
 export type LetterTables = {
   /** Engagement letters and report approvals. */
@@ -17,6 +18,8 @@ export type LetterTables = {
     docHash: string | null;
     pageCount: number | null;
     obligationId: string | null;
+    /** Its deadline was already done, as for an amended return. */
+    wasSentAfterDone: Generated<Flag>;
     replacedById: string | null;
     signedAt: Timestamp | null;
     signedOn: CalendarDate | null;

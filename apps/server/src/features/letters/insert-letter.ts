@@ -3,6 +3,7 @@ import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import type { Person } from '../documents';
+import { findRow } from '../obligations';
 import { closeLetter } from './close-letter';
 import { findLetter, type LetterRecord, type LetterRow } from './rows';
 
@@ -33,6 +34,7 @@ export async function insertLetter(
   details: Details,
   earlier: LetterRecord | undefined,
 ): Promise<LetterRow> {
+  const deadline = details.obligationId ? await findRow(tx.db, details.obligationId) : undefined;
   const row = await tx.db
     .insertInto('letters')
     .values({
@@ -43,6 +45,7 @@ export async function insertLetter(
       version: (earlier?.version ?? 0) + 1,
       sentById: staff.userId,
       sentAt: tx.now.toISOString(),
+      wasSentAfterDone: deadline?.doneOn ? 1 : 0,
     })
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { signingDesk } from './testing/signing-desk';
 
@@ -19,6 +20,17 @@ test('an approval stops waiting once its deadline is done or deleted, unless it 
 
   portal.clock.advance(1000);
   await sent([ann], { kind: 'approval', title: 'Amendment', obligationId });
+  expect(await waiting()).toEqual(['Amendment', 'Our terms']);
+
+  // As an earlier release stored them.
+  await sql`alter table letters drop column "wasSentAfterDone"`.execute(portal.deps.db);
+  await sql`delete from migrations where name = '0025-late-approvals'`.execute(portal.deps.db);
+  await portal.restart();
+  expect(await waiting()).toEqual(['Amendment', 'Our terms']);
+
+  portal.clock.advance(1000);
+  const { version } = await staff.call('getObligation', { params });
+  await staff.call('updateObligation', { params, body: { periodLabel: 'Amended', version } });
   expect(await waiting()).toEqual(['Amendment', 'Our terms']);
 
   await setStatus('pending');

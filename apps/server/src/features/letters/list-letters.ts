@@ -95,8 +95,11 @@ function withoutFinishedDeadlines(letters: Letters): Letters {
     const finishedSince = selectFrom('obligations')
       .select('obligations.id')
       .whereRef('obligations.id', '=', 'letters.obligationId')
-      .whereRef('obligations.updatedAt', '>=', 'letters.sentAt')
-      .where((eb) => eb('doneOn', 'is not', null).or('deletedAt', 'is not', null));
+      .where((eb) =>
+        eb('deletedAt', 'is not', null).or(
+          eb('doneOn', 'is not', null).and('letters.wasSentAfterDone', '=', 0),
+        ),
+      );
     return not(exists(finishedSince));
   });
 }
