@@ -74,6 +74,18 @@ test('a request’s uploads and answers are one item, until none is left to revi
   expect(await inboxOf(admin)).toEqual([]);
 });
 
+test('answers that nobody reviewed come back when their deadline is reopened', async () => {
+  const { admin, obligation, request, answer, markDone } = await openDesk();
+  const params = { obligationId: obligation.id };
+  await answer(2, { type: 'yes' });
+  await markDone();
+
+  const { version } = await admin.call('getObligation', { params });
+  await admin.call('updateObligation', { params, body: { status: 'pending', version } });
+  const { items } = await admin.call('listInbox', { query: { view: 'everyone' } });
+  expect(items).toMatchObject([{ kind: 'answer', subjectId: request.id, fromName: 'Dee Rector' }]);
+});
+
 test.each([
   ['filed', ({ markDone }) => markDone()],
   [

@@ -1,11 +1,11 @@
 import type { Obligation } from '@portal/contract';
 import { type CalendarDate, type ObligationStatus, statusOn } from '@portal/domain';
 import { type AuditEntry, audit, auditAll } from '../../core/audit';
-import { clearFromInbox } from '../../core/inbox';
 import type { Tx } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
 import { orderedId } from '../../db/ordered-id';
 import type { Database, Row } from '../../db/schema';
+import { followInbox } from './follow-inbox';
 
 export type ObligationRow = Row<'obligations'>;
 export type Owner = Pick<Row<'entities'>, 'id' | 'firmId'>;
@@ -118,11 +118,9 @@ export async function updateRow(
   };
   await tx.db.updateTable('obligations').set(columns).where('id', '=', row.id).execute();
   await recordChange(tx, entity, row.id, action);
-  if (changes.doneOn || changes.deletedAt) {
-    await clearFromInbox(tx, tx.db.selectFrom('requests').select('id').where('obligationId', '=', row.id));
-    if (row.action === 'pay') await clearFromInbox(tx, [row.id]);
-  }
-  return { ...row, ...columns };
+  const updated = { ...row, ...columns };
+  await followInbox(tx, row, updated);
+  return updated;
 }
 
 export function findRow(db: Database, id: string): Promise<ObligationRow | undefined> {
