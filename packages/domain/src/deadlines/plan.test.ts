@@ -304,6 +304,20 @@ test('a hand-added deadline is taken only for the work that it names', () => {
   expect(rows.map(({ rule }) => rule)).toEqual([null, 'p60', 'class_1a', 'paye_payment']);
 });
 
+test('filing short accounts moves none of last year’s tax, but correcting a slip does', () => {
+  const formerAccounts = { madeUpTo: '2026-03-31', isFromRegister: false };
+  const [shortened, mistyped] = [client(MARCH_COMPANY, '2026-11-16'), client(MARCH_COMPANY, '2026-11-16')];
+  shortened.edit({ yearEnd: '2026-09-30' });
+  const taxDates = [shortened, mistyped].map((company) => {
+    Object.assign(company, { formerAccounts }).edit({ yearEnd: '2026-09-30', lastAccountsTo: '2026-09-30' });
+    return [...company.dates('corporation_tax_payment'), ...company.dates('corporation_tax_return')];
+  });
+  expect(taxDates).toEqual([
+    ['2027-01-01', '2027-03-31'],
+    ['2027-07-01', '2027-09-30'],
+  ]);
+});
+
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const anyFacts = fc.record(
   {

@@ -1,7 +1,7 @@
-import { addDays, type CalendarDate, daysBetween } from '../dates';
+import type { CalendarDate } from '../dates';
 import { DEADLINE_RULES, type DeadlineRule, SERVICE_RULES } from '../obligations';
-import { YEAR_END_LEEWAY_DAYS } from './accounts';
-import { earlierOf, monthsAfter } from './periods';
+import { accountsEnds, displacedEnd, type FormerAccounts } from './accounts-ends';
+import { earlierOf } from './periods';
 import { hasCeased, RULES, registerDeadline } from './rules';
 import { planSeries } from './series';
 import { SERVICE_SERIES } from './service-rules';
@@ -9,6 +9,7 @@ import { planServiceSeries } from './service-series';
 import type { DeadlineFacts } from './services';
 import { type DeadlineStep, type RuledDeadline, rowsOfRule, type StoredDeadline } from './stored';
 
+export type { FormerAccounts } from './accounts-ends';
 export {
   DEADLINE_CHANGES,
   type DeadlineStep,
@@ -29,6 +30,7 @@ export interface Planning {
   /** From the last plan. Whatever has fallen due since then is caught up. */
   rollsOn?: CalendarDate | null;
   registerDueDates?: RegisterDueDates;
+  formerAccounts?: FormerAccounts;
   /** Which of the Companies House series to look at. */
   filingRules?: readonly DeadlineRule[];
 }
@@ -37,6 +39,8 @@ export interface DeadlinePlan {
   steps: DeadlineStep[];
   /** The next day on which time alone changes anything. */
   rollsOn: CalendarDate | null;
+  /** The end of filed accounts that the facts no longer give, which later plans will need. */
+  displacedEnd?: CalendarDate;
 }
 
 function filingSteps(planning: Planning, rule: DeadlineRule): DeadlineStep[] {
@@ -68,45 +72,6 @@ function filingSteps(planning: Planning, rule: DeadlineRule): DeadlineStep[] {
   });
 }
 
-/** Two returns that share a date show where long accounts began, after the facts have moved on. */
-function endBeforeLongPeriod(rows: readonly StoredDeadline[], end: CalendarDate): CalendarDate[] {
-  const returns = rowsOfRule(rows, 'corporation_tax_return');
-  const second = returns.find((row) => row.periodEnd === end);
-  const first = returns.find((row) => row.periodEnd < end && row.dueDate === second?.dueDate);
-  return first ? [monthsAfter(first.periodEnd, -12)] : [];
-}
-
-/** Staff delete a short period's accounts to say that the period before was extended over it. */
-function isSwallowed(rows: readonly StoredDeadline[], end: CalendarDate, previous?: CalendarDate): boolean {
-  const isDeleted = rowsOfRule(rows, 'annual_accounts').some(
-    (row) => row.periodEnd === end && row.state === 'deleted',
-  );
-  return isDeleted && previous !== undefined && end <= monthsAfter(previous, 6);
-}
-
-/** The ends of the accounts periods on record, once `steps` have been taken. */
-function accountsEnds({ facts, rows }: Planning, steps: readonly DeadlineStep[]): CalendarDate[] {
-  const isLeft = (row: StoredDeadline): boolean =>
-    !steps.some((step) => step.change !== 'add' && step.row === row);
-  const recorded = [
-    ...rowsOfRule(rows, 'annual_accounts')
-      .filter(isLeft)
-      .map((row) => row.madeUpTo ?? row.periodEnd),
-    ...steps.flatMap((step) =>
-      'deadline' in step && step.deadline.rule === 'annual_accounts' ? step.deadline.periodEnd : [],
-    ),
-  ];
-  const { lastAccountsTo, incorporatedOn } = facts;
-  const isOther = (end: CalendarDate): boolean =>
-    !lastAccountsTo || Math.abs(daysBetween(end, lastAccountsTo)) > YEAR_END_LEEWAY_DAYS;
-  const ends = [
-    ...new Set([...recorded.filter(isOther), ...(lastAccountsTo ? [lastAccountsTo] : [])]),
-  ].sort();
-  const before = ends[0] ? endBeforeLongPeriod(rows, ends[0]) : [];
-  const afterIncorporation = before.filter((end) => !incorporatedOn || end > addDays(incorporatedOn, 183));
-  return [...afterIncorporation, ...ends.filter((end, at) => !isSwallowed(rows, end, ends[at - 1]))];
-}
-
 /** Those that a hand-added deadline must name get first pick of them. */
 const PLANNING_ORDER = [
   ...SERVICE_RULES.filter((rule) => SERVICE_SERIES[rule].knownBy),
@@ -132,7 +97,7 @@ export function planDeadlines(planning: Planning): DeadlinePlan {
     for (const step of plan.steps) if (step.change === 'adopt') rows = rows.filter((row) => row !== step.row);
     if (plan.rollsOn) rollsOn = earlierOf(rollsOn ?? plan.rollsOn, plan.rollsOn);
   }
-  return { steps, rollsOn };
+  return { steps, rollsOn, displacedEnd: displacedEnd(planning) };
 }
 
 /** The deadlines that a new entity with these facts would get. */

@@ -1,7 +1,7 @@
 import type { DeadlineChange } from '@portal/contract';
 import { bearsOnDeadlines, type DeadlineStep } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
-import { planFor } from '../obligations';
+import { formerAccountsOf, planFor } from '../obligations';
 import { checkedEdits } from './check-facts';
 import { columnsFor, type EntityFacts, type EntityRow, factsOf } from './rows';
 import { requireFreeNumbers } from './save-entity';
@@ -24,6 +24,7 @@ export async function previewChange(
   if (!bearsOnDeadlines(edits)) return [];
 
   const columns = columnsFor(reader.keys, entity.id, { ...factsOf(reader.keys, entity), ...edits });
-  const { steps } = await planFor(reader, { ...entity, ...columns }, { haveFactsChanged: true });
+  const occasion = { haveFactsChanged: true, formerAccounts: formerAccountsOf(entity) };
+  const { steps } = await planFor(reader, { ...entity, ...columns }, occasion);
   return steps.map(toChange).sort((one, other) => one.dueDate.localeCompare(other.dueDate));
 }

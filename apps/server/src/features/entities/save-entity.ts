@@ -2,7 +2,7 @@ import { bearsOnDeadlines } from '@portal/domain';
 import { type AuditEntry, audit } from '../../core/audit';
 import { fieldError } from '../../core/errors';
 import type { Tx } from '../../core/transaction';
-import { type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
+import { formerAccountsOf, type RegisterDueDates, type RegisterReading, syncSeries } from '../obligations';
 import { columnsFor, differences, type EntityFacts, type EntityRow, factsOf } from './rows';
 
 export async function recordChange(
@@ -57,7 +57,11 @@ export async function updateEntity(
 
   const movesDeadlines = registerDueDates || bearsOnDeadlines(edits);
   const movedCount = movesDeadlines
-    ? await syncSeries(tx, entity, { haveFactsChanged: true, registerDueDates })
+    ? await syncSeries(tx, entity, {
+        haveFactsChanged: true,
+        registerDueDates,
+        formerAccounts: formerAccountsOf(before),
+      })
     : 0;
   return { entity, hasChanged: entity !== before || movedCount > 0 };
 }

@@ -3,6 +3,7 @@ import {
   DEADLINE_RULES,
   type DeadlineFacts,
   type FilingFacts,
+  type FormerAccounts,
   nextDeadline,
   type RegisterDueDates,
   SERVICES,
@@ -19,6 +20,11 @@ export interface RegisterReading extends FilingFacts {
 
 export function registerReadingOf(entity: Entity): RegisterReading | null {
   return entity.registerReading === null ? null : JSON.parse(entity.registerReading);
+}
+
+export function formerAccountsOf(before: Entity): FormerAccounts {
+  const madeUpTo = before.lastAccountsTo;
+  return { madeUpTo, isFromRegister: registerReadingOf(before)?.lastAccountsTo === madeUpTo };
 }
 
 export function filingFactsOf(entity: Entity): FilingFacts {

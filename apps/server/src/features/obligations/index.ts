@@ -1,7 +1,7 @@
 export type { RegisterDueDates } from '@portal/domain';
 export { addObligation, type NewObligation } from './add-obligation';
 export { changeObligation } from './change-obligation';
-export { deadlineFactsOf, type RegisterReading, registerReadingOf } from './deadline-facts';
+export { deadlineFactsOf, formerAccountsOf, type RegisterReading, registerReadingOf } from './deadline-facts';
 export { eraseObligations, resumeObligations, stopObligations } from './ending';
 export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads, openObligations } from './open-obligations';
 export { requireObligation } from './require-obligation';

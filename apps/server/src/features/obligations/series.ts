@@ -4,6 +4,7 @@ import {
   type DeadlineStep,
   type Planning,
   planDeadlines,
+  RULES,
   type RuledDeadline,
 } from '@portal/domain';
 import type { Tx } from '../../core/transaction';
@@ -14,7 +15,7 @@ import { insertRows, newRow, type ObligationRow, type Owner, recordChange, updat
 import { loadForPlanning, type StoredRow, toStoredDeadline } from './stored-series';
 
 type Entity = Row<'entities'>;
-type Occasion = Pick<Planning, 'haveFactsChanged' | 'registerDueDates' | 'filingRules'>;
+type Occasion = Pick<Planning, 'haveFactsChanged' | 'registerDueDates' | 'formerAccounts' | 'filingRules'>;
 
 export interface EntityPlan extends DeadlinePlan {
   entity: Entity;
@@ -91,6 +92,14 @@ async function changeStoredRow(tx: Tx, { entity, stored }: EntityPlan, step: Dea
   }
 }
 
+/** As a tombstone, which no screen shows: these accounts were never a deadline here, and their filing day is unknown. */
+async function keepAccountsEnd(tx: Tx, entityId: string, end: CalendarDate): Promise<void> {
+  const rule = 'annual_accounts';
+  const period = { periodEnd: end, periodLabel: RULES[rule].label(end), dueDate: end };
+  const row = rowFor(tx, entityId, { rule, type: rule, action: 'file', dateSource: 'rule', ...period });
+  await insertAll(tx.db, 'obligations', [{ ...row, madeUpTo: end, deletedAt: row.updatedAt }]);
+}
+
 /** Additions, which are nearly all that a night brings, go in together. */
 export async function carryOut(tx: Tx, plans: readonly EntityPlan[]): Promise<void> {
   const added: { row: ObligationRow; firmId: string }[] = [];
@@ -98,6 +107,7 @@ export async function carryOut(tx: Tx, plans: readonly EntityPlan[]): Promise<vo
   for (const plan of plans) {
     const { id, firmId } = plan.entity;
     for (const step of plan.steps) await changeStoredRow(tx, plan, step);
+    if (plan.displacedEnd) await keepAccountsEnd(tx, id, plan.displacedEnd);
     added.push(...addedRows(tx, plan).map((row) => ({ row, firmId })));
     if (plan.rollsOn || plan.entity.rollsOn)
       idsByRollDate.set(plan.rollsOn, [...(idsByRollDate.get(plan.rollsOn) ?? []), id]);

@@ -139,6 +139,45 @@ test('an extension, and a filing that staff marked done, need no confirming', as
   }
 });
 
+const MARCH_COMPANY = { yearEnd: '2026-03-31', lastAccountsTo: '2026-03-31', services: ['corporation_tax'] };
+const filedTo = (end, dueOn) => ({
+  accounts: {
+    accounting_reference_date: { day: Number(end.slice(8)), month: Number(end.slice(5, 7)) },
+    last_accounts: { period_end_on: end },
+    next_accounts: { due_on: dueOn },
+  },
+});
+
+test.each(['marked done here', 'still open here', 'known only to the register'])(
+  'last year’s tax return outlasts short accounts that are %s',
+  async (how) => {
+    const { admin, after, news, accounts, params } = await openConnected(MARCH_COMPANY);
+    const edit = async (changes) => {
+      const { version } = await admin.call('getEntity', { params });
+      await admin.call('updateEntity', { params, body: { version, ...changes } });
+    };
+    if (how === 'known only to the register') await after(0, filedTo('2026-03-31', '2027-12-31'));
+    else await edit({ yearEnd: '2026-09-30' });
+    if (how === 'marked done here') {
+      const [{ id, version }] = await accounts();
+      await admin.call('updateObligation', {
+        params: { obligationId: id },
+        body: { version, status: 'done' },
+      });
+    }
+    await after(DAY_MS, filedTo('2026-09-30', '2028-06-30'));
+    for (const { id } of await news()) await admin.call('confirmRegisterNews', { params: { newsId: id } });
+    await edit({ tradingSince: '2019-07-01' });
+
+    const { obligations } = await admin.call('getDashboard', { params });
+    expect(obligations.filter(({ type }) => type === 'corporation_tax')).toMatchObject([
+      { action: 'file', periodLabel: 'Year to 31 Mar 2026', dueDate: '2027-03-31' },
+      { action: 'pay', periodLabel: '1 Apr 2026 to 30 Sep 2026', dueDate: '2027-07-01' },
+    ]);
+    expect((await accounts()).map(({ periodEnd }) => periodEnd)).not.toContain('2026-03-31');
+  },
+);
+
 test('a mistyped number changes nothing, and news that was ignored comes back only when it differs', async () => {
   const { admin, after, news, params } = await openConnected({
     name: 'Another Name Ltd',
