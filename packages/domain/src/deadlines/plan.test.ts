@@ -318,6 +318,33 @@ test('filing short accounts moves none of last year’s tax, but correcting a sl
   ]);
 });
 
+test.each([
+  ['paye_payment', 'payroll', 'pay', 'Class 1A NIC 2026-27', '2027-07-22'],
+  ['paye_payment', 'payroll', 'pay', 'PSA 2026-27', '2027-10-22'],
+  ['paye_payment', 'payroll', 'pay', 'Class 1B', '2027-10-22'],
+  ['sa_balance', 'self_assessment', 'pay', 'First payment on account', '2027-01-31'],
+  ['sa_return', 'self_assessment', 'file', 'MTD update', '2027-02-07'],
+  ['vat_payment', 'vat', 'pay', 'VAT payment on account', '2027-01-29'],
+  ['corporation_tax_payment', 'corporation_tax', 'pay', 'Second instalment', '2027-01-14'],
+])('%s is not hidden by a hand-added %s deadline to %s “%s”', (rule, type, action, label, dueDate) => {
+  const kind = type === 'corporation_tax' ? 'limited_company' : 'sole_trader';
+  const entity = client({ ...MARCH_COMPANY, ...QUARTERLY_VAT, kind, services: [] }, addDays(dueDate, -20));
+  const byHand = entity.addByHand(type, action, dueDate, label);
+  entity.edit({ services: [type] });
+  expect(byHand.rule).toBeNull();
+  expect(entity.dates(rule)[0] <= addDays(dueDate, 14)).toBe(true);
+});
+
+test('a balance with its payment on account, and the second payment, still join their series', () => {
+  const person = client({ kind: 'personal' });
+  const rows = [
+    person.addByHand('self_assessment', 'pay', '2027-01-31', 'Balance and first payment on account'),
+    person.addByHand('self_assessment', 'pay', '2027-07-31', 'Second payment on account'),
+  ];
+  person.edit({ services: ['self_assessment', 'payments_on_account'] });
+  expect(rows.map(({ rule }) => rule)).toEqual(['sa_balance', 'sa_second_on_account']);
+});
+
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const anyFacts = fc.record(
   {

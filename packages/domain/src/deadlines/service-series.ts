@@ -3,7 +3,7 @@ import type { ServiceRule } from '../obligations';
 import { YEAR_END_LEEWAY_DAYS } from './accounts';
 import { earlierOf, laterOf } from './periods';
 import type { ScheduledDeadline, ScheduleFacts } from './schedules/cycles';
-import { hasSeries, SERVICE_SERIES } from './service-rules';
+import { couldBeCalled, hasSeries, SERVICE_SERIES } from './service-rules';
 import {
   type DeadlineStep,
   type RuledDeadline,
@@ -50,8 +50,8 @@ function addedByHand({ rule, rows }: ServiceSeries): StoredDeadline[] {
   const { type, action, knownBy } = SERVICE_SERIES[rule];
   return rows.filter((row) => {
     if (row.rule || row.state === 'deleted' || row.action !== action) return false;
-    if (!knownBy) return row.type === type;
-    return (row.type === type || row.type === 'other') && knownBy.test(row.periodLabel);
+    const isOfType = row.type === type || (knownBy !== undefined && row.type === 'other');
+    return isOfType && couldBeCalled(rule, row.periodLabel);
   });
 }
 

@@ -196,3 +196,17 @@ test('the Accounts Office reference is tidied and stored sealed, and impossible 
     await expect(acme.editFacts({ [field]: value })).rejects.toThrow(refusal);
   }
 });
+
+test('a hand-added Class 1A or 1B payment is not given the reference for PAYE', async () => {
+  const { portal, params } = await business({
+    services: ['payroll'],
+    accountsOfficeReference: '123PP00000000',
+  });
+  const references = [];
+  for (const periodLabel of ['Class 1A NIC 2026-27', 'PSA Class 1B', 'June']) {
+    const body = { type: 'payroll', action: 'pay', periodLabel, dueDate: '2027-07-22' };
+    const { id } = await portal.admin.call('createObligation', { params, body });
+    references.push((await portal.admin.call('getTaxPayment', { params: { obligationId: id } })).reference);
+  }
+  expect(references).toEqual([null, null, '123PP00000000']);
+});
