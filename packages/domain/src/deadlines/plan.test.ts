@@ -345,6 +345,35 @@ test('a balance with its payment on account, and the second payment, still join 
   expect(rows.map(({ rule }) => rule)).toEqual(['sa_balance', 'sa_second_on_account']);
 });
 
+const ANNUAL_VAT = { services: ['vat'], vatPeriod: 'annual', vatYearEnd: '2027-12-31' };
+
+test('joining annual VAT leaves a quarter that has ended, or has an amount, as it was', () => {
+  const [ended, priced] = [client(QUARTERLY_VAT, '2026-12-20'), client(QUARTERLY_VAT, '2026-12-20')];
+  ended.goTo(TODAY);
+  Object.assign(priced.open('vat_payment')[0], { hasAmount: true, isTouched: true });
+  for (const vat of [ended, priced]) {
+    vat.edit(ANNUAL_VAT);
+    expect(vat.periods('vat_payment')).toEqual(['Quarter to 31 Dec 2026: 2027-02-07']);
+  }
+  ended.mark(ended.open('vat_return')[0], 'done');
+  expect(ended.periods('vat_return')).toEqual(['Year to 31 Dec 2027: 2028-02-29']);
+});
+
+test('leaving annual VAT does not make the finished year late', () => {
+  const vat = client(ANNUAL_VAT);
+  vat.goTo('2027-02-15');
+  vat.edit(QUARTERLY_VAT);
+  expect(vat.dates('vat_return')).toEqual(['2027-02-28', '2027-05-07']);
+});
+
+test('a new stagger keeps the finished quarter, unless it corrects a slip of the same day', () => {
+  const [changed, mistyped] = [client(QUARTERLY_VAT, '2027-01-14'), client(QUARTERLY_VAT)];
+  changed.goTo(TODAY);
+  for (const vat of [changed, mistyped]) vat.edit({ vatPeriod: 'stagger_2' });
+  expect(changed.dates('vat_return')).toEqual(['2027-02-07', '2027-03-07']);
+  expect(mistyped.dates('vat_return')).toEqual(['2027-03-07']);
+});
+
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const anyFacts = fc.record(
   {

@@ -140,6 +140,12 @@ function deadlineFor(rule: ServiceRule, scheduled: ScheduledDeadline, row?: Stor
   };
 }
 
+/** A new VAT scheme does not reach back. One that was added today and left alone may be a slip. */
+function isFinishedVat(row: StoredDeadline, today: CalendarDate): boolean {
+  const hasEnded = row.periodEnd !== null && row.periodEnd < today;
+  return row.type === 'vat' && hasEnded && (row.isTouched || row.createdOn < today);
+}
+
 function stepsForOwnRow(
   { rule, today }: ServiceSeries,
   { scheduled, isShown }: Slot,
@@ -148,11 +154,13 @@ function stepsForOwnRow(
   if (row.state !== 'open' || row.dueDate < today) return [];
   if (!isShown && !row.isTouched && scheduled.dueDate >= today) return [{ change: 'withdraw', row }];
   const deadline = deadlineFor(rule, scheduled, row);
-  // A month and a quarter can end on one day, and an amount is true only of the one that it was given for.
-  const periodLabel = row.hasAmount ? row.periodLabel : deadline.periodLabel;
-  if (deadline.dueDate !== row.dueDate || periodLabel !== row.periodLabel)
-    return [{ change: 'move', row, deadline: { ...deadline, periodLabel } }];
-  return periodLabel === deadline.periodLabel ? [] : [{ change: 'keep', row }];
+  const isRenamed = deadline.periodLabel !== row.periodLabel;
+  if (!isRenamed && deadline.dueDate === row.dueDate) return [];
+  // A month, a quarter and a year can end on one day, and an amount is true only of the one that it was given for.
+  if (isRenamed && row.hasAmount) return [{ change: 'keep', row }];
+  const isSafer = deadline.dueDate < row.dueDate && deadline.dueDate >= today;
+  if (isFinishedVat(row, today) && (row.isTouched || !isSafer)) return [{ change: 'keep', row }];
+  return [{ change: 'move', row, deadline }];
 }
 
 /** The changes that bring one series up to date, and the day on which time alone will next change it. */
@@ -173,6 +181,7 @@ export function planServiceSeries(series: ServiceSeries): {
   // Lateness is never tidied away, and what was written about a finished period belongs to that period.
   const isMovable = (row: RuledRow, to: CalendarDate): boolean =>
     row.dueDate >= today &&
+    !isFinishedVat(row, today) &&
     (daysApart(row.periodEnd, to) <= YEAR_END_LEEWAY_DAYS ||
       (row.dateSource !== 'staff' && !row.hasAmount && (!row.isTouched || row.periodEnd >= today)));
 
@@ -194,7 +203,9 @@ export function planServiceSeries(series: ServiceSeries): {
       steps.push(stray ? { change: 'move', row: stray, deadline } : { change: 'add', deadline });
     }
   }
-  for (const row of strays)
-    steps.push({ change: row.isTouched || row.dueDate < today ? 'keep' : 'withdraw', row });
+  for (const row of strays) {
+    const isKept = row.isTouched || row.dueDate < today || (isOn && isFinishedVat(row, today));
+    steps.push({ change: isKept ? 'keep' : 'withdraw', row });
+  }
   return { steps, rollsOn };
 }
