@@ -267,8 +267,31 @@ test('a month’s amount is never shown as the quarter’s that ends on the same
 test('recording a re-enrolment keeps its re-declaration, and dates the next from it', () => {
   const employer = client({ services: ['pension'], pensionDutiesOn: '2023-12-01' });
   employer.edit({ lastReenrolmentOn: '2027-01-01' });
-  expect(employer.dates('pension_redeclaration')).toEqual(['2027-04-30', '2030-05-31']);
+  expect(employer.dates('pension_redeclaration')).toEqual(['2027-04-30']);
+  employer.mark(employer.open('pension_redeclaration')[0], 'done');
+  expect(employer.dates('pension_redeclaration')).toEqual(['2030-05-31']);
+
+  employer.goTo('2030-01-20');
+  employer.edit({ lastReenrolmentOn: '2030-01-15' });
+  expect(employer.dates('pension_redeclaration')).toEqual(['2030-05-31', '2033-06-14']);
+  employer.mark(employer.open('pension_redeclaration')[0], 'done');
+  expect(employer.dates('pension_redeclaration')).toEqual(['2033-06-14']);
 });
+
+test.each([
+  ['2023-12-01', '2026-12-01', '2027-04-30'],
+  ['2023-12-01', '2027-01-10', '2027-04-30'],
+  ['2023-12-01', '2026-09-01', '2027-04-30'],
+  ['2017-12-01', '2027-01-10', '2027-04-30'],
+  [null, '2026-12-01', '2027-04-30'],
+  ['2022-12-01', '2025-12-01', '2029-04-30'],
+])(
+  'a new client with duties from %s, re-enrolled on %s, re-declares by %s',
+  (pensionDutiesOn, lastReenrolmentOn, due) => {
+    const employer = client({ services: ['pension'], pensionDutiesOn, lastReenrolmentOn });
+    expect(employer.dates('pension_redeclaration')).toEqual([due]);
+  },
+);
 
 test('hand-added deadlines join their series with their own dates, now or when it reaches them', () => {
   const vat = client({});

@@ -76,6 +76,10 @@ interface Slot {
   isShown: boolean;
 }
 
+function isStillOwed({ rule, facts }: ServiceSeries, periodEnd: CalendarDate): boolean {
+  return SERVICE_SERIES[rule].isStillOwed?.(facts, periodEnd) ?? false;
+}
+
 /** Goes through the schedule until it is past what is shown and what is open. */
 function walk(
   series: ServiceSeries,
@@ -85,6 +89,7 @@ function walk(
   const openEnds = own.filter((row) => row.state === 'open').map((row) => row.periodEnd);
   const lastOpenEnd = openEnds.reduce(laterOf, today);
   const horizon = addDays(today, SHOWN_AHEAD_DAYS);
+  const owed = own.find((row) => isStillOwed(series, row.periodEnd));
   let byHand = addedByHand(series);
   const slots: Slot[] = [];
   let nextDue: CalendarDate | undefined;
@@ -93,6 +98,8 @@ function walk(
   for (const scheduled of SERVICE_SERIES[rule].schedule(facts, openEnds.reduce(earlierOf, since))) {
     const { periodEnd, dueDate } = scheduled;
     if (facts.incorporatedOn && periodEnd < facts.incorporatedOn) continue;
+    // The stored one was dated from facts that have since been replaced, so it knows better.
+    if (owed && owed.periodEnd !== periodEnd && isStillOwed(series, periodEnd)) continue;
     const row =
       own.find((candidate) => candidate.periodEnd === periodEnd) ??
       closedAsNearPeriod(own, slots, periodEnd) ??
@@ -173,8 +180,7 @@ export function planServiceSeries(series: ServiceSeries): {
   const isOn = hasSeries(facts, rule);
   const { slots, rollsOn } = isOn ? walk(series, own) : { slots: [], rollsOn: null };
 
-  const isOwed = (row: RuledRow): boolean =>
-    isOn && (SERVICE_SERIES[rule].isStillOwed?.(facts, row.periodEnd) ?? false);
+  const isOwed = (row: RuledRow): boolean => isOn && isStillOwed(series, row.periodEnd);
   let strays = own.filter(
     (row) => row.state === 'open' && !isOwed(row) && !slots.some((slot) => slot.row === row),
   );

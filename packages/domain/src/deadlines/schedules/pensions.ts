@@ -1,7 +1,13 @@
 import { addMonths, type CalendarDate, formatDate } from '../../dates';
 import { lastDayOfMonthsFrom } from '../periods';
 import type { ServiceFacts } from '../services';
-import { CALENDAR_MONTHS, dayOfMonthAfter, eachPeriod, type Schedule } from './cycles';
+import {
+  CALENDAR_MONTHS,
+  dayOfMonthAfter,
+  eachPeriod,
+  type Schedule,
+  type ScheduledDeadline,
+} from './cycles';
 import { monthLabel } from './payroll';
 
 export const pensionContributions: Schedule = (_, from) =>
@@ -26,15 +32,27 @@ export function reenrolmentWindow(anniversary: CalendarDate): { start: CalendarD
   return { start: addMonths(anniversary, -3), end: lastDayOfMonthsFrom(anniversary, 3) };
 }
 
+function redeclaration(periodEnd: CalendarDate): ScheduledDeadline {
+  const periodLabel = `Three years to ${formatDate(periodEnd)}`;
+  return { periodEnd, dueDate: lastDayOfMonthsFrom(periodEnd, 5), periodLabel };
+}
+
+/** The anniversary that a re-enrolment was for, or its own day where the duties start date does not say. */
+function anniversaryOf(facts: ServiceFacts, reenrolledOn: CalendarDate): CalendarDate {
+  if (!facts.pensionDutiesOn) return reenrolledOn;
+  for (let years = 3; ; years += 3) {
+    const anniversary = addMonths(facts.pensionDutiesOn, years * 12);
+    if (isReenrolled(facts, anniversary)) return anniversary;
+    if (anniversary > reenrolledOn) return reenrolledOn;
+  }
+}
+
 /** SI 2016/311, reg 3. A re-enrolment that is not on record is taken to have been on its anniversary. */
 export const pensionRedeclarations: Schedule = function* (facts) {
   const start = facts.lastReenrolmentOn ?? facts.pensionDutiesOn;
   if (!start) return;
-  for (let years = 3; ; years += 3) {
-    const periodEnd = addMonths(start, years * 12);
-    const periodLabel = `Three years to ${formatDate(periodEnd)}`;
-    yield { periodEnd, dueDate: lastDayOfMonthsFrom(periodEnd, 5), periodLabel };
-  }
+  if (facts.lastReenrolmentOn) yield redeclaration(anniversaryOf(facts, start));
+  for (let years = 3; ; years += 3) yield redeclaration(addMonths(start, years * 12));
 };
 
 /** Recording a re-enrolment starts the next cycle, but its own re-declaration has still to be sent. */
