@@ -397,6 +397,14 @@ test('a new stagger keeps the finished quarter, unless it corrects a slip of the
   expect(mistyped.dates('vat_return')).toEqual(['2027-03-07']);
 });
 
+test('a new payday that has passed this month starts next month', () => {
+  const employer = client({ services: ['payroll'], payday: 28 });
+  employer.edit({ payday: 10 });
+  expect(employer.dates('fps')).toEqual(['2027-01-28', '2027-02-10']);
+  employer.edit({ payday: 15 });
+  expect(employer.dates('fps')).toEqual(['2027-01-15', '2027-02-15']);
+});
+
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const anyFacts = fc.record(
   {

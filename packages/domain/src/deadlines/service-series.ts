@@ -161,6 +161,8 @@ function stepsForOwnRow(
   if (row.state !== 'open' || row.dueDate < today) return [];
   if (!isShown && !row.isTouched && scheduled.dueDate >= today) return [{ change: 'withdraw', row }];
   const deadline = deadlineFor(rule, scheduled, row);
+  // A new payday does not say that anyone was paid on it before today.
+  if (rule === 'fps' && deadline.dueDate < today) return [];
   const isRenamed = deadline.periodLabel !== row.periodLabel;
   if (!isRenamed && deadline.dueDate === row.dueDate) return [];
   // A month, a quarter and a year can end on one day, and an amount is true only of the one that it was given for.
