@@ -1,3 +1,4 @@
+import { addInvoice } from '../apps/server/src/features/invoices/testing/add-invoice';
 import { appIsKept, cacheHolds, readDevice } from './device';
 import { pdfFile, sha256, storedDocuments } from './files';
 import {
@@ -212,4 +213,17 @@ test('after requests are lost while the socket stays open, the app comes back on
   await expect(link(page, /7\sNov/)).toBeVisible({ timeout: 30_000 });
   await expect(banner(page)).toHaveCount(0);
   expect((await socket).isClosed()).toBe(false);
+});
+
+test('offline, Everything due has the fees of someone with no company', async ({ page, portal, context }) => {
+  const { email, personalEntityId: entityId } = await portal.addClient();
+  await addInvoice(portal, { entityId });
+  await signIn(page, email);
+  for (const path of ['/api/invoices?tab=unpaid"', '/api/invoices?tab=unpaid&limit=1'])
+    await cacheHolds(page, path);
+  await context.setOffline(true);
+
+  await goTo(page, 'More');
+  await link(page, 'Everything due').click();
+  await expect(link(page, /^Invoice INV-0001/)).toBeVisible();
 });

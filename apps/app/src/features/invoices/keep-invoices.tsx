@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useRead } from '@/state/requests';
-import { useCurrentEntity } from '../switcher/current-entity';
 import { useAccount, useInvoices } from './use-invoices';
 
 function KeepLists({ entityId }: { entityId?: string }): ReactNode {
@@ -13,11 +12,10 @@ function KeepLists({ entityId }: { entityId?: string }): ReactNode {
 /** Keeps an entity's invoices fetched, so that they open at once and with no connection. */
 export function KeepInvoices({ entityId }: { entityId: string }): ReactNode {
   useRead('getPaymentOptions', {});
-  const hasOthers = useCurrentEntity().entities.length > 1;
   return (
     <>
       <KeepLists entityId={entityId} />
-      {hasOthers && <KeepLists />}
+      <KeepLists />
     </>
   );
 }
