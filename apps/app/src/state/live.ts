@@ -16,8 +16,11 @@ const LONGEST_WAIT_MS = 15_000;
 const LOOK_AGAIN_MS = 10_000;
 
 interface LiveChannel {
-  /** After a lost request the app counts as offline, and a socket that stays open would never say otherwise. */
-  catchUpIfOpen(): void;
+  /**
+   * After a lost request the app counts as offline, and a socket that stays open would never say otherwise.
+   * The outbox keeps its own waits, or a file that is always cut off would be sent without end.
+   */
+  refetchIfOpen(): void;
   close(): void;
 }
 
@@ -32,11 +35,6 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
     clearTimeout(timer);
     if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
     socket = undefined;
-  }
-
-  function catchUp(): void {
-    dispatch(refetchEverything);
-    outbox.send();
   }
 
   function connectLater(): void {
@@ -58,7 +56,8 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
     socket.onclose = connectLater;
     socket.onopen = () => {
       waits.reset();
-      catchUp();
+      dispatch(refetchEverything);
+      outbox.send();
     };
     socket.onmessage = (message) => {
       // A newer server may speak of topics that this app does not show.
@@ -72,8 +71,8 @@ function openLiveChannel(session: Session, outbox: Outbox, dispatch: AppDispatch
   const stopWatching = onNetworkChange(connect);
   connect();
   return {
-    catchUpIfOpen() {
-      if (socket && socket.readyState === socket.OPEN) catchUp();
+    refetchIfOpen() {
+      if (socket && socket.readyState === socket.OPEN) dispatch(refetchEverything);
     },
     close() {
       stopWatching();
@@ -98,7 +97,7 @@ export function useLiveUpdates(): void {
   const isReachable = useAppSelector((state) => state.session.isReachable);
   useEffect(() => {
     if (isReachable) return;
-    const timer = setInterval(() => channel.current?.catchUpIfOpen(), LOOK_AGAIN_MS);
+    const timer = setInterval(() => channel.current?.refetchIfOpen(), LOOK_AGAIN_MS);
     return () => clearInterval(timer);
   }, [isReachable]);
 }
