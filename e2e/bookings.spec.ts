@@ -219,3 +219,18 @@ test('staff publish hours that a client sees live, take time off over a booking,
   await expect(link(page, 'Mon 18 Jan')).toContainText('Cancelled');
   await lookEveryWay(page, 'staff-consultation');
 });
+
+test('the Consultations link goes back to the list as it was left', async ({ page, portal }) => {
+  const { accountant, company, client } = await practice(portal);
+  const people = { accountantId: accountant.id, clientId: client.id, entityId: company.id };
+  await addBooking(portal, { ...people, startsInMin: -600, topic: 'Dividends' });
+  await page.setViewportSize({ width: 1000, height: 800 });
+  await signIn(page, client.email, { path: '/consultations' });
+  await radio(page, 'Past').click();
+  await link(page, /Dividends/).click();
+  await expect(button(page, 'Consultations')).toBeVisible();
+
+  await goTo(page, 'Consultations');
+  await expect(button(page, 'Consultations')).toBeHidden();
+  await expect(radio(page, 'Past')).toBeChecked();
+});

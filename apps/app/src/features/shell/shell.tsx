@@ -25,6 +25,15 @@ interface ShellProps {
   children?: ReactNode;
 }
 
+interface Screens {
+  index?: number;
+  routes: readonly { state?: Screens }[];
+}
+
+function isStacked(state: Screens | undefined): boolean {
+  return state !== undefined && (Boolean(state.index) || isStacked(state.routes[0]?.state));
+}
+
 function SignedInShell({ destinations, header, children: companion }: ShellProps): ReactNode {
   useLiveUpdates();
   useFirmAccent();
@@ -43,7 +52,7 @@ function SignedInShell({ destinations, header, children: companion }: ShellProps
             <Navigation
               destinations={destinations}
               currentRoute={current?.name}
-              isStacked={Boolean(current?.state?.index)}
+              isStacked={isStacked(current?.state)}
             />
           );
         }}
