@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/ui/avatar';
 import { Badge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
-import { Divider, Row } from '@/ui/layout';
+import { Column, Divider, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -64,26 +64,29 @@ export function Switcher(): ReactNode {
     router.navigate('/everything-due');
   }
 
-  const elsewhere = overdueElsewhere > 0 ? `, ${overdueElsewhere} overdue elsewhere` : '';
+  const elsewhere = overdueElsewhere > 0 && `${overdueElsewhere} overdue elsewhere`;
   return (
     <Row style={[styles.bar, { borderColor: colours.hairline, paddingHorizontal: isWide ? 32 : 16 }]}>
       {current && (
         <Touchable
-          aria-label={`${ownName(current)}${elsewhere}. Switch company`}
+          aria-label={`${ownName(current)}${elsewhere ? `, ${elsewhere}` : ''}. Switch company`}
           aria-expanded={isOpen}
           onPress={() => setIsOpen(true)}
           ground="surface"
           box={[styles.chip, { borderColor: colours.hairline }]}
         >
-          {(isWide || overdueElsewhere === 0) && (
-            <Avatar name={current.name} isPerson={current.kind === 'personal'} size={28} />
-          )}
-          <Text size="small" strong numberOfLines={1}>
-            {ownName(current)}
-          </Text>
-          {overdueElsewhere > 0 && (
-            <Badge tone="bad" icon="alert" label={`${overdueElsewhere} overdue elsewhere`} />
-          )}
+          <Avatar name={current.name} isPerson={current.kind === 'personal'} size={28} />
+          <Column style={{ flexShrink: 1 }}>
+            <Text size="small" strong numberOfLines={1}>
+              {ownName(current)}
+            </Text>
+            {elsewhere && !isWide && (
+              <Text size="caption" colour="bad" numberOfLines={1}>
+                {elsewhere}
+              </Text>
+            )}
+          </Column>
+          {elsewhere && isWide && <Badge tone="bad" icon="alert" label={elsewhere} />}
           <Icon name="down" />
         </Touchable>
       )}
