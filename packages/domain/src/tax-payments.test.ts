@@ -50,7 +50,8 @@ test.each([
   [500, { amountPence: 500 }, 0],
   [700, { amountPence: 500 }, 200],
   [300, { amountPence: 500 }, 0],
-  [500, { amountPence: null }, 0],
+  [null, { amountPence: null }, 0],
+  [500, { amountPence: null }, 500],
 ])('of %s, with %o said to be paid, %s is left', (amountPence, saidPaid, left) => {
   expect(leftToPayPence({ amountPence, saidPaid })).toBe(left);
 });

@@ -73,12 +73,12 @@ export function payingAdvice(days: PayingDays, today: CalendarDate): string {
 
 export interface TaxAmounts {
   amountPence: Pence | null;
-  /** With no amount, the client paid before one was given here. */
+  /** With no amount, the client paid before one was given here, so it covers none that is given later. */
   saidPaid: { amountPence: Pence | null } | null;
 }
 
 /** Null until staff give an amount. If they raise it after the client has paid, only the rest is asked for. */
 export function leftToPayPence({ amountPence, saidPaid }: TaxAmounts): Pence | null {
-  if (saidPaid?.amountPence === null) return pence(0);
-  return amountPence === null ? null : pence(Math.max(0, amountPence - (saidPaid?.amountPence ?? 0)));
+  if (amountPence === null) return saidPaid?.amountPence === null ? pence(0) : null;
+  return pence(Math.max(0, amountPence - (saidPaid?.amountPence ?? 0)));
 }

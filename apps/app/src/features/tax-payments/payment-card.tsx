@@ -52,6 +52,16 @@ function SaidPaid({ payment, obligation, isForStaff }: Shown): ReactNode {
   const { saidPaid, amountPence } = payment;
   if (!saidPaid) return null;
   const said = `On ${formatDate(saidPaid.on, obligation.today)} ${isForStaff ? 'the client' : 'you'} said that`;
+  if (amountPence && saidPaid.amountPence === null) {
+    const check = isForStaff
+      ? 'They are asked to check that they paid all of it.'
+      : 'Pay only what is still owed, if anything, then press “I have paid”.';
+    return (
+      <Notice tone="warning" title="Check the amount">
+        {`${said} this was paid, before seeing the amount. ${check}`}
+      </Notice>
+    );
+  }
   if (amountPence !== null && saidPaid.amountPence !== null && amountPence !== saidPaid.amountPence) {
     return (
       <Notice tone="warning" title="The amount has changed">

@@ -22,3 +22,22 @@ test('a client finds what to pay across their entities, and says that they have 
   const { saidPaid } = await portal.run('callAsAdmin', 'getTaxPayment', { params });
   expect(saidPaid.amountPence).toBe(123_450);
 });
+
+test('a client who said they had paid before there was an amount is asked to check it', async () => {
+  const client = await portal.run('addClient');
+  const due = { entityId: client.personalEntityId, type: 'vat', action: 'pay', dueDate: '2027-06-07' };
+  const params = { obligationId: (await portal.run('addObligation', due)).id };
+  await signIn(client.email);
+  await openFromMore('Everything due');
+  await tap('Pay VAT', 'link');
+  await tap('I have paid');
+  await screen.findByText('Your accountant has been told');
+
+  await portal.run('callAsAdmin', 'setTaxAmount', {
+    params,
+    body: { amountPence: 200_000, reference: null, version: 0 },
+  });
+  await screen.findByText('Check the amount');
+  await tap('I have paid');
+  await screen.findByText(/Your accountant will confirm it/);
+});

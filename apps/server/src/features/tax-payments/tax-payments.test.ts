@@ -106,7 +106,7 @@ test('“I have paid” goes to the inbox, and only staff make it done', async (
   expect(await client.call('getTaxPayment', { params })).toMatchObject({ saidPaid: { amountPence: 50_000 } });
 });
 
-test('reminders stop once it is said to be paid, and start again if staff raise the amount', async () => {
+test.each([50_000, null])('“I have paid” %s stops reminders, until staff ask for more', async (shown) => {
   const portal = await openPaying();
   const { client, params, enter, clock, person } = portal;
   async function reminderOn(date) {
@@ -121,13 +121,13 @@ test('reminders stop once it is said to be paid, and start again if staff raise 
       .map(({ text }) => text)
       .join();
   }
-  await enter(50_000, 0);
-  await client.call('sayTaxPaid', { params, body: { amountPence: 50_000 } });
+  await enter(shown, 0);
+  await client.call('sayTaxPaid', { params, body: { amountPence: shown } });
   const weekBefore = await reminderOn('2027-01-31');
   expect(weekBefore).toContain('Submit VAT return');
   expect(weekBefore).not.toContain('Pay VAT');
 
-  await enter(60_000, 1);
+  await enter(60_000, (await client.call('getTaxPayment', { params })).version);
   expect(await reminderOn('2027-02-06')).toContain('Pay VAT');
 });
 
