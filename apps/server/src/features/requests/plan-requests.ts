@@ -24,6 +24,7 @@ export interface Asking {
   firstPosition: number;
 }
 
+/** An entity's returns come before its payments, so that a checklist sent to both goes with the return. */
 export function loadTargets(db: Database, firmId: string, ids: readonly string[]) {
   return db
     .selectFrom('obligations')
@@ -32,6 +33,7 @@ export function loadTargets(db: Database, firmId: string, ids: readonly string[]
       'obligations.id',
       'entityId',
       'type',
+      'action',
       'periodLabel',
       'periodEnd',
       'dueDate',
@@ -42,8 +44,22 @@ export function loadTargets(db: Database, firmId: string, ids: readonly string[]
     .where('obligations.id', 'in', ids)
     .where('entities.firmId', '=', firmId)
     .orderBy('entities.name')
+    .orderBy('action')
     .orderBy('obligations.id')
     .execute();
+}
+
+type Deadline = Pick<
+  Target,
+  'entityId' | 'type' | 'action' | 'periodLabel' | 'periodEnd' | 'dueDate' | 'doneOn'
+>;
+
+/** A return and its payment need the same records. Once the payment is done, only the return can chase them. */
+function sharesRecords(target: Deadline, other: Deadline): boolean {
+  if (other.entityId !== target.entityId || other.type !== target.type) return false;
+  if (other.action === target.action || (other.action === 'pay' && other.doneOn)) return false;
+  const isSamePeriod = (other.periodEnd ?? other.periodLabel) === (target.periodEnd ?? target.periodLabel);
+  return isSamePeriod || (target.type !== 'other' && other.dueDate === target.dueDate);
 }
 
 function reasonToSkip({ endedOn, deletedAt, doneOn }: Target, had: number, gains: number): Skip | undefined {
@@ -70,16 +86,22 @@ export async function planRequests(
   targets: readonly Target[],
   checklist: Checklist,
 ): Promise<{ askings: Asking[]; skipped: RequestsSent['skipped'] }> {
-  const live = await tx.db
+  const ofEntities = await tx.db
     .selectFrom('requests')
-    .selectAll()
+    .innerJoin('obligations', 'obligations.id', 'requests.obligationId')
+    .selectAll('requests')
+    .select(['type', 'action', 'periodLabel', 'periodEnd', 'dueDate', 'doneOn'])
     .where(
-      'obligationId',
+      'requests.entityId',
       'in',
-      targets.map(({ id }) => id),
+      targets.map(({ entityId }) => entityId),
     )
     .where('withdrawnAt', 'is', null)
+    .where('deletedAt', 'is', null)
     .execute();
+  const live = ofEntities.filter((request) =>
+    targets.some((target) => request.obligationId === target.id || sharesRecords(target, request)),
+  );
   const askedBefore = await keysByRequest(
     tx.db,
     live.map(({ id }) => id),
@@ -90,9 +112,17 @@ export async function planRequests(
   for (const target of targets) {
     const earlier = live.find(({ obligationId }) => obligationId === target.id);
     const keys = (earlier && askedBefore.get(earlier.id)) ?? [];
-    const items = earlier
-      ? checklist.items.filter((item) => !keys.includes(requestItemKey(item)))
-      : checklist.items;
+    const asked = [
+      ...keys,
+      ...live.filter((other) => sharesRecords(target, other)).flatMap(({ id }) => askedBefore.get(id) ?? []),
+      ...askings
+        .filter((other) => sharesRecords(target, other.target))
+        .flatMap((other) => other.items.map(requestItemKey)),
+    ];
+    const items =
+      asked.length > 0
+        ? checklist.items.filter((item) => !asked.includes(requestItemKey(item)))
+        : checklist.items;
     const reason = reasonToSkip(target, keys.length, items.length);
     if (reason) {
       skipped.push({ obligationId: target.id, entityName: target.entityName, reason });
