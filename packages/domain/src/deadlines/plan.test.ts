@@ -405,6 +405,12 @@ test('a new payday that has passed this month starts next month', () => {
   expect(employer.dates('fps')).toEqual(['2027-01-15', '2027-02-15']);
 });
 
+test('a duties start date that is given later corrects the re-declaration', () => {
+  const employer = client({ services: ['pension'], lastReenrolmentOn: '2027-01-10' });
+  employer.edit({ pensionDutiesOn: '2023-12-01' });
+  expect(employer.dates('pension_redeclaration')).toEqual(['2027-04-30']);
+});
+
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const anyFacts = fc.record(
   {

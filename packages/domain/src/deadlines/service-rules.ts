@@ -24,7 +24,7 @@ import {
   taxMonthReturns,
 } from './schedules/payroll';
 import {
-  isReenrolled,
+  isReenrolledAgain,
   pensionContributions,
   pensionDeclaration,
   pensionRedeclarations,
@@ -83,7 +83,7 @@ export const SERVICE_SERIES: Record<ServiceRule, ServiceRuleDefinition> = {
   pension_contributions: series('pension', 'pension', 'pay', pensionContributions),
   pension_declaration: series('pension', 'pension', 'file', pensionDeclaration),
   pension_redeclaration: series('pension', 'pension', 'file', pensionRedeclarations, {
-    isStillOwed: isReenrolled,
+    isStillOwed: isReenrolledAgain,
   }),
   sa_return: series('self_assessment', 'self_assessment', 'file', taxReturns, {
     ...forIndividuals,

@@ -55,8 +55,13 @@ export const pensionRedeclarations: Schedule = function* (facts) {
   for (let years = 3; ; years += 3) yield redeclaration(addMonths(start, years * 12));
 };
 
-/** Recording a re-enrolment starts the next cycle, but its own re-declaration has still to be sent. */
-export function isReenrolled({ lastReenrolmentOn }: ServiceFacts, anniversary: CalendarDate): boolean {
+function isReenrolled({ lastReenrolmentOn }: ServiceFacts, anniversary: CalendarDate): boolean {
   const { start, end } = reenrolmentWindow(anniversary);
   return lastReenrolmentOn !== null && lastReenrolmentOn >= start && lastReenrolmentOn <= end;
+}
+
+/** After the first cycle, the facts no longer say exactly which anniversary the last re-enrolment was for. */
+export function isReenrolledAgain(facts: ServiceFacts, anniversary: CalendarDate): boolean {
+  const isFirst = facts.pensionDutiesOn !== null && isReenrolled(facts, addMonths(facts.pensionDutiesOn, 36));
+  return !isFirst && isReenrolled(facts, anniversary);
 }
