@@ -80,8 +80,9 @@ test('a late payment costs a share of the amount, where that is known', () => {
 });
 
 test('an instalment whose month ends at a weekend is not said to be in time on that day', () => {
-  expect(of('vat_instalment').dueDate).toBe('2027-01-31');
-  expect(whyThisDate(of('vat_instalment'), false, 'client')).toBe(
+  expect(of('vat_instalment').dueDate).toBe('2027-01-29');
+  const stored = { ...of('vat_instalment'), dueDate: '2027-01-31' };
+  expect(whyThisDate(stored, false, 'client')).toBe(
     'An instalment must reach HMRC by the last working day of its month.',
   );
 });

@@ -79,11 +79,11 @@ test('annual VAT is due two months after its year, with nine instalments or thre
   const vat = client({ services: ['vat'], vatPeriod: 'annual', vatYearEnd: '2000-06-30' });
   expect(vat.periods('vat_return')).toEqual(['Year to 30 Jun 2027: 2027-08-31']);
   expect(vat.periods('vat_instalment')).toEqual([
-    '4 of 9, year to 30 Jun 2027: 2027-01-31',
-    '5 of 9, year to 30 Jun 2027: 2027-02-28',
+    '4 of 9, year to 30 Jun 2027: 2027-01-29',
+    '5 of 9, year to 30 Jun 2027: 2027-02-26',
   ]);
   vat.edit({ vatPeriod: 'annual_quarterly' });
-  expect(vat.periods('vat_instalment')).toEqual(['2 of 3, year to 30 Jun 2027: 2027-01-31']);
+  expect(vat.periods('vat_instalment')).toEqual(['2 of 3, year to 30 Jun 2027: 2027-01-29']);
 });
 
 test('an employer gets each series’ next deadline, and any other within 45 days', () => {

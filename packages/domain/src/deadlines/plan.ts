@@ -8,6 +8,7 @@ import { SERVICE_SERIES } from './service-rules';
 import { planServiceSeries } from './service-series';
 import type { DeadlineFacts } from './services';
 import { type DeadlineStep, type RuledDeadline, rowsOfRule, type StoredDeadline } from './stored';
+import type { BankHolidays } from './working-days';
 
 export type { FormerAccounts } from './accounts-ends';
 export {
@@ -31,6 +32,8 @@ export interface Planning {
   rollsOn?: CalendarDate | null;
   registerDueDates?: RegisterDueDates;
   formerAccounts?: FormerAccounts;
+  /** Without them, only a weekend brings a VAT instalment forward. */
+  holidays?: BankHolidays;
   /** Which of the Companies House series to look at. */
   filingRules?: readonly DeadlineRule[];
 }
@@ -86,6 +89,7 @@ export function planDeadlines(planning: Planning): DeadlinePlan {
     ...planning.facts,
     services: hasCeased(planning.facts) ? [] : planning.facts.services,
     accountsEnds: accountsEnds(planning, steps),
+    holidays: planning.holidays ?? new Set<CalendarDate>(),
   };
   const since = haveFactsChanged ? today : earlierOf(planning.rollsOn ?? today, today);
 

@@ -7,6 +7,7 @@ import {
   RULES,
   type RuledDeadline,
 } from '@portal/domain';
+import { BANK_HOLIDAYS } from '../../core/bank-holidays';
 import type { Tx } from '../../core/transaction';
 import { insertAll } from '../../db/insert-all';
 import type { Row } from '../../db/schema';
@@ -35,6 +36,7 @@ export function planFrom(
     rows: stored.map(toStoredDeadline),
     today,
     rollsOn: entity.rollsOn,
+    holidays: BANK_HOLIDAYS,
     registerDueDates:
       occasion.registerDueDates ?? (occasion.haveFactsChanged ? rememberedDueDates(entity, today) : {}),
   });

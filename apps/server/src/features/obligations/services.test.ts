@@ -210,3 +210,8 @@ test('a hand-added Class 1A or 1B payment is not given the reference for PAYE', 
   }
   expect(references).toEqual([null, null, '123PP00000000']);
 });
+
+test('a VAT instalment is due before the bank holiday weekend that ends its month', async () => {
+  const acme = await business({ ...VAT, vatPeriod: 'annual_quarterly', vatYearEnd: '2027-01-31' });
+  expect(await acme.find('vat_instalment')).toMatchObject({ periodEnd: '2027-05-31', dueDate: '2027-05-28' });
+});

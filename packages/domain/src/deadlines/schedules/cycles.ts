@@ -1,6 +1,7 @@
 import { type CalendarDate, dateFromParts, dateParts, formatDate, taxYearOf } from '../../dates';
 import type { Deadline } from '../facts';
 import type { DeadlineFacts } from '../services';
+import type { BankHolidays } from '../working-days';
 
 export interface ScheduledDeadline extends Deadline {
   periodLabel: string;
@@ -9,6 +10,7 @@ export interface ScheduledDeadline extends Deadline {
 export interface ScheduleFacts extends DeadlineFacts {
   /** The ends of the accounts periods on record, earliest first. */
   accountsEnds: readonly CalendarDate[];
+  holidays: BankHolidays;
 }
 
 /** A series' deadlines in order, with none missing from `from` on. It may start earlier, and may never end. */

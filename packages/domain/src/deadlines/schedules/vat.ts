@@ -1,6 +1,7 @@
 import { addDays, addMonths, type CalendarDate, dateParts, formatDate } from '../../dates';
 import { monthsAfter } from '../periods';
 import { isAnnualVat, type VatPeriod } from '../services';
+import { lastWorkingDayBy } from '../working-days';
 import { CALENDAR_MONTHS, type Cycle, eachPeriod, periodLabelOf, type Schedule } from './cycles';
 
 /** Seven days first and then a month, as HMRC's example of a non-standard period has it (VDSOG400). */
@@ -26,7 +27,7 @@ export const vatReturns: Schedule = ({ vatPeriod, vatYearEnd }, from) => {
   }));
 };
 
-/** The months of the VAT year at whose end an instalment is due (VATAAS5100). */
+/** The months of the VAT year on whose last working day an instalment is due (VATAAS5100). */
 const INSTALMENT_MONTHS: Partial<Record<VatPeriod, number[]>> = {
   annual: [4, 5, 6, 7, 8, 9, 10, 11, 12],
   annual_quarterly: [4, 7, 10],
@@ -39,7 +40,7 @@ export const vatInstalments: Schedule = function* (facts, from) {
     for (const [index, month] of months.entries()) {
       const periodEnd = monthsAfter(year.periodEnd, month - 12);
       const periodLabel = `${index + 1} of ${months.length}, year to ${formatDate(year.periodEnd)}`;
-      yield { periodEnd, dueDate: periodEnd, periodLabel };
+      yield { periodEnd, dueDate: lastWorkingDayBy(periodEnd, facts.holidays), periodLabel };
     }
   }
 };
