@@ -37,7 +37,10 @@ export const WORK_SORTS = ['due', 'risk'] as const;
 export const workFilters = z.object({
   search: searchText.describe('As in the list of entities'),
   type: z.enum(OBLIGATION_TYPES, 'Choose a type from the list.').optional(),
-  action: z.enum(OBLIGATION_ACTIONS, 'Choose file or pay.').optional(),
+  action: z
+    .enum([...OBLIGATION_ACTIONS, 'tax_return'], 'Choose file, pay or tax_return.')
+    .optional()
+    .describe('`tax_return` is the filing of a personal, partnership or company tax return'),
   accountant: id.optional().describe('The id of a member of staff, `me` or `none`'),
   stage: z
     .enum(WORK_STAGES, 'Choose a stage from the list.')

@@ -18,6 +18,7 @@ const ACTIONS = [
   { value: undefined, label: 'File or pay' },
   { value: 'file', label: 'To file' },
   { value: 'pay', label: 'To pay' },
+  { value: 'tax_return', label: 'Yearly tax returns' },
 ] as const;
 
 const ACCOUNTANTS = [

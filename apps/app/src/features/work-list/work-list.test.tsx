@@ -17,6 +17,7 @@ test('staff land on the work list, narrow it to 31 January, and set a stage in b
 
   await tap('Who is still outstanding for 31 January?');
   await screen.findByText('1 deadline');
+  expect(screen.getByLabelText('Task: Yearly tax returns')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryAllByText('Alder Ltd').length).toBe(0));
   await tap(/^Select Jo Example/, 'checkbox');
   await tap('Set stage');

@@ -56,7 +56,7 @@ export function WorkList({ title, prompts }: { title: string; prompts: ReactNode
     <Button
       kind="primary"
       label="Who is still outstanding for 31 January?"
-      onPress={() => showOnly({ type: 'self_assessment', action: 'file', to: summary.january.dueDate })}
+      onPress={() => showOnly({ type: 'self_assessment', action: 'tax_return', to: summary.january.dueDate })}
     />
   );
   const header = (

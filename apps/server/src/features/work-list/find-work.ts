@@ -1,5 +1,5 @@
 import type { WorkFilters } from '@portal/contract';
-import { addMonths, type CalendarDate } from '@portal/domain';
+import { addMonths, type CalendarDate, ruleOf } from '@portal/domain';
 import { LRUCache } from 'lru-cache';
 import type { Caller } from '../../core/access';
 import { todayAt } from '../../core/clock';
@@ -34,11 +34,16 @@ export interface Work {
 
 export type FindWork = (caller: Caller, filters: WorkFilters) => Promise<Work>;
 
+export function isTaxReturn(row: WorkRow): boolean {
+  const rule = ruleOf(row);
+  return rule === 'sa_return' || rule === 'partnership_return' || rule === 'corporation_tax_return';
+}
+
 function scopeTest(caller: Caller, { type, action, accountant }: WorkFilters): Test {
   const accountantId = accountant === 'me' ? caller.userId : accountant === 'none' ? null : accountant;
   return (row) =>
     (!type || row.type === type) &&
-    (!action || row.action === action) &&
+    (!action || (action === 'tax_return' ? isTaxReturn(row) : row.action === action)) &&
     (!accountant || row.entity.accountantId === accountantId);
 }
 

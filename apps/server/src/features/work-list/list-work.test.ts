@@ -210,3 +210,24 @@ test('the export follows the filters, keeps text as text, and is audited', async
   const log = (await admin.call('listAuditLog', { query: {} })).items;
   expect(log.filter(({ action }) => action === 'work_list.exported')).toHaveLength(2);
 });
+
+test('31 January’s returns take in late years and partnerships, but no quarterly update', async () => {
+  const { portal, admin, alderReturn, birchReturn } = await workDesk();
+  portal.clock.set(new Date('2027-10-01T10:00:00Z'));
+  await portal.addEntity({ name: 'Cedar', kind: 'sole_trader', services: ['self_assessment', 'mtd'] });
+  await portal.addEntity({ name: 'Damson', kind: 'partnership', services: ['self_assessment'] });
+  const list = async (action) =>
+    (await admin.call('listWork', { query: { type: 'self_assessment', action, to: '2028-01-31' } })).items;
+
+  expect((await list('file')).map(({ rule }) => rule)).toContain('mtd_update');
+  expect((await admin.call('summariseWork', { query: {} })).january).toEqual({
+    dueDate: '2028-01-31',
+    count: 4,
+  });
+  expect(await list('tax_return')).toMatchObject([
+    { id: alderReturn.id },
+    { id: birchReturn.id },
+    { rule: 'sa_return' },
+    { rule: 'partnership_return' },
+  ]);
+});

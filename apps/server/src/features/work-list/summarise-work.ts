@@ -2,7 +2,7 @@ import type { WorkSummary } from '@portal/contract';
 import { type CalendarDate, januaryDeadline, type OpenStage, weeksAhead } from '@portal/domain';
 import type { Kept } from '../../core/kept-by-entity';
 import { firstIndexWhere } from '../../core/sorted';
-import type { Work } from './find-work';
+import { isTaxReturn, type Work } from './find-work';
 import type { WorkRow } from './kept-work';
 
 function noCounts(): Record<OpenStage, number> {
@@ -36,7 +36,7 @@ function countJanuary(open: readonly WorkRow[], today: CalendarDate): WorkSummar
   );
   return {
     dueDate,
-    count: due.filter(({ type, action }) => type === 'self_assessment' && action === 'file').length,
+    count: due.filter((row) => row.type === 'self_assessment' && isTaxReturn(row)).length,
   };
 }
 
