@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { leftToPayPence, payingAdvice, payingDays, usualPaymentReference } from './tax-payments';
+import {
+  leftToPayPence,
+  payingAdvice,
+  payingDays,
+  tidyPaymentReference,
+  usualPaymentReference,
+} from './tax-payments';
 
 const REFERENCES = { utr: '2234567890', vatNumber: '999999973001', accountsOfficeReference: '123PP00000000' };
 const PAYE = {
@@ -54,4 +60,30 @@ test.each([
   [500, { amountPence: null }, 500],
 ])('of %s, with %o said to be paid, %s is left', (amountPence, saidPaid, left) => {
   expect(leftToPayPence({ amountPence, saidPaid })).toBe(left);
+});
+
+test.each([
+  ['self_assessment', '2234567809K', 'not a valid UTR'],
+  ['self_assessment', '223456789K', '10 digits'],
+  ['vat', '999999937', 'not a valid VAT number'],
+  ['vat', 'GB9999999733', '9 digits'],
+  ['payroll', '123PR000000012709', 'not a valid Accounts Office reference'],
+  ['cis', '123PR0000000', '13 characters'],
+  ['payroll', '123PR00000000279', 'year and month'],
+  ['payroll', '123PR000000002790', 'year and month'],
+])('for %s, the mistyped reference %s is refused', (type, typed, problem) => {
+  expect(tidyPaymentReference(typed, { type }, null).problem).toContain(problem);
+});
+
+test.each([
+  ['self_assessment', '22345 67890 k', '2234567890K'],
+  ['self_assessment', '2234567890', '2234567890K'],
+  ['self_assessment', 'XA001234567890', 'XA001234567890'],
+  ['vat', 'GB 999 9999 73', '999999973'],
+  ['vat', 'xa001234567890', 'XA001234567890'],
+  ['payroll', '123pr00000000 2713', '123PR000000002713'],
+  ['cis', '123PR00000000', '123PR00000000'],
+  ['pension', '999999937', '999999937'],
+])('for %s, the reference %s is kept as %s', (type, typed, value) => {
+  expect(tidyPaymentReference(typed, { type }, null)).toEqual({ value });
 });

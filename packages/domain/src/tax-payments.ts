@@ -3,7 +3,7 @@ import { payeReferenceSuffix } from './deadlines/schedules/payroll';
 import { ruleOf } from './deadlines/service-rules';
 import { type BankHolidays, directDebitDay, lastSafeDay, lastWorkingDayBy } from './deadlines/working-days';
 import type { EntityKind } from './entities';
-import type { Tidied } from './identifiers';
+import { type Tidied, tidyAccountsOfficeReference, tidyUtr, tidyVatNumber } from './identifiers';
 import { type Pence, pence } from './money';
 import type { Task } from './tasks';
 
@@ -29,12 +29,30 @@ export function usualPaymentReference(task: Payable, references: TaxReferences):
   return task.rule && task.periodEnd ? office + payeReferenceSuffix(task.periodEnd) : office;
 }
 
+/** One made from a tax reference has its check digit. HMRC's others, such as a penalty's, have no known check. */
+function checkTaxReference(value: string, type: Task['type']): Tidied {
+  if (type === 'self_assessment' && /^K?\d{8,13}K?$/.test(value)) {
+    const utr = tidyUtr(value);
+    return utr.value ? { value: `${utr.value}K` } : utr;
+  }
+  if (type === 'vat' && /^(GB|XI)?\d{7,12}$/.test(value)) {
+    const vatNumber = tidyVatNumber(value);
+    return vatNumber.value ? { value: vatNumber.value.slice(0, 9) } : vatNumber;
+  }
+  if (!/^\d+P[A-Z]\d/.test(value)) return { value };
+  const { problem } = tidyAccountsOfficeReference(value.slice(0, 13));
+  if (problem) return { problem };
+  return /^(\d\d(0[1-9]|1[0-3]))?$/.test(value.slice(13))
+    ? { value }
+    : { problem: 'After the first 13 characters come the tax year and month, such as 2709.' };
+}
+
 /** Corporation tax has a new reference for each period, and HMRC alone knows its number. */
 export function tidyPaymentReference(text: string, { type }: Pick<Task, 'type'>, utr: string | null): Tidied {
   if (type === 'pension' || type === 'other') return { value: text };
   const value = text.replace(/[\s-]/g, '').toUpperCase();
   if (!/^[A-Z\d]{9,18}$/.test(value)) return { problem: 'An HMRC reference has 9 to 18 letters and digits.' };
-  if (type !== 'corporation_tax') return { value };
+  if (type !== 'corporation_tax') return checkTaxReference(value, type);
   if (!/^\d{10}A\d{5}A$/.test(value)) {
     return {
       problem: 'This has 17 characters, such as 1234567890A00108A. It is on HMRC’s notice for the period.',
