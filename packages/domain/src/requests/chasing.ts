@@ -39,6 +39,12 @@ export const USUAL_CHASING_WORDING: ChasingWording = {
   },
 };
 
+/** Stands in for the first three tones, which speak of a deadline that can still be met. */
+export const PAST_DEADLINE_WORDING: ChasingWording[ChasingTone] = {
+  subject: 'Urgent, the deadline has passed: {request}',
+  text: 'The deadline of {deadline} has passed, and further delay can bring penalties and interest. Please send what is listed below as soon as you can, and by {date} at the latest.',
+};
+
 const FIELD = /\{([^{}]*)\}/g;
 
 export function unknownChasingFields(text: string): string[] {

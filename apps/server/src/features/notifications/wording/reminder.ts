@@ -120,7 +120,7 @@ export async function wordReminder(reading: Reading, ids: string[]): Worded {
   if (!first) return due;
 
   const { subject, push, paragraphs } = await wordChasing(reading, first);
-  const items = [...wanted.map(listWanted), ...(due?.items ?? [])];
+  const items = [...wanted.map((one) => listWanted(one, reading.today)), ...(due?.items ?? [])];
   const others = items.length - 1;
   const more = counted(others, 'more thing');
   return {

@@ -6,6 +6,8 @@ import {
   formatDate,
   isChasingPaused,
   isItemMissing,
+  PAST_DEADLINE_WORDING,
+  timeLeft,
 } from '@portal/domain';
 import { chasingDatesOf, itemsOf, type RequestRow, stillWanting, visibleRequests } from '../../requests/rows';
 import { readChasingWording } from '../../requests/wording';
@@ -55,9 +57,13 @@ export async function toChase(reading: Reading, ids: string[]): Promise<Wanted[]
   return wanted.filter(({ request }) => !isChasingPaused(reading.today, chasingDatesOf(request)));
 }
 
-export function listWanted({ request, wantedBy, whose, labels, path }: Wanted): WordedItem {
+export function listWanted(
+  { request, wantedBy, whose, labels, path }: Wanted,
+  today: CalendarDate,
+): WordedItem {
   const { title, periodLabel, obligationId, deadline } = request;
-  const detail = `${periodLabel} · Needed by ${formatDate(wantedBy)} · Deadline ${formatDate(deadline)}`;
+  const dates = `${periodLabel} · Needed by ${formatDate(wantedBy)} · Deadline ${formatDate(deadline)}`;
+  const detail = deadline < today ? `${dates} · ${timeLeft(deadline, today)}` : dates;
   return { title: title + whose, detail, points: labels, path, obligationId };
 }
 
@@ -74,7 +80,10 @@ export async function wordChasing(
   { request, wantedBy, whose, labels }: Wanted,
 ): Promise<Pick<Wording, 'subject' | 'push' | 'paragraphs'>> {
   const tone = chasingToneOn(today, wantedBy);
-  const { subject, text } = (await readChasingWording(db, reader.firmId))[tone];
+  const { subject, text } =
+    request.deadline < today && tone !== 'late'
+      ? PAST_DEADLINE_WORDING
+      : (await readChasingWording(db, reader.firmId))[tone];
   const date = formatDate(wantedBy, today);
   const fields = { request: request.title + whose, date, deadline: formatDate(request.deadline, today) };
   const tally = counted(labels.length, 'item') + whose;
@@ -98,7 +107,7 @@ export async function wordRequests(reading: Reading, ids: string[]): Worded {
       ...[...messages].flatMap((message) => message.split(/\s*\n\s*/)),
       'You can send everything from your phone’s browser. You need no app and no password.',
     ],
-    items: wanted.map(listWanted),
+    items: wanted.map((one) => listWanted(one, reading.today)),
     action: isAlone ? 'Send your records' : 'Start with the first',
     path: first.path,
     chasing: 'request_notice',
@@ -117,7 +126,7 @@ export async function wordReturns(reading: Reading, ids: string[]): Worded {
     paragraphs: [
       `Thank you for what you have sent. We need you to look again at ${tally}. Open the request to see why.`,
     ],
-    items: wanted.map(listWanted),
+    items: wanted.map((one) => listWanted(one, reading.today)),
     action: 'See what is needed',
     path: first.path,
     chasing: 'return_notice',
