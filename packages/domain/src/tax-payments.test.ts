@@ -50,6 +50,15 @@ test('the advice follows the ways of paying that are still in time', () => {
   ]);
 });
 
+test('late VAT is not asked of someone whose Direct Debit pays it', () => {
+  const days = payingDays({ ...PAYE, rule: 'vat_payment', type: 'vat', dueDate: '2027-02-07' }, new Set());
+  expect(['2027-02-08', '2027-02-10', '2027-02-11'].map((today) => payingAdvice(days, today))).toEqual([
+    'Pay now: it is late, unless you pay by Direct Debit',
+    'Pay now: it is late, unless you pay by Direct Debit',
+    'Pay now: it is late, unless HMRC took it by Direct Debit',
+  ]);
+});
+
 test.each([
   [null, null, null],
   [500, null, 500],

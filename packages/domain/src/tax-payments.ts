@@ -71,7 +71,7 @@ export interface PayingDays {
   directDebit: CalendarDate | null;
 }
 
-export function payingDays(task: Payable, holidays: BankHolidays): PayingDays {
+export function payingDays(task: Omit<Task, 'periodLabel'>, holidays: BankHolidays): PayingDays {
   const rule = ruleOf(task);
   const dueDate = rule === 'vat_instalment' ? lastWorkingDayBy(task.dueDate, holidays) : task.dueDate;
   return {
@@ -82,11 +82,17 @@ export function payingDays(task: Payable, holidays: BankHolidays): PayingDays {
   };
 }
 
+/** Follows the word "late". HMRC collects after the due date, so without this someone could pay twice. */
+export function unlessDirectDebit({ directDebit }: PayingDays, today: CalendarDate): string {
+  if (!directDebit) return '';
+  return today <= directDebit ? ', unless you pay by Direct Debit' : ', unless HMRC took it by Direct Debit';
+}
+
 export function payingAdvice(days: PayingDays, today: CalendarDate): string {
   const by = (date: CalendarDate): string => (date === today ? 'today' : `by ${formatDate(date, today)}`);
   if (today <= days.cardOrBacs) return `Pay ${by(days.cardOrBacs)} to be safe`;
   if (today <= days.fasterPayments) return `Pay ${by(days.fasterPayments)}, by Faster Payments`;
-  return 'Pay now: it is late';
+  return `Pay now: it is late${unlessDirectDebit(days, today)}`;
 }
 
 export interface TaxAmounts {

@@ -26,3 +26,12 @@ test('chasing after the deadline says how late it is, and never that it can be m
   expect(text).not.toContain('meet the deadline');
   expect((await mailOn('2027-02-12')).text).toContain('We needed what is listed below by 9 Feb');
 });
+
+test.each([
+  ['pay', '1 day late, unless you pay by Direct Debit', '7 days late, unless HMRC took it by Direct Debit'],
+  ['file', '1 day late', '7 days late'],
+])('a late reminder to %s VAT says “%s”', async (action, dayAfter, weekAfter) => {
+  const { mailOn } = await openWith({ type: 'vat', action, dueDate: '2027-02-07' });
+  expect((await mailOn('2027-02-08')).text).toContain(`7 Feb 2027 · ${dayAfter}\n`);
+  expect((await mailOn('2027-02-14')).text).toContain(`7 Feb 2027 · ${weekAfter}\n`);
+});

@@ -8,17 +8,19 @@ import {
   timeLeft,
 } from '@portal/domain';
 import { visibleTo } from '../../../core/access';
+import { timeLeftFor } from './lateness';
 import { listWanted, toChase, wordChasing } from './requests';
 import { forWhom, type NamedEntity, type Reading, type Worded, type Wording } from './wording';
 
 interface Due extends Omit<NamedEntity, 'id'> {
   title: string;
   dueDate: CalendarDate;
+  timeLeft: string;
   path: string;
   obligationId?: string;
 }
 
-async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Promise<Due[]> {
+async function openDeadlines({ db, reader, wants, today }: Reading, ids: string[]): Promise<Due[]> {
   if (!wants('deadlines')) return [];
   const rows = await db
     .selectFrom('obligations')
@@ -38,12 +40,13 @@ async function openDeadlines({ db, reader, wants }: Reading, ids: string[]): Pro
     .execute();
   return ofVisible({ db, reader }, rows, (row) => ({
     title: taskName(row),
+    timeLeft: timeLeftFor(row, today),
     path: `/obligations/${row.id}`,
     obligationId: row.id,
   }));
 }
 
-async function unpaidInvoices({ db, reader, wants }: Reading, ids: string[]): Promise<Due[]> {
+async function unpaidInvoices({ db, reader, wants, today }: Reading, ids: string[]): Promise<Due[]> {
   if (!wants('invoices')) return [];
   const rows = await db
     .selectFrom('invoices')
@@ -51,8 +54,9 @@ async function unpaidInvoices({ db, reader, wants }: Reading, ids: string[]): Pr
     .where('id', 'in', ids)
     .where('balancePence', '>', pence(0))
     .execute();
-  return ofVisible({ db, reader }, rows, ({ id, number, balancePence }) => ({
+  return ofVisible({ db, reader }, rows, ({ id, number, balancePence, dueDate }) => ({
     title: `Pay ${formatPence(balancePence)} on invoice ${number}`,
+    timeLeft: timeLeft(dueDate, today),
     path: `/invoices/${id}`,
   }));
 }
@@ -60,7 +64,7 @@ async function unpaidInvoices({ db, reader, wants }: Reading, ids: string[]): Pr
 async function ofVisible<Item extends { entityId: string; dueDate: CalendarDate }>(
   { db, reader }: Pick<Reading, 'db' | 'reader'>,
   items: Item[],
-  describe: (item: Item) => Pick<Due, 'title' | 'path' | 'obligationId'>,
+  describe: (item: Item) => Pick<Due, 'title' | 'timeLeft' | 'path' | 'obligationId'>,
 ): Promise<Due[]> {
   if (items.length === 0) return [];
   const entities = await db
@@ -99,7 +103,7 @@ async function wordDue(reading: Reading, ids: string[]): Promise<Wording | null>
     paragraphs: [`You have ${tally} to see to.`],
     items: all.map((due) => ({
       title: due.title + forWhom(due),
-      detail: `${formatDate(due.dueDate)} · ${timeLeft(due.dueDate, today)}`,
+      detail: `${formatDate(due.dueDate)} · ${due.timeLeft}`,
       path: due.path,
       obligationId: due.obligationId,
     })),

@@ -7,10 +7,10 @@ import {
   isChasingPaused,
   isItemMissing,
   PAST_DEADLINE_WORDING,
-  timeLeft,
 } from '@portal/domain';
 import { chasingDatesOf, itemsOf, type RequestRow, stillWanting, visibleRequests } from '../../requests/rows';
 import { readChasingWording } from '../../requests/wording';
+import { timeLeftFor } from './lateness';
 import { forWhom, type Reading, type Worded, type WordedItem, type Wording } from './wording';
 
 /** A request as it stands at the moment of sending. */
@@ -63,7 +63,8 @@ export function listWanted(
 ): WordedItem {
   const { title, periodLabel, obligationId, deadline } = request;
   const dates = `${periodLabel} · Needed by ${formatDate(wantedBy)} · Deadline ${formatDate(deadline)}`;
-  const detail = deadline < today ? `${dates} · ${timeLeft(deadline, today)}` : dates;
+  const detail =
+    deadline < today ? `${dates} · ${timeLeftFor({ ...request, dueDate: deadline }, today)}` : dates;
   return { title: title + whose, detail, points: labels, path, obligationId };
 }
 
