@@ -56,7 +56,11 @@ function Tasks({ tasks, today }: OutputOf<'listMyTasks'>): ReactNode {
       >
         <Row justify="space-between" wrap style={{ marginTop: 4 }}>
           <Standing task={task} today={today} />
-          {leftPence ? <Money amount={leftPence} strong /> : null}
+          {leftPence ? (
+            <Row style={{ marginLeft: 'auto' }}>
+              <Money amount={leftPence} strong />
+            </Row>
+          ) : null}
         </Row>
       </ListRow>
     );

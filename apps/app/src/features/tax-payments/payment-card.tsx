@@ -78,7 +78,15 @@ function HowToPay({ payment: { reference, days }, obligation, isForStaff }: Show
   const missing = isForStaff
     ? 'There is no reference to show. Add it here, or add the tax reference to the client’s details.'
     : 'Use the reference on HMRC’s letter, or ask your accountant for it.';
-  const on = (date: CalendarDate): string => formatDate(date, obligation.today);
+  const { today } = obligation;
+  const unlessPassed = (words: string, date: CalendarDate | null): string | null =>
+    date && date >= today ? `${words} ${formatDate(date, today)}` : null;
+  const ways = {
+    'By card or Bacs': unlessPassed('Send by', days.cardOrBacs),
+    'By CHAPS': unlessPassed('Send by', days.chaps),
+    'By Faster Payments': unlessPassed('Send by', days.fasterPayments),
+    'With a Direct Debit': unlessPassed('HMRC takes it on', days.directDebit),
+  };
   return (
     <>
       {(reference || isHmrc) && (
@@ -92,15 +100,8 @@ function HowToPay({ payment: { reference, days }, obligation, isForStaff }: Show
           </Column>
         </>
       )}
-      <Divider />
-      <Facts
-        facts={{
-          'By card or Bacs': `Send by ${on(days.cardOrBacs)}`,
-          'By CHAPS': `Send by ${on(days.chaps)}`,
-          'By Faster Payments': `Send by ${on(days.fasterPayments)}`,
-          'With a Direct Debit': days.directDebit && `HMRC takes it on ${on(days.directDebit)}`,
-        }}
-      />
+      {Object.values(ways).some(Boolean) && <Divider />}
+      <Facts facts={ways} />
     </>
   );
 }

@@ -41,3 +41,16 @@ test('a client who said they had paid before there was an amount is asked to che
   await tap('I have paid');
   await screen.findByText(/Your accountant will confirm it/);
 });
+
+test.each([
+  ['2027-01-15', 'Pay today, by Faster Payments', 2],
+  ['2027-01-14', 'Pay now: it is late', 0],
+])('a payment due on %s lists no day that has passed', async (dueDate, advice, ways) => {
+  const { email, personalEntityId: entityId } = await portal.run('addClient');
+  await portal.run('addObligation', { entityId, type: 'self_assessment', action: 'pay', dueDate });
+  await signIn(email);
+  await openFromMore('Everything due');
+  await tap('Pay self assessment tax', 'link');
+  await screen.findByText(advice);
+  expect(screen.queryAllByText(/^Send by/).length).toBe(ways);
+});
