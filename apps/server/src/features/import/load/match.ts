@@ -1,6 +1,7 @@
 import { isStaff } from '@portal/domain';
 import { fold } from '../../../core/search';
 import type { Client } from '../read/client';
+import { mayBeSamePerson } from '../read/names';
 import { haveOtherNumbers, nameKey } from '../read/repeats';
 import type { Directory, KnownEntity, KnownPerson } from './directory';
 
@@ -10,13 +11,6 @@ export interface Match {
   /** Why the row cannot be loaded. */
   refusal?: string;
   warning?: string;
-}
-
-/** "Smith, John" and "Mr John A Smith" may be one person. John and Jane Smith are not. */
-export function mayBeSamePerson(one: string, other: string): boolean {
-  const words = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [];
-  const [shorter = [], longer = []] = [words(one), words(other)].sort((a, b) => a.length - b.length);
-  return shorter.every((word) => longer.includes(word));
 }
 
 function hasContactOf({ people }: Directory, { clientIds }: KnownEntity, { contacts }: Client): boolean {

@@ -16,10 +16,11 @@ import { registerReadingOf } from '../../obligations';
 import { mergeCompany } from '../merge';
 import type { Client, ClientRow } from '../read/client';
 import type { Contact } from '../read/contacts';
+import { mayBeSamePerson } from '../read/names';
 import { nameKey } from '../read/repeats';
 import type { Directory, KnownEntity, KnownPerson } from './directory';
 import { fillIn } from './fill-in';
-import { matchAccountant, matchClient, mayBeSamePerson } from './match';
+import { matchAccountant, matchClient } from './match';
 
 export type StaffChoices = Omit<ImportChoices, 'columns'>;
 export type NewPerson = KnownPerson & Pick<Contact, 'utr'>;

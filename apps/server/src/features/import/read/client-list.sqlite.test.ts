@@ -223,6 +223,19 @@ describe('what is ambiguous or wrong names its row and cause, and blocks no othe
     });
   });
 
+  test('an individual’s tax is not given to a relative who is their contact', async () => {
+    const { rows } = await readList(`Client,Type,UTR,Contact name,Email
+John A Smith,Individual,${UTR},Ann Smith,ann@example.test
+Mrs A B Smith,Individual,${OTHER_UTR},Ann Smith,ann@example.test`);
+    expect(rows).toMatchObject([
+      {
+        client: { facts: { name: 'John A Smith', kind: 'sole_trader', utr: UTR }, contacts: [] },
+        problems: [expect.stringContaining('Ann Smith was not added'), expect.anything()],
+      },
+      { client: { facts: { name: 'Ann Smith', kind: 'personal', utr: OTHER_UTR } }, problems: [] },
+    ]);
+  });
+
   test('two people of one name stay apart, and a couple with one address keep their own tax', async () => {
     const list = `Name,Type,Email,UTR
 Jo Example,Sole trader,jo@example.test,

@@ -18,6 +18,7 @@ import { type Company, kindOf } from '../company';
 import type { Cells } from './cells';
 import { type Contact, type People, parseEmail, readPeople } from './contacts';
 import { type Kind, kindShownBy, readKind } from './kinds';
+import { namesAgree } from './names';
 import { readServiceFacts, readServices } from './services';
 import { readSplitYearEnd, readYearEnd } from './year-ends';
 
@@ -141,7 +142,14 @@ function settleIndividual(cells: Cells, client: Client, { main, withoutEmail }: 
   if (main.name && withoutEmail[0] === main.name) contacts.length = 0;
   if (main.hasBadEmail) cells.fault('email', 'Personal tax needs its owner’s address.');
   else if (isTrading || facts.vatNumber || contacts.length === 0) facts.kind = 'sole_trader';
-  else {
+  else if (contacts[0] && !namesAgree(facts.name, contacts[0].name)) {
+    facts.kind = 'sole_trader';
+    for (const { name } of contacts.splice(0)) {
+      cells.warnings.push(
+        `Personal tax is not shared, so ${name} was not added. If that is the same person, use one name for both.`,
+      );
+    }
+  } else {
     facts.name = contacts[0]?.name ?? facts.name;
     for (const { name } of contacts.splice(1))
       cells.warnings.push(`Personal tax is not shared, so ${name} was not added.`);
