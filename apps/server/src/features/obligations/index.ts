@@ -7,4 +7,4 @@ export { entityIdsDueSoon, entityIdsOverdue, loadWorkloads, openObligations } fr
 export { requireObligation } from './require-obligation';
 export { findRow, insertObligations, type NewObligationRow } from './rows';
 export { planFor, planFrom, saveFirstDeadlines, syncSeries } from './series';
-export { loadSeries, withLastFilings } from './stored-series';
+export { loadSeries, seriesRows, withLastFilings } from './stored-series';

@@ -1,8 +1,33 @@
-import { DEADLINE_RULES, followRegister, isRenamedAtRegister, registerNews } from '@portal/domain';
+import {
+  DEADLINE_RULES,
+  followRegister,
+  isRenamedAtRegister,
+  registerNews,
+  type SeriesRow,
+  unfiledAccounts,
+} from '@portal/domain';
 import type { Tx } from '../../core/transaction';
 import type { RegisterEntry } from '../../ports/company-register';
 import { type EntityRow, factsOf, keepRegisterReading, updateEntity } from '../entities';
-import { openObligations, registerReadingOf, syncSeries } from '../obligations';
+import {
+  changeObligation,
+  findRow,
+  loadSeries,
+  openObligations,
+  registerReadingOf,
+  seriesRows,
+  syncSeries,
+} from '../obligations';
+
+async function unfiledIn(tx: Tx, entity: EntityRow, theirs: RegisterEntry): Promise<SeriesRow | undefined> {
+  return unfiledAccounts(seriesRows(await loadSeries(tx.db, entity.id), 'annual_accounts'), theirs, tx.today);
+}
+
+export async function reopenUnfiled(tx: Tx, entity: EntityRow, theirs: RegisterEntry): Promise<void> {
+  const unfiled = await unfiledIn(tx, entity, theirs);
+  const row = unfiled && (await findRow(tx.db, unfiled.id));
+  if (row) await changeObligation(tx, entity, row, { status: 'pending' });
+}
 
 export async function newsIn(tx: Tx, entity: EntityRow, theirs: RegisterEntry): Promise<string[]> {
   const rows = await openObligations(tx.db)
@@ -13,7 +38,8 @@ export async function newsIn(tx: Tx, entity: EntityRow, theirs: RegisterEntry): 
     rows.flatMap(({ periodEnd, ...row }) => (row.rule === rule && periodEnd ? { rule, periodEnd } : [])),
   );
   const lastReadName = registerReadingOf(entity)?.name;
-  return registerNews({ ours: factsOf(tx.keys, entity), theirs, lastReadName, open });
+  const unfiled = await unfiledIn(tx, entity, theirs);
+  return registerNews({ ours: factsOf(tx.keys, entity), theirs, lastReadName, open, unfiled });
 }
 
 /** Takes the register's facts and due dates. A filing known here that it does not show yet is kept. */

@@ -7,7 +7,7 @@ import { pageByName } from '../../core/paging';
 import type { Tx } from '../../core/transaction';
 import type { Database } from '../../db/schema';
 import { companiesToCheck, NO_NEWS } from './checks';
-import { takeEntry } from './compare';
+import { reopenUnfiled, takeEntry } from './compare';
 
 export async function listNews(
   db: Database,
@@ -48,7 +48,9 @@ function requireNews(
 export async function confirmNews(tx: Tx, caller: Caller, newsId: string): Promise<void> {
   const { id, reading } = await requireNews(tx, caller, newsId);
   if (!reading) throw new ApiError('conflict', 'Companies House has no such company. Correct its number.');
-  await takeEntry(tx, await requireEntity(tx.db, caller, id), JSON.parse(reading));
+  const theirs = JSON.parse(reading);
+  await takeEntry(tx, await requireEntity(tx.db, caller, id), theirs);
+  await reopenUnfiled(tx, await requireEntity(tx.db, caller, id), theirs);
   await tx.db.updateTable('registerChecks').set(NO_NEWS).where('entityId', '=', id).execute();
   await audit(tx, { action: 'register.confirmed', firmId: caller.firmId, subjectId: id });
   tx.notices.push({ event: { topic: 'register' }, staffOf: caller.firmId });

@@ -139,6 +139,25 @@ test('an extension, and a filing that staff marked done, need no confirming', as
   }
 });
 
+test('accounts marked done that the register still awaits are flagged in their last week, and confirming reopens them', async () => {
+  const { admin, after, news, accounts, clock } = await openConnected();
+  const [{ id, version }] = await accounts();
+  await admin.call('updateObligation', { params: { obligationId: id }, body: { version, status: 'done' } });
+  clock.set(new Date('2027-03-23T10:00:00Z'));
+  await after(0, {});
+  expect(await news()).toEqual([]);
+
+  await after(DAY_MS);
+  const [item] = await news();
+  expect(item.news).toEqual([
+    'Accounts to 30 Jun 2026 are marked done here, but the register does not show them. Their deadline is 31 Mar 2027. Confirming reopens them.',
+  ]);
+  await admin.call('confirmRegisterNews', { params: { newsId: item.id } });
+  await after(DAY_MS);
+  expect(await news()).toEqual([]);
+  expect(await accounts()).toMatchObject([{ id, dueDate: '2027-03-31', status: 'pending' }]);
+});
+
 const MARCH_COMPANY = { yearEnd: '2026-03-31', lastAccountsTo: '2026-03-31', services: ['corporation_tax'] };
 const filedTo = (end, dueOn) => ({
   accounts: {
