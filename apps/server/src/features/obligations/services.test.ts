@@ -200,7 +200,7 @@ test('the Accounts Office reference is tidied and stored sealed, and impossible 
 test('a hand-added Class 1A or 1B payment is not given the reference for PAYE', async () => {
   const { portal, params } = await business({
     services: ['payroll'],
-    accountsOfficeReference: '123PP00000000',
+    accountsOfficeReference: '123PG00012345',
   });
   const references = [];
   for (const periodLabel of ['Class 1A NIC 2026-27', 'PSA Class 1B', 'June']) {
@@ -208,7 +208,7 @@ test('a hand-added Class 1A or 1B payment is not given the reference for PAYE', 
     const { id } = await portal.admin.call('createObligation', { params, body });
     references.push((await portal.admin.call('getTaxPayment', { params: { obligationId: id } })).reference);
   }
-  expect(references).toEqual([null, null, '123PP00000000']);
+  expect(references).toEqual([null, null, '123PG00012345']);
 });
 
 test('a VAT instalment is due before the bank holiday weekend that ends its month', async () => {
