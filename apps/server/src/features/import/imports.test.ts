@@ -220,6 +220,25 @@ describe('a client who is already here', () => {
     expect(traders.map(({ clients }) => clients.length)).toEqual([1, 1]);
   });
 
+  test.each(['Company number', 'Portal ID'])(
+    'is not shown to the contact of another business whose row has its %s',
+    async (heading) => {
+      const { load, entity } = await start();
+      await load(LIST);
+      const acme = await entity('Acme Ltd');
+      const value = heading === 'Portal ID' ? acme.id : acme.companyNumber;
+      const listOf = (name) => `Client,${heading},Email\n${name},${value},new@example.test`;
+      expect(await load(listOf('Acme Holdings Ltd'))).toMatchObject({
+        counts: { failed: 1, people: 0 },
+        problems: [{ problems: [expect.stringContaining('Acme Ltd already has this')] }],
+      });
+      expect(await entity('Acme Ltd')).toEqual(acme);
+
+      await load(listOf('A.C.M.E.'));
+      expect((await entity('Acme Ltd')).clients).toHaveLength(2);
+    },
+  );
+
   test('is not doubled when their address arrives in a later file', async () => {
     const { load, entities } = await start();
     await load('Account name,Account type\nAl Smith,Individual');

@@ -1,7 +1,7 @@
 import { isStaff } from '@portal/domain';
 import { fold } from '../../../core/search';
 import type { Client } from '../read/client';
-import { mayBeSamePerson } from '../read/names';
+import { isSameBusinessName, mayBeSamePerson } from '../read/names';
 import { haveOtherNumbers, nameKey } from '../read/repeats';
 import type { Directory, KnownEntity, KnownPerson } from './directory';
 
@@ -74,6 +74,22 @@ function matchIndividual(directory: Directory, client: Client): Match {
   return { entity: isStandIn ? entity : personal };
 }
 
+/** A mistyped or copied number must not hand one client's affairs to another's contact. */
+function confirmByName(
+  { people }: Directory,
+  entity: KnownEntity,
+  { facts, contacts }: Client,
+  matchedBy: string,
+): Match {
+  const isRenamed =
+    contacts.length > 0 &&
+    contacts.every(({ email }) => entity.clientIds.includes(people.get(email)?.id ?? ''));
+  if (isRenamed || isSameBusinessName(entity.row.name, facts.name)) return { entity };
+  return {
+    refusal: `${entity.row.name} already has this ${matchedBy}. If that is the same client, use that name.`,
+  };
+}
+
 /** By our own id, then company number, then UTR, then name. The register's rows go by number alone. */
 export function matchClient(directory: Directory, client: Client): Match {
   const { facts } = client;
@@ -87,7 +103,8 @@ export function matchClient(directory: Directory, client: Client): Match {
   const byId = businesses.find(({ row }) => row.id === client.portalId);
   if (byId && byNumber && byId !== byNumber)
     return { refusal: `${byNumber.row.name} already has this company number.` };
-  if (byId ?? byNumber) return { entity: byId ?? byNumber };
+  if (byId) return confirmByName(directory, byId, client, 'Portal ID');
+  if (byNumber) return confirmByName(directory, byNumber, client, 'company number');
 
   const byUtr = businesses.filter((known) => facts.utr && known.facts.utr === facts.utr);
   const entity = byUtr.find((known) => known.nameKey === nameKey(facts.name));
