@@ -239,6 +239,32 @@ describe('a client who is already here', () => {
     },
   );
 
+  test.each(
+    Object.entries({
+      'an individual, on a second run': [
+        'Al Smith,Individual,2234567890,,Self assessment,\nAl Smith,Individual,,,,stranger@example.test',
+      ],
+      'a sole trader, where one has only an address and the other only a UTR': [
+        'Al Smith,Sole trader,,,,stranger@example.test\nAl Smith,Sole trader,2234567890,,,',
+      ],
+      'a partnership with another VAT number': [
+        'Red Lion,Partnership,2234567890,999999973,,own@example.test',
+        'Red Lion,Partnership,,123456782,,stranger@example.test',
+      ],
+    }),
+  )('is not shown to a namesake: %s', async (_, lists) => {
+    const { admin, load, entities } = await start();
+    const files = lists.map((rows) => `Client,Type,UTR,VAT number,Services,Email\n${rows}`);
+    for (const file of files) await load(file);
+    for (const file of files)
+      expect((await load(file)).counts).toMatchObject({ added: 0, updated: 0, failed: 0 });
+    const all = await Promise.all(
+      (await entities()).map(({ id }) => admin.call('getEntity', { params: { entityId: id } })),
+    );
+    const { clients } = all.find(({ utr }) => utr === '2234567890');
+    expect(clients.map(({ email }) => email)).not.toContain('stranger@example.test');
+  });
+
   test('is not doubled when their address arrives in a later file', async () => {
     const { load, entities } = await start();
     await load('Account name,Account type\nAl Smith,Individual');

@@ -17,6 +17,12 @@ function hasContactOf({ people }: Directory, { clientIds }: KnownEntity, { conta
   return contacts.some(({ email }) => clientIds.includes(people.get(email)?.id ?? ''));
 }
 
+/** No two registered companies share a name, but two pubs may. */
+function tradesApart({ facts: known }: KnownEntity, { facts }: Client): boolean {
+  if (known.kind === 'limited_company' || known.kind === 'llp') return false;
+  return Boolean(known.vatNumber && facts.vatNumber && known.vatNumber !== facts.vatNumber);
+}
+
 function matchByName(directory: Directory, client: Client): Match {
   const { facts, contacts } = client;
   const name = nameKey(facts.name);
@@ -29,7 +35,8 @@ function matchByName(directory: Directory, client: Client): Match {
   const sharing = possible.filter((known) => hasContactOf(directory, known, client));
   // Two people can share a name, and taking them for one would show each the other's affairs.
   const mayBeStranger = (known: KnownEntity): boolean =>
-    known.facts.kind === 'sole_trader' && known.clientIds.length > 0 && contacts.length > 0;
+    (known.facts.kind === 'sole_trader' && known.clientIds.length > 0 && contacts.length > 0) ||
+    tradesApart(known, client);
   const others = client.isNamesake ? [] : possible.filter((known) => !mayBeStranger(known));
   const likely = sharing.length > 0 ? sharing : others;
   const isAsBare = ({ facts: known, clientIds }: KnownEntity): boolean =>
@@ -68,7 +75,7 @@ function matchIndividual(directory: Directory, client: Client): Match {
     return { refusal: `${holder.row.name} already has this UTR, under another e-mail address.` };
 
   // An earlier import may have kept them as a sole trader, for want of an address.
-  if (client.portalId || personal?.facts.services.length) return { entity: personal };
+  if (client.portalId || client.isNamesake || personal?.facts.services.length) return { entity: personal };
   const { entity } = matchByName(directory, client);
   const isStandIn = entity?.facts.kind === 'sole_trader' && entity.facts.services.includes('self_assessment');
   return { entity: isStandIn ? entity : personal };

@@ -108,6 +108,7 @@ export async function readClientList(
     const problem = widthProblem(source, sheet.headings, isRagged);
     rows.push(repeats.add(problem ? { ...row, client: null, problems: [problem] } : row));
   });
+  repeats.markNamesakesOfIndividuals(rows);
   giveOneReturnEach(rows);
 
   const footer = sheet.rows[body.length];

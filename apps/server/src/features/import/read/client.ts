@@ -39,7 +39,7 @@ export interface Client {
   portalId: string;
   reference: string;
   isKindKnown: boolean;
-  /** An earlier row is another client of the same name. */
+  /** An earlier row, or for an individual any row, is another client of the same name. */
   isNamesake?: boolean;
 }
 

@@ -36,7 +36,14 @@ function areNamesakes(first: Client, later: Client): boolean {
   if (later.contacts.some(({ email }) => first.contacts.some((known) => known.email === email))) return false;
   if (later.reference && first.reference) return later.reference !== first.reference;
   const mayBeOnePerson = later.facts.kind === 'sole_trader' || !later.isKindKnown;
-  return mayBeOnePerson && first.contacts.length > 0 && later.contacts.length > 0;
+  const hasOnlyUtr = ({ facts, contacts }: Client): boolean => Boolean(facts.utr) && contacts.length === 0;
+  const hasOnlyContact = ({ facts, contacts }: Client): boolean => !facts.utr && contacts.length > 0;
+  const both = [first, later];
+  return (
+    mayBeOnePerson &&
+    (both.every(({ contacts }) => contacts.length > 0) ||
+      (both.some(hasOnlyUtr) && both.some(hasOnlyContact)))
+  );
 }
 
 function disagree(first: Client, later: Client): boolean {
@@ -142,6 +149,13 @@ export class Repeats {
       ? row.problems.filter((text) => !first.problems.includes(text))
       : [`This row repeats line ${first.line}.`];
     return { ...row, client: null, isCopy: true, problems };
+  }
+
+  /** Call once every row is in, since an individual's namesake may come after them. */
+  markNamesakesOfIndividuals(rows: readonly ClientRow[]): void {
+    for (const { client } of rows) {
+      if (client?.facts.kind === 'personal') client.isNamesake = this.#byName.has(nameKey(client.facts.name));
+    }
   }
 
   /** A couple may share an address, but one sign-in has only one person's tax. */
