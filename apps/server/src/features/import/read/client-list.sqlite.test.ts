@@ -236,6 +236,21 @@ Mrs A B Smith,Individual,${OTHER_UTR},Ann Smith,ann@example.test`);
     ]);
   });
 
+  test.each([
+    ['Al Pair', 'Al Pair', [], []],
+    ['Bo Pair', 'Bo Pair', ['self_assessment'], [expect.stringContaining('Each has a tax return')]],
+    ['Bo Pair', '', ['self_assessment'], [expect.stringContaining('Each has a tax return')]],
+    ['Pair Plumbing', 'Al Pair', [], [expect.stringContaining('no tax return of its own')]],
+  ])(
+    'the sole trader %s, with the contact “%s” at an individual’s address',
+    async (name, contact, usualServices, problems) => {
+      const { rows } = await readList(`Client,Type,Contact name,Email
+${name},Sole trader,${contact},pair@example.test
+Al Pair,Individual,,pair@example.test`);
+      expect(rows[0]).toMatchObject({ client: { usualServices }, problems });
+    },
+  );
+
   test('two people of one name stay apart, and a couple with one address keep their own tax', async () => {
     const list = `Name,Type,Email,UTR
 Jo Example,Sole trader,jo@example.test,

@@ -4,6 +4,7 @@ import type { Sheet, SheetRow } from '../sheet/sheet-reader';
 import { Cells, Layout } from './cells';
 import { type ClientRow, readClient } from './client';
 import type { Mapping } from './columns';
+import { namesAgree } from './names';
 import { Repeats } from './repeats';
 import { DateOrderFinder, fromDayCount } from './written-dates';
 
@@ -59,16 +60,27 @@ function widthProblem({ cells }: SheetRow, headings: readonly string[], isRagged
   return `The row has ${cells.length} ${cells.length === 1 ? 'cell' : 'cells'}, but there are ${width} headings.`;
 }
 
-/** Someone listed both as a sole trader and as an individual files one tax return. */
+/** Someone listed both as a sole trader and as an individual files one tax return. A couple with one address file two. */
 function giveOneReturnEach(rows: readonly ClientRow[]): void {
-  const clients = rows.flatMap(({ client }) => client ?? []);
-  const owners = new Set(
-    clients.flatMap(({ facts, contacts }) => (facts.kind === 'personal' ? contacts[0]?.email : [])),
+  const owners = new Map(
+    rows.flatMap(({ client }) =>
+      client?.facts.kind === 'personal' ? [[client.contacts[0]?.email, client.facts.name] as const] : [],
+    ),
   );
-  for (const client of clients) {
+  for (const { client, problems } of rows) {
+    if (client?.facts.kind !== 'sole_trader' || !client.usualServices.includes('self_assessment')) continue;
     const [main] = client.contacts;
-    if (client.facts.kind !== 'sole_trader' || !main || !owners.has(main.email)) continue;
+    const owner = main && owners.get(main.email);
+    if (!main || !owner || client.facts.services.includes('self_assessment')) continue;
+    if (!namesAgree(owner, main.name)) {
+      problems.push(
+        `${owner} has the same e-mail address. Each has a tax return, so switch one off if they are the same person.`,
+      );
+      continue;
+    }
     client.usualServices = client.usualServices.filter((service) => service !== 'self_assessment');
+    if (!namesAgree(owner, client.facts.name))
+      problems.push(`It is taken for the business of ${owner}, so has no tax return of its own.`);
   }
 }
 
