@@ -251,6 +251,23 @@ Al Pair,Individual,,pair@example.test`);
     },
   );
 
+  test('a VAT frequency and a period end are read together', async () => {
+    const { rows } = await readList(`Client,VAT Frequency,VAT Period End
+A Ltd,Monthly,31/12/2026
+B Ltd,Annual,31/12/2026
+C Ltd,Quarterly,30/11/2026
+D Ltd,Monthly,
+E Ltd,Monthly,Mar/Jun/Sep/Dec`);
+    expect(rows.map(({ client }) => client?.facts.vatPeriod)).toEqual([
+      'monthly',
+      'annual',
+      'stagger_3',
+      'monthly',
+      undefined,
+    ]);
+    expect(rows[4].problems).toEqual([expect.stringMatching(/“Monthly”.*“Mar\/Jun\/Sep\/Dec”/)]);
+  });
+
   test('two people of one name stay apart, and a couple with one address keep their own tax', async () => {
     const list = `Name,Type,Email,UTR
 Jo Example,Sole trader,jo@example.test,

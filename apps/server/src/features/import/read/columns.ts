@@ -62,8 +62,8 @@ const ALIASES: Partial<Record<ImportField, string>> = {
 };
 
 export const CONTACT_FIELDS = ['contactName', 'firstName', 'lastName', 'email', 'personalUtr'] as const;
-/** A file has one for each kind of client, and a row fills in one. */
-const REPEATING: readonly ImportField[] = [...CONTACT_FIELDS, 'utr'];
+/** A file may have a UTR for each kind of client, and a VAT frequency beside a period's end. */
+const REPEATING: readonly ImportField[] = [...CONTACT_FIELDS, 'utr', 'vatPeriod'];
 
 function keyOf(heading: string): string {
   return readHeading(heading).key;

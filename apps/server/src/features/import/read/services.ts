@@ -8,7 +8,7 @@ import {
   VAT_PERIODS,
   type VatPeriod,
 } from '@portal/domain';
-import { type Cells, quoted } from './cells';
+import { type Cells, NO_VALUE, quoted } from './cells';
 import { type DateOrder, monthNumber } from './written-dates';
 import { parseYearEnd, readYearEnd } from './year-ends';
 
@@ -70,7 +70,9 @@ function staggerOf(month: number): VatPeriod | undefined {
 }
 
 /** "Quarterly" alone is known, but does not say which quarters. */
-function parseVatPeriod(text: string, order: DateOrder): VatPeriod | 'quarterly' | 'no' | undefined {
+type WrittenVatPeriod = VatPeriod | 'quarterly' | 'no';
+
+function parseVatPeriod(text: string, order: DateOrder): WrittenVatPeriod | undefined {
   const words = text.toLowerCase();
   const named = VAT_PERIODS.find((period) =>
     [period, VAT_PERIOD_NAMES[period].toLowerCase()].includes(words),
@@ -94,6 +96,28 @@ function parseVatPeriod(text: string, order: DateOrder): VatPeriod | 'quarterly'
   return staggers.size === 1 && !/annual|start|from/.test(words) ? [...staggers][0] : undefined;
 }
 
+/** One period's end gives the quarters only where no other column says that returns are monthly or annual. */
+function readVatPeriod(cells: Cells): WrittenVatPeriod | null {
+  const said = (cells.layout.columns.get('vatPeriod') ?? []).flatMap((column) => {
+    const text = cells.at(column);
+    return NO_VALUE.test(text) ? [] : { column, text, period: parseVatPeriod(text, cells.order) };
+  });
+  const unread = said.find(({ period }) => !period);
+  if (unread) {
+    return cells.fault(
+      'vatPeriod',
+      'Write the months in which the quarters end, such as Mar/Jun/Sep/Dec, or monthly, or annual.',
+      unread.column,
+    );
+  }
+  const exact = said.filter(({ period }) => period !== 'quarterly');
+  const outright = exact.filter(({ text }) => !parseYearEnd(text, cells.order));
+  const [first = said[0], ...others] = outright.length > 0 ? outright : exact;
+  const rival = others.find(({ period }) => period !== first?.period);
+  if (rival) return cells.fault('vatPeriod', `Another column has ${quoted(rival.text)}.`, first?.column);
+  return first?.period ?? null;
+}
+
 function parsePayday(text: string): number | null {
   if (/^(last( day)?|(month )?end( of( the)? month)?)$/i.test(text)) return 31;
   const day = Number(/^(\d\d?)(?:st|nd|rd|th|\.0)?$/i.exec(text)?.[1]);
@@ -105,11 +129,7 @@ export function readServiceFacts(
   cells: Cells,
   stated: StatedServices,
 ): Omit<ServiceFacts, 'services' | 'payeFrequency'> & Partial<Pick<ServiceFacts, 'payeFrequency'>> {
-  const vat = cells.read(
-    'vatPeriod',
-    (text) => parseVatPeriod(text, cells.order),
-    'Write the months in which the quarters end, such as Mar/Jun/Sep/Dec, or monthly, or annual.',
-  );
+  const vat = readVatPeriod(cells);
   if (vat === 'no') stated.off.push('vat');
   else if (vat && !cells.layout.columns.has('services') && !stated.off.includes('vat')) stated.on.push('vat');
   const payeFrequency = cells.read(
