@@ -265,6 +265,28 @@ describe('a client who is already here', () => {
     expect(clients.map(({ email }) => email)).not.toContain('stranger@example.test');
   });
 
+  test('gains a Personal UTR from a later row or file, and undoing takes it back', async () => {
+    const { load, undo, entity } = await start();
+    const listOf = (jo, sam) => `Client,Contact name,Email,Personal UTR
+Acme Ltd,Jo Example,jo@example.test,
+Beta Ltd,Jo Example,jo@example.test,${jo}
+Cedar Ltd,Sam Sample,sam@example.test,${sam}`;
+    const utrs = async () => [(await entity('Jo Example')).utr, (await entity('Sam Sample')).utr];
+    await load(listOf('2234567890', ''));
+    expect(await utrs()).toEqual(['2234567890', null]);
+
+    const later = await load(listOf('1097172564', '1097172564'));
+    expect(await utrs()).toEqual(['2234567890', '1097172564']);
+    expect(later.counts).toMatchObject({ updated: 1, unchanged: 2 });
+    expect(later.problems.find(({ line }) => line === 3).problems).toContainEqual(
+      expect.stringContaining('Personal UTR'),
+    );
+    expect((await load(listOf('2234567890', '1097172564'))).counts).toMatchObject({ unchanged: 3 });
+
+    await undo(later);
+    expect(await utrs()).toEqual(['2234567890', null]);
+  });
+
   test('is not doubled when their address arrives in a later file', async () => {
     const { load, entities } = await start();
     await load('Account name,Account type\nAl Smith,Individual');

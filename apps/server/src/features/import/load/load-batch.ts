@@ -83,6 +83,14 @@ export async function loadBatch(
     if (role !== 'client' || items.some(({ ownerId }) => ownerId === id)) continue;
     items.push({ details: { kind: 'personal', name, utr }, ownerId: id });
   }
+  const personalUtrs = new Map(
+    plans.flatMap((plan) => plan.personalUtrs.map(({ ownerId, utr }) => [ownerId, utr])),
+  );
+  for (const item of items) {
+    if (!item.ownerId || !personalUtrs.has(item.ownerId)) continue;
+    item.details = { ...item.details, utr: personalUtrs.get(item.ownerId) };
+    personalUtrs.delete(item.ownerId);
+  }
   const created = await createEntities(tx, firmId, items);
   for (const [index, plan] of added.entries()) plan.entityId = created[index]?.id;
 
@@ -92,6 +100,16 @@ export async function loadBatch(
     plan.entityId = plan.known.row.id;
     const additions = await change(tx, plan, plan.known);
     if (additions) changed.set(plan.entityId, additions);
+  }
+  for (const [ownerId, utr] of personalUtrs) {
+    const personal = await tx.db
+      .selectFrom('entities')
+      .selectAll()
+      .where('ownerId', '=', ownerId)
+      .executeTakeFirstOrThrow();
+    await updateEntity(tx, personal, { utr });
+    const earlier = changed.get(personal.id) ?? { before: {}, linkIds: [], isAssigned: false };
+    changed.set(personal.id, { ...earlier, before: { ...earlier.before, utr: null } });
   }
   const staffIds = people.filter(({ role }) => role !== 'client').map(({ id }) => id);
   await recordImported(tx, importId, { created, changed, staffIds });

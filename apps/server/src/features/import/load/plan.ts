@@ -39,6 +39,8 @@ export interface Plan {
   /** The row's contacts who will see the entity, and those of them who do not yet. */
   contacts: KnownPerson[];
   linkIds: string[];
+  /** For contacts who were known before this row, and whose Personal entity lacks one. */
+  personalUtrs: { ownerId: string; utr: string }[];
   accountantId: string | null;
   isAccountantUnknown: boolean;
 }
@@ -46,6 +48,7 @@ export interface Plan {
 /** Plans a batch. People whom it plans to add join the directory, so that later rows find them. */
 export class Planner {
   readonly #linesByEntity = new Map<KnownEntity, number>();
+  readonly #utrsByPerson = new Map<string, string>();
 
   constructor(
     private readonly directory: Directory,
@@ -63,6 +66,7 @@ export class Planner {
       newPeople: [],
       contacts: [],
       linkIds: [],
+      personalUtrs: [],
       accountantId: null,
       isAccountantUnknown: false,
     };
@@ -111,6 +115,7 @@ export class Planner {
         );
       } else {
         plan.contacts.push(person);
+        this.#planPersonalUtr(plan, client, person, contact);
         if (isLinked) continue;
         plan.linkIds.push(person.id);
         if (!mayBeSamePerson(person.name, contact.name) && !contact.email.startsWith(`${contact.name}@`)) {
@@ -120,6 +125,18 @@ export class Planner {
         }
       }
     }
+  }
+
+  #planPersonalUtr(plan: Plan, { facts }: Client, person: KnownPerson, contact: Contact): void {
+    const isOwnRow = facts.kind === 'personal';
+    const utr = isOwnRow ? facts.utr : contact.utr;
+    if (!utr || !mayBeSamePerson(person.name, contact.name)) return;
+    const personal = this.directory.entities.find(({ row }) => row.ownerId === person.id);
+    const held = personal?.facts.utr ?? this.#utrsByPerson.get(person.id);
+    this.#utrsByPerson.set(person.id, held ?? utr);
+    if (isOwnRow || held === utr || plan.newPeople.includes(person)) return;
+    if (held) plan.problems.push(`${person.name} already has another Personal UTR, which was kept.`);
+    else plan.personalUtrs.push({ ownerId: person.id, utr });
   }
 
   #planAccountant(plan: Plan, { accountant }: Client): void {
@@ -190,7 +207,8 @@ function planChanges(plan: Plan, client: Client, { row, facts: stored }: KnownEn
   const facts = { ...stored, ...merge?.changes, ...changes };
   const hasNewDates =
     merge && !merge.isOlder && JSON.stringify(last?.dueDates) !== JSON.stringify(client.dueDates);
-  const hasNewFacts = Object.keys({ ...merge?.changes, ...changes }).length > 0;
+  const hasNewFacts =
+    Object.keys({ ...merge?.changes, ...changes }).length > 0 || plan.personalUtrs.length > 0;
   plan.changes = changes;
   plan.outcome =
     hasNewFacts || hasNewDates || plan.linkIds.length > 0 || plan.accountantId ? 'updated' : 'unchanged';
