@@ -108,8 +108,8 @@ export function planDeadlines(planning: Planning): DeadlinePlan {
 export function firstDeadlines(
   facts: DeadlineFacts,
   today: CalendarDate,
-  registerDueDates?: RegisterDueDates,
+  known?: Pick<Planning, 'registerDueDates' | 'holidays'>,
 ): RuledDeadline[] {
-  const { steps } = planDeadlines({ facts, rows: [], today, haveFactsChanged: true, registerDueDates });
+  const { steps } = planDeadlines({ facts, rows: [], today, haveFactsChanged: true, ...known });
   return steps.flatMap((step) => (step.change === 'add' ? step.deadline : []));
 }

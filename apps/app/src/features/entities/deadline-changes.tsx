@@ -15,7 +15,7 @@ const GROUPS: Record<DeadlineChange['change'], { title: string; note?: string }>
   },
   keep: {
     title: 'Will stay open',
-    note: 'These are no longer called for, but are overdue or have been worked on. Delete any that are not owed.',
+    note: 'These are no longer called for, but are overdue, have been worked on or are for a VAT period that has ended. Delete any that are not owed.',
   },
 };
 

@@ -1,4 +1,5 @@
 import { type CalendarDate, firstDeadlines, isStaff } from '@portal/domain';
+import { BANK_HOLIDAYS } from '../../../core/bank-holidays';
 import { giveWay } from '../../../core/slices';
 import type { Client, ClientRow } from '../read/client';
 import type { Directory, KnownPerson } from './directory';
@@ -31,7 +32,9 @@ export async function previewRows(
       else plannedClients.set(person.email, person);
     }
     report.add(plans, ({ facts, known, row }) =>
-      facts && !known ? firstDeadlines(facts, today, row.client?.dueDates) : [],
+      facts && !known
+        ? firstDeadlines(facts, today, { registerDueDates: row.client?.dueDates, holidays: BANK_HOLIDAYS })
+        : [],
     );
     await giveWay();
   }
