@@ -5,9 +5,9 @@ import { transact } from '../../core/transaction';
 import { seededRandom } from '../../demo/random';
 import { openPortal } from '../../testing/vitest';
 import { answerItem } from './answer-item';
+import { nudge } from './nudge';
 import { returnItem } from './review-items';
 import { itemsOf, requireItem, requireRequest } from './rows';
-import { nudge } from './steer-chasing';
 
 const CLIENTS = 600;
 const ITEMS = SHIPPED_TEMPLATES[0].items.slice(0, 4);
