@@ -287,6 +287,16 @@ Cedar Ltd,Sam Sample,sam@example.test,${sam}`;
     expect(await utrs()).toEqual(['2234567890', null]);
   });
 
+  test('is not given a contact by name alone in silence', async () => {
+    const { admin, load } = await start();
+    await load('Client,Type,UTR\nAl Smith,Individual,2234567890');
+    const body = Buffer.from('Client,Type,Email\nAl Smith,Individual,al@example.test');
+    const { rows } = await admin.call('previewImport', { query: {}, body });
+    expect(rows).toMatchObject([
+      { outcome: 'updated', problems: [expect.stringContaining('by name alone')] },
+    ]);
+  });
+
   test('is not doubled when their address arrives in a later file', async () => {
     const { load, entities } = await start();
     await load('Account name,Account type\nAl Smith,Individual');

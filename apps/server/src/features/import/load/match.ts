@@ -51,6 +51,11 @@ function matchByName(directory: Directory, client: Client): Match {
         'Several clients already have this name. Give the row a company number, a UTR or a contact’s address.',
     };
   }
+  const isByNameAlone = entity?.facts.utr && !facts.utr && contacts.length > 0 && sharing.length === 0;
+  if (isByNameAlone && entity.facts.kind === 'sole_trader') {
+    const warning = `This is taken to be your client ${entity.row.name}, by name alone. If it is someone else, give the row their UTR.`;
+    return { entity, warning };
+  }
   if (entity || client.isNamesake || possible.length === 0) return { entity };
   return { warning: 'Another client has this name and different details, so this one is added separately.' };
 }
@@ -76,9 +81,9 @@ function matchIndividual(directory: Directory, client: Client): Match {
 
   // An earlier import may have kept them as a sole trader, for want of an address.
   if (client.portalId || client.isNamesake || personal?.facts.services.length) return { entity: personal };
-  const { entity } = matchByName(directory, client);
+  const { entity, warning } = matchByName(directory, client);
   const isStandIn = entity?.facts.kind === 'sole_trader' && entity.facts.services.includes('self_assessment');
-  return { entity: isStandIn ? entity : personal };
+  return isStandIn ? { entity, warning } : { entity: personal };
 }
 
 /** A mistyped or copied number must not hand one client's affairs to another's contact. */

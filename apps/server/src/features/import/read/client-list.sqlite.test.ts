@@ -305,3 +305,14 @@ describe('a workbook past the limits is refused', () => {
     await expect(readList(await withRows(many))).rejects.toThrow('over 30,000 rows');
   });
 });
+
+test('an address or UTR that follows two people’s names is given to neither', async () => {
+  const { rows } = await readList(`Company name,Director,Contact name,Email,Personal UTR
+Acme Ltd,Jo Example,Sam Sample,accounts@example.test,2234567890
+Beta Ltd,Max Mock,Max Mock,max@example.test,1097172564`);
+  expect(rows.map(({ client }) => client.contacts)).toEqual([
+    [],
+    [{ name: 'Max Mock', email: 'max@example.test', utr: '1097172564' }],
+  ]);
+  expect(rows[0].problems.filter((text) => text.includes('Jo Example’s or Sam Sample’s'))).toHaveLength(2);
+});

@@ -1,6 +1,7 @@
 import { personDetails } from '@portal/contract';
 import { tidyUtr } from '@portal/domain';
 import { type Cells, NO_VALUE } from './cells';
+import { mayBeSamePerson } from './names';
 
 export interface Contact {
   name: string;
@@ -35,6 +36,21 @@ export function readPeople(cells: Cells): People {
     return NO_VALUE.test(cell) && !(isName && /^Na[nt]?$/.test(cell)) ? '' : cell;
   };
 
+  /** A column that follows two people's names, with none of its kind for the second, could be either's. */
+  function ownText(index: number, field: 'email' | 'personalUtr', name: string): string {
+    const [own, next] = cells.layout.contacts.slice(index);
+    const cell = text(own?.[field]);
+    const isShared = next?.[field] === undefined && (next?.contactName ?? Infinity) < (own?.[field] ?? 0);
+    const rival = isShared && text(next?.contactName, true);
+    if (!cell || !name || !rival || mayBeSamePerson(name, rival)) return cell;
+    cells.leaveOut(
+      field,
+      `It could be ${name}’s or ${rival}’s. Move its column to just after its owner’s name.`,
+      own?.[field],
+    );
+    return '';
+  }
+
   for (const [index, columns] of cells.layout.contacts.entries()) {
     const name =
       text(columns.contactName, true) ||
@@ -42,12 +58,12 @@ export function readPeople(cells: Cells): People {
     const nameProblem = name && personDetails.shape.name.safeParse(name).error?.issues[0]?.message;
     if (nameProblem) cells.fault('contactName', nameProblem, columns.contactName ?? columns.firstName);
 
-    const typedUtr = text(columns.personalUtr);
+    const typedUtr = ownText(index, 'personalUtr', name);
     const tidied = typedUtr ? tidyUtr(typedUtr) : null;
     const utr =
       tidied && (tidied.value ?? cells.leaveOut('personalUtr', tidied.problem, columns.personalUtr));
 
-    const cell = text(columns.email);
+    const cell = ownText(index, 'email', name);
     const whole = cell.split('@').length === 2 ? parseEmail(cell) : undefined;
     const emails = whole
       ? [whole]
