@@ -47,7 +47,7 @@ export async function toLetters(reader: Reader, rows: readonly LetterRow[]): Pro
   const linked = new Set(links.map(({ entityId, userId }) => `${entityId} ${userId}`));
   const latestCopyKeys = new Map(copies.map(({ letterId, storageKey }) => [letterId, storageKey]));
 
-  return letters.map(({ sequence: _sequence, sentById, signers, ...shown }) => ({
+  return letters.map(({ sequence: _sequence, wasSentAfterDone: _flag, sentById, signers, ...shown }) => ({
     ...shown,
     entityName: nameOf(shown.entityId),
     sentByName: nameOf(sentById),
