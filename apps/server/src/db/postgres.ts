@@ -7,8 +7,10 @@ import {
   PostgresDriver,
   type PostgresPool,
   type PostgresPoolClient,
+  type QueryCompiler,
 } from 'kysely';
 import pg from 'pg';
+import { EmptyListCompiler } from './empty-lists';
 import { ask, connectionConfig, unavailable } from './postgres-connection';
 import type { Database } from './schema';
 import { DatabaseUnavailableError } from './unavailable';
@@ -62,6 +64,10 @@ export async function openPostgres(url: string, onIdleError: (error: Error) => v
   const dialect = new (class extends PostgresDialect {
     override createDriver(): Driver {
       return new OneWriterDriver({ pool });
+    }
+
+    override createQueryCompiler(): QueryCompiler {
+      return new EmptyListCompiler();
     }
   })({ pool });
   return new Kysely({ dialect });

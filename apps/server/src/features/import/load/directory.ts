@@ -42,11 +42,8 @@ export async function loadDirectory(
   firmId: string,
   clients: readonly Client[],
 ): Promise<Directory> {
-  // SQL has no empty list, and no record holds a lone space.
-  const each = (values: (client: Client) => (string | null | undefined)[]): string[] => [
-    ' ',
-    ...clients.flatMap(values).flatMap((value) => value || []),
-  ];
+  const each = (values: (client: Client) => (string | null | undefined)[]): string[] =>
+    clients.flatMap(values).flatMap((value) => value || []);
   const emails = each(({ contacts, accountant }) => [
     ...contacts.map(({ email }) => email),
     accountant?.email,
@@ -57,7 +54,7 @@ export async function loadDirectory(
     .union(users.where('firmId', '=', firmId).where('role', '<>', sql.lit('client')))
     .execute();
 
-  const clientIds = [' ', ...people.filter(({ role }) => role === 'client').map(({ id }) => id)];
+  const clientIds = people.filter(({ role }) => role === 'client').map(({ id }) => id);
 
   const entities = db.selectFrom('entities').selectAll();
   const inFirm = entities.where('firmId', '=', firmId);
@@ -89,7 +86,7 @@ export async function loadDirectory(
     (row) => row.firmId === firmId,
   );
 
-  const ids = [' ', ...rows.map(({ id }) => id)];
+  const ids = rows.map(({ id }) => id);
   const links = await db.selectFrom('entityClients').selectAll().where('entityId', 'in', ids).execute();
   const unlinkings = await db
     .selectFrom('auditLog')
