@@ -94,7 +94,8 @@ test('staff nudge everyone on the list, and see who was left out', async ({ page
   await tickBox(page, 'Select all that match').click();
   await lookEveryWay(page, 'work-list-far-ahead');
   await button(page, 'Nudge').click();
-  await button(page, 'Nudge for 2 deadlines').click();
+  await expect(heading(page, 'Nudge for 2 deadlines')).toBeVisible();
+  await button(page, 'Send reminders').click();
 
   await expect(heading(page, '1 deadline not nudged')).toBeVisible();
   await expect(page.getByRole('dialog')).toContainText(/Alder Ltd.*It has no open request for records/);

@@ -115,9 +115,9 @@ export function NudgeSheet({ ids, onDone, onClose }: BulkSheetProps): ReactNode 
   });
   return (
     <FormSheet
-      title="Nudge"
+      title={`Nudge for ${counted(ids.length, 'deadline')}`}
       form={form}
-      submitLabel={`Nudge for ${counted(ids.length, 'deadline')}`}
+      submitLabel="Send reminders"
       onClose={onClose}
     >
       <Text>
